@@ -1,0 +1,73 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  '**/*.render.tsx',
+  'e2e/**',
+  'rules-tests/**',
+  'dev/testing/jest/**',
+];
+
+/** Forbids production code in `directory` to import dev/ or the workspaces in `otherWorkspaces`. */
+function restrictImports(directory, otherWorkspaces, extraPatterns = []) {
+  const workspaces = [...otherWorkspaces, 'dev'].join('|');
+  const regex = `^@gablebid/(${workspaces})\\b|\\.\\./(${workspaces})/src/|\\.\\./dev/`;
+  const patterns = [{ regex, message: 'Share code through @gablebid/domain.' }, ...extraPatterns];
+  return {
+    files: [`${directory}/**`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'dev/.data', 'test-results', '**/expo-env.d.ts']),
+  expoConfig,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      'no-empty-pattern': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: '@gablebid/**', group: 'external' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      // The compiler checks these, and much faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  restrictImports('domain', ['frontend', 'backend', 'admin']),
+  restrictImports('backend', ['frontend', 'admin']),
+  restrictImports('admin', ['frontend', 'backend']),
+  restrictImports('frontend', ['backend', 'admin']),
+  restrictImports(
+    'frontend/{app,src/components}',
+    ['backend', 'admin'],
+    [{ regex: '^firebase/', message: 'Components reach Firebase through hooks.' }],
+  ),
+]);

@@ -1,0 +1,68 @@
+process.env.EXPO_PUBLIC_STACK = 'test';
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+// These packages publish ES modules or untranspiled source to React Native.
+const TRANSFORMED_PACKAGES = [
+  '.*react-native',
+  '@?expo',
+  'standard-navigation',
+  '@?firebase',
+  '@gorhom',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'sonner-native',
+  'uuid',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/frontend/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/.data'],
+};
+
+function defineNativeProject(platform, testMatch) {
+  const babelTransform = [
+    'babel-jest',
+    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+  ];
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      // renderRouter installs this mock, which lacks functions that sonner-native calls.
+      '^react-native-reanimated/mock$': '<rootDir>/dev/testing/jest/realReanimated.js',
+    },
+    setupFiles: ['<rootDir>/dev/testing/jest/nativeSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/jest/quietLogs.js',
+      '<rootDir>/dev/testing/jest/nativeHooks.js',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+  // Firestore keeps its connections open for 45 s after the last test.
+  forceExit: true,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.tsx?$': '@swc/jest' },
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/quietLogs.js'],
+    },
+    defineNativeProject('ios', ['<rootDir>/frontend/**/*.test.tsx']),
+    // Acceptance checks and steps that use the phone's own modules also run as Android.
+    defineNativeProject('android', ['<rootDir>/frontend/**/*.phone.test.tsx']),
+  ],
+};
