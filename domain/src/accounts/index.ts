@@ -1,0 +1,3 @@
+export * from './contracts';
+export * from './member';
+export * from './organization';

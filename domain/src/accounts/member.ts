@@ -1,0 +1,37 @@
+import type { EpochMs, OrganizationChild } from '../core';
+
+export const ROLES = ['admin', 'member'] as const;
+
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_LABELS: Record<Role, string> = { admin: 'Admin', member: 'Member' };
+
+export interface NotificationSettings {
+  newLeadAlert: boolean;
+  newLeadEmail: boolean;
+}
+
+/** `id` equals `userId`: a user belongs to one organization at a time. */
+export interface Member extends OrganizationChild {
+  userId: string;
+  role: Role;
+  status: 'invited' | 'active' | 'removed';
+  displayName: string;
+  email: string;
+  notifications: NotificationSettings;
+  /** Tokens whose `auth_time` (Unix seconds) is earlier are refused by rules and callables. */
+  minAuthTime: number;
+  createdAt: EpochMs;
+}
+
+export function buildActiveMember(
+  fields: Pick<Member, 'orgId' | 'userId' | 'role' | 'displayName' | 'email' | 'createdAt'>,
+): Member {
+  return {
+    ...fields,
+    id: fields.userId,
+    status: 'active',
+    notifications: { newLeadAlert: true, newLeadEmail: true },
+    minAuthTime: 0,
+  };
+}

@@ -1,0 +1,3 @@
+export const adminContracts = {};
+
+export const adminErrorMessages = {};

@@ -1,0 +1,11 @@
+import type { Role } from '../accounts';
+import type { EpochMs, OrganizationChild } from '../core';
+
+/** A pending invitation, readable and writable only by the server. Accepting or revoking deletes it. */
+export interface Invite extends OrganizationChild {
+  /** Trimmed and lowercased. */
+  email: string;
+  role: Role;
+  invitedByName: string;
+  createdAt: EpochMs;
+}

@@ -1,0 +1,3 @@
+export const analysisContracts = {};
+
+export const analysisErrorMessages = {};

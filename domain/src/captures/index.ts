@@ -1,0 +1,3 @@
+export * from './capture';
+export * from './contracts';
+export * from './measurement';

@@ -1,0 +1,3 @@
+export const documentContracts = {};
+
+export const documentErrorMessages = {};

@@ -1,0 +1,3 @@
+export const estimateContracts = {};
+
+export const estimateErrorMessages = {};

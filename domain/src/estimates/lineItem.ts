@@ -1,0 +1,65 @@
+import type { ProjectChild, Trade } from '../core';
+import type { Quantity } from '../units';
+
+export const LINE_KINDS = ['task', 'material'] as const;
+
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export const LINE_KIND_LABELS: Record<LineKind, string> = { task: 'Task', material: 'Material' };
+
+/** The content of a line, independent of the estimate that holds it. */
+export interface LineItemFields {
+  kind: LineKind;
+  trade: Trade;
+  description: string;
+  section: string;
+  qty: number;
+  unit: string;
+  /** The contractor's cost. Never shown to a customer. */
+  unitPriceCents: number;
+  markupPct: number;
+  taxable: boolean;
+  optional: boolean;
+  needsPrice: boolean;
+  priceItemId: string | null;
+  suggestedPriceItemIds: string[];
+  aiGenerated: boolean;
+  edited: boolean;
+  /** How `qty` was calculated; null when a member typed it. */
+  formula: string | null;
+  /** Demand that one `unit` covers, for converting into a price item's unit. */
+  coverage: Quantity | null;
+  /** The calculated `qty` before rounding; null when a member typed it. */
+  unroundedQty: number | null;
+  isEstimated: boolean;
+  sourceCaptureIds: string[];
+  scopeItemId: string | null;
+  lineKey: string | null;
+}
+
+export interface LineItem extends ProjectChild, LineItemFields {
+  estimateId: string;
+  sort: number;
+}
+
+/** The values of a line that a member adds by hand. */
+export const LINE_ITEM_DEFAULTS: Omit<
+  LineItemFields,
+  'kind' | 'trade' | 'description' | 'qty' | 'unit' | 'unitPriceCents' | 'markupPct'
+> = {
+  section: '',
+  taxable: true,
+  optional: false,
+  needsPrice: false,
+  priceItemId: null,
+  suggestedPriceItemIds: [],
+  aiGenerated: false,
+  edited: false,
+  formula: null,
+  coverage: null,
+  unroundedQty: null,
+  isEstimated: false,
+  sourceCaptureIds: [],
+  scopeItemId: null,
+  lineKey: null,
+};

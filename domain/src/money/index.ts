@@ -1,0 +1,2 @@
+export * from './calculateTotals';
+export * from './formatMoney';

@@ -1,0 +1,4 @@
+export * from './formatNumber';
+export * from './formatTime';
+export * from './numberFields';
+export * from './parseDecimal';

@@ -1,0 +1,49 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+import { LIMITS } from '../core';
+import { formatNumber } from './formatNumber';
+import { parseDecimal } from './parseDecimal';
+
+/** Rounds half up in exact decimal arithmetic. */
+export function roundDecimal(value: number, decimalCount: number): number {
+  return new Big(value).round(decimalCount, Big.roundHalfUp).toNumber();
+}
+
+export function convertToCents(amount: number): number {
+  return new Big(amount).times(100).round(0, Big.roundHalfUp).toNumber();
+}
+
+/** Parses the text of a form field into a number; unreadable text is a validation error. */
+export const decimalTextSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a number.')
+  .transform(parseDecimal)
+  .pipe(z.number('Enter a number, like 12 or 2.5.'));
+
+export const qtyTextSchema = decimalTextSchema
+  .transform((value) => roundDecimal(value, LIMITS.qtyDecimalCount))
+  .pipe(
+    z
+      .number()
+      .positive('Enter more than 0.')
+      .max(LIMITS.maxQty, `Enter ${formatNumber(LIMITS.maxQty)} or less.`),
+  );
+
+/** Parses an amount in currency units into integer cents. */
+export const centsTextSchema = decimalTextSchema
+  .pipe(z.number().nonnegative('Enter 0 or more.'))
+  .transform(convertToCents)
+  .pipe(z.number().max(Number.MAX_SAFE_INTEGER, 'That amount is too large.'));
+
+function buildPercentTextSchema(maxPct: number): z.ZodType<number, string> {
+  const message = `Enter 0% to ${maxPct}%.`;
+  return decimalTextSchema
+    .pipe(z.number().min(0, message).max(maxPct, message))
+    .transform((value) => roundDecimal(value, LIMITS.percentDecimalCount));
+}
+
+export const markupTextSchema = buildPercentTextSchema(LIMITS.maxMarkupPct);
+
+export const percentTextSchema = buildPercentTextSchema(100);

@@ -1,0 +1,3 @@
+export const projectContracts = {};
+
+export const projectErrorMessages = {};

@@ -1,0 +1,29 @@
+import { buildProject } from '@gablebid/dev/testing/builders';
+
+import { filterProjects } from './filterProjects';
+
+const roof = buildProject({
+  title: 'Maple roof',
+  customerName: 'José O’Neil',
+  customerPhone: '(555) 010-0142',
+  updatedAt: 1,
+});
+const deck = buildProject({ title: 'Cedar deck', status: 'won', updatedAt: 2 });
+const fence = buildProject({ title: 'Old fence', status: 'archived', updatedAt: 3 });
+const projects = [roof, deck, fence];
+
+test('lists unarchived projects, newest first', () => {
+  expect(filterProjects(projects, '', 'all')).toEqual([deck, roof]);
+});
+
+test('filters by status', () => {
+  expect(filterProjects(projects, '', 'won')).toEqual([deck]);
+});
+
+test.each(['ROOF maple', "jose o'neil", '555-010-0142'])('finds a project by %p', (searchText) => {
+  expect(filterProjects(projects, searchText, 'all')).toEqual([roof]);
+});
+
+test('includes archived projects in a search', () => {
+  expect(filterProjects(projects, 'fence', 'all')).toEqual([fence]);
+});

@@ -1,0 +1,3 @@
+export const receptionistContracts = {};
+
+export const receptionistErrorMessages = {};

@@ -1,0 +1,63 @@
+import type { Trade } from '../core';
+import type { LineKind } from '../estimates';
+import type { Quantity } from '../units';
+
+export type InputValue = number | boolean | string | number[];
+
+export interface InputSource {
+  captureIds: string[];
+  /** True when the value was judged from a photo, not measured or stated. */
+  isEstimated: boolean;
+}
+
+/** One job to calculate: an assembly and its inputs, in the units that the input names imply. */
+export interface ScopeItem {
+  id?: string;
+  assemblyId: string;
+  inputs: Record<string, InputValue>;
+  inputSources?: Record<string, InputSource>;
+  section?: string | null;
+  /** The main material as named on site, such as "Architectural shingles". */
+  product?: string | null;
+  /** Overrides the main material's waste. */
+  wastePct?: number | null;
+  /** Overrides the main material's demand per purchase unit. */
+  coverage?: number | null;
+}
+
+export interface StoredScopeItem extends ScopeItem {
+  id: string;
+}
+
+export interface TakeoffLine {
+  description: string;
+  trade: Trade;
+  kind: LineKind;
+  qty: number;
+  /** `qty` before it was rounded up, so that a conversion to another unit rounds only once. */
+  unroundedQty: number;
+  unit: string;
+  formula: string;
+  /** Demand that one purchase unit covers. */
+  coverage?: Quantity | null;
+  section: string;
+  scopeItemId: string | null;
+  /** Identifies the line within its assembly. */
+  lineKey: string;
+  /** On a task: the `lineKey` of each material that an installed price for the task includes. */
+  includedLineKeys: string[];
+  sourceCaptureIds: string[];
+  isEstimated: boolean;
+}
+
+export interface MissingInput {
+  scopeItemId: string | null;
+  assemblyId: string;
+  inputName: string;
+  question: string;
+}
+
+export interface Takeoff {
+  lines: TakeoffLine[];
+  missingInputs: MissingInput[];
+}

@@ -1,0 +1,4 @@
+export interface Quantity {
+  qty: number;
+  unit: string;
+}
