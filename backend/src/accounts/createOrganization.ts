@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildActiveMember, type CallableInput, type CallableOutput } from '@gablebid/domain';
+import { uniq } from 'es-toolkit';
+
+import type { UserContext } from '../context';
+import { getCollection } from '../database';
+import { syncClaims } from './claims';
+
+/** Creates a trial organization with the caller as admin. A repeated call returns the same one. */
+export async function createOrganization(
+  context: UserContext,
+  { name, displayName, trades, currency, timeZone }: CallableInput<'createOrganization'>,
+): Promise<CallableOutput<'createOrganization'>> {
+  const { db, token, getNow } = context;
+  const memberReference = getCollection(db, 'members').doc(token.uid);
+  const result = await db.runTransaction(async (transaction) => {
+    const existingMember = (await transaction.get(memberReference)).data();
+    if (existingMember?.status === 'active') return { orgId: existingMember.orgId };
+
+    const orgId = randomUUID();
+    const createdAt = getNow();
+    transaction.create(getCollection(db, 'organizations').doc(orgId), {
+      id: orgId,
+      orgId,
+      name,
+      trades: uniq(trades),
+      planStatus: 'trial',
+      receptionistNumber: null,
+      currency,
+      timeZone,
+      phone: null,
+      email: null,
+      address: null,
+      licenseNumber: null,
+      logoKey: null,
+      taxPct: 0,
+      terms: '',
+      createdAt,
+    });
+    const email = token.email ?? '';
+    transaction.set(
+      memberReference,
+      buildActiveMember({ orgId, userId: token.uid, role: 'admin', displayName, email, createdAt }),
+    );
+    return { orgId };
+  });
+  await syncClaims(context, token.uid);
+  return result;
+}

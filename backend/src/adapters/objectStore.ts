@@ -1,0 +1,112 @@
+import { SIGNED_URL_LIFETIME_SECONDS } from '@gablebid/domain';
+import { AwsClient } from 'aws4fetch';
+import { chunk } from 'es-toolkit';
+import { XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+
+import { requireSetting, type Settings } from '../settings';
+
+export interface ObjectStore {
+  /** The URL accepts one PUT request with exactly this content type and length. */
+  createUploadUrl(key: string, file: { contentType: string; sizeBytes: number }): Promise<string>;
+  createDownloadUrl(key: string): Promise<string>;
+  hasObject(key: string): Promise<boolean>;
+  getObject(key: string): Promise<Buffer>;
+  putObject(key: string, body: Buffer, contentType: string): Promise<void>;
+  /** Succeeds when the object does not exist. */
+  deleteObject(key: string): Promise<void>;
+  /** `prefix` ends with a slash. */
+  deleteByPrefix(prefix: string): Promise<void>;
+}
+
+const DELETE_CONCURRENCY = 25;
+
+const listingParser = new XMLParser({ isArray: (tag) => tag === 'Contents', parseTagValue: false });
+
+const listingSchema = z.object({
+  ListBucketResult: z.object({ Contents: z.array(z.object({ Key: z.string() })).default([]) }),
+});
+
+export function createS3ObjectStore(settings: Settings): ObjectStore {
+  const readSetting = (name: string): string =>
+    requireSetting(settings, name, 'object_store_not_configured');
+
+  function createClient(): AwsClient {
+    return new AwsClient({
+      service: 's3',
+      region: readSetting('S3_REGION'),
+      accessKeyId: readSetting('S3_ACCESS_KEY_ID'),
+      secretAccessKey: readSetting('S3_SECRET_ACCESS_KEY'),
+      retries: 3,
+    });
+  }
+
+  function buildUrl(key: string, query: Record<string, string> = {}): string {
+    const path = key.split('/').map(encodeURIComponent).join('/');
+    const url = new URL(`${readSetting('S3_BUCKET_URL').replace(/\/$/, '')}/${path}`);
+    url.search = new URLSearchParams(query).toString();
+    return url.href;
+  }
+
+  async function signUrl(
+    method: string,
+    key: string,
+    headers: Record<string, string> = {},
+  ): Promise<string> {
+    const url = buildUrl(key, { 'X-Amz-Expires': String(SIGNED_URL_LIFETIME_SECONDS) });
+    // Without allHeaders, the signature does not bind Content-Type and Content-Length.
+    const aws = { signQuery: true, allHeaders: true };
+    return (await createClient().sign(url, { method, headers, aws })).url;
+  }
+
+  async function sendRequest(
+    url: string,
+    init: RequestInit,
+    acceptedErrorStatus?: number,
+  ): Promise<Response> {
+    const response = await createClient().fetch(url, init);
+    if (!response.ok && response.status !== acceptedErrorStatus) {
+      throw new Error(`S3 ${init.method} ${url} returned HTTP ${response.status}.`);
+    }
+    return response;
+  }
+
+  async function deleteObject(key: string): Promise<void> {
+    await sendRequest(buildUrl(key), { method: 'DELETE' }, 404);
+  }
+
+  async function listFirstPage(prefix: string): Promise<string[]> {
+    const response = await sendRequest(buildUrl('', { 'list-type': '2', prefix }), {
+      method: 'GET',
+    });
+    const listing = listingSchema.parse(listingParser.parse(await response.text()));
+    return listing.ListBucketResult.Contents.map((object) => object.Key);
+  }
+
+  return {
+    createUploadUrl: (key, { contentType, sizeBytes }) =>
+      signUrl('PUT', key, { 'Content-Type': contentType, 'Content-Length': String(sizeBytes) }),
+    createDownloadUrl: (key) => signUrl('GET', key),
+    hasObject: async (key) => (await sendRequest(buildUrl(key), { method: 'HEAD' }, 404)).ok,
+    async getObject(key) {
+      const response = await sendRequest(buildUrl(key), { method: 'GET' });
+      return Buffer.from(await response.arrayBuffer());
+    },
+    async putObject(key, body, contentType) {
+      await sendRequest(buildUrl(key), {
+        method: 'PUT',
+        body: new Uint8Array(body),
+        headers: { 'Content-Type': contentType },
+      });
+    },
+    deleteObject,
+    async deleteByPrefix(prefix) {
+      let keys = await listFirstPage(prefix);
+      while (keys.length > 0) {
+        for (const batch of chunk(keys, DELETE_CONCURRENCY))
+          await Promise.all(batch.map(deleteObject));
+        keys = await listFirstPage(prefix);
+      }
+    },
+  };
+}

@@ -1,0 +1,153 @@
+import {
+  AppError,
+  getErrorCode,
+  parseErrorCode,
+  type AiRequest,
+  type AiRequestInput,
+  type AiRequestOutput,
+  type EpochMs,
+  type Organization,
+  type Project,
+} from '@gablebid/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { MemberContext } from '../context';
+import { getCollection, readOwnedDocument } from '../database';
+import { AI_RECORD_TTL_MS, reserveAiUsage } from './reserveAiUsage';
+
+export const AI_REQUEST_TIMEOUT_MS = 240_000;
+
+export interface AiContext extends MemberContext {
+  organization: Organization;
+  project: Project;
+  deadlineAt: EpochMs;
+  /** Aborts at `deadlineAt`; pass it to every model call. */
+  signal: AbortSignal;
+  setStage: (stage: string) => Promise<void>;
+}
+
+/** Writes the result in the transaction that completes the request, and returns the result's id. */
+export type AiResultWriter = (transaction: Transaction) => Promise<string | null>;
+
+export type AiHandler<Input> = (context: AiContext, input: Input) => Promise<AiResultWriter>;
+
+interface Registration {
+  request: AiRequest;
+  isRepeated: boolean;
+  organization: Organization;
+  project: Project;
+}
+
+function registerRequest(
+  context: MemberContext,
+  callableName: string,
+  input: AiRequestInput,
+): Promise<Registration> {
+  const { db, member, getNow } = context;
+  const reference = getCollection(db, 'aiRequests').doc(input.requestId);
+  return db.runTransaction(async (transaction) => {
+    const [organization, project, snapshot] = await Promise.all([
+      readOwnedDocument(context, 'organizations', member.orgId, transaction),
+      readOwnedDocument(context, 'projects', input.projectId, transaction),
+      transaction.get(reference),
+    ]);
+    const existingRequest = snapshot.data();
+    if (existingRequest) {
+      if (
+        existingRequest.projectId !== project.id ||
+        existingRequest.callableName !== callableName
+      ) {
+        throw new AppError(
+          'invalid_input',
+          `requestId ${input.requestId} belongs to another request.`,
+        );
+      }
+      return { request: existingRequest, isRepeated: true, organization, project };
+    }
+    await reserveAiUsage(context, transaction, organization);
+    const request: AiRequest = {
+      id: input.requestId,
+      orgId: member.orgId,
+      projectId: project.id,
+      createdBy: member.userId,
+      createdAt: getNow(),
+      callableName,
+      inputJson: JSON.stringify(input),
+      state: 'running',
+      stage: null,
+      deadlineAt: getNow() + AI_REQUEST_TIMEOUT_MS,
+      errorCode: null,
+      resultId: null,
+    };
+    const storedRequest = { ...request, expiresAt: new Date(getNow() + AI_RECORD_TTL_MS) };
+    transaction.create(reference, storedRequest);
+    return { request, isRepeated: false, organization, project };
+  });
+}
+
+function completeRequest(
+  context: MemberContext,
+  request: AiRequest,
+  writeResult: AiResultWriter,
+): Promise<string | null> {
+  return context.db.runTransaction(async (transaction) => {
+    // After the deadline the app offers Retry, so a late result would be a second one.
+    if (context.getNow() > request.deadlineAt) {
+      throw new AppError('ai_timeout', `requestId ${request.id} finished after deadlineAt.`);
+    }
+    // Throws if the project was deleted while the model ran, so that no orphan is written.
+    await readOwnedDocument(context, 'projects', request.projectId, transaction);
+    const resultId = await writeResult(transaction);
+    transaction.update(getCollection(context.db, 'aiRequests').doc(request.id), {
+      state: 'done',
+      resultId,
+    });
+    return resultId;
+  });
+}
+
+/** Runs `handle` at most once per `requestId`, and records its progress for the app's listener. */
+export async function runAiRequest<Input extends AiRequestInput>(
+  context: MemberContext,
+  callableName: string,
+  input: Input,
+  handle: AiHandler<Input>,
+): Promise<AiRequestOutput> {
+  const { request, isRepeated, organization, project } = await registerRequest(
+    context,
+    callableName,
+    input,
+  );
+  if (request.state === 'failed') {
+    throw new AppError(
+      parseErrorCode(request.errorCode),
+      `requestId ${request.id} already failed.`,
+    );
+  }
+  if (isRepeated) return { resultId: request.resultId };
+
+  const reference = getCollection(context.db, 'aiRequests').doc(request.id);
+  const signal = AbortSignal.timeout(AI_REQUEST_TIMEOUT_MS);
+  const setStage = async (stage: string): Promise<void> => {
+    await reference.update({ stage });
+  };
+  try {
+    const aiContext = {
+      ...context,
+      organization,
+      project,
+      deadlineAt: request.deadlineAt,
+      signal,
+      setStage,
+    };
+    return { resultId: await completeRequest(context, request, await handle(aiContext, input)) };
+  } catch (cause) {
+    const error = signal.aborted
+      ? new AppError('ai_timeout', `requestId ${request.id} timed out.`, { cause })
+      : cause;
+    // The request document is absent if its project was deleted meanwhile.
+    if ((await reference.get()).exists)
+      await reference.update({ state: 'failed', errorCode: getErrorCode(error) });
+    throw error;
+  }
+}

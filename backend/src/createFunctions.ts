@@ -1,0 +1,39 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createAccountFunctions } from './accounts/functions';
+import { createAdminFunctions } from './admin/functions';
+import { createAnalysisFunctions } from './analysis/functions';
+import { createCaptureFunctions } from './captures/functions';
+import type { Adapters, BackendContext, FunctionGroup } from './context';
+import { createDocumentFunctions } from './documents/functions';
+import { createEstimateFunctions } from './estimates/functions';
+import { createMediaFunctions } from './media/functions';
+import { createProjectFunctions } from './projects/functions';
+import { createReceptionistFunctions } from './receptionist/functions';
+import type { Settings } from './settings';
+import { createVisualizationFunctions } from './visualizations/functions';
+
+export function createFunctions(settings: Settings, adapters: Adapters): FunctionGroup {
+  const app = initializeApp();
+  const context: BackendContext = {
+    ...adapters,
+    settings,
+    db: getFirestore(app),
+    auth: getAuth(app),
+    getNow: Date.now,
+  };
+  return {
+    ...createAccountFunctions(context),
+    ...createAdminFunctions(context),
+    ...createAnalysisFunctions(context),
+    ...createCaptureFunctions(context),
+    ...createDocumentFunctions(context),
+    ...createEstimateFunctions(context),
+    ...createMediaFunctions(context),
+    ...createProjectFunctions(context),
+    ...createReceptionistFunctions(context),
+    ...createVisualizationFunctions(context),
+  };
+}

@@ -1,0 +1,5 @@
+import type { BackendContext, FunctionGroup } from '../context';
+
+export function createProjectFunctions(_context: BackendContext): FunctionGroup {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackendContext, FunctionGroup } from '../context';
+
+export function createReceptionistFunctions(_context: BackendContext): FunctionGroup {
+  return {};
+}

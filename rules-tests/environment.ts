@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { LOOPBACK_HOST, PORTS } from '@gablebid/dev/stackConfig';
+import { buildMember, buildOrganization, buildProject } from '@gablebid/dev/testing/builders';
+import { setLogLevel } from 'firebase/firestore';
+
+export const AUTH_TIME = 1000;
+
+// The ids are the defaults of the builders: `owner` created project-1 in org-1.
+export const MEMBERS = {
+  owner: buildMember({ userId: 'user-1', role: 'member' }),
+  teammate: buildMember({ userId: 'teammate', role: 'member' }),
+  admin: buildMember({ userId: 'admin', role: 'admin' }),
+  removedMember: buildMember({ userId: 'removed', status: 'removed' }),
+  revokedToken: buildMember({ userId: 'revoked', minAuthTime: AUTH_TIME + 1 }),
+  otherOrganization: buildMember({ userId: 'outsider', orgId: 'org-2' }),
+};
+
+let environment;
+const clients = {};
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+    firestore: {
+      host: LOOPBACK_HOST,
+      port: PORTS.firestore,
+      rules: readFileSync('firestore.rules', 'utf8'),
+    },
+  });
+  clients.signedOut = environment.unauthenticatedContext().firestore();
+  for (const [caller, { userId, orgId, role }] of Object.entries(MEMBERS)) {
+    clients[caller] = environment
+      .authenticatedContext(userId, { orgId, role, auth_time: AUTH_TIME })
+      .firestore();
+  }
+  await saveAsServer('members', ...Object.values(MEMBERS));
+  await saveAsServer('organizations', buildOrganization({ id: 'org-1', planStatus: 'trial' }));
+  await saveAsServer(
+    'projects',
+    buildProject({ id: 'project-1' }),
+    buildProject({ id: 'foreign-project', orgId: 'org-2' }),
+  );
+});
+
+afterAll(() => environment.cleanup());
+
+/** The Firestore client of `signedOut` or of a key of `MEMBERS`. */
+export function getClient(caller) {
+  return clients[caller];
+}
+
+export async function saveAsServer(collection, ...documents) {
+  await environment.withSecurityRulesDisabled(async (context) => {
+    const firestore = context.firestore();
+    await Promise.all(
+      documents.map((document) => firestore.doc(`${collection}/${document.id}`).set(document)),
+    );
+  });
+}
+
+/** Resolves with `allowed` or `denied`, and rethrows any other failure. */
+export async function getDecision(request) {
+  try {
+    await request;
+    return 'allowed';
+  } catch (error) {
+    if (error.code === 'permission-denied') return 'denied';
+    throw error;
+  }
+}
+
+export function attemptCreate(caller, collection, document) {
+  return getDecision(getClient(caller).doc(`${collection}/${document.id}`).set(document));
+}
+
+async function attemptOnSaved(caller, collection, document, sendRequest) {
+  await saveAsServer(collection, document);
+  return getDecision(sendRequest(getClient(caller).doc(`${collection}/${document.id}`)));
+}
+
+/** Saves `document` as the server first; so do `attemptUpdate` and `attemptDelete`. */
+export function attemptRead(caller, collection, document) {
+  return attemptOnSaved(caller, collection, document, (reference) => reference.get());
+}
+
+export function attemptUpdate(caller, collection, document, changes) {
+  return attemptOnSaved(caller, collection, document, (reference) => reference.update(changes));
+}
+
+export function attemptDelete(caller, collection, document) {
+  return attemptOnSaved(caller, collection, document, (reference) => reference.delete());
+}
