@@ -1,0 +1,56 @@
+import { compact } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CaptureTab } from '@/components/captures/CaptureTab';
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { EstimateTab } from '@/components/estimates/EstimateTab';
+import { ProjectMenu } from '@/components/projects/ProjectMenu';
+import { RoundButton, Screen, SegmentedTabs, TopBar } from '@/components/ui';
+import { VisualizeTab } from '@/components/visualizations/VisualizeTab';
+import { useProject } from '@/hooks/useProject';
+import { spacing } from '@/theme';
+
+const TABS = [
+  { value: 'capture', label: 'Capture', Content: CaptureTab },
+  { value: 'estimate', label: 'Estimate', Content: EstimateTab },
+  { value: 'visualize', label: 'Visualize', Content: VisualizeTab },
+  { value: 'documents', label: 'Documents', Content: DocumentsTab },
+] as const;
+
+export default function ProjectRoute(): ReactNode {
+  const project = useProject();
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const selectedTab = TABS.find(({ value }) => value === tab) ?? TABS[0];
+
+  return (
+    <Screen testID="project-screen">
+      <TopBar
+        title={project.title}
+        subtitle={compact([project.customerName, project.address]).join(' · ')}
+        actions={
+          <RoundButton
+            icon="more-horizontal"
+            label="Project details"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
+      <View style={styles.tabs}>
+        <SegmentedTabs
+          options={TABS}
+          value={selectedTab.value}
+          onSelect={(value) => router.setParams({ tab: value })}
+        />
+      </View>
+      <selectedTab.Content />
+      {isMenuOpen ? <ProjectMenu onClose={() => setIsMenuOpen(false)} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+});

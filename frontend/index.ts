@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createProductionServices } from '@/services/createProductionServices';
+
+registerApp(createProductionServices());

@@ -1,0 +1,28 @@
+import { isPlanActive } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { Notice, OfflineNotice } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { usePlanStatus } from '@/hooks/usePlanStatus';
+import { useServices } from '@/hooks/useServices';
+import { useIsOnline } from '@/hooks/useStore';
+
+/** Says why AI actions are disabled. Renders nothing while they are available. */
+export function AiAvailabilityNotice(): ReactNode {
+  const { billing } = useServices();
+  const planStatus = usePlanStatus();
+  const isOnline = useIsOnline();
+  const openWeb = useAsyncAction(() => billing.openManageOnWeb());
+
+  if (!isPlanActive(planStatus)) {
+    return (
+      <Notice
+        icon="lock"
+        message="AI features are paused"
+        detail={planStatus === 'past_due' ? 'A payment is past due.' : 'Your plan was canceled.'}
+        action={{ label: 'Manage on web', onPress: openWeb.run }}
+      />
+    );
+  }
+  return isOnline ? null : <OfflineNotice detail="AI features return when you have signal." />;
+}

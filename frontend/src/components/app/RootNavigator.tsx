@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+
+import { useSession } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+
+import { AppStack } from './AppStack';
+
+export function RootNavigator(): ReactNode {
+  const isSignedIn = useSession().user !== null;
+  const isMember = useAppSelector((state) => state.membership.member !== null);
+  const isMembershipKnown = useAppSelector((state) => state.membership.isKnown);
+  const needsOrganization = isSignedIn && isMembershipKnown && !isMember;
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <AppStack>
+      <Stack.Protected guard={isSignedIn && !needsOrganization}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={needsOrganization}>
+        <Stack.Screen name="(onboarding)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </AppStack>
+  );
+}

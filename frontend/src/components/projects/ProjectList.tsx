@@ -1,0 +1,102 @@
+import {
+  filterProjects,
+  PROJECT_STATUS_LABELS,
+  PROJECT_STATUSES,
+  type ProjectStatus,
+} from '@gablebid/domain';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ActionButton,
+  buildOptions,
+  EmptyView,
+  FilterChips,
+  LoadingView,
+  ScrollContent,
+  SearchField,
+  useContentPadding,
+} from '@/components/ui';
+import { useDocuments, useIsLoading } from '@/hooks/useDocuments';
+import { spacing } from '@/theme';
+
+import { ProjectCard } from './ProjectCard';
+
+const STATUS_OPTIONS = buildOptions(['all', ...PROJECT_STATUSES], {
+  all: 'All',
+  ...PROJECT_STATUS_LABELS,
+});
+
+export function ProjectList(): ReactNode {
+  const projects = useDocuments('projects');
+  const isLoading = useIsLoading('projects');
+  const contentPadding = useContentPadding(true);
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<ProjectStatus | 'all'>('all');
+  const visibleProjects = useMemo(
+    () => filterProjects(projects, searchText, status),
+    [projects, searchText, status],
+  );
+
+  if (projects.length === 0) {
+    return (
+      <ScrollContent hasFloatingBar>
+        {isLoading ? (
+          <LoadingView />
+        ) : (
+          <EmptyView
+            icon="folder-plus"
+            title="No projects yet"
+            message="A project keeps one job’s photos, measurements, estimate and proposal together."
+          >
+            <ActionButton
+              label="Create a project"
+              icon="plus"
+              onPress={() => router.push('/projects/new')}
+            />
+          </EmptyView>
+        )}
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchField label="Search projects" value={searchText} onChangeText={setSearchText} />
+        <FilterChips options={STATUS_OPTIONS} value={status} onSelect={setStatus} />
+      </View>
+      <FlashList
+        data={visibleProjects}
+        keyExtractor={(project) => project.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <ProjectCard project={item} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyView
+            icon="search"
+            title="No matching projects"
+            message="Try another name, address or status."
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={contentPadding}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    gap: spacing.compact,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.compact,
+  },
+  row: { paddingBottom: spacing.sm + 2 },
+});

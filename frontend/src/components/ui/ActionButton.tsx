@@ -1,0 +1,77 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from 'react-native-paper';
+
+import { fonts, MIN_TOUCH_SIZE, radius, spacing, useColors, type TextColor } from '@/theme';
+
+import { MAX_FONT_SCALE } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const VARIANTS = {
+  primary: { mode: 'contained', textColor: 'onPrimary', fill: 'primaryFill' },
+  secondary: { mode: 'outlined', textColor: 'text', fill: 'control' },
+  danger: { mode: 'outlined', textColor: 'danger', fill: 'control' },
+  text: { mode: 'text', textColor: 'primary', fill: null },
+} as const;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Needed only when `label` alone is ambiguous on the screen. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isLoading,
+  disabled,
+  accessibilityLabel = label,
+  style,
+}: ActionButtonProps): ReactNode {
+  const colors = useColors();
+  const { mode, textColor, fill } = VARIANTS[variant];
+  const isDisabled = disabled || isLoading;
+  const iconColor: TextColor = isDisabled ? 'textMuted' : textColor;
+  return (
+    <Button
+      mode={mode}
+      compact
+      buttonColor={fill ? colors[fill] : undefined}
+      textColor={colors[textColor]}
+      icon={icon && (() => <Icon name={icon} size={17} color={iconColor} />)}
+      loading={isLoading}
+      disabled={isDisabled}
+      accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      onPress={() => {
+        void selectionAsync();
+        onPress();
+      }}
+      style={[styles.button, style]}
+      contentStyle={[isCompact ? styles.compactContent : styles.content, fill && styles.padded]}
+      labelStyle={isCompact ? styles.compactLabel : styles.label}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.pill },
+  content: { minHeight: 50 },
+  compactContent: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  padded: { paddingHorizontal: spacing.sm + 2 },
+  label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
+  compactLabel: { fontFamily: fonts.semibold, fontSize: 14 },
+});

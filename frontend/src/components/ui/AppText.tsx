@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { textVariants, useColors, type TextColor, type TextVariant } from '@/theme';
+
+export const MAX_FONT_SCALE = 1.6;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  /** Gives every digit the same width, so that amounts align. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[textVariants[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

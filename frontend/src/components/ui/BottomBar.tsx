@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '@/theme';
+
+/** Holds a screen's primary action within thumb reach, above the keyboard when it is open. */
+export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      <View style={[styles.bar, { paddingBottom: bottom + spacing.compact }]}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.compact,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

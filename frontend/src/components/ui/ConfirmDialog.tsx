@@ -1,0 +1,88 @@
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that asks a question in a dialog and resolves with the answer. */
+export function useConfirm(): Confirm {
+  return useRequiredContext(ConfirmContext, 'ConfirmContext');
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const [request, setRequest] = useState<
+    (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null
+  >(null);
+  const confirm = useCallback<Confirm>((confirmation) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ ...confirmation, resolve }));
+  }, []);
+
+  function closeDialog(isConfirmed: boolean): void {
+    request?.resolve(isConfirmed);
+    setRequest(null);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request ? (
+        <Portal>
+          <Dialog
+            visible
+            onDismiss={() => closeDialog(false)}
+            style={styles.dialog}
+            testID="confirm-dialog"
+          >
+            <Dialog.Content style={styles.content}>
+              <AppText variant="heading" role="heading">
+                {request.title}
+              </AppText>
+              <AppText color="textSecondary" style={styles.message}>
+                {request.message}
+              </AppText>
+              <ActionButton
+                label={request.confirmLabel}
+                variant={request.isDestructive ? 'danger' : 'primary'}
+                onPress={() => closeDialog(true)}
+              />
+              <ActionButton
+                label={request.cancelLabel ?? 'Cancel'}
+                variant="secondary"
+                onPress={() => closeDialog(false)}
+              />
+            </Dialog.Content>
+          </Dialog>
+        </Portal>
+      ) : null}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  dialog: {
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm },
+  message: { marginBottom: spacing.compact },
+}));

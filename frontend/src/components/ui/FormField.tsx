@@ -1,0 +1,108 @@
+import { Children, useState, type ReactNode, type Ref } from 'react';
+import {
+  View,
+  type StyleProp,
+  type TextInput as NativeTextInput,
+  type ViewStyle,
+} from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { createStyles, fonts, radius, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { PlainTextInput } from './PlainTextInput';
+
+export interface FormFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function FieldMessage({ error, hint }: Pick<FormFieldProps, 'error' | 'hint'>): ReactNode {
+  const styles = useStyles();
+  if (!error && !hint) return null;
+  return (
+    <AppText
+      variant="caption"
+      color={error ? 'danger' : 'textMuted'}
+      role={error ? 'alert' : undefined}
+      style={styles.message}
+    >
+      {error ?? hint}
+    </AppText>
+  );
+}
+
+export function FormField({
+  label,
+  error,
+  hint,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: FormFieldProps): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          Boolean(error) && styles.invalidFrame,
+        ]}
+      >
+        <TextInput
+          label={label}
+          aria-label={label}
+          error={Boolean(error)}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          render={(props) => <PlainTextInput {...props} />}
+          style={styles.input}
+          contentStyle={[styles.value, inputProps.contentStyle]}
+          underlineStyle={styles.underline}
+        />
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+/** Lays out fields or buttons side by side in equal widths. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: { gap: spacing.xs },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  focusedFrame: { borderColor: colors.primary },
+  invalidFrame: { borderColor: colors.danger },
+  input: { backgroundColor: colors.raised },
+  value: { minWidth: 0, fontFamily: fonts.medium },
+  underline: { display: 'none' },
+  message: { paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm + 2 },
+  cell: { flex: 1 },
+}));

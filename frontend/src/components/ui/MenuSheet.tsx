@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { RowGroup } from './SurfaceCard';
+
+export interface MenuAction {
+  title: string;
+  subtitle?: string | null;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+  disabled?: boolean;
+}
+
+interface MenuSheetProps {
+  title: string;
+  subtitle?: string;
+  actions: MenuAction[];
+  onClose: () => void;
+}
+
+/** A menu within thumb reach. It closes before it runs the chosen action. */
+export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <RowGroup>
+        {actions.map(({ onPress, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            {...rowProps}
+            trailing={null}
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

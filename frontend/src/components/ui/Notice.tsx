@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, getToneColors, radius, spacing, useColors, type Tone } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeProps {
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({
+  message,
+  detail,
+  tone = 'warning',
+  icon = 'alert-circle',
+  action,
+}: NoticeProps): ReactNode {
+  const styles = useStyles();
+  const { borderColor } = getToneColors(useColors(), tone);
+  return (
+    <View style={[styles.notice, { borderColor }]} aria-live="polite">
+      <Icon name={icon} color={tone} />
+      <View style={styles.texts}>
+        <AppText variant="small">{message}</AppText>
+        {detail ? (
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {action ? <ActionButton {...action} variant="text" isCompact /> : null}
+    </View>
+  );
+}
+
+/** `detail` says what is unavailable, or what still works. */
+export function OfflineNotice({ detail }: { detail?: string }): ReactNode {
+  return <Notice icon="wifi-off" message="Needs connection" detail={detail} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  notice: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 2,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    backgroundColor: colors.raised,
+  },
+  texts: { flex: 1, paddingVertical: spacing.sm + 2 },
+}));

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, getToneColors, radius, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import type { Option } from './ChoiceChips';
+import { PressableScale } from './PressableScale';
+
+interface SegmentedTabsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedTabs<Value extends string>({
+  options,
+  value,
+  onSelect,
+}: SegmentedTabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onSelect(option.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <AppText
+              variant={isSelected ? 'smallStrong' : 'small'}
+              color={isSelected ? 'primary' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
+              {option.label}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  selectedTab: { backgroundColor: getToneColors(colors, 'primary').backgroundColor },
+}));

@@ -1,0 +1,116 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { useConfirm } from './ConfirmDialog';
+import { IsInSheetContext } from './PlainTextInput';
+import { RoundButton } from './RoundButton';
+import { DISCARD_CONFIRMATION } from './useDiscardGuard';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Shown beside the title, such as a badge. */
+  titleAccessory?: ReactNode;
+  /** When true, closing asks before it discards the input. */
+  isDirty?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet as tall as its content, open while mounted. It renders in the screen's portal host,
+ * so it sees contexts from layouts but not those provided inside the screen.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  titleAccessory,
+  isDirty = false,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirm = useConfirm();
+  const isFocused = useIsFocused();
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    if (isFocused) void requestClose();
+    return isFocused;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View style={styles.overlay} aria-modal testID="sheet">
+        <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
+          <Pressable aria-hidden onPress={requestClose} style={StyleSheet.absoluteFill} />
+        </Animated.View>
+        <BottomSheet
+          accessible={false}
+          topInset={insets.top + spacing.lg}
+          enablePanDownToClose={!isDirty}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+          >
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}>
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <AppText variant="title" role="heading" numberOfLines={3}>
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="small" color="textMuted">
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                {titleAccessory}
+                <RoundButton icon="x" label="Close" onPress={requestClose} />
+              </View>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.card,
+  },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+  content: { gap: spacing.compact, paddingHorizontal: spacing.page },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  titles: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+/** Returns to the previous screen, or to the first one when a link opened this screen directly. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Round buttons at the right. */
+  actions?: ReactNode;
+}
+
+/** The compact header of a pushed screen, with its own horizontal padding. */
+export function TopBar({ title, subtitle, onBack = goBack, actions }: TopBarProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <RoundButton icon="arrow-left" label="Back" onPress={onBack} />
+      <View style={styles.titles}>
+        <AppText variant="heading" role="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1, marginLeft: spacing.xs },
+});

@@ -1,0 +1,29 @@
+import type { ProjectChild } from '@gablebid/domain';
+import { useCallback } from 'react';
+
+import { createId } from '@/services/createId';
+import { buildOperations, enqueueOperations } from '@/store/outboxSlice';
+import type { Write } from '@/store/writes';
+
+import { useMember } from './useSession';
+import { useAppDispatch } from './useStore';
+
+/** The only write path. `label` describes the change to the user on the sync screen. */
+export function useWrite(): (label: string, writes: Write[]) => void {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    (label, writes) => {
+      dispatch(enqueueOperations(buildOperations(label, writes, createId)));
+    },
+    [dispatch],
+  );
+}
+
+/** Returns a function that creates the id and ownership fields of a new child of a project. */
+export function useCreateProjectChild(): (projectId: string) => ProjectChild {
+  const { orgId, userId } = useMember();
+  return useCallback(
+    (projectId) => ({ id: createId(), orgId, projectId, createdBy: userId, createdAt: Date.now() }),
+    [orgId, userId],
+  );
+}

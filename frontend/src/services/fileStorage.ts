@@ -1,0 +1,75 @@
+import { File, Paths } from 'expo-file-system';
+
+export interface UploadOptions {
+  contentType: string;
+  /** Receives a fraction from 0 to 1. */
+  onProgress: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/**
+ * A `path` is relative to the document directory, whose location changes when iOS updates the app.
+ * Persist paths, never URIs.
+ */
+export interface FileStorage {
+  /** Moves a temporary file, which the system may purge, into the document directory. */
+  moveFile(sourceUri: string, path: string): Promise<void>;
+  copyFile(sourceUri: string, path: string): Promise<void>;
+  /** Returns null when no file exists at `path`. */
+  findUri(path: string): Promise<string | null>;
+  /** Succeeds when the file does not exist. */
+  deleteFile(path: string): Promise<void>;
+  getSizeBytes(uri: string): Promise<number>;
+  readBytes(uri: string): Promise<Uint8Array>;
+  readBase64(uri: string): Promise<string>;
+  /** Returns the URI of the temporary file. */
+  writeTemporaryFile(fileName: string, content: string | Uint8Array): Promise<string>;
+  /** Returns the URI of the temporary file. */
+  downloadTemporaryFile(url: string, fileName: string): Promise<string>;
+  /** Streams the file from disk in a PUT request. Rejects unless the status is 2xx. */
+  uploadFile(uri: string, url: string, options: UploadOptions): Promise<void>;
+}
+
+function prepareDestination(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const deviceFileStorage: FileStorage = {
+  moveFile: async (sourceUri, path) =>
+    new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
+  copyFile: async (sourceUri, path) =>
+    new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+  async findUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+  getSizeBytes: async (uri) => new File(uri).size,
+  readBytes: async (uri) => new File(uri).bytes(),
+  readBase64: async (uri) => new File(uri).base64(),
+  async writeTemporaryFile(fileName, content) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    return file.uri;
+  },
+  async downloadTemporaryFile(url, fileName) {
+    return (
+      await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true })
+    ).uri;
+  },
+  async uploadFile(uri, url, { contentType, onProgress, signal }) {
+    const { status } = await new File(uri).upload(url, {
+      httpMethod: 'PUT',
+      headers: { 'Content-Type': contentType },
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      signal,
+    });
+    if (status < 200 || status >= 300) throw new Error(`The upload returned HTTP ${status}.`);
+  },
+};

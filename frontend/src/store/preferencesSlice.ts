@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Appearance } from '@/theme/palettes';
+
+/** Settings of the device, shared by everyone who signs in on it. */
+export interface PreferencesState {
+  appearance: Appearance;
+  isDiagnosticsEnabled: boolean;
+}
+
+const initialState: PreferencesState = { appearance: 'dark', isDiagnosticsEnabled: true };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    updatePreferences: (state, { payload }: PayloadAction<Partial<PreferencesState>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { updatePreferences } = preferencesSlice.actions;

@@ -1,0 +1,70 @@
+import type { Capture } from '@gablebid/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface UploadFile {
+  /** The storage key. Until it is uploaded, the file is at `getLocalMediaPath(key)`. */
+  key: string;
+  contentType: string;
+  sizeBytes: number;
+}
+
+export interface Upload {
+  capture: Capture;
+  files: UploadFile[];
+  failedAttemptCount: number;
+}
+
+export interface UploadsState {
+  /** By capture id, in the order of queueing. */
+  queue: Record<string, Upload>;
+  /** By capture id: the fraction sent, for running uploads only. Not persisted. */
+  progress: Record<string, number>;
+}
+
+export const MAX_UPLOAD_RETRY_COUNT = 3;
+
+export function getLocalMediaPath(key: string): string {
+  return `media/${key}`;
+}
+
+export function hasUploadFailed(upload: Upload): boolean {
+  return upload.failedAttemptCount > MAX_UPLOAD_RETRY_COUNT;
+}
+
+const initialState: UploadsState = { queue: {}, progress: {} };
+
+export const uploadsSlice = createSlice({
+  name: 'uploads',
+  initialState,
+  reducers: {
+    enqueueUpload(state, { payload }: PayloadAction<Pick<Upload, 'capture' | 'files'>>) {
+      state.queue[payload.capture.id] = { ...payload, failedAttemptCount: 0 };
+    },
+    setUploadProgress(state, { payload }: PayloadAction<{ captureId: string; fraction: number }>) {
+      state.progress[payload.captureId] = payload.fraction;
+    },
+    clearUploadProgress(state, { payload: captureId }: PayloadAction<string>) {
+      delete state.progress[captureId];
+    },
+    countFailedAttempt(state, { payload: captureId }: PayloadAction<string>) {
+      const upload = state.queue[captureId];
+      if (upload) upload.failedAttemptCount += 1;
+    },
+    retryUpload(state, { payload: captureId }: PayloadAction<string>) {
+      const upload = state.queue[captureId];
+      if (upload) upload.failedAttemptCount = 0;
+    },
+    dequeueUpload(state, { payload: captureId }: PayloadAction<string>) {
+      delete state.queue[captureId];
+    },
+  },
+});
+
+export const {
+  enqueueUpload,
+  setUploadProgress,
+  clearUploadProgress,
+  countFailedAttempt,
+  retryUpload,
+  dequeueUpload,
+} = uploadsSlice.actions;

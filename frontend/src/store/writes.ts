@@ -1,0 +1,81 @@
+import type { CollectionName, Collections, OrganizationChild } from '@gablebid/domain';
+import { isEqual } from 'es-toolkit';
+
+/** The cache is partitioned like the listeners: one scope for the organization and one per project. */
+export const ORGANIZATION_SCOPE = 'organization';
+
+export type StoredDocument = OrganizationChild & { projectId?: string | null };
+
+export type DocumentsById<Document = StoredDocument> = Record<string, Document>;
+
+export interface Scope {
+  collection: CollectionName;
+  scopeId: string;
+}
+
+interface WriteTarget extends Scope {
+  id: string;
+}
+
+export type Write =
+  | (WriteTarget & { type: 'create'; document: StoredDocument })
+  | (WriteTarget & { type: 'update'; fields: Record<string, unknown> })
+  | (WriteTarget & { type: 'updateMapEntry'; field: string; key: string; value: object | null })
+  | (WriteTarget & { type: 'delete' });
+
+function buildTarget(collection: CollectionName, { id, projectId }: StoredDocument): WriteTarget {
+  // A converted lead refers to a project but belongs to the organization's scope.
+  const scopeId = collection !== 'leads' && projectId ? projectId : ORGANIZATION_SCOPE;
+  return { collection, scopeId, id };
+}
+
+export function getScopeKey({ collection, scopeId }: Scope): string {
+  return `${collection}/${scopeId}`;
+}
+
+export function buildCreate<Name extends CollectionName>(
+  collection: Name,
+  document: Collections[Name],
+): Write {
+  return { type: 'create', ...buildTarget(collection, document), document };
+}
+
+/**
+ * Writes only the fields that differ from `document`, so that a teammate's edit of another field is
+ * kept. Pass the document as it was when editing began.
+ */
+export function buildUpdate<Name extends CollectionName>(
+  collection: Name,
+  document: Collections[Name],
+  changes: Partial<Collections[Name]>,
+): Write {
+  const currentValues = new Map<string, unknown>(Object.entries(document));
+  const changedEntries = Object.entries(changes).filter(
+    ([field, value]) => value !== undefined && !isEqual(value, currentValues.get(field)),
+  );
+  return {
+    type: 'update',
+    ...buildTarget(collection, document),
+    fields: Object.fromEntries(changedEntries),
+  };
+}
+
+/** Sets one entry of a map field, or deletes the entry when `value` is null. */
+export function buildMapEntryUpdate<Name extends CollectionName>(
+  collection: Name,
+  document: Collections[Name],
+  entry: { field: keyof Collections[Name] & string; key: string; value: object | null },
+): Write {
+  return { type: 'updateMapEntry', ...buildTarget(collection, document), ...entry };
+}
+
+export function buildDelete<Name extends CollectionName>(
+  collection: Name,
+  document: Collections[Name],
+): Write {
+  return { type: 'delete', ...buildTarget(collection, document) };
+}
+
+export function hasEffect(write: Write): boolean {
+  return write.type !== 'update' || Object.keys(write.fields).length > 0;
+}

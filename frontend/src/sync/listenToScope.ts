@@ -1,0 +1,111 @@
+import { isEqual, omit } from 'es-toolkit';
+import {
+  collection,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { shallowEqual } from 'react-redux';
+
+import { replaceScope } from '@/store/cacheSlice';
+import { setScopeLive } from '@/store/connectionSlice';
+import type { AppStore } from '@/store/createStore';
+import { selectCachedScope } from '@/store/documentSelectors';
+import { selectIsScopeLive } from '@/store/syncSelectors';
+import {
+  getScopeKey,
+  ORGANIZATION_SCOPE,
+  type DocumentsById,
+  type Scope,
+  type StoredDocument,
+} from '@/store/writes';
+
+import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncContext';
+
+const RECENT_LEAD_COUNT = 500;
+
+export function buildScopeQuery(firestore: Firestore, orgId: string, scope: Scope): Query {
+  const organizationQuery = query(
+    collection(firestore, scope.collection),
+    where('orgId', '==', orgId),
+  );
+  if (scope.collection === 'leads')
+    return query(organizationQuery, orderBy('receivedAt', 'desc'), limit(RECENT_LEAD_COUNT));
+  if (scope.scopeId === ORGANIZATION_SCOPE) return organizationQuery;
+  return query(organizationQuery, where('projectId', '==', scope.scopeId));
+}
+
+/** Returns the cached object when nothing changed, so that its row does not render again. */
+function readDocument(
+  snapshot: QueryDocumentSnapshot,
+  cachedDocument?: StoredDocument,
+): StoredDocument {
+  // `expiresAt` is a Timestamp for the server's TTL policies and cannot be persisted as JSON.
+  const document = omit(snapshot.data(), ['expiresAt']) as StoredDocument;
+  return cachedDocument && isEqual(cachedDocument, document) ? cachedDocument : document;
+}
+
+/** The first server snapshot replaces the scope; later ones apply only their changes. */
+export function cacheSnapshot(store: AppStore, scope: Scope, snapshot: QuerySnapshot): void {
+  const cachedDocuments = selectCachedScope(store.getState(), scope);
+  const isIncremental = selectIsScopeLive(store.getState(), scope);
+  const documents: DocumentsById = isIncremental ? { ...cachedDocuments } : {};
+  const changes = isIncremental
+    ? snapshot.docChanges()
+    : snapshot.docs.map((doc) => ({ type: 'added', doc }));
+  for (const { type, doc } of changes) {
+    if (type === 'removed') delete documents[doc.id];
+    else documents[doc.id] = readDocument(doc, cachedDocuments?.[doc.id]);
+  }
+  if (!shallowEqual(cachedDocuments, documents))
+    store.dispatch(replaceScope({ ...scope, documents }));
+}
+
+export function listenToScope(
+  { store, firebase }: SyncContext,
+  orgId: string,
+  scope: Scope,
+): StopFunction {
+  let stopAttempt: StopFunction;
+
+  function setLive(isLive: boolean): void {
+    store.dispatch(setScopeLive({ ...scope, isLive }));
+  }
+
+  function handleSnapshot(snapshot: QuerySnapshot): void {
+    // An offline start delivers an empty snapshot from the SDK's cache, which must not replace ours.
+    if (!snapshot.metadata.fromCache) cacheSnapshot(store, scope, snapshot);
+    setLive(!snapshot.metadata.fromCache);
+  }
+
+  function handleError(error: Error): void {
+    console.info(
+      `The listener of ${getScopeKey(scope)} stopped and will restart: ${error.message}`,
+    );
+    setLive(false);
+    const timer = setTimeout(subscribe, RETRY_DELAY_MS);
+    stopAttempt = () => clearTimeout(timer);
+  }
+
+  function subscribe(): void {
+    const scopeQuery = buildScopeQuery(firebase.firestore, orgId, scope);
+    stopAttempt = onSnapshot(
+      scopeQuery,
+      { includeMetadataChanges: true },
+      handleSnapshot,
+      handleError,
+    );
+  }
+
+  subscribe();
+  return () => {
+    stopAttempt();
+    setLive(false);
+  };
+}

@@ -1,0 +1,46 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { setOnline } from '@/store/connectionSlice';
+
+import { listenToMembership } from './listenToMembership';
+import { startListeners } from './startListeners';
+import { startOutbox } from './startOutbox';
+import { startUploads } from './startUploads';
+import type { StopFunction, SyncContext } from './syncContext';
+
+/** Toggling Firestore's network skips its reconnection backoff after an outage. */
+export function followNetwork({
+  store,
+  firebase,
+  networkMonitor,
+}: Pick<SyncContext, 'store' | 'firebase' | 'networkMonitor'>): StopFunction {
+  function applyNetworkState(isOnline: boolean): void {
+    if (isOnline === store.getState().connection.isOnline) return;
+    store.dispatch(setOnline(isOnline));
+    void (isOnline ? enableNetwork(firebase.firestore) : disableNetwork(firebase.firestore));
+  }
+
+  const unsubscribe = networkMonitor.subscribe(applyNetworkState);
+  return () => {
+    unsubscribe();
+    // The next user's store starts as online, and Firestore must agree with it.
+    applyNetworkState(true);
+  };
+}
+
+/** Keeps the store of a signed-in user in step with the server. */
+export function startSync(context: SyncContext, onMemberRemoved: () => void): StopFunction {
+  const stops = [listenToMembership(context, onMemberRemoved)];
+
+  function startWhenMember(): void {
+    const { member } = context.store.getState().membership;
+    if (!member) return;
+    stopWaiting();
+    stops.push(startOutbox(context), startUploads(context), startListeners(context, member.orgId));
+  }
+
+  const stopWaiting = context.store.subscribe(startWhenMember);
+  stops.push(stopWaiting);
+  startWhenMember();
+  return () => stops.forEach((stop) => stop());
+}
