@@ -1,0 +1,19 @@
+import { TextInput } from 'react-native';
+
+import type { DeviceServices } from '@/services/services';
+
+import { browserCaptureServices } from './captureServices';
+import { browserFileSharer } from './fileSharer';
+import { browserFileStorage } from './fileStorage';
+import { browserNotifier } from './notifier';
+import { browserPdfPrinter } from './pdfPrinter';
+
+/** Stand-ins for the native modules that the browser preview lacks. */
+export const browserServices: Partial<DeviceServices> = {
+  ...browserCaptureServices,
+  fileStorage: browserFileStorage,
+  fileSharer: browserFileSharer,
+  notifier: browserNotifier,
+  pdfPrinter: browserPdfPrinter,
+  SheetTextInput: TextInput,
+};

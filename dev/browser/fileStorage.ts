@@ -1,0 +1,51 @@
+import { del, get, set } from 'idb-keyval';
+
+import type { FileStorage } from '@/services/fileStorage';
+
+import { fetchOk } from '../fetchOk';
+
+const objectUrlsByPath = new Map<string, string>();
+
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetchOk(uri)).blob();
+}
+
+async function readBytes(uri: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await readBlob(uri)).arrayBuffer());
+}
+
+async function copyFile(sourceUri: string, path: string): Promise<void> {
+  await set(path, await readBlob(sourceUri));
+  objectUrlsByPath.delete(path);
+}
+
+/** Keeps files in IndexedDB and hands out object URLs. */
+export const browserFileStorage: FileStorage = {
+  moveFile: copyFile,
+  copyFile,
+  async findUri(path) {
+    const blob = await get<Blob>(path);
+    if (blob && !objectUrlsByPath.has(path)) objectUrlsByPath.set(path, URL.createObjectURL(blob));
+    return objectUrlsByPath.get(path) ?? null;
+  },
+  async deleteFile(path) {
+    objectUrlsByPath.delete(path);
+    await del(path);
+  },
+  getSizeBytes: async (uri) => (await readBlob(uri)).size,
+  readBytes,
+  readBase64: async (uri) =>
+    btoa(Array.from(await readBytes(uri), (byte) => String.fromCharCode(byte)).join('')),
+  writeTemporaryFile: async (_fileName, content) =>
+    URL.createObjectURL(new Blob([content.slice()])),
+  downloadTemporaryFile: async (url) => URL.createObjectURL(await readBlob(url)),
+  async uploadFile(uri, url, { contentType, onProgress, signal }) {
+    await fetchOk(url, {
+      method: 'PUT',
+      headers: { 'Content-Type': contentType },
+      body: await readBlob(uri),
+      signal,
+    });
+    onProgress(1);
+  },
+};

@@ -1,0 +1,50 @@
+import { createOpenAiImageEditor } from '@gablebid/backend/src/adapters/imageEditor';
+import { createOpenAiLanguageModel } from '@gablebid/backend/src/adapters/languageModel';
+import { createSmtpMailer } from '@gablebid/backend/src/adapters/mailer';
+import { createOpenAiTranscriber } from '@gablebid/backend/src/adapters/transcriber';
+import type { Adapters } from '@gablebid/backend/src/context';
+import type { Settings } from '@gablebid/backend/src/settings';
+
+import { createFakeImageEditor } from './fakes/fakeImageEditor';
+import { createFakeTranscriber } from './fakes/fakeTranscriber';
+import { createFakeLanguageModel } from './fakes/languageModel/fakeLanguageModel';
+import { createLocalObjectStore } from './fakes/localObjectStore';
+import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from './stackConfig';
+
+export const DEV_SECRETS = {
+  SIGN_IN_CODE_SECRET: 'dev-sign-in-code-secret',
+  OPERATOR_WEBHOOK_SECRET: 'dev-operator-webhook-secret',
+  CALL_WEBHOOK_SECRET: 'dev-call-webhook-secret',
+};
+
+function getPublicUrl(port: number): string {
+  return `http://${process.env.GABLEBID_HOST ?? LOOPBACK_HOST}:${port}`;
+}
+
+export function getDevSettings(): Settings {
+  return {
+    ...process.env,
+    ...DEV_SECRETS,
+    FUNCTIONS_URL,
+    ADMIN_URL: getPublicUrl(PORTS.admin),
+    BILLING_URL: 'https://billing.example.com',
+    SMTP_URL: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
+    MAIL_FROM: 'Gablebid <no-reply@gablebid.example>',
+  };
+}
+
+export function createDevAdapters(settings: Settings): Adapters {
+  return {
+    languageModel: settings.LANGUAGE_MODEL_BASE_URL
+      ? createOpenAiLanguageModel(settings)
+      : createFakeLanguageModel(),
+    transcriber: settings.TRANSCRIBER_BASE_URL
+      ? createOpenAiTranscriber(settings)
+      : createFakeTranscriber(),
+    imageEditor: settings.IMAGE_EDITOR_BASE_URL
+      ? createOpenAiImageEditor(settings)
+      : createFakeImageEditor(settings),
+    objectStore: createLocalObjectStore(getPublicUrl(PORTS.files)),
+    mailer: createSmtpMailer(settings),
+  };
+}

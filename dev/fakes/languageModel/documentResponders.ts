@@ -1,0 +1,3 @@
+import type { Responders } from './responders';
+
+export const documentResponders: Responders = {};

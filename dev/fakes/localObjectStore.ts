@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { ObjectStore } from '@gablebid/backend/src/adapters/objectStore';
+
+import { FILES_DIRECTORY } from '../stack/paths';
+
+function getObjectPath(key: string): string {
+  const objectPath = path.join(FILES_DIRECTORY, key);
+  if (!objectPath.startsWith(FILES_DIRECTORY + path.sep))
+    throw new Error(`key ${key} is outside ${FILES_DIRECTORY}.`);
+  return objectPath;
+}
+
+/** Returns the path of the object, after creating its directory. */
+export async function prepareObjectPath(key: string): Promise<string> {
+  const objectPath = getObjectPath(key);
+  await mkdir(path.dirname(objectPath), { recursive: true });
+  return objectPath;
+}
+
+/** Stores objects on disk; the file server at `baseUrl` serves them without signatures. */
+export function createLocalObjectStore(baseUrl: string): ObjectStore {
+  const createUrl = async (key: string): Promise<string> => `${baseUrl}/${key}`;
+  const deletePath = (key: string): Promise<void> =>
+    rm(getObjectPath(key), { recursive: true, force: true });
+  return {
+    createUploadUrl: createUrl,
+    createDownloadUrl: createUrl,
+    hasObject: async (key) => existsSync(getObjectPath(key)),
+    getObject: (key) => readFile(getObjectPath(key)),
+    putObject: async (key, body) => writeFile(await prepareObjectPath(key), body),
+    deleteObject: deletePath,
+    deleteByPrefix: deletePath,
+  };
+}

@@ -1,0 +1,7 @@
+import { createFunctions } from '@gablebid/backend/src/createFunctions';
+
+import { createDevAdapters, getDevSettings } from '../devAdapters';
+
+const settings = getDevSettings();
+
+export = createFunctions(settings, createDevAdapters(settings));

@@ -1,0 +1,3 @@
+import type { SeedContext } from './seedContext';
+
+export async function seedCaptures(_context: SeedContext): Promise<void> {}

@@ -1,0 +1,30 @@
+import type { MemberContext } from '@gablebid/backend/src/context';
+import type { CollectionName, Collections, Member, Organization, Project } from '@gablebid/domain';
+import { chunk } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export type DemoProjectName = 'roof' | 'exterior' | 'painting' | 'flooring' | 'fence' | 'gutters';
+
+export interface DemoCompany {
+  organization: Organization;
+  /** The admin. */
+  member: Member;
+  teammate: Member;
+  projects: Record<DemoProjectName, Project>;
+}
+
+/** Several demo companies can share an emulator, so every seeded id starts with the organization's. */
+export type SeedContext = MemberContext & DemoCompany;
+
+export async function saveDocuments<Name extends CollectionName>(
+  db: Firestore,
+  collection: Name,
+  documents: readonly Collections[Name][],
+): Promise<void> {
+  for (const batchDocuments of chunk(documents, 500)) {
+    const batch = db.batch();
+    for (const document of batchDocuments)
+      batch.set(db.collection(collection).doc(document.id), document);
+    await batch.commit();
+  }
+}

@@ -1,0 +1,3 @@
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-image-manipulator', () => ({}));

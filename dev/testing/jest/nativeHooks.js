@@ -1,0 +1,19 @@
+const { configure } = require('@testing-library/react-native');
+
+// Long enough for a function's cold start in the emulator.
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  // Listeners deliver snapshots at any time, so updates cannot be wrapped in act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
+});
+
+afterEach(() => {
+  const messages = [...console.error.mock.calls, ...console.warn.mock.calls].map((args) =>
+    args.join(' '),
+  );
+  // The Firestore SDK logs its own connection losses.
+  expect(messages.filter((message) => !message.includes('@firebase/firestore'))).toEqual([]);
+});

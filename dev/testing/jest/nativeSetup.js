@@ -1,0 +1,37 @@
+require('react-native-gesture-handler/jestSetup');
+
+// Firestore's React Native build talks to the emulator through XMLHttpRequest.
+global.XMLHttpRequest = class extends require('xhr2') {
+  send(body) {
+    // xhr2 logs a warning for the empty body that Firestore passes with a GET request.
+    super.send(body || undefined);
+  }
+};
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (byteCount) => require('node:crypto').randomBytes(byteCount),
+}));
+jest.mock('expo-network', () => ({}));
+
+// Nothing is laid out in Jest, so lists get the size of a phone with rows of 70 points.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));
+
+require('./captureMocks');
+require('./notificationMocks');

@@ -1,0 +1,1 @@
+jest.mock('expo-notifications', () => ({ scheduleNotificationAsync: jest.fn() }));

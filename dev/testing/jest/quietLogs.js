@@ -1,0 +1,2 @@
+// Expected refusals and retries are logged at the info level.
+console.info = () => {};

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+
+import { ServicesContext } from '@/hooks/useServices';
+import { createOrganizationBilling } from '@/services/billing';
+import { deviceServices } from '@/services/deviceServices';
+import { createSignedUrlMediaStore } from '@/services/mediaStore';
+
+import { createEmulatorClient } from '../../emulatorClient';
+import { createFakeMediaStore } from '../../fakeMediaStore';
+import { DEMO_PASSWORD } from '../../seed/demoLogins';
+import { createFakeNetworkMonitor } from '../fakeNetworkMonitor';
+import { createMemoryStorage } from '../memoryStorage';
+import { createNodeFileStorage } from '../nodeFileStorage';
+
+const firebaseApps = [];
+
+afterAll(() => Promise.all(firebaseApps.map(deleteApp)));
+
+/** The services of one phone. Those not listed here are the production ones, over Jest's native mocks. */
+function createTestServices() {
+  const firebase = createEmulatorClient({
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+  });
+  const fileStorage = createNodeFileStorage();
+  firebaseApps.push(firebase.auth.app);
+  return {
+    ...deviceServices,
+    firebase,
+    fileStorage,
+    keyValueStorage: createMemoryStorage(),
+    networkMonitor: createFakeNetworkMonitor(),
+    fileSharer: { shareFile: jest.fn(async () => {}) },
+    mediaStore: createFakeMediaStore(fileStorage, {
+      upstream: createSignedUrlMediaStore(firebase.functions, fileStorage),
+    }),
+    billing: {
+      ...createOrganizationBilling(firebase, ''),
+      openManageOnWeb: jest.fn(async () => {}),
+    },
+  };
+}
+
+/**
+ * Renders the whole app against the emulators, signed in as `member` if given, and returns its services.
+ * To restart the app, call `screen.unmount()` and pass the returned services back in.
+ */
+export async function renderApp({ member = undefined, url = '/', services: overrides = {} } = {}) {
+  const services = { ...createTestServices(), ...overrides };
+  if (member) await signInWithEmailAndPassword(services.firebase.auth, member.email, DEMO_PASSWORD);
+  renderRouter('./frontend/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  // renderRouter installs fake timers, under which the Firebase SDK never answers.
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+  return services;
+}
+
+/** Waits until the control is shown and enabled, then presses it. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await waitFor(() => screen.getByRole(role, { name, disabled: false })));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

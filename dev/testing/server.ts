@@ -1,0 +1,102 @@
+import type { CollectionName, Collections, Member, Organization, Project } from '@gablebid/domain';
+import { chunk, once } from 'es-toolkit';
+import { initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  query,
+  where,
+  writeBatch,
+} from 'firebase/firestore/lite';
+
+import { fetchOk } from '../fetchOk';
+import { DEMO_PASSWORD } from '../seed/demoLogins';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../stackConfig';
+import { buildMember, buildOrganization, buildProject } from './builders';
+
+// The Admin SDK does not load under the native Jest presets. The emulators' owner token gives the same access.
+const getOwnerFirestore = once(() => {
+  const firestore = getFirestore(
+    initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, 'owner'),
+  );
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: 'owner' });
+  return firestore;
+});
+
+async function callAuthApi(method: string, body: object): Promise<void> {
+  const url = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/${method}`;
+  const headers = { Authorization: 'Bearer owner', 'Content-Type': 'application/json' };
+  await fetchOk(url, { method: 'POST', headers, body: JSON.stringify(body) });
+}
+
+/** Creates or replaces documents, bypassing the rules. */
+export async function saveOnServer<Name extends CollectionName>(
+  name: Name,
+  documents: readonly Collections[Name][],
+): Promise<void> {
+  for (const batchDocuments of chunk(documents, 500)) {
+    const batch = writeBatch(getOwnerFirestore());
+    for (const document of batchDocuments)
+      batch.set(doc(getOwnerFirestore(), name, document.id), document);
+    await batch.commit();
+  }
+}
+
+export async function readFromServer<Name extends CollectionName>(
+  name: Name,
+  id: string,
+): Promise<Collections[Name] | undefined> {
+  return (await getDoc(doc(getOwnerFirestore(), name, id))).data() as Collections[Name] | undefined;
+}
+
+export async function listOnServer<Name extends CollectionName>(
+  name: Name,
+  orgId: string,
+): Promise<Collections[Name][]> {
+  const snapshot = await getDocs(
+    query(collection(getOwnerFirestore(), name), where('orgId', '==', orgId)),
+  );
+  return snapshot.docs.map((documentSnapshot) => documentSnapshot.data() as Collections[Name]);
+}
+
+/** Creates a member who can sign in with `DEMO_PASSWORD`. */
+export async function createMemberAccount(fields: Partial<Member>): Promise<Member> {
+  const member = buildMember(fields);
+  const { userId: localId, email, orgId, role } = member;
+  await callAuthApi('accounts', { localId, email, password: DEMO_PASSWORD, emailVerified: true });
+  await callAuthApi('accounts:update', {
+    localId,
+    customAttributes: JSON.stringify({ orgId, role }),
+  });
+  await saveOnServer('members', [member]);
+  return member;
+}
+
+interface TestCompany {
+  organization: Organization;
+  member: Member;
+}
+
+/** Creates an organization with one admin. */
+export async function createCompany(fields: Partial<Organization> = {}): Promise<TestCompany> {
+  const organization = buildOrganization(fields);
+  await saveOnServer('organizations', [organization]);
+  return { organization, member: await createMemberAccount({ orgId: organization.id }) };
+}
+
+export async function createCompanyWithProject(
+  fields: { organization?: Partial<Organization>; project?: Partial<Project> } = {},
+): Promise<TestCompany & { project: Project }> {
+  const company = await createCompany(fields.organization);
+  const project = buildProject({
+    orgId: company.member.orgId,
+    createdBy: company.member.userId,
+    ...fields.project,
+  });
+  await saveOnServer('projects', [project]);
+  return { ...company, project };
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
+import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
+import { seedDemoCompany } from '@gablebid/dev/seed/seedDemoCompany';
+import { test as base, expect } from '@playwright/test';
+
+// Libraries log these only in the browser, or when a test cuts the connection or provokes a refusal.
+const THIRD_PARTY_MESSAGES =
+  /is deprecated\. Use|are deprecated\. Use|useNativeDriver|expo-notifications|BackHandler is not supported|Reduced motion|Failed to load resource|@firebase\/firestore/;
+
+// The status bar and home indicator of the two phone sizes.
+const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };
+
+function createApp(page, appearance) {
+  // Screens lower in the stack stay in the DOM, and a sheet or dialog comes last in it.
+  const findTopmost = (locator) => locator.filter({ visible: true }).last();
+  const app = {
+    getText: (text) => findTopmost(page.getByText(text, { exact: true })),
+    getControl: (name, role = 'button') => findTopmost(page.getByRole(role, { name, exact: true })),
+    getField: (label) => findTopmost(page.getByLabel(label, { exact: true })),
+    pressControl: (name, role = 'button') => app.getControl(name, role).click(),
+    fillField: (label, text) => app.getField(label).fill(text),
+    async signIn(email, url = undefined) {
+      await page.goto('/sign-in');
+      await app.fillField('Email', email);
+      await app.fillField('Password', DEMO_PASSWORD);
+      await app.pressControl('Sign in');
+      await expect(app.getControl('Projects', 'tab')).toBeVisible();
+      if (url) await page.goto(url);
+    },
+    async saveScreenshot(name) {
+      // Lets sheets, fades and images settle.
+      await page.waitForTimeout(900);
+      await page.screenshot({ path: `screenshots/${appearance}/${name}.png` });
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  appearance: ['dark', { option: true }],
+
+  /** A demo company of the test's own, with the backend context that seeded it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture names from this pattern.
+  async company({}, provide) {
+    await provide(
+      await seedDemoCompany(createEmulatorContext(), `northline-${randomUUID().slice(0, 6)}`),
+    );
+  },
+
+  /** Drives the app as a user would, and fails the test on a console error or warning. */
+  async app({ page, appearance, viewport }, provide) {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('console', (message) => {
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !THIRD_PARTY_MESSAGES.test(message.text())
+      )
+        problems.push(message.text());
+    });
+    // Without Metro's sockets, saving a file does not reload the page in the middle of a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: SAFE_AREA_INSETS[viewport.width] ?? {},
+    });
+    await page.addInitScript((value) => {
+      localStorage['device:preferences'] ??= JSON.stringify({ appearance: JSON.stringify(value) });
+    }, appearance);
+
+    await provide(createApp(page, appearance));
+
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };

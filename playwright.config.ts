@@ -1,0 +1,45 @@
+import './dev/stack/selectTestStack';
+
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/stack/findChromium';
+import { LOOPBACK_HOST, PORTS } from './dev/stackConfig';
+
+const baseURL = `http://${LOOPBACK_HOST}:${PORTS.app}`;
+
+export default defineConfig({
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  workers: 1,
+  reporter: 'list',
+  forbidOnly: true,
+  webServer: {
+    command: 'node --import tsx dev/scripts/startDev.ts',
+    url: baseURL,
+    timeout: 180_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Denver',
+    permissions: ['camera', 'microphone'],
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+    },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots-dark', testDir: 'e2e/screenshots' },
+    {
+      name: 'screenshots-daylight',
+      testDir: 'e2e/screenshots',
+      use: { appearance: 'daylight', viewport: { width: 360, height: 640 } },
+    },
+  ],
+});
