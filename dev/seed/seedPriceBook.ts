@@ -1,3 +1,24 @@
-import type { SeedContext } from './seedContext';
+import type { PriceItem } from '@gablebid/domain';
+import { kebabCase } from 'es-toolkit';
 
-export async function seedPriceBook(_context: SeedContext): Promise<void> {}
+import { saveDocuments, type SeedContext } from './seedContext';
+import { DEMO_PRICE_GROUPS } from './seedPriceBookRows';
+
+export function buildDemoPriceItems(orgId: string): PriceItem[] {
+  return DEMO_PRICE_GROUPS.flatMap(({ rows, ...group }) =>
+    rows.map(([name, unit, unitCostCents, sku = null]) => ({
+      ...group,
+      id: `${orgId}-${group.trade}-${kebabCase(name)}`,
+      orgId,
+      name,
+      unit,
+      unitCostCents,
+      sku,
+      aliases: [],
+    })),
+  );
+}
+
+export async function seedPriceBook({ db, organization }: SeedContext): Promise<void> {
+  await saveDocuments(db, 'priceItems', buildDemoPriceItems(organization.id));
+}

@@ -1,1 +1,2 @@
 export * from './priceItem';
+export * from './priceItemSearch';

@@ -1,0 +1,74 @@
+import { formatCount, type PriceItem, type Trade } from '@gablebid/domain';
+import { xor } from 'es-toolkit';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { ActionButton, BottomBar, Screen, TopBar } from '@/components/ui';
+import { useDocuments } from '@/hooks/useDocuments';
+
+import { EmptyPriceBook } from './EmptyPriceBook';
+import { PriceItemList } from './PriceItemList';
+
+interface PriceItemPickerProps {
+  initialTrade?: Trade;
+  isMultiple?: boolean;
+  /** Called after `onClose`, with the items in the order in which they were chosen. */
+  onSelect: (priceItems: PriceItem[]) => void;
+  onClose: () => void;
+}
+
+function PickerContent({
+  initialTrade,
+  isMultiple,
+  onSelect,
+  onClose,
+}: PriceItemPickerProps): ReactNode {
+  const priceItems = useDocuments('priceItems');
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const toggleItem = useCallback(({ id }: PriceItem) => setCheckedIds((ids) => xor(ids, [id])), []);
+
+  function selectItems(ids: string[]): void {
+    onClose();
+    onSelect(ids.flatMap((id) => priceItems.find((priceItem) => priceItem.id === id) ?? []));
+  }
+
+  return (
+    <Screen testID="price-item-picker">
+      <TopBar
+        title="Price book"
+        subtitle={isMultiple ? 'Choose the items to add' : 'Choose a price'}
+        onBack={onClose}
+      />
+      {priceItems.length === 0 ? (
+        <EmptyPriceBook />
+      ) : (
+        <PriceItemList
+          priceItems={priceItems}
+          initialTrade={initialTrade}
+          checkedIds={isMultiple ? checkedIds : undefined}
+          onPressItem={isMultiple ? toggleItem : ({ id }) => selectItems([id])}
+        />
+      )}
+      {checkedIds.length > 0 ? (
+        <BottomBar>
+          <ActionButton
+            label={`Add ${formatCount(checkedIds.length, 'item')}`}
+            onPress={() => selectItems(checkedIds)}
+          />
+        </BottomBar>
+      ) : null}
+    </Screen>
+  );
+}
+
+/** Open while mounted. It covers the screen, because a `Sheet` cannot hold a virtualized list. */
+export function PriceItemPicker(props: PriceItemPickerProps): ReactNode {
+  return (
+    <Portal>
+      <View style={StyleSheet.absoluteFill} aria-modal>
+        <PickerContent {...props} />
+      </View>
+    </Portal>
+  );
+}

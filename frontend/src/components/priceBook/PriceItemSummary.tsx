@@ -1,0 +1,65 @@
+import {
+  calculateSellingPrice,
+  formatNumber,
+  TRADE_LABELS,
+  type PriceItemFields,
+} from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, StatusBadge } from '@/components/ui';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { spacing } from '@/theme';
+
+interface PriceItemSummaryProps {
+  priceItem: Pick<PriceItemFields, 'name' | 'trade' | 'unit' | 'unitCostCents' | 'markupPct'>;
+  leading?: ReactNode;
+  badge?: ReactNode;
+}
+
+/** The content of a row: name, cost and markup at the left, the selling price at the right. */
+export function PriceItemSummary({ priceItem, leading, badge }: PriceItemSummaryProps): ReactNode {
+  const formatCents = useMoneyFormat();
+  const { name, trade, unit, unitCostCents, markupPct } = priceItem;
+  const hasMarkup = markupPct > 0 && unitCostCents > 0;
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.details}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {hasMarkup ? `${formatCents(unitCostCents)} + ${formatNumber(markupPct)}% · ` : ''}
+          {TRADE_LABELS[trade]}
+        </AppText>
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
+      </View>
+      <View style={styles.price}>
+        {unitCostCents === 0 ? (
+          <StatusBadge label="needs price" tone="warning" />
+        ) : (
+          <AppText variant="bodyStrong" isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {formatCents(calculateSellingPrice(priceItem))}
+          </AppText>
+        )}
+        <AppText variant="small" color="textMuted" numberOfLines={1}>
+          {unit === 'each' ? unit : `per ${unit}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.compact,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.compact,
+  },
+  details: { flex: 1, gap: 2 },
+  badge: { alignSelf: 'flex-start', marginTop: 2 },
+  price: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+});

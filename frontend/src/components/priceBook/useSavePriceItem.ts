@@ -1,0 +1,25 @@
+import type { PriceItem, PriceItemFields } from '@gablebid/domain';
+import { useCallback } from 'react';
+
+import { useWrite } from '@/hooks/useWrite';
+import { buildUpdate } from '@/store/writes';
+
+import { useCreatePriceItems } from './useCreatePriceItems';
+
+/** The returned function creates an item or updates `existing`. When the book is full it says so and returns null. */
+export function useSavePriceItem(): (
+  fields: PriceItemFields,
+  existing?: PriceItem,
+) => PriceItem | null {
+  const createPriceItems = useCreatePriceItems();
+  const write = useWrite();
+
+  return useCallback(
+    (fields, existing) => {
+      if (!existing) return createPriceItems(`Add price for ${fields.name}`, [fields])?.[0] ?? null;
+      write(`Edit price for ${fields.name}`, [buildUpdate('priceItems', existing, fields)]);
+      return { ...existing, ...fields };
+    },
+    [createPriceItems, write],
+  );
+}
