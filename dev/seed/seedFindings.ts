@@ -1,3 +1,56 @@
-import type { SeedContext } from './seedContext';
+import type { Finding, FindingCategory } from '@gablebid/domain';
 
-export async function seedFindings(_context: SeedContext): Promise<void> {}
+import { saveDocuments, type DemoProjectName, type SeedContext } from './seedContext';
+import { buildChildOf, buildFinding } from '../testing/builders';
+
+/** A source name is a seeded capture's id without the organization's prefix. */
+const DEMO_FINDINGS: [DemoProjectName, FindingCategory, text: string, sourceNames: string[]][] = [
+  [
+    'roof',
+    'issue',
+    'Shingles are cracked and missing on the front slope.',
+    ['roofDamage', 'roof-voice'],
+  ],
+  ['roof', 'issue', 'All 3 pipe boots are dried out.', ['roofVent', 'roof-voice']],
+  ['roof', 'issue', 'Narrow driveway: the dumpster goes on the street.', []],
+  ['roof', 'area', 'The roof is 2,400 sqft at a 6/12 pitch.', ['roof-roof-area', 'roof-voice']],
+  [
+    'roof',
+    'material',
+    'Going back with architectural shingles and 40 feet of ridge vent.',
+    ['roof-voice'],
+  ],
+  ['exterior', 'issue', 'Paint is peeling under the front windows.', ['exterior-voice']],
+  [
+    'exterior',
+    'area',
+    'The walls are 2,150 sqft with 2 doors and 12 windows.',
+    ['exterior-exterior-wall-area', 'exterior-voice'],
+  ],
+  [
+    'exterior',
+    'material',
+    'Satin finish in 2 coats; the color is not chosen yet.',
+    ['exterior-voice'],
+  ],
+  ['flooring', 'issue', 'The floor is worn through in front of the sink.', ['flooring-voice']],
+  ['flooring', 'material', 'The new floor is luxury vinyl plank.', ['flooring-voice']],
+];
+
+export async function seedFindings({ db, projects }: SeedContext): Promise<void> {
+  const findings = DEMO_FINDINGS.map(
+    ([projectName, category, text, sourceNames], index): Finding => {
+      const project = projects[projectName];
+      return buildFinding({
+        ...buildChildOf(project),
+        id: `${project.id}-finding-${index}`,
+        createdAt: project.updatedAt + index,
+        category,
+        text,
+        sourceCaptureIds: sourceNames.map((name) => `${project.orgId}-${name}`),
+        ...(sourceNames.length > 0 && { aiGenerated: true, generatedText: text }),
+      });
+    },
+  );
+  await saveDocuments(db, 'findings', findings);
+}

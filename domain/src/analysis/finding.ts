@@ -1,13 +1,35 @@
-import type { ProjectChild } from '../core';
+import { z } from 'zod';
+
+import { buildRequiredTextSchema, LIMITS, type ProjectChild } from '../core';
 
 export const FINDING_CATEGORIES = ['issue', 'area', 'material'] as const;
 
 export type FindingCategory = (typeof FINDING_CATEGORIES)[number];
 
-export interface Finding extends ProjectChild {
-  text: string;
-  category: FindingCategory;
+export const FINDING_CATEGORY_LABELS: Record<FindingCategory, string> = {
+  issue: 'Issue',
+  area: 'Area',
+  material: 'Material',
+};
+
+/** The longest `sourceCaptureIds` that firestore.rules accepts on a finding or a line item. */
+export const MAX_SOURCE_CAPTURE_COUNT = 100;
+
+export const findingFormSchema = z.object({
+  text: buildRequiredTextSchema('Describe what you found.', LIMITS.maxFindingLength),
+  category: z.enum(FINDING_CATEGORIES),
+});
+
+export type FindingFields = z.output<typeof findingFormSchema>;
+
+export interface Finding extends ProjectChild, FindingFields {
   sourceCaptureIds: string[];
   aiGenerated: boolean;
   edited: boolean;
+  /** The model's wording, so that another analysis does not restore what a member corrected. */
+  generatedText?: string;
+}
+
+export function isMemberAuthored(item: { aiGenerated: boolean; edited: boolean }): boolean {
+  return item.edited || !item.aiGenerated;
 }

@@ -1,2 +1,3 @@
+export * from './captureReadiness';
 export * from './contracts';
 export * from './finding';

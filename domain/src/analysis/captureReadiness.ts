@@ -1,0 +1,33 @@
+import { orderBy } from 'es-toolkit';
+
+import type { Capture } from '../captures';
+import { LIMITS } from '../core';
+
+export type CaptureReadiness = 'ready' | 'uploading' | 'transcribing' | 'transcription_failed';
+
+export function getCaptureReadiness({ uploadState, transcriptState }: Capture): CaptureReadiness {
+  if (uploadState !== 'done') return 'uploading';
+  if (transcriptState === 'pending') return 'transcribing';
+  return transcriptState === 'failed' ? 'transcription_failed' : 'ready';
+}
+
+/** A video has usable frames even while it has no transcript. */
+export function hasAnalyzableContent(capture: Capture): boolean {
+  const readiness = getCaptureReadiness(capture);
+  return readiness === 'ready' || (readiness !== 'uploading' && capture.frames.length > 0);
+}
+
+/** Photos and recordings, newest first. A 3D scan contributes through its measurements. */
+export function listAnalysisMedia(captures: readonly Capture[]): Capture[] {
+  const media = captures.filter(({ kind }) => kind !== 'measurement' && kind !== 'scan3d');
+  return orderBy(media, ['createdAt'], ['desc']);
+}
+
+/** The newest usable media. A photo that has an edited version is represented by that version. */
+export function selectRecentMedia(captures: readonly Capture[]): Capture[] {
+  const usableMedia = listAnalysisMedia(captures).filter(hasAnalyzableContent);
+  const parentIds = new Set(usableMedia.map(({ parentCaptureId }) => parentCaptureId));
+  return usableMedia
+    .filter(({ id }) => !parentIds.has(id))
+    .slice(0, LIMITS.maxAnalysisCaptureCount);
+}

@@ -1,0 +1,89 @@
+import { listAnalysisMedia } from '@gablebid/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { UnreadyCapturesNotice } from '@/components/analysis/UnreadyCapturesNotice';
+import { ActionButton, AppText, ListRow, RowGroup, Sheet } from '@/components/ui';
+import { useProjectChildren } from '@/hooks/useDocuments';
+import { useProject } from '@/hooks/useProject';
+
+import type { EstimateGeneration } from './useEstimateGeneration';
+
+const CAPTURE_ACTIONS = [
+  { mode: 'voice', icon: 'mic', title: 'Record a voice note', subtitle: 'Say what needs doing' },
+  {
+    mode: 'measure',
+    icon: 'maximize-2',
+    title: 'Add a measurement',
+    subtitle: 'Areas, lengths and counts',
+  },
+  { mode: 'photo', icon: 'camera', title: 'Take photos', subtitle: 'Show the condition' },
+] as const;
+
+export function GenerationPromptSheet({
+  generation,
+}: {
+  generation: EstimateGeneration;
+}): ReactNode {
+  const { prompt, closePrompt, startRequest } = generation;
+  const project = useProject();
+  const captures = useProjectChildren('captures', project.id);
+  const notice = <UnreadyCapturesNotice captures={listAnalysisMedia(captures)} />;
+  const startWithoutCarryOver = (): void => startRequest({ shouldCarryOver: false });
+
+  if (prompt === 'no_captures') {
+    return (
+      <Sheet
+        title="Nothing to work from yet"
+        subtitle="Add a voice note, a measurement or photos first."
+        onClose={closePrompt}
+      >
+        {notice}
+        <RowGroup>
+          {CAPTURE_ACTIONS.map(({ mode, ...rowProps }) => (
+            <ListRow
+              key={mode}
+              {...rowProps}
+              onPress={() => {
+                closePrompt();
+                router.push({ pathname: '/capture', params: { projectId: project.id, mode } });
+              }}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    );
+  }
+  if (prompt === 'carry_over') {
+    return (
+      <Sheet
+        title="Keep your changes?"
+        subtitle="This version stays as it is."
+        onClose={closePrompt}
+      >
+        <AppText color="textSecondary">
+          The new version can keep the lines you added or edited, your answers, and the tax,
+          discount and deposit. Your lines replace the matching AI lines, so nothing is billed
+          twice.
+        </AppText>
+        {notice}
+        <ActionButton
+          label="Keep my changes"
+          onPress={() => startRequest({ shouldCarryOver: true })}
+        />
+        <ActionButton label="Start fresh" variant="secondary" onPress={startWithoutCarryOver} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="Generate now?"
+      subtitle="The estimate uses only the captures that are ready."
+      onClose={closePrompt}
+    >
+      {notice}
+      <ActionButton label="Generate now" onPress={startWithoutCarryOver} />
+      <ActionButton label="Wait" variant="secondary" onPress={closePrompt} />
+    </Sheet>
+  );
+}

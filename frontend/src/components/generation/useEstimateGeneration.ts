@@ -1,0 +1,90 @@
+import {
+  getCaptureReadiness,
+  hasAnalyzableContent,
+  isMemberAuthored,
+  listAnalysisMedia,
+  type Estimate,
+} from '@gablebid/domain';
+import { useState } from 'react';
+
+import { useAiRequest, type AiRequestStatus } from '@/hooks/useAiRequest';
+import { useIsAiAvailable } from '@/hooks/usePlanStatus';
+import { useProject } from '@/hooks/useProject';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import type { RootState } from '@/store/createStore';
+import { selectDocuments } from '@/store/documentSelectors';
+import { selectIsScopeLoading } from '@/store/syncSelectors';
+
+const SOURCE_COLLECTIONS = ['captures', 'measurements', 'findings', 'lineItems'] as const;
+
+/** What the member must resolve before generation starts. */
+type GenerationPrompt = 'no_captures' | 'carry_over' | 'unready_captures';
+
+export interface EstimateGeneration {
+  /** Starts at once, or opens a prompt that `EstimateGenerationStatus` renders. */
+  generate: () => void;
+  isDisabled: boolean;
+  isRunning: boolean;
+  request: AiRequestStatus;
+  prompt: GenerationPrompt | null;
+  closePrompt: () => void;
+  startRequest: (options: { shouldCarryOver: boolean }) => void;
+}
+
+function selectPrompt(
+  state: RootState,
+  projectId: string,
+  estimate: Estimate | null,
+): GenerationPrompt | null {
+  const media = listAnalysisMedia(selectDocuments(state, 'captures', projectId));
+  const hasSources =
+    media.some(hasAnalyzableContent) ||
+    selectDocuments(state, 'measurements', projectId).length > 0 ||
+    selectDocuments(state, 'findings', projectId).length > 0;
+  if (!hasSources) return 'no_captures';
+
+  const lineItems = selectDocuments(state, 'lineItems', projectId).filter(
+    ({ estimateId }) => estimateId === estimate?.id,
+  );
+  if (estimate && lineItems.some(isMemberAuthored)) return 'carry_over';
+  return media.every((capture) => getCaptureReadiness(capture) === 'ready')
+    ? null
+    : 'unready_captures';
+}
+
+/** Generates the open project's next estimate version. `currentEstimate` is the version on screen. */
+export function useEstimateGeneration(currentEstimate: Estimate | null): EstimateGeneration {
+  const { id: projectId } = useProject();
+  const store = useAppStore();
+  const request = useAiRequest('generateEstimate', projectId);
+  const isAiAvailable = useIsAiAvailable();
+  const isLoading = useAppSelector((state) =>
+    SOURCE_COLLECTIONS.some((collection) =>
+      selectIsScopeLoading(state, { collection, scopeId: projectId }),
+    ),
+  );
+  const [prompt, setPrompt] = useState<GenerationPrompt | null>(null);
+  const isRunning = request.state === 'running';
+
+  function startRequest({ shouldCarryOver }: { shouldCarryOver: boolean }): void {
+    setPrompt(null);
+    request.start({ previousEstimateId: currentEstimate?.id ?? null, shouldCarryOver });
+  }
+
+  function generateEstimate(): void {
+    // Read on demand: a subscription to the lines would re-render the editor on every edit.
+    const requiredPrompt = selectPrompt(store.getState(), projectId, currentEstimate);
+    if (requiredPrompt) setPrompt(requiredPrompt);
+    else startRequest({ shouldCarryOver: false });
+  }
+
+  return {
+    generate: generateEstimate,
+    isDisabled: !isAiAvailable || isLoading || isRunning,
+    isRunning,
+    request,
+    prompt,
+    closePrompt: () => setPrompt(null),
+    startRequest,
+  };
+}
