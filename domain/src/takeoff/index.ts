@@ -1,1 +1,13 @@
+export * from './assemblies';
+export type { Assembly } from './assembly';
+export * from './calculateTakeoff';
+export type { ScopeChanges } from './editing/compareTakeoffs';
+export * from './editing/recalculateLines';
+export * from './inputs/convertMeasurement';
+export {
+  DIMENSION_UNITS,
+  type InputDefinition,
+  type InputDimension,
+} from './inputs/inputDefinition';
+export * from './listAssemblyLines';
 export * from './types';

@@ -15,6 +15,8 @@ export interface ScopeItem {
   id?: string;
   assemblyId: string;
   inputs: Record<string, InputValue>;
+  /** The inputs as the AI produced them; absent on a template. A difference from `inputs` is a member's edit. */
+  generatedInputs?: Record<string, InputValue>;
   inputSources?: Record<string, InputSource>;
   section?: string | null;
   /** The main material as named on site, such as "Architectural shingles". */
@@ -23,6 +25,10 @@ export interface ScopeItem {
   wastePct?: number | null;
   /** Overrides the main material's demand per purchase unit. */
   coverage?: number | null;
+  /** An add-on outside the total. Its materials are rounded apart from those of the required work. */
+  isOptional?: boolean;
+  /** The `lineKey` of each material that is not summed with other scope items. */
+  separateLineKeys?: string[];
 }
 
 export interface StoredScopeItem extends ScopeItem {
@@ -55,6 +61,8 @@ export interface MissingInput {
   assemblyId: string;
   inputName: string;
   question: string;
+  /** Why the given value cannot be used; absent when no value was given. */
+  reason?: string;
 }
 
 export interface Takeoff {

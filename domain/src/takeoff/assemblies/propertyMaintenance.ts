@@ -1,0 +1,88 @@
+import { defineAssembly } from '../assembly';
+import { defineCount, defineInput, PROMINENT, REQUIRED } from '../inputs/inputDefinition';
+
+const LAWN_SERVICE_NAMES = ['visitCount', 'seedArea', 'fertilizerArea'] as const;
+
+const gutterCleaning = defineAssembly({
+  id: 'gutter_cleaning',
+  trade: 'property_maintenance',
+  label: 'Gutter cleaning',
+  description: 'Clean out gutters and flush downspouts',
+  inputs: [
+    defineInput('gutterLength', 'Gutter length', 'length', REQUIRED),
+    defineCount('downspoutCount', 'downspouts', PROMINENT),
+  ],
+  tasks: [
+    { key: 'clean', description: 'Clean gutters', unit: 'lf', demand: 'gutterLength' },
+    { key: 'flush', description: 'Flush downspouts', unit: 'each', demand: 'downspoutCount' },
+  ],
+  materials: [],
+});
+
+const lawnCare = defineAssembly({
+  id: 'lawn_care',
+  trade: 'property_maintenance',
+  label: 'Lawn care',
+  description: 'Mowing, aeration with overseeding, and fertilizer',
+  inputs: [
+    defineInput('lawnArea', 'Lawn area', 'area', REQUIRED),
+    defineCount('visitCount', 'mowing visits', PROMINENT),
+    defineInput('seedArea', 'Area to seed', 'area', PROMINENT),
+    defineInput('fertilizerArea', 'Area to fertilize', 'area', PROMINENT),
+    defineInput('nitrogenPercent', 'Nitrogen content', 'percent', {
+      defaultValue: 24,
+      range: [1, 100],
+    }),
+  ],
+  findProblem: (inputs) =>
+    LAWN_SERVICE_NAMES.some((name) => inputs.getNumber(name) > 0)
+      ? null
+      : { inputName: 'visitCount', reason: 'Enter visits, or an area to seed or fertilize.' },
+  tasks: [
+    {
+      key: 'mow',
+      description: 'Mow lawn',
+      unit: 'visit',
+      demand(inputs) {
+        const visits = inputs.getTerm('visitCount');
+        return { ...visits, text: `${visits.text} for ${inputs.getTerm('lawnArea').text}` };
+      },
+    },
+    {
+      key: 'overseed',
+      description: 'Aerate and overseed',
+      unit: 'sqft',
+      demand: 'seedArea',
+      includes: ['seed'],
+    },
+    {
+      key: 'fertilize',
+      description: 'Fertilize lawn',
+      unit: 'sqft',
+      demand: 'fertilizerArea',
+      includes: ['fertilizer'],
+    },
+  ],
+  materials: [
+    {
+      key: 'seed',
+      description: 'Fescue seed',
+      unit: 'lb',
+      demand: 'seedArea',
+      coverage: 250,
+      demandUnit: 'sqft',
+      main: { noun: 'seed' },
+    },
+    {
+      key: 'fertilizer',
+      description: 'Fertilizer',
+      unit: 'lb',
+      demand: 'fertilizerArea',
+      // Applies 1 lb of nitrogen per 1,000 sqft.
+      coverage: (inputs) => 10 * inputs.getNumber('nitrogenPercent'),
+      demandUnit: 'sqft',
+    },
+  ],
+});
+
+export const PROPERTY_MAINTENANCE_ASSEMBLIES = [gutterCleaning, lawnCare];

@@ -1,0 +1,35 @@
+import type { MaterialRule } from '../assembly';
+import { defineFlag } from '../inputs/inputDefinition';
+
+export const DIAGONAL_INPUT = defineFlag('isDiagonal', 'Diagonal layout', false);
+
+export const INSTALLED_TILE_KEYS = ['tile', 'thinset', 'grout'];
+
+export function defineTileMaterials<Name extends string>(
+  description: string,
+  areaName: Name,
+  backerBoardFlagName: Name,
+): MaterialRule<Name | 'isDiagonal'>[] {
+  const byArea = { demand: areaName, demandUnit: 'sqft' } as const;
+  return [
+    {
+      ...byArea,
+      key: 'tile',
+      description,
+      unit: 'sqft',
+      wastePct: (inputs) => (inputs.getFlag('isDiagonal') ? 15 : 10),
+      main: { noun: description.toLowerCase(), nounPattern: /\btile/i, packageUnit: 'box' },
+    },
+    { ...byArea, key: 'thinset', description: 'Thinset', unit: 'bag', coverage: 65 },
+    { ...byArea, key: 'grout', description: 'Grout', unit: 'bag', coverage: 150 },
+    {
+      ...byArea,
+      key: 'backerBoard',
+      description: 'Backer board',
+      unit: 'sheet',
+      when: backerBoardFlagName,
+      coverage: 15,
+      wastePct: 10,
+    },
+  ];
+}

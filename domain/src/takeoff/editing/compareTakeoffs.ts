@@ -1,0 +1,59 @@
+import { compact, isEqual, mapValues, union } from 'es-toolkit';
+
+import type { LineItem } from '../../estimates';
+import { calculateTakeoff } from '../calculateTakeoff';
+import type { StoredScopeItem } from '../types';
+import { pairLines, type LinePair, type LinePairing } from './pairLines';
+
+/** New or changed scope items by id; null removes one. */
+export type ScopeChanges = Record<string, StoredScopeItem | null>;
+
+export interface ScopeEdit {
+  scopeItems: Record<string, StoredScopeItem>;
+  scopeChanges: ScopeChanges;
+  lineItems: readonly LineItem[];
+}
+
+/** An edited or deleted line cannot take part in a sum, so `scopeItem` keeps that material apart. */
+function separateFromFixedLines(
+  scopeItem: StoredScopeItem,
+  { pairs, obsoleteLines }: LinePairing,
+): StoredScopeItem {
+  const { id, separateLineKeys = [] } = scopeItem;
+  const isJoining = ({ before, after }: LinePair): boolean =>
+    after.kind === 'material' &&
+    after.contributorIds.includes(id) &&
+    before?.contributorIds.includes(id) === false;
+  const isFixed = ({ after, lineItem }: LinePair): boolean =>
+    !lineItem ||
+    lineItem.edited ||
+    obsoleteLines.some(
+      (line) => line.edited && line.scopeItemId === id && line.lineKey === after.lineKey,
+    );
+  const lineKeys = pairs
+    .filter((pair) => isJoining(pair) && isFixed(pair))
+    .map(({ after }) => after.lineKey);
+  return lineKeys.length > 0
+    ? { ...scopeItem, separateLineKeys: union(separateLineKeys, lineKeys) }
+    : scopeItem;
+}
+
+/** Calculates the takeoff before and after an edit, and pairs their lines with the estimate's. */
+export function compareTakeoffs({
+  scopeItems,
+  scopeChanges,
+  lineItems,
+}: ScopeEdit): LinePairing & { scopeChanges: ScopeChanges } {
+  const beforeLines = calculateTakeoff(Object.values(scopeItems)).lines;
+  function pairAfter(changes: ScopeChanges): LinePairing {
+    const { lines } = calculateTakeoff(compact(Object.values({ ...scopeItems, ...changes })));
+    return pairLines(beforeLines, lines, lineItems);
+  }
+  const pairing = pairAfter(scopeChanges);
+  const separatedChanges = mapValues(
+    scopeChanges,
+    (scopeItem) => scopeItem && separateFromFixedLines(scopeItem, pairing),
+  );
+  if (isEqual(separatedChanges, scopeChanges)) return { ...pairing, scopeChanges };
+  return { ...pairAfter(separatedChanges), scopeChanges: separatedChanges };
+}

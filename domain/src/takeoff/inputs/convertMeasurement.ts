@@ -1,0 +1,16 @@
+import { DIMENSION_UNITS, type InputDimension } from './inputDefinition';
+import type { Measurement } from '../../captures';
+import { getUnitFactor } from '../../units';
+
+const MEASURED_DIMENSIONS: InputDimension[] = ['area', 'length', 'inches'];
+
+/** Converts a measurement into the unit of `dimension`. Returns null when it measures another thing. */
+export function convertMeasurement(
+  { value, unit }: Pick<Measurement, 'value' | 'unit'>,
+  dimension: InputDimension,
+): number | null {
+  if (unit === 'count') return dimension === 'count' ? value : null;
+  const targetUnit = MEASURED_DIMENSIONS.includes(dimension) && DIMENSION_UNITS[dimension];
+  const factor = targetUnit ? getUnitFactor(unit, targetUnit) : null;
+  return factor === null ? null : value * factor;
+}

@@ -1,0 +1,47 @@
+import type { Assembly, InputProblem } from '../assembly';
+import type { ScopeItem } from '../types';
+import { defineInput, type InputDefinition } from './inputDefinition';
+import { createInputReader } from './inputReader';
+import { validateInput } from './validateInput';
+
+export const OVERRIDE_DEFINITIONS: InputDefinition<'wastePct' | 'coverage'>[] = [
+  defineInput('wastePct', 'Waste', 'percent', {
+    question: 'How much waste should be added?',
+    range: [0, 100],
+  }),
+  defineInput('coverage', 'Coverage', 'area', {
+    question: 'How much does one package cover?',
+    allowsZero: false,
+  }),
+];
+
+/** Returns the scope item with canonical inputs. It can be calculated when `problems` is empty. */
+export function validateScopeItem(
+  assembly: Assembly,
+  rawScopeItem: ScopeItem,
+): { scopeItem: ScopeItem; problems: InputProblem[] } {
+  const scopeItem: ScopeItem = { ...rawScopeItem, inputs: { ...rawScopeItem.inputs } };
+  const reader = createInputReader(assembly.inputs, scopeItem);
+  const problems: InputProblem[] = [];
+
+  for (const definition of assembly.inputs) {
+    const { name, isRequired, alternativeName = name } = definition;
+    const value = scopeItem.inputs[name] ?? null;
+    if (value !== null) {
+      const result = validateInput(value, definition);
+      if ('error' in result) problems.push({ inputName: name, reason: result.error });
+      else scopeItem.inputs[name] = result.value;
+    } else if (isRequired && !reader.has(name) && !reader.has(alternativeName)) {
+      problems.push({ inputName: name });
+    }
+  }
+  for (const definition of OVERRIDE_DEFINITIONS) {
+    const value = scopeItem[definition.name] ?? null;
+    const result = value === null ? null : validateInput(value, definition);
+    if (result && 'error' in result)
+      problems.push({ inputName: definition.name, reason: result.error });
+  }
+
+  const conflict = problems.length === 0 ? assembly.findProblem?.(reader) : null;
+  return { scopeItem, problems: conflict ? [conflict] : problems };
+}

@@ -1,0 +1,51 @@
+import { pick, sortBy, sumBy, uniq } from 'es-toolkit';
+
+import { roundQuantity } from '../../units';
+import type { TakeoffLine } from '../types';
+import type { LineDemand } from './expandScopeItem';
+import { formatFormula } from './formatFormula';
+
+/** The section of a line that serves several sections. */
+export const SHARED_SECTION = 'Whole job';
+
+export interface CalculatedLine extends TakeoffLine {
+  /** Identifies a summed line even when the scope items that contribute to it change. */
+  groupKey: string;
+  /** The ids of the scope items that contribute to the line. `scopeItemId` is the lowest. */
+  contributorIds: string[];
+  isOptional: boolean;
+}
+
+/** Sums a group of demands and rounds once. Returns null for an empty group. */
+export function buildLine(groupKey: string, demands: LineDemand[]): CalculatedLine | null {
+  // Stored scope items are an unordered map, so a line's identity cannot depend on their order.
+  const [owner, ...others] = sortBy(demands, [({ scopeItemId }) => scopeItemId ?? '']);
+  if (!owner) return null;
+  const unroundedQty = owner.isOncePerEstimate
+    ? 1
+    : sumBy([owner, ...others], ({ amount }) => amount.value);
+  const qty = roundQuantity({ qty: unroundedQty, unit: owner.unit }, owner.kind);
+  return {
+    ...pick(owner, [
+      'description',
+      'trade',
+      'kind',
+      'unit',
+      'coverage',
+      'scopeItemId',
+      'lineKey',
+      'includedLineKeys',
+    ]),
+    qty,
+    unroundedQty,
+    formula: formatFormula([owner, ...others], unroundedQty, qty),
+    section: others.every(({ section }) => section === owner.section)
+      ? owner.section
+      : SHARED_SECTION,
+    sourceCaptureIds: uniq([owner, ...others].flatMap(({ sourceCaptureIds }) => sourceCaptureIds)),
+    isEstimated: demands.some(({ isEstimated }) => isEstimated),
+    groupKey,
+    contributorIds: demands.flatMap(({ scopeItemId }) => scopeItemId ?? []),
+    isOptional: owner.scopeItem.isOptional ?? false,
+  };
+}

@@ -1,0 +1,83 @@
+import { sumBy } from 'es-toolkit';
+
+import { formatCount, formatNumber } from '../numbers';
+import { roundQuantity } from '../units';
+
+export const SQFT_PER_SQUARE = 100;
+
+/** A number with the words that explain it, so that a formula cannot disagree with its result. */
+export interface Term {
+  value: number;
+  text: string;
+  /** The outermost operation in `text`; absent when `text` states `value` itself. */
+  operation?: 'sum' | 'product';
+}
+
+function roundForDisplay(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+export function formatAmount(value: number): string {
+  return formatNumber(value < 1 ? value : roundForDisplay(value));
+}
+
+export function createTerm(value: number, suffix = ''): Term {
+  return { value, text: `${formatAmount(value)} ${suffix}`.trimEnd() };
+}
+
+export function formatOperand({ text, operation }: Term): string {
+  return operation === 'sum' ? `(${text})` : text;
+}
+
+export function addTerms(...terms: Term[]): Term {
+  const addends = terms.filter(({ value }) => value !== 0);
+  if (addends.length <= 1) return addends[0] ?? createTerm(0);
+  return {
+    value: sumBy(addends, ({ value }) => value),
+    text: addends.map(({ text }) => text).join(' + '),
+    operation: 'sum',
+  };
+}
+
+export function subtractTerms(minuend: Term, ...terms: Term[]): Term {
+  const subtrahends = terms.filter(({ value }) => value !== 0);
+  if (subtrahends.length === 0) return minuend;
+  return {
+    value: minuend.value - sumBy(subtrahends, ({ value }) => value),
+    text: [minuend.text, ...subtrahends.map(formatOperand)].join(' − '),
+    operation: 'sum',
+  };
+}
+
+export function multiplyTerms(...factors: Term[]): Term {
+  return {
+    value: factors.reduce((product, { value }) => product * value, 1),
+    text: factors.map(formatOperand).join(' × '),
+    operation: 'product',
+  };
+}
+
+export function scaleTerm(term: Term, factor: number, suffix?: string): Term {
+  return multiplyTerms(term, createTerm(factor, suffix));
+}
+
+export function divideTerm(term: Term, divisor: number, suffix: string): Term {
+  return {
+    value: term.value / divisor,
+    text: `${formatOperand(term)} ÷ ${createTerm(divisor, suffix).text}`,
+    operation: 'product',
+  };
+}
+
+export function convertToSquares(area: Term): Term {
+  const value = area.value / SQFT_PER_SQUARE;
+  return { value, text: formatCount(roundForDisplay(value), 'square') };
+}
+
+export function roundUp(value: number): number {
+  return roundQuantity({ qty: value, unit: 'each' }, 'material');
+}
+
+export function roundUpTerm({ value, text }: Term): Term {
+  return { value: roundUp(value), text: `${text}, rounded up`, operation: 'sum' };
+}
