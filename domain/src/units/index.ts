@@ -1,1 +1,4 @@
+export * from './convertUnit';
+export * from './parseUnit';
 export * from './quantity';
+export * from './roundQuantity';

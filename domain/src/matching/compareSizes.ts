@@ -1,0 +1,49 @@
+import type { Size } from './parsing/extractSizes';
+import { DEFAULT_SIZES } from './vocabulary/sizeUnits';
+
+export interface SizeComparison {
+  matchCount: number;
+  /** Sizes of the item that the line does not state. */
+  extraCount: number;
+  /** True when the item is one tier of a price ("up to 30 ft") and the line states no tier. */
+  hasUnconfirmedTier: boolean;
+}
+
+const TOLERANCE = 1e-6;
+
+function areComparable(first: Size, second: Size): boolean {
+  if (first.dimension === second.dimension) return true;
+  const statedDimension = first.dimension ?? second.dimension ?? '';
+  return (!first.dimension || !second.dimension) && !(statedDimension in DEFAULT_SIZES);
+}
+
+function containsSize(itemSize: Size, lineSize: Size): boolean {
+  const factor = itemSize.dimension && lineSize.dimension ? lineSize.scale / itemSize.scale : 1;
+  return (
+    areComparable(itemSize, lineSize) &&
+    lineSize.min * factor >= itemSize.min - TOLERANCE &&
+    lineSize.max * factor <= itemSize.max + TOLERANCE
+  );
+}
+
+function isTier({ min, max, dimension }: Size): boolean {
+  return min !== max || min !== (DEFAULT_SIZES[dimension ?? ''] ?? min);
+}
+
+/** Returns null when both names are left with different sizes of one dimension. */
+export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparison | null {
+  const extraSizes = [...itemSizes];
+  const missingSizes: Size[] = [];
+  for (const lineSize of lineSizes) {
+    const index = extraSizes.findIndex((itemSize) => containsSize(itemSize, lineSize));
+    if (index >= 0) extraSizes.splice(index, 1);
+    else missingSizes.push(lineSize);
+  }
+  if (missingSizes.some((missing) => extraSizes.some((extra) => areComparable(missing, extra))))
+    return null;
+  return {
+    matchCount: itemSizes.length - extraSizes.length,
+    extraCount: extraSizes.length,
+    hasUnconfirmedTier: extraSizes.some(isTier),
+  };
+}

@@ -1,0 +1,56 @@
+import { once } from 'es-toolkit';
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { getKnownWords } from './lexicon';
+
+const MIN_CORRECTED_LENGTH = 5;
+
+/** Shorter words that differ by one consonant are usually both real: "batten" and "batter". */
+const MIN_SUBSTITUTION_LENGTH = 8;
+
+const getWordIndex = once(() =>
+  SearchableMap.from([...getKnownWords()].map((word) => [word, true])),
+);
+
+/** The words that `word` may be an inflection of: "trimming" gives "trim", "scraped" gives "scrape". */
+export function listStems(word: string): string[] {
+  const stem = word.replace(/(ing|ed)$/, '');
+  if (stem === word || stem.length < 3) return [];
+  return /(.)\1$/.test(stem) ? [stem, stem.slice(0, -1)] : [`${stem}e`, stem];
+}
+
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+function extractConsonants(word: string): string {
+  return word.replace(/(.)\1/g, '$1').replace(/[aeiouy]/g, '');
+}
+
+/** Accepts a dropped or added letter, swapped letters and wrong vowels. */
+function isLikelyTypo(word: string, knownWord: string, editDistance: number): boolean {
+  if (word[0] !== knownWord[0] || knownWord.length < MIN_CORRECTED_LENGTH) return false;
+  if (sortLetters(word) === sortLetters(knownWord)) return true;
+  const isLong = word.length >= MIN_SUBSTITUTION_LENGTH;
+  const hasSameConsonants = extractConsonants(word) === extractConsonants(knownWord);
+  if (editDistance > 1) return isLong && hasSameConsonants;
+  return word.length !== knownWord.length || hasSameConsonants || isLong;
+}
+
+/** The vocabulary word that `word` inflects or misspells, or else `word` itself. */
+export function correctWord(word: string): string {
+  const knownWords = getKnownWords();
+  if (word.length < MIN_CORRECTED_LENGTH || knownWords.has(word) || /\d/.test(word)) return word;
+  const forms = [word, ...listStems(word)];
+  const knownStem = forms.find((form) => knownWords.has(form));
+  if (knownStem) return knownStem;
+
+  const [correction] = forms.flatMap((form) =>
+    [...getWordIndex().fuzzyGet(form, 2)]
+      .filter(([knownWord, [, editDistance]]) => isLikelyTypo(form, knownWord, editDistance))
+      .map(([knownWord]) => knownWord)
+      // A dropped letter is the most common typo, so the longest candidate is the most likely.
+      .sort((first, second) => second.length - first.length),
+  );
+  return correction ?? word;
+}

@@ -1,0 +1,63 @@
+import type { LineKind } from '../estimates';
+import { parseUnit } from '../units';
+import type { ParsedName } from './parsing/parseName';
+import { COATINGS, FLAT_CHARGES } from './vocabulary/termRoles';
+
+/**
+ * What a line or a price covers. `work` names an action and is silent on material; `unstated` is a
+ * bare noun such as "Headwall flashing".
+ */
+export type PriceScope =
+  'material' | 'laborOnly' | 'work' | 'installed' | 'flatCharge' | 'unstated';
+
+const WORK_UNITS = ['hour', 'day', 'visit', 'job'];
+
+/** For each scope of a line, the scopes of the items that may price it. */
+export const COMPATIBLE_SCOPES: Record<PriceScope, PriceScope[]> = {
+  material: ['material', 'unstated'],
+  laborOnly: ['laborOnly', 'work'],
+  work: ['laborOnly', 'work', 'installed', 'unstated'],
+  installed: ['work', 'installed', 'unstated'],
+  flatCharge: ['flatCharge'],
+  // A material named after an action, such as "Repair kit", reads as work in the price book too.
+  unstated: ['material', 'unstated', 'work'],
+};
+
+export function isWorkScope(scope: PriceScope): boolean {
+  return scope !== 'material' && scope !== 'unstated';
+}
+
+/** The scope that a name states in words, which outranks its kind. */
+function findStatedScope({ segments, scopeMarkers }: ParsedName): PriceScope | undefined {
+  const ids = segments.flat().map(({ id }) => id);
+  const hasLabor = scopeMarkers.includes('labor');
+  const hasMaterial = scopeMarkers.includes('material');
+  if (scopeMarkers.includes('installed')) return hasLabor ? 'laborOnly' : 'installed';
+  if (hasMaterial && (hasLabor || ids.includes('install'))) return 'installed';
+  if (ids.some((id) => FLAT_CHARGES.includes(id)) && !ids.includes('install')) return 'flatCharge';
+  if (hasLabor) return 'laborOnly';
+  return hasMaterial ? 'material' : undefined;
+}
+
+function hasAction({ segments, categoryTerms }: ParsedName): boolean {
+  return [categoryTerms, ...segments].some((terms) => terms.some(({ type }) => type === 'action'));
+}
+
+export function inferLineScope(name: ParsedName, kind: LineKind): PriceScope {
+  const statedScope = findStatedScope(name);
+  if (statedScope === 'flatCharge') return statedScope;
+  if (kind === 'material') return hasAction(name) ? 'unstated' : 'material';
+  return statedScope === 'laborOnly' || statedScope === 'installed' ? statedScope : 'work';
+}
+
+export function inferItemScope(name: ParsedName, unit: string, kind?: LineKind | null): PriceScope {
+  const statedScope = findStatedScope(name);
+  if (statedScope) return statedScope;
+  if (kind === 'task' || hasAction(name) || WORK_UNITS.includes(unit)) return 'work';
+  const { category, sizes } = parseUnit(unit);
+  if (kind === 'material' || category === 'package' || 'liquid' in sizes) return 'material';
+  const hasCoating = [name.categoryTerms, ...name.segments]
+    .flat()
+    .some(({ id }) => COATINGS.includes(id));
+  return hasCoating && ('area' in sizes || 'length' in sizes) ? 'work' : 'unstated';
+}

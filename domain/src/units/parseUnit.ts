@@ -1,0 +1,75 @@
+import { mapValues, memoize, once } from 'es-toolkit';
+
+import { formatNumber, parseDecimal } from '../numbers';
+import { COUNTED_NOUNS, MEASURED_UNITS, PACKAGE_UNITS, type UnitSizes } from './unitVocabulary';
+
+export interface Unit {
+  name: string;
+  sizes: UnitSizes;
+  category: 'measured' | 'package' | 'countedNoun' | 'unknown';
+}
+
+/** A quantity, a unit and optionally a package: "1,000 sqft", "5 gal", "50 lb bag". */
+const MULTIPLE_PATTERN = /^(\d[\d,.]*)(k\b)?[\s-]*(\D.*)$/;
+
+function buildSpellingKey(spelling: string): string {
+  return spelling
+    .replace(/f(oo|ee)t/, 'ft')
+    .replace('yard', 'yd')
+    .replace(/[\s.^()_-]/g, '');
+}
+
+const getUnitsBySpelling = once(() => {
+  const units = new Map<string, Unit>();
+  for (const name of COUNTED_NOUNS.split(/,\s+/)) {
+    units.set(name, { name, sizes: { count: 1 }, category: 'countedNoun' });
+  }
+  for (const [name, definition] of Object.entries({ ...MEASURED_UNITS, ...PACKAGE_UNITS })) {
+    const sizes = definition.sizes ?? { [name]: 1 };
+    const category = name in PACKAGE_UNITS ? 'package' : 'measured';
+    for (const spelling of [name, ...definition.spellings.split(', ')]) {
+      units.set(buildSpellingKey(spelling), { name, sizes, category });
+    }
+  }
+  return units;
+});
+
+function findUnit(text: string): Unit | undefined {
+  const units = getUnitsBySpelling();
+  const key = buildSpellingKey(text);
+  return units.get(key) ?? units.get(key.replace(/s$/, '')) ?? units.get(key.replace(/es$/, ''));
+}
+
+function parseMultiple(text: string): Unit | undefined {
+  const [, digits = '', thousandsSuffix, unitText = ''] = MULTIPLE_PATTERN.exec(text) ?? [];
+  const multiplier = (parseDecimal(digits) ?? 0) * (thousandsSuffix ? 1000 : 1);
+  const words = unitText.split(' ');
+  const lastUnit = words.length > 1 ? findUnit(words.at(-1) ?? '') : undefined;
+  const container =
+    lastUnit?.category === 'package' || lastUnit?.name === 'piece' ? lastUnit : null;
+  const unit = findUnit(container ? words.slice(0, -1).join(' ') : unitText);
+  if (!unit || multiplier <= 0) return undefined;
+  if (multiplier === 1 && !container) return unit;
+  return {
+    name: [formatNumber(multiplier), unit.name, container?.name].filter(Boolean).join(' '),
+    sizes: { ...mapValues(unit.sizes, (size) => size * multiplier), ...container?.sizes },
+    category: (container ?? unit).category,
+  };
+}
+
+/** Reads a unit as a price book writes it. An unknown unit converts only to itself. */
+export const parseUnit = memoize((text: string): Unit => {
+  const name = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^(\$? ?(per |\/ ?))+/, '');
+  const sizes = { [`unknown ${name}`]: 1 };
+  return findUnit(name) ?? parseMultiple(name) ?? { name, sizes, category: 'unknown' };
+});
+
+/** The standard spelling of a unit: "SQ" is "square", "ft²" is "sqft", "per tree" is "tree". */
+export function normalizeUnit(text: string): string {
+  return parseUnit(text).name;
+}
