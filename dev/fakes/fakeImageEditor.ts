@@ -1,7 +1,102 @@
-import type { ImageEditor } from '@gablebid/backend/src/adapters/imageEditor';
+import { createHash } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+
+import type { ImageEditor, ImageEditRequest } from '@gablebid/backend/src/adapters/imageEditor';
 import type { Settings } from '@gablebid/backend/src/settings';
+import { measureShading } from '@gablebid/backend/src/visualizations/images/measureShading';
+import {
+  openRawImage,
+  readGrayImage,
+  readRgbImage,
+  type RawImage,
+} from '@gablebid/backend/src/visualizations/images/rawImage';
+import { recolorArea } from '@gablebid/backend/src/visualizations/images/recolor';
+import { AppError } from '@gablebid/domain';
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
-export function createFakeImageEditor(_settings: Settings): ImageEditor {
-  return { editImage: ({ png, prompt }) => sharp(png).modulate({ hue: prompt.length }).toBuffer() };
+const SLOW_DELAY_MS = 5000;
+
+/** The RGB distance from the dominant color at which a pixel no longer belongs to the surface. */
+const MAX_COLOR_DISTANCE = 80;
+
+/** Selects pixels like the dominant color of the part of the photo where the surface usually is. */
+async function estimateSurfaceMask(photo: RawImage, prompt: string): Promise<RawImage> {
+  const [width, height] = [Math.floor(photo.width / 3), Math.floor(photo.height / 5)];
+  const isGround = /only the (floor|landscaping)/.test(prompt);
+  const upperRowIndex = prompt.includes('only the roof') ? 1 : 2;
+  const region = { left: width, top: height * (isGround ? 4 : upperRowIndex), width, height };
+  const { dominant } = await openRawImage(
+    await readRgbImage(openRawImage(photo).extract(region)),
+  ).stats();
+  const data = Buffer.alloc(photo.width * photo.height);
+  for (let index = 0; index < data.length; index += 1) {
+    const distance = Math.hypot(
+      photo.data.readUInt8(index * 3) - dominant.r,
+      photo.data.readUInt8(index * 3 + 1) - dominant.g,
+      photo.data.readUInt8(index * 3 + 2) - dominant.b,
+    );
+    data[index] = clamp((MAX_COLOR_DISTANCE - distance) * 10, 0, 255);
+  }
+  return { ...photo, data, channels: 1 };
+}
+
+/** Paints the prompt's color. Any other choice adds lines whose layout is derived from the prompt. */
+async function paintPrompt({
+  png,
+  maskPng,
+  width,
+  height,
+  prompt,
+}: ImageEditRequest): Promise<Buffer> {
+  const digest = createHash('sha256').update(prompt).digest();
+  const hex = /\((#[\dA-F]{6})\)/.exec(prompt)?.[1] ?? `#${digest.toString('hex', 0, 3)}`;
+  const lineOpacity = /Style:|Material: (?!Paint)|Finish: (?!Matte)/.test(prompt) ? 0.4 : 0;
+  const lines = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <pattern id="lines" width="${12 + (digest.readUInt8(3) % 60)}" height="${8 + (digest.readUInt8(4) % 30)}" patternUnits="userSpaceOnUse">
+      <path d="M0 99V0H99" fill="none" stroke="black" stroke-width="3"/>
+    </pattern>
+    <rect width="100%" height="100%" fill="url(#lines)" opacity="${lineOpacity}"/>
+  </svg>`;
+  const photo = await readRgbImage(sharp(png));
+  const linedPhoto = await readRgbImage(
+    sharp(
+      await sharp(png)
+        .composite([{ input: Buffer.from(lines) }])
+        .jpeg({ quality: 95 })
+        .toBuffer(),
+    ),
+  );
+  const mask = await (maskPng ? readGrayImage(sharp(maskPng)) : estimateSurfaceMask(photo, prompt));
+  const shading = await measureShading(linedPhoto, mask);
+  return openRawImage(recolorArea({ ...shading, photo }, { hex, sheen: 0 }))
+    .jpeg({ quality: 95 })
+    .toBuffer();
+}
+
+/**
+ * Mode `slow` delays every image, and `fail-one` fails the second variant of a request, so that its
+ * Retry succeeds. FAKE_IMAGE_EDITOR_MODE sets a mode for all requests; `#slow` or `#fail-one` in a
+ * request's description sets it for that request.
+ */
+export function createFakeImageEditor(settings: Settings): ImageEditor {
+  // The variants of one request share its signal.
+  const callCounts = new WeakMap<AbortSignal, number>();
+  return {
+    async editImage(request) {
+      const { prompt, signal } = request;
+      const hasMode = (mode: 'slow' | 'fail-one'): boolean =>
+        settings.FAKE_IMAGE_EDITOR_MODE === mode || prompt.includes(`#${mode}`);
+      const callCount = (callCounts.get(signal) ?? 0) + 1;
+      callCounts.set(signal, callCount);
+      if (hasMode('fail-one') && callCount === 2) {
+        throw new AppError('model_unavailable', 'The fake image editor is in mode fail-one.');
+      }
+      const [image] = await Promise.all([
+        paintPrompt(request),
+        setTimeout(hasMode('slow') ? SLOW_DELAY_MS : 0, null, { signal }),
+      ]);
+      return image;
+    },
+  };
 }

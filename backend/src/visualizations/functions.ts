@@ -1,5 +1,52 @@
-import type { BackendContext, FunctionGroup } from '../context';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 
-export function createVisualizationFunctions(_context: BackendContext): FunctionGroup {
-  return {};
+import { defineAiCallable } from '../ai/defineAiCallable';
+import { authenticateMember } from '../callables/authenticate';
+import { DEFAULT_RUNTIME_OPTIONS, defineCallable } from '../callables/defineCallable';
+import type { BackendContext, FunctionGroup } from '../context';
+import { getCollection } from '../database';
+import { discardVisualization } from './discardVisualization';
+import { exportVisualization } from './exportVisualization';
+import { generateVisualizations } from './generateVisualizations';
+import { keepLatestChoice } from './keepLatestChoice';
+import { retryVisualization } from './retryVisualization';
+
+// The decoded images of one request can take more than half of an instance's memory.
+const IMAGE_RUNTIME_OPTIONS = { concurrency: 1 };
+
+export function createVisualizationFunctions(context: BackendContext): FunctionGroup {
+  const authenticate = authenticateMember;
+  return {
+    generateVisualizations: defineAiCallable(
+      context,
+      'generateVisualizations',
+      generateVisualizations,
+      IMAGE_RUNTIME_OPTIONS,
+    ),
+    retryVisualization: defineAiCallable(
+      context,
+      'retryVisualization',
+      retryVisualization,
+      IMAGE_RUNTIME_OPTIONS,
+    ),
+    discardVisualization: defineCallable(context, 'discardVisualization', {
+      authenticate,
+      handle: discardVisualization,
+    }),
+    exportVisualization: defineCallable(context, 'exportVisualization', {
+      authenticate,
+      handle: exportVisualization,
+      options: IMAGE_RUNTIME_OPTIONS,
+    }),
+    keepLatestChoice: onDocumentUpdated(
+      { ...DEFAULT_RUNTIME_OPTIONS, document: 'visualizations/{id}', retry: true },
+      async ({ data, params }) => {
+        if (!data?.after.get('isChosen')) return;
+        const variant = (
+          await getCollection(context.db, 'visualizations').doc(params.id).get()
+        ).data();
+        if (variant) await keepLatestChoice(context.db, variant);
+      },
+    ),
+  };
 }

@@ -1,0 +1,23 @@
+import {
+  buildDocumentMediaPrefix,
+  type CallableInput,
+  type CallableOutput,
+} from '@gablebid/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { MemberContext } from '../context';
+import { getCollection, readOwnedDocument } from '../database';
+
+/** Deletes the document last, so that a discard that fails midway can be repeated. */
+export async function discardVisualization(
+  context: MemberContext,
+  { visualizationId }: CallableInput<'discardVisualization'>,
+): Promise<CallableOutput<'discardVisualization'>> {
+  const variant = await readOwnedDocument(context, 'visualizations', visualizationId);
+  const reference = getCollection(context.db, 'visualizations').doc(visualizationId);
+  // Supersedes a running attempt, which then deletes any files that it stores later.
+  await reference.update({ attemptNumber: FieldValue.increment(1) });
+  await context.objectStore.deleteByPrefix(buildDocumentMediaPrefix('visualizations', variant));
+  await reference.delete();
+  return {};
+}

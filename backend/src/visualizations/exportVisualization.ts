@@ -1,0 +1,32 @@
+import { AppError, buildMediaKey, type CallableInput, type CallableOutput } from '@gablebid/domain';
+
+import type { MemberContext } from '../context';
+import { getCollection, readOwnedDocument } from '../database';
+import { addPreviewNotice } from './images/addPreviewNotice';
+
+/** Stores a copy of the result that carries the preview notice, for sharing outside the app. */
+export async function exportVisualization(
+  context: MemberContext,
+  { visualizationId }: CallableInput<'exportVisualization'>,
+): Promise<CallableOutput<'exportVisualization'>> {
+  const { db, objectStore } = context;
+  const variant = await readOwnedDocument(context, 'visualizations', visualizationId);
+  if (!variant.resultKey)
+    throw new AppError('invalid_input', `state of ${visualizationId} is ${variant.state}.`);
+
+  const storageKey = buildMediaKey('visualizations', variant, 'shared.jpg');
+  await objectStore.putObject(
+    storageKey,
+    await addPreviewNotice(await objectStore.getObject(variant.resultKey)),
+    'image/jpeg',
+  );
+
+  const currentVariant = (
+    await getCollection(db, 'visualizations').doc(visualizationId).get()
+  ).data();
+  if (currentVariant?.attemptNumber !== variant.attemptNumber) {
+    await objectStore.deleteObject(storageKey);
+    throw new AppError('not_found', `${visualizationId} was discarded during the export.`);
+  }
+  return { storageKey };
+}

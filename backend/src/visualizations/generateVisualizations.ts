@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildPendingVisualizations,
+  VARIANT_RENDERING_STAGE,
+  type VisualizationRequest,
+} from '@gablebid/domain';
+
+import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
+import { getCollection, readOwnedDocument } from '../database';
+import { readVariantSource } from './readVariantSource';
+import { runVariants } from './runVariants';
+
+export async function generateVisualizations(
+  context: AiContext,
+  request: VisualizationRequest,
+): Promise<AiResultWriter> {
+  const { db, member, project, deadlineAt } = context;
+  const ownership = {
+    orgId: member.orgId,
+    projectId: project.id,
+    createdBy: member.userId,
+    createdAt: context.getNow(),
+  };
+  const variants = buildPendingVisualizations(
+    request,
+    () => ({ id: randomUUID(), ...ownership }),
+    deadlineAt,
+  );
+  const source = await db.runTransaction(async (transaction) => {
+    // Throws if the project has just been deleted, so that no orphan is written.
+    await readOwnedDocument(context, 'projects', project.id, transaction);
+    const checkedSource = await readVariantSource(context, request, transaction);
+    for (const variant of variants)
+      transaction.create(getCollection(db, 'visualizations').doc(variant.id), variant);
+    return checkedSource;
+  });
+  await context.setStage(VARIANT_RENDERING_STAGE);
+  await runVariants(context, variants, source);
+  // The variants have recorded their own results.
+  return async () => null;
+}

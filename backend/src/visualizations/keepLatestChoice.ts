@@ -1,0 +1,20 @@
+import type { Visualization } from '@gablebid/domain';
+import { sortBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { queryProjectChildren } from '../database';
+
+/** Leaves one customer's choice per photo when members chose without seeing each other's change. */
+export async function keepLatestChoice(
+  db: Firestore,
+  { orgId, projectId, baseCaptureId }: Visualization,
+): Promise<void> {
+  const query = queryProjectChildren(db, 'visualizations', { id: projectId, orgId })
+    .where('baseCaptureId', '==', baseCaptureId)
+    .where('isChosen', '==', true);
+  await db.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(query);
+    const earlierChoices = sortBy(docs, [({ updateTime }) => updateTime.valueOf()]).slice(0, -1);
+    for (const { ref } of earlierChoices) transaction.update(ref, { isChosen: false });
+  });
+}

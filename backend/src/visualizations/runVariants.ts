@@ -1,0 +1,68 @@
+import { AppError, getErrorCode, type Visualization } from '@gablebid/domain';
+import * as logger from 'firebase-functions/logger';
+
+import type { AiContext } from '../ai/runAiRequest';
+import { getCollection } from '../database';
+import {
+  createVariantRenderer,
+  type VariantRenderer,
+  type VariantSource,
+} from './createVariantRenderer';
+import { buildVariantKeys, storeVariantImages } from './storeVariantImages';
+
+type VariantOutcome =
+  | { state: 'done'; resultKey: string; thumbnailKey: string }
+  | { state: 'failed'; errorCode: string };
+
+async function attemptVariant(
+  { objectStore, signal }: AiContext,
+  variant: Visualization,
+  pendingRenderer: Promise<VariantRenderer>,
+): Promise<VariantOutcome> {
+  try {
+    const renderVariant = await pendingRenderer;
+    await storeVariantImages(objectStore, variant, await renderVariant(variant, signal));
+    return { state: 'done', ...buildVariantKeys(variant) };
+  } catch (error) {
+    const writeLog = error instanceof AppError ? logger.info : logger.error;
+    writeLog(`Attempt ${variant.attemptNumber} of visualizations/${variant.id} failed.`, error);
+    return { state: 'failed', errorCode: signal.aborted ? 'ai_timeout' : getErrorCode(error) };
+  }
+}
+
+/** Returns false if the variant was discarded or retried, or its project deleted, in the meantime. */
+function recordOutcome(
+  { db }: AiContext,
+  variant: Visualization,
+  outcome: VariantOutcome,
+): Promise<boolean> {
+  const reference = getCollection(db, 'visualizations').doc(variant.id);
+  return db.runTransaction(async (transaction) => {
+    const [projectSnapshot, variantSnapshot] = await Promise.all([
+      transaction.get(getCollection(db, 'projects').doc(variant.projectId)),
+      transaction.get(reference),
+    ]);
+    const isCurrent =
+      projectSnapshot.exists && variantSnapshot.data()?.attemptNumber === variant.attemptNumber;
+    if (isCurrent) transaction.update(reference, outcome);
+    return isCurrent;
+  });
+}
+
+/** Renders pending variants concurrently. Each records its own outcome as soon as it has one. */
+export async function runVariants(
+  context: AiContext,
+  variants: readonly Visualization[],
+  source: VariantSource,
+): Promise<void> {
+  const pendingRenderer = createVariantRenderer(context, source);
+  await Promise.all(
+    variants.map(async (variant) => {
+      const outcome = await attemptVariant(context, variant, pendingRenderer);
+      const isRecorded = await recordOutcome(context, variant, outcome);
+      if (isRecorded && outcome.state === 'done') return;
+      const unusedKeys = Object.values(buildVariantKeys(variant));
+      await Promise.all(unusedKeys.map((key) => context.objectStore.deleteObject(key)));
+    }),
+  );
+}
