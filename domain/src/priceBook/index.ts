@@ -1,2 +1,6 @@
+export * from './formatPriceCsv';
+export * from './import';
 export * from './priceItem';
+export * from './priceItemForm';
 export * from './priceItemSearch';
+export * from './priceSetup';

@@ -1,6 +1,9 @@
-import type { OrganizationChild, Trade } from '../core';
+import { LIMITS, type OrganizationChild, type Trade } from '../core';
 import type { LineKind } from '../estimates';
-import { calculateLineTotal } from '../money';
+import { tryCalculateLineTotal } from '../money';
+import { formatNumber } from '../numbers';
+
+export const PRICE_BOOK_LIMIT_MESSAGE = `A price book holds up to ${formatNumber(LIMITS.maxPriceItemCount)} items.`;
 
 export interface PriceItemFields {
   name: string;
@@ -18,7 +21,17 @@ export interface PriceItem extends OrganizationChild, PriceItemFields {}
 
 export type UnitPricing = Pick<PriceItemFields, 'unitCostCents' | 'markupPct'>;
 
-/** What the customer pays for one unit, in cents. */
-export function calculateSellingPrice({ unitCostCents, markupPct }: UnitPricing): number {
-  return calculateLineTotal({ qty: 1, unitPriceCents: unitCostCents, markupPct });
+/** What the customer pays for one unit, in cents. Null beyond the safe integer range. */
+export function calculateSellingPrice({ unitCostCents, markupPct }: UnitPricing): number | null {
+  return tryCalculateLineTotal({ qty: 1, unitPriceCents: unitCostCents, markupPct });
+}
+
+/** Formats 120050 cents as "1200.50" for a form field or a CSV cell, and null as empty text. */
+export function formatPlainAmount(cents: number | null): string {
+  return cents === null ? '' : (cents / 100).toFixed(2);
+}
+
+/** Formats the unit that follows a price: "per bundle", but "each". */
+export function formatPriceUnit(unit: string): string {
+  return /^(?:each$|ea\.?$|per )/i.test(unit) ? unit : `per ${unit}`;
 }

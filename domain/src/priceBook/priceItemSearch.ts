@@ -13,6 +13,8 @@ interface IndexEntry {
   nameText: string;
   /** The name, SKU and aliases. */
   fullText: string;
+  /** `fullText` without spaces. */
+  compactText: string;
 }
 
 export type PriceItemSearch = (searchText: string, trade: Trade | 'all') => PriceItem[];
@@ -29,10 +31,9 @@ function getIndexEntry(priceItem: PriceItem): IndexEntry {
   const cachedEntry = entriesByItem.get(priceItem);
   if (cachedEntry) return cachedEntry;
   const nameText = normalizeText(priceItem.name);
-  const skuText = normalizeText(priceItem.sku ?? '');
-  const aliasText = priceItem.aliases.map(normalizeText).join('');
-  const fullText = `${nameText}${aliasText}${skuText} ${skuText.replaceAll(' ', '')}`;
-  const entry = { priceItem, nameText, fullText };
+  const fullText =
+    nameText + normalizeText(`${priceItem.aliases.join(' ')} ${priceItem.sku ?? ''} `);
+  const entry = { priceItem, nameText, fullText, compactText: fullText.replaceAll(' ', '') };
   entriesByItem.set(priceItem, entry);
   return entry;
 }
@@ -43,27 +44,44 @@ function compareNames(first: IndexEntry, second: IndexEntry): number {
   return first.nameText < second.nameText ? -1 : 1;
 }
 
-function parsePrefixes(searchText: string): string[] {
-  const words = normalizeText(searchText).split(' ').filter(Boolean);
-  return words.map((word) => ` ${word.replace(PLURAL_SUFFIX, '$1')}`);
+/** Suppliers drop vowels, as in SHNGL. Three letters must be a whole word: "str" also starts "strip". */
+function buildShorthandPrefix(word: string): string | null {
+  const shorthand = word.replace(/\B[aeiou]/g, '').replace(/([a-z])\1/g, '$1');
+  if (shorthand === word || shorthand.length < 3) return null;
+  return shorthand.length === 3 ? ` ${shorthand} ` : ` ${shorthand}`;
+}
+
+/** Prefers the start of a word, and looks inside and across words ("wood", "dripedge") only if none has it. */
+function filterByWord(entries: IndexEntry[], word: string): IndexEntry[] {
+  const prefix = ` ${word}`;
+  const shorthandPrefix = buildShorthandPrefix(word);
+  const matches = entries.filter(
+    ({ fullText }) =>
+      fullText.includes(prefix) || (shorthandPrefix && fullText.includes(shorthandPrefix)),
+  );
+  return matches.length > 0
+    ? matches
+    : entries.filter(({ compactText }) => compactText.includes(word));
 }
 
 /**
- * An item matches when every word of `searchText` starts a word of its name, SKU or aliases. Names that
+ * An item matches when its name, SKU or aliases have every word of `searchText`, in any order. Names that
  * start with the first word come first; each group is alphabetical.
  */
 export function createPriceItemSearch(priceItems: readonly PriceItem[]): PriceItemSearch {
   const entries = priceItems.map(getIndexEntry).sort(compareNames);
 
   return function searchPriceItems(searchText, trade) {
-    const prefixes = parsePrefixes(searchText);
-    const [firstPrefix = ''] = prefixes;
-    let matches =
-      trade === 'all' ? entries : entries.filter((entry) => entry.priceItem.trade === trade);
-    for (const prefix of prefixes)
-      matches = matches.filter((entry) => entry.fullText.includes(prefix));
-    return partition(matches, (entry) => entry.nameText.startsWith(firstPrefix))
+    const words = normalizeText(searchText)
+      .split(' ')
+      .filter(Boolean)
+      .map((word) => word.replace(PLURAL_SUFFIX, '$1'));
+    const tradeEntries =
+      trade === 'all' ? entries : entries.filter(({ priceItem }) => priceItem.trade === trade);
+    const matches = words.reduce(filterByWord, tradeEntries);
+    const namePrefix = ` ${words[0] ?? ''}`;
+    return partition(matches, ({ nameText }) => nameText.startsWith(namePrefix))
       .flat()
-      .map((entry) => entry.priceItem);
+      .map(({ priceItem }) => priceItem);
   };
 }

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { ActionButton, BottomBar, Screen, TopBar } from '@/components/ui';
+import { ActionButton, BottomBar, Screen, TopBar, useBackPress } from '@/components/ui';
 import { useDocuments } from '@/hooks/useDocuments';
 
 import { EmptyPriceBook } from './EmptyPriceBook';
@@ -27,6 +27,7 @@ function PickerContent({
   const priceItems = useDocuments('priceItems');
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const toggleItem = useCallback(({ id }: PriceItem) => setCheckedIds((ids) => xor(ids, [id])), []);
+  useBackPress(onClose);
 
   function selectItems(ids: string[]): void {
     onClose();

@@ -1,6 +1,7 @@
 import {
   calculateSellingPrice,
-  formatNumber,
+  formatPercent,
+  formatPriceUnit,
   TRADE_LABELS,
   type PriceItemFields,
 } from '@gablebid/domain';
@@ -21,6 +22,7 @@ interface PriceItemSummaryProps {
 export function PriceItemSummary({ priceItem, leading, badge }: PriceItemSummaryProps): ReactNode {
   const formatCents = useMoneyFormat();
   const { name, trade, unit, unitCostCents, markupPct } = priceItem;
+  const sellingPriceCents = calculateSellingPrice(priceItem);
   const hasMarkup = markupPct > 0 && unitCostCents > 0;
   return (
     <View style={styles.row}>
@@ -30,21 +32,21 @@ export function PriceItemSummary({ priceItem, leading, badge }: PriceItemSummary
           {name}
         </AppText>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
-          {hasMarkup ? `${formatCents(unitCostCents)} + ${formatNumber(markupPct)}% · ` : ''}
+          {hasMarkup ? `${formatCents(unitCostCents)} + ${formatPercent(markupPct)} · ` : ''}
           {TRADE_LABELS[trade]}
         </AppText>
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
       <View style={styles.price}>
-        {unitCostCents === 0 ? (
+        {!sellingPriceCents ? (
           <StatusBadge label="needs price" tone="warning" />
         ) : (
           <AppText variant="bodyStrong" isTabular numberOfLines={1} adjustsFontSizeToFit>
-            {formatCents(calculateSellingPrice(priceItem))}
+            {formatCents(sellingPriceCents)}
           </AppText>
         )}
         <AppText variant="small" color="textMuted" numberOfLines={1}>
-          {unit === 'each' ? unit : `per ${unit}`}
+          {formatPriceUnit(unit)}
         </AppText>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import {
   formatCount,
-  formatNumber,
   LIMITS,
+  PRICE_BOOK_LIMIT_MESSAGE,
   type PriceItem,
   type PriceItemFields,
 } from '@gablebid/domain';
@@ -30,7 +30,7 @@ export function useCreatePriceItems(): (
       const excessCount = itemCount - LIMITS.maxPriceItemCount;
       if (newItems.length > 0 && excessCount > 0) {
         toast.error(
-          `A price book holds ${formatNumber(LIMITS.maxPriceItemCount)} items. Delete ${formatCount(excessCount, 'item')} to make room.`,
+          `${PRICE_BOOK_LIMIT_MESSAGE} Delete ${formatCount(excessCount, 'item')} to make room.`,
         );
         return null;
       }

@@ -1,0 +1,40 @@
+import { calculateTakeoff, priceTakeoffLines } from '@gablebid/domain';
+
+import { buildDemoPriceItems } from './seedPriceBook';
+
+test('the demo price book prices the demo jobs except the ridge vent', () => {
+  const { lines } = calculateTakeoff([
+    {
+      assemblyId: 'roof_replacement',
+      product: 'Architectural shingles',
+      inputs: {
+        roofArea: 2400,
+        pitch: 8,
+        ventLength: 40,
+        flashingLength: 20,
+        pipeCount: 3,
+        deckingSheetCount: 4,
+      },
+    },
+    {
+      assemblyId: 'interior_painting',
+      inputs: { wallArea: 900, ceilingArea: 300, trimLength: 120, primerArea: 200 },
+    },
+    {
+      assemblyId: 'exterior_painting',
+      inputs: { wallArea: 2200, trimLength: 300, primerArea: 400 },
+    },
+    {
+      assemblyId: 'plank_flooring',
+      product: 'Luxury vinyl plank',
+      inputs: { floorArea: 420, perimeter: 86 },
+    },
+    { assemblyId: 'wood_fence', inputs: { fenceLength: 140, gateCount: 1 } },
+  ]);
+
+  const lineItems = priceTakeoffLines(lines, buildDemoPriceItems('org-1'), { aiGenerated: true });
+
+  expect(lineItems.filter(({ needsPrice }) => needsPrice)).toMatchObject([
+    { description: 'Ridge vent' },
+  ]);
+});

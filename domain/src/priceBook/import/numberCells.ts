@@ -1,0 +1,65 @@
+import { parseDecimal } from '../../numbers';
+import { parseUnit } from '../../units';
+
+export type DecimalSeparator = '.' | ',';
+
+const PLAIN_NUMBER = /^\d+(?:\.\d\d?)?$/;
+const PLACEHOLDER = /^(?:[$€£]? ?[-–—]*|n\/?a|none|null|tbd)$/i;
+const CURRENCY = /(?:\b[A-Z]{1,2})?\$|[€£¥₹]|USD|CAD|AUD|NZD|EUR|GBP|CHF|MXN|ZAR|INR/gi;
+const UNIT_SUFFIX = /^(.*?\d) ?((?:\/|per\b|[a-z]).*[a-z].*)$/i;
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.*\d)-$/;
+const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?e[-+]?\d{1,2}$/i;
+const AMBIGUOUS_NUMBER = /^[-+]?[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_EVIDENCE: Record<DecimalSeparator, RegExp> = {
+  '.': /\.(?:\d\d?|\d{4,})(?!\d)|\b0\.\d|,\d{3}[,.]\d/,
+  ',': /,(?:\d\d?|\d{4,})(?!\d)|\b0,\d|\.\d{3}[,.]\d/,
+};
+
+/** True for an empty cell and for what people and accounting formats write in place of one. */
+export function isPlaceholder(cell: string): boolean {
+  return PLACEHOLDER.test(cell);
+}
+
+/** Splits "$4.50/lf" into "4.50" and "lf". */
+export function splitAmountCell(cell: string): { numberText: string; unit: string | null } {
+  const text = cell.replace(CURRENCY, '').trim();
+  const [, numberText = '', suffix] = UNIT_SUFFIX.exec(text) ?? [];
+  const unit = suffix ? parseUnit(suffix) : null;
+  return unit && unit.category !== 'unknown'
+    ? { numberText, unit: unit.name }
+    : { numberText: text, unit: null };
+}
+
+/** The separators that `cells` use as a decimal separator beyond doubt, as in "13,75" or "1,200.50". */
+export function detectDecimalSeparators(cells: readonly string[]): DecimalSeparator[] {
+  return (['.', ','] as const).filter((separator) =>
+    cells.some((cell) => DECIMAL_EVIDENCE[separator].test(cell)),
+  );
+}
+
+/** Reads a money cell. `decimalSeparators` of the whole sheet settles what "1.234" and "1,234" mean. */
+export function parseAmountCell(
+  cell: string,
+  decimalSeparators: readonly DecimalSeparator[],
+): number | 'ambiguous' | 'unreadable' {
+  if (PLAIN_NUMBER.test(cell)) return Number(cell);
+  const text = splitAmountCell(cell)
+    .numberText.replace(/^'|[.,]-$/g, '')
+    .replace(ACCOUNTING_NEGATIVE, '-$1$2');
+  if (SCIENTIFIC_NUMBER.test(text)) return Number(text.replace(',', '.'));
+
+  const separator = AMBIGUOUS_NUMBER.exec(text)?.[1];
+  if (separator) {
+    // Without evidence a comma groups thousands, as it does in the app's own fields.
+    const isSettled =
+      decimalSeparators.length === 1 || (decimalSeparators.length === 0 && separator === ',');
+    if (!isSettled) return 'ambiguous';
+    return Number(text.replace(separator, separator === decimalSeparators[0] ? '.' : ''));
+  }
+  // parseDecimal accepts fractions and percentages, but "10/12" and "15%" are not prices.
+  return /[/%]/.test(text) ? 'unreadable' : (parseDecimal(text) ?? 'unreadable');
+}
+
+export function isAmountCell(cell: string): boolean {
+  return /^.{0,6}\d.{0,30}$/.test(cell) && parseAmountCell(cell, []) !== 'unreadable';
+}

@@ -1,0 +1,83 @@
+import { LIMITS } from '../../core';
+import { PRICE_BOOK_LIMIT_MESSAGE } from '../priceItem';
+import { hasAmountColumn } from './detectColumns';
+import { detectLayout, isCompleteHeader } from './detectLayout';
+import { buildNameKey, buildSkuKey } from './itemKeys';
+import { parseCsvRows } from './parseCsvRows';
+import { parsePriceRow } from './parsePriceRow';
+import { buildSheetContext, buildTableContext } from './sheetContext';
+import { parseTrade } from './textCells';
+import type {
+  ImportedItem,
+  ImportOptions,
+  ParsedPrices,
+  Rejection,
+  Row,
+  SheetLayout,
+} from './types';
+
+/** Every row becomes an item or a rejected row, except empty rows, the header and the titles above it. */
+export function parsePriceRows(
+  rows: readonly Row[],
+  layout: SheetLayout,
+  options: ImportOptions,
+): ParsedPrices {
+  const sheetContext = buildSheetContext(rows, layout);
+  const hasPrices = hasAmountColumn(layout.columnIndexes);
+  const { items, rejectedRows }: ParsedPrices = { items: [], rejectedRows: [] };
+  const rowNumbersByKey = new Map<string, number>();
+  let context = sheetContext;
+  let { defaultTrade } = options;
+
+  function parseDataRow(row: Row, rowNumber: number): ImportedItem | Rejection {
+    if (!hasPrices) return { reason: 'No column of prices was found.' };
+    if (items.length === LIMITS.maxPriceItemCount) return { reason: PRICE_BOOK_LIMIT_MESSAGE };
+    const item = parsePriceRow(row, rowNumber, context, defaultTrade);
+    if ('reason' in item) {
+      if (!isCompleteHeader(row)) return item;
+      context = buildTableContext(rows, rowNumber - 1, sheetContext);
+      return { reason: 'This row holds the headings of the rows below.' };
+    }
+
+    const { kind, unitCostCents, markupPct } = item;
+    const key = [buildNameKey(item), buildSkuKey(item), kind, unitCostCents, markupPct].join('\n');
+    const firstRowNumber = rowNumbersByKey.get(key);
+    if (firstRowNumber) return { reason: `This row is the same as row ${firstRowNumber}.` };
+    rowNumbersByKey.set(key, rowNumber);
+    return item;
+  }
+
+  /** A row that holds only a trade's name sets the trade of the rows below it. */
+  function rejectRow(row: Row, rowNumber: number, reason: string): void {
+    const cells = row.filter(Boolean);
+    const text = cells.join(' · ');
+    const sectionTrade = cells.length === 1 ? parseTrade(text) : null;
+    if (sectionTrade) defaultTrade = sectionTrade;
+    rejectedRows.push({
+      rowNumber,
+      text,
+      reason: sectionTrade
+        ? 'This heading has no price. It sets the trade of the rows below.'
+        : reason,
+    });
+  }
+
+  rows.forEach((row, rowIndex) => {
+    const rowNumber = rowIndex + 1;
+    if (rowIndex === layout.headerRowIndex || !row.some(Boolean)) return;
+    if (rowIndex < layout.headerRowIndex) {
+      const isTitle = 'reason' in parsePriceRow(row, rowNumber, context, defaultTrade);
+      if (!isTitle) rejectRow(row, rowNumber, 'This row is above the column headings.');
+      return;
+    }
+    const result = parseDataRow(row, rowNumber);
+    if ('reason' in result) rejectRow(row, rowNumber, result.reason);
+    else items.push(result);
+  });
+  return { items, rejectedRows };
+}
+
+export function parsePriceCsv(text: string, options: ImportOptions): ParsedPrices {
+  const rows = parseCsvRows(text);
+  return parsePriceRows(rows, detectLayout(rows), options);
+}

@@ -1,0 +1,75 @@
+import { buildPriceItem } from '@gablebid/dev/testing/builders';
+
+import { parsePriceCsv } from './parsePriceRows';
+import { planPriceImport } from './planPriceImport';
+import { LIMITS } from '../../core';
+
+function planCsv(text, priceItems, defaultMarkupPct = 0) {
+  return planPriceImport(
+    parsePriceCsv(text, { defaultTrade: 'roofing' }),
+    priceItems,
+    defaultMarkupPct,
+  );
+}
+
+test('updates by SKU and keeps what the file does not state', () => {
+  const existing = buildPriceItem({ sku: '0042', trade: 'exteriors', aliases: ['Shingles'] });
+
+  const { plannedItems } = planCsv('SKU,Name,Cost\n42,Renamed,44', [existing], 35);
+
+  expect(plannedItems).toMatchObject([
+    {
+      action: 'update',
+      fields: {
+        name: 'Renamed',
+        unitCostCents: 4400,
+        markupPct: 20,
+        unit: 'bundle',
+        trade: 'exteriors',
+        aliases: ['Shingles'],
+      },
+    },
+  ]);
+});
+
+test.each([
+  ['SHINGLE  BUNDLE,BDL,Roofing,', null, 'update'],
+  ['Shingle bundle,bundle,Roofing,', 'A-1', 'update'],
+  ['Shingle bundle,bundle,Roofing,A-1', null, 'update'],
+  ['Shingle bundle,bundle,Roofing,B-2', 'A-1', 'create'],
+  ['Shingle bundle,square,Roofing,', null, 'create'],
+  ['Shingle bundle,bundle,Handyman,', null, 'create'],
+])('plans the row %s against an item with sku %s as %s', (cells, sku, action) => {
+  const { plannedItems } = planCsv(`Name,Unit,Trade,SKU,Cost\n${cells},44`, [
+    buildPriceItem({ sku }),
+  ]);
+
+  expect(plannedItems).toMatchObject([{ action }]);
+});
+
+test('pairs one name at two prices with its own items in any order', () => {
+  const priceItems = [3500, 4200].map((unitCostCents) =>
+    buildPriceItem({ name: 'Mulch', unit: 'CY', unitCostCents }),
+  );
+
+  const { counts } = planCsv('Name,Unit,Cost\nMulch,cuyd,42\nMulch,cuyd,35', priceItems);
+
+  expect(counts).toEqual({ create: 0, update: 0, keep: 2, reject: 0 });
+});
+
+test('applies the default markup only to rows without a selling price', () => {
+  const { plannedItems } = planCsv('Name,Cost,Price\nFelt,30,\nNails,,48', [], 25);
+
+  expect(plannedItems.map(({ fields }) => fields.markupPct)).toEqual([25, 0]);
+});
+
+test('updates a full price book but rejects new items', () => {
+  const priceItems = Array.from({ length: LIMITS.maxPriceItemCount }, (_, index) =>
+    buildPriceItem({ sku: `S-${index}` }),
+  );
+
+  expect(planCsv('SKU,Name,Cost\nS-7,Felt,30\nNEW-1,Nails,48', priceItems)).toMatchObject({
+    plannedItems: [{ action: 'update' }],
+    rejectedRows: [{ rowNumber: 3 }],
+  });
+});

@@ -1,0 +1,105 @@
+import writeXlsxFile from 'write-excel-file/node';
+
+import { expect, test } from '../fixtures';
+
+const SHEETS = [
+  {
+    sheet: 'Roofing',
+    data: [
+      ['Front Range Supply: contractor prices'],
+      ['Item #', 'Description', 'U/M', 'Your Price'],
+      ['RF-1030', 'ARCH SHNGL 30YR', 'BDL', 42.5],
+      ['RF-2210', 'Ridge vent, shingle-over', 'LF', 3.85],
+      ['RF-2010', 'Drip edge', 'PC', 15],
+      [
+        'RF-9000',
+        'Standing seam copper roof system with concealed clips, snow guards and matching trim',
+        'LS',
+        1284500,
+      ],
+      ['RF-7000', 'Skylight 22" x 46"', 'EA', 'Call'],
+      [null, 'Total', null, 1284561.35],
+    ],
+  },
+  {
+    sheet: 'Painting',
+    data: [
+      ['Name', 'Unit', 'Price'],
+      ['Masking tape', 'roll', 6.5],
+    ],
+  },
+];
+
+async function chooseFile(app, page, name, buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressControl('Choose a file');
+  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+test('price book screens', async ({ app, page, company }) => {
+  const priceItems = company.db.collection('priceItems');
+  await priceItems
+    .doc(`${company.organization.id}-roofing-drip-edge`)
+    .update({ aliases: ['Edge metal'] });
+  await app.signIn(company.member.email, '/price-book');
+  await expect(app.getText('ARCH SHNGL 30YR')).toBeVisible();
+  await app.saveScreenshot('price-book');
+
+  await app.pressControl('Painting');
+  await app.fillField('Search prices', 'drip');
+  await app.saveScreenshot('price-book-no-match');
+
+  await app.pressControl('Search all trades');
+  await app.pressControl(/Drip edge/);
+  await app.saveScreenshot('price-book-edit');
+
+  await app.pressControl('Delete price');
+  await app.saveScreenshot('price-book-undo');
+  await app.getText('Undo').click();
+
+  await app.pressControl('Add a price');
+  await app.pressControl('Save');
+  await app.saveScreenshot('price-book-new');
+
+  await app.pressControl('Back');
+  await app.pressControl('Import and export');
+  await app.saveScreenshot('price-book-menu');
+
+  await app.pressControl(/Import a spreadsheet/);
+  await chooseFile(app, page, 'empty.csv', Buffer.from(',,'));
+  await app.saveScreenshot('price-book-import');
+
+  await chooseFile(app, page, 'front-range-supply.xlsx', await writeXlsxFile(SHEETS).toBuffer());
+  await app.fillField('Markup for new items', '20');
+  await app.saveScreenshot('price-book-import-preview');
+
+  await app.pressControl('Skipped rows', 'tab');
+  await app.saveScreenshot('price-book-import-skipped');
+
+  await app.pressControl('Columns', 'tab');
+  await app.saveScreenshot('price-book-import-columns');
+
+  await app.pressControl(/^Unit cost/);
+  await app.saveScreenshot('price-book-import-column');
+
+  await app.pressControl('Close');
+  await app.pressControl('Import 3 prices');
+  await expect(app.getText('Prices imported')).toBeVisible();
+  await app.saveScreenshot('price-book-import-done');
+});
+
+test('empty price book screens', async ({ app, company }) => {
+  const snapshot = await company.db
+    .collection('priceItems')
+    .where('orgId', '==', company.organization.id)
+    .get();
+  await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()));
+  await app.signIn(company.member.email, '/price-book');
+  await expect(app.getText('No prices yet')).toBeVisible();
+  await app.saveScreenshot('price-book-empty');
+
+  await app.pressControl('Set up your prices');
+  await app.fillField('Task markup', '25');
+  await app.fillField('Install shingles, cost per square', '135');
+  await app.saveScreenshot('price-book-setup');
+});

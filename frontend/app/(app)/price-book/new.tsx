@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { PriceItemForm } from '@/components/priceBook/PriceItemForm';
+import { Screen } from '@/components/ui';
+
+export default function NewPriceItemRoute(): ReactNode {
+  return (
+    <Screen>
+      <PriceItemForm />
+    </Screen>
+  );
+}

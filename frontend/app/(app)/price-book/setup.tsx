@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { PriceSetupForm } from '@/components/priceBook/setup/PriceSetupForm';
+import { LoadingView, Screen, TopBar } from '@/components/ui';
+import { useIsLoading } from '@/hooks/useDocuments';
+
+export default function PriceSetupRoute(): ReactNode {
+  const isLoading = useIsLoading('priceItems');
+  return (
+    <Screen testID="price-setup-screen">
+      <TopBar title="Set up your prices" />
+      {isLoading ? <LoadingView label="Loading your prices" /> : <PriceSetupForm />}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { formatNumber, type PriceImportPlan } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, SurfaceCard } from '@/components/ui';
+
+const FIGURES = [
+  { action: 'create', label: 'New', color: 'text' },
+  { action: 'update', label: 'Updated', color: 'info' },
+  { action: 'keep', label: 'No change', color: 'text' },
+  { action: 'reject', label: 'Skipped', color: 'warning' },
+] as const;
+
+export function ImportCounts({ counts }: Pick<PriceImportPlan, 'counts'>): ReactNode {
+  return (
+    <SurfaceCard style={styles.card}>
+      {FIGURES.map(({ action, label, color }) => (
+        <View
+          key={action}
+          accessible
+          aria-label={`${label}: ${counts[action]}`}
+          style={styles.figure}
+        >
+          <AppText variant="heading" color={counts[action] > 0 ? color : 'textMuted'} isTabular>
+            {formatNumber(counts[action])}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { flexGrow: 1, alignItems: 'center' },
+});

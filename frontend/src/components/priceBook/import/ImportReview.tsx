@@ -1,0 +1,110 @@
+import {
+  detectLayout,
+  formatCount,
+  optionalMarkupTextSchema,
+  parsePriceRows,
+  parseTrade,
+  planPriceImport,
+} from '@gablebid/domain';
+import { countBy, delay } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+
+import { ActionButton, AppText, BottomBar, FilterChips, FormField } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDocuments, useIsLoading } from '@/hooks/useDocuments';
+
+import { useTradeOptions } from '../useTradeOptions';
+import { ColumnMapping } from './ColumnMapping';
+import { ImportPreviewList } from './ImportPreviewList';
+import type { Worksheet } from './readSpreadsheet';
+import { useImportPrices, type StartedImport } from './useImportPrices';
+
+interface ImportReviewProps {
+  worksheet: Worksheet;
+  onStart: (startedImport: StartedImport) => void;
+}
+
+export function ImportReview({ worksheet: { name, rows }, onStart }: ImportReviewProps): ReactNode {
+  const priceItems = useDocuments('priceItems');
+  const isPriceBookLoading = useIsLoading('priceItems');
+  const importPrices = useImportPrices();
+  const { initialTrade, tradeOptions } = useTradeOptions(parseTrade(name));
+  const [defaultTrade, setDefaultTrade] = useState(initialTrade);
+  const [layout, setLayout] = useState(() => detectLayout(rows));
+  const [markupText, setMarkupText] = useState('');
+  const appliedMarkupText = useDeferredValue(markupText);
+  const { data: defaultMarkupPct, error: markupError } = useMemo(
+    () => optionalMarkupTextSchema.safeParse(appliedMarkupText),
+    [appliedMarkupText],
+  );
+
+  const parsedPrices = useMemo(
+    () => parsePriceRows(rows, layout, { defaultTrade }),
+    [rows, layout, defaultTrade],
+  );
+  const plan = useMemo(
+    () => planPriceImport(parsedPrices, priceItems, defaultMarkupPct),
+    [parsedPrices, priceItems, defaultMarkupPct],
+  );
+  const changeCount = plan.counts.create + plan.counts.update;
+  const defaultedCounts = useMemo(
+    () =>
+      countBy(
+        parsedPrices.items.flatMap((item) => item.defaultedFields),
+        (field) => field,
+      ),
+    [parsedPrices],
+  );
+
+  const importAction = useAsyncAction(async () => {
+    // Yields, so that the spinner is drawn before thousands of writes are queued.
+    await delay(0);
+    onStart(importPrices(plan));
+  });
+
+  return (
+    <>
+      <ImportPreviewList
+        plan={plan}
+        columnMapping={<ColumnMapping rows={rows} layout={layout} onChange={setLayout} />}
+        settings={
+          <>
+            {defaultedCounts.trade ? (
+              <>
+                <AppText variant="small" color="textMuted">
+                  Trade for rows that don’t name one
+                </AppText>
+                <FilterChips
+                  options={tradeOptions}
+                  value={defaultTrade}
+                  onSelect={setDefaultTrade}
+                />
+              </>
+            ) : null}
+            {defaultedCounts.markupPct || markupError ? (
+              <FormField
+                label="Markup for new items"
+                hint={`No selling price in ${formatCount(defaultedCounts.markupPct ?? 0, 'row')}. Existing items keep their markup.`}
+                placeholder="0%"
+                keyboardType="decimal-pad"
+                value={markupText}
+                onChangeText={setMarkupText}
+                error={markupError?.issues[0]?.message}
+              />
+            ) : null}
+          </>
+        }
+      />
+      <BottomBar>
+        <ActionButton
+          label={
+            changeCount > 0 ? `Import ${formatCount(changeCount, 'price')}` : 'Nothing to import'
+          }
+          disabled={changeCount === 0 || Boolean(markupError) || markupText !== appliedMarkupText}
+          isLoading={isPriceBookLoading || importAction.isRunning}
+          onPress={importAction.run}
+        />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { buildPriceItem } from '@gablebid/dev/testing/builders';
+import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createCompany, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
+import { screen, waitFor } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
+import { getDocumentAsync } from 'expo-document-picker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+async function openWithShingles(url) {
+  const { member } = await createCompany();
+  await saveOnServer('priceItems', [
+    buildPriceItem({ orgId: member.orgId, aliases: ['Shingles'] }),
+  ]);
+  const listPrices = async () => sortBy(await listOnServer('priceItems', member.orgId), ['name']);
+  return { ...(await renderApp({ member, url })), listPrices };
+}
+
+async function chooseFile(fileStorage, content) {
+  const uri = await fileStorage.writeTemporaryFile('prices.csv', content);
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'prices.csv' }] });
+  await pressControl('Choose a file');
+}
+
+test('adds new rows, updates known ones and explains the rest', async () => {
+  const { fileStorage, listPrices } = await openWithShingles('/price-book/import');
+
+  await chooseFile(
+    fileStorage,
+    'Name;Unit;Cost\nDrip edge;lf;13,75\nShingle bundle;BDL;44\nSkylight;ea;call',
+  );
+  await pressControl('Skipped rows', 'tab');
+  expect(await screen.findByText('Row 4: Skylight · ea · call')).toBeOnTheScreen();
+  await pressControl('Import 2 prices');
+  await screen.findByText('Prices imported');
+
+  expect(await listPrices()).toMatchObject([
+    { name: 'Drip edge', unitCostCents: 1375 },
+    { name: 'Shingle bundle', unitCostCents: 4400, markupPct: 20, aliases: ['Shingles'] },
+  ]);
+});
+
+test('imports with a corrected column and default trade', async () => {
+  const { fileStorage, listPrices } = await openWithShingles('/price-book/import');
+
+  await chooseFile(fileStorage, 'Name,Winter,Summer\nPrimer,25,29');
+  await pressControl('Columns', 'tab');
+  await pressControl(/Selling price/);
+  await pressControl(/Summer/);
+  await pressControl('Painting');
+  await pressControl('Import 1 price');
+  await screen.findByText('Prices imported');
+
+  expect((await listPrices())[0]).toMatchObject({
+    name: 'Primer',
+    trade: 'painting',
+    unitCostCents: 2900,
+  });
+});
+
+test('shares the price book as a CSV file', async () => {
+  const { fileStorage, fileSharer } = await openWithShingles('/price-book');
+
+  await pressControl('Import and export');
+  await pressControl(/Export as CSV/);
+
+  await waitFor(() => expect(fileSharer.shareFile).toHaveBeenCalled());
+  const bytes = await fileStorage.readBytes(fileSharer.shareFile.mock.calls[0][0].uri);
+  expect(Buffer.from(bytes).toString()).toContain(
+    'Shingle bundle,Roofing,,,bundle,40.00,20%,48.00',
+  );
+});

@@ -1,0 +1,65 @@
+import { Worker } from 'node:worker_threads';
+
+import { LIMITS } from '@gablebid/domain';
+import writeXlsxFile from 'write-excel-file/universal';
+
+import { readSpreadsheet } from './readSpreadsheet';
+
+function readBytes(bytes) {
+  return readSpreadsheet(
+    { getSizeBytes: async () => bytes.length, readBytes: async () => new Uint8Array(bytes) },
+    'file:///prices',
+  );
+}
+
+async function buildWorkbook(...sheets) {
+  return new Uint8Array(await (await writeXlsxFile(sheets).toBlob()).arrayBuffer());
+}
+
+test('reads every non-empty sheet and keeps row positions', async () => {
+  const workbook = await buildWorkbook(
+    { sheet: 'Roofing', data: [[null], ['Name', 'Price'], [' Felt ', 32.5]] },
+    { sheet: 'Blank', data: [[null]] },
+    { sheet: 'Painting', data: [['Primer', 1.125]] },
+  );
+
+  expect(await readBytes(workbook)).toEqual([
+    {
+      name: 'Roofing',
+      rows: [
+        ['', ''],
+        ['Name', 'Price'],
+        ['Felt', '32.5'],
+      ],
+    },
+    { name: 'Painting', rows: [['Primer', '1.1250']] },
+  ]);
+});
+
+test('reads a workbook of 10,000 rows without a Worker, which Hermes lacks', async () => {
+  const data = Array.from({ length: 10_000 }, (_, index) => [`Item ${index}`, 'each', index]);
+  const workbook = await buildWorkbook({ sheet: 'Prices', data });
+  const postMessage = jest.spyOn(Worker.prototype, 'postMessage');
+
+  const [worksheet] = await readBytes(workbook);
+
+  expect(worksheet.rows).toHaveLength(10_000);
+  expect(postMessage).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['an empty file', Buffer.from(',,\n'), /empty/],
+  ['a legacy encoding', Buffer.from('Sod,ft²,5', 'latin1'), /CSV UTF-8/],
+  ['a truncated workbook', Buffer.from('PK\x03\x04 truncated'), /damaged/],
+])('refuses %s with a message that names the cause', async (_title, bytes, message) => {
+  await expect(readBytes(bytes)).rejects.toMatchObject({
+    userMessage: expect.stringMatching(message),
+  });
+});
+
+test('refuses a file over the size limit without reading it', async () => {
+  const fileStorage = { getSizeBytes: async () => LIMITS.maxImportBytes + 1, readBytes: jest.fn() };
+
+  await expect(readSpreadsheet(fileStorage, 'file:///prices')).rejects.toThrow('too_large');
+  expect(fileStorage.readBytes).not.toHaveBeenCalled();
+});
