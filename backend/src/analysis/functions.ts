@@ -1,5 +1,11 @@
+import { analyzeCaptures } from './analyzeCaptures';
+import { defineAiCallable } from '../ai/defineAiCallable';
 import type { BackendContext, FunctionGroup } from '../context';
+import { generateEstimate } from '../generation/generateEstimate';
 
-export function createAnalysisFunctions(_context: BackendContext): FunctionGroup {
-  return {};
+export function createAnalysisFunctions(context: BackendContext): FunctionGroup {
+  return {
+    analyzeCaptures: defineAiCallable(context, 'analyzeCaptures', analyzeCaptures),
+    generateEstimate: defineAiCallable(context, 'generateEstimate', generateEstimate),
+  };
 }

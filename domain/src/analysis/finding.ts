@@ -29,7 +29,3 @@ export interface Finding extends ProjectChild, FindingFields {
   /** The model's wording, so that another analysis does not restore what a member corrected. */
   generatedText?: string;
 }
-
-export function isMemberAuthored(item: { aiGenerated: boolean; edited: boolean }): boolean {
-  return item.edited || !item.aiGenerated;
-}

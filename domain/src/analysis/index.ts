@@ -1,3 +1,4 @@
 export * from './captureReadiness';
 export * from './contracts';
 export * from './finding';
+export * from './memberChanges';

@@ -1,7 +1,7 @@
 import {
   getCaptureReadiness,
   hasAnalyzableContent,
-  isMemberAuthored,
+  hasMemberChanges,
   listAnalysisMedia,
   type Estimate,
 } from '@gablebid/domain';
@@ -46,7 +46,7 @@ function selectPrompt(
   const lineItems = selectDocuments(state, 'lineItems', projectId).filter(
     ({ estimateId }) => estimateId === estimate?.id,
   );
-  if (estimate && lineItems.some(isMemberAuthored)) return 'carry_over';
+  if (estimate && hasMemberChanges({ estimate, lineItems })) return 'carry_over';
   return media.every((capture) => getCaptureReadiness(capture) === 'ready')
     ? null
     : 'unready_captures';

@@ -1,0 +1,139 @@
+import {
+  buildCompletionReply,
+  buildJsonReply,
+  startModelServer,
+} from '@gablebid/dev/testing/analysisModelServer';
+import { z } from 'zod';
+
+import { createOpenAiLanguageModel, readMaxImageCount } from './languageModel';
+
+const VALID_REPLY = buildCompletionReply('{"color":"red"}');
+
+let server;
+
+afterEach(() => server?.close());
+
+function buildRequest(fields = {}) {
+  return {
+    taskName: 'name_color',
+    instructions: 'Name the color.',
+    input: { caption: 'A red door' },
+    outputSchema: z.object({ color: z.string() }),
+    signal: new AbortController().signal,
+    ...fields,
+  };
+}
+
+async function requestFromServer(replies, fields = {}) {
+  server = await startModelServer(replies);
+  return createOpenAiLanguageModel(server.settings).generateObject(buildRequest(fields));
+}
+
+function buildRateLimitReply(retryAfterSeconds) {
+  return buildJsonReply(429, { error: 'Busy' }, { 'Retry-After': String(retryAfterSeconds) });
+}
+
+test('returns the validated answer', async () => {
+  expect(await requestFromServer([VALID_REPLY])).toEqual({ color: 'red' });
+});
+
+test('sends each image as a JPEG data URL after its label', async () => {
+  await requestFromServer([VALID_REPLY], {
+    images: [{ label: 'Photo c1:', jpeg: Buffer.from('jpeg') }],
+  });
+
+  expect(server.requestBodies[0].messages[1].content).toEqual([
+    { type: 'text', text: '{"caption":"A red door"}' },
+    { type: 'text', text: 'Photo c1:' },
+    { type: 'image_url', image_url: { url: 'data:image/jpeg;base64,anBlZw==' } },
+  ]);
+});
+
+describe('a schema with bounds', () => {
+  const outputSchema = z.object({ color: z.string().max(5000).regex(/^\D+$/) });
+
+  test('is sent without them, also in the prompt', async () => {
+    await requestFromServer([VALID_REPLY], { outputSchema });
+
+    const [{ messages, response_format: format }] = server.requestBodies;
+    expect(format.json_schema.schema.properties).toEqual({ color: { type: 'string' } });
+    expect(messages[0].content).toContain(JSON.stringify(format.json_schema.schema));
+  });
+
+  test('is enforced on the answer', async () => {
+    const result = requestFromServer([buildCompletionReply('{"color":"42"}')], { outputSchema });
+
+    await expect(result).rejects.toMatchObject({ errorCode: 'model_output_invalid' });
+  });
+});
+
+test.each([
+  ['a truncated answer', buildCompletionReply('{"color":"red"}', 'length'), 'model_output_invalid'],
+  ['invalid JSON', buildCompletionReply('The door is red.'), 'model_output_invalid'],
+  ['JSON of another schema', buildCompletionReply('{"shade":"red"}'), 'model_output_invalid'],
+  ['a refusal without content', buildCompletionReply(null), 'model_output_invalid'],
+  ['an error body with status 200', buildJsonReply(200, { error: 'Loading' }), 'model_unavailable'],
+  ['a web page', (response) => response.end('<html>Sign in</html>'), 'model_unavailable'],
+  ['a closed connection', (response) => response.destroy(), 'model_unavailable'],
+  ['a server error', buildJsonReply(500, {}), 'model_unavailable'],
+  ['a context overflow', buildJsonReply(400, { error: 'Too long' }), 'model_request_rejected'],
+  ['a wrong API key', buildJsonReply(401, {}), 'language_model_not_configured'],
+])('reports %s', async (_name, reply, errorCode) => {
+  await expect(requestFromServer([reply], { maxRetryCount: 0 })).rejects.toMatchObject({
+    errorCode,
+  });
+});
+
+test('retries after status 429', async () => {
+  expect(await requestFromServer([buildRateLimitReply(0), VALID_REPLY])).toEqual({ color: 'red' });
+});
+
+test('gives up after the third status 429', async () => {
+  await expect(requestFromServer([buildRateLimitReply(0)])).rejects.toMatchObject({
+    errorCode: 'model_unavailable',
+  });
+
+  expect(server.requestBodies).toHaveLength(3);
+});
+
+test.each([
+  [
+    'a stalled body',
+    (response) =>
+      response.writeHead(200, { 'Content-Type': 'application/json' }).write('{"choices":'),
+  ],
+  ['a Retry-After delay', buildRateLimitReply(0.3)],
+])('stops waiting for %s when the signal aborts', async (_name, reply) => {
+  const controller = new AbortController();
+  function replyThenAbort(response) {
+    reply(response);
+    setTimeout(() => controller.abort('deadline'), 100);
+  }
+
+  await expect(
+    requestFromServer([replyThenAbort], { signal: controller.signal }),
+  ).rejects.toMatchObject({
+    errorCode: 'model_unavailable',
+    cause: 'deadline',
+  });
+});
+
+test('sends nothing without a base URL', async () => {
+  const fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockRejectedValue(new Error('Unexpected request.'));
+
+  const result = createOpenAiLanguageModel({ LANGUAGE_MODEL_NAME: 'test-model' }).generateObject(
+    buildRequest(),
+  );
+
+  await expect(result).rejects.toMatchObject({ errorCode: 'language_model_not_configured' });
+  expect(fetchSpy).not.toHaveBeenCalled();
+  fetchSpy.mockRestore();
+});
+
+test.each(['many', '-1', '2.5'])('refuses an image count setting of %s', (value) => {
+  expect(() => readMaxImageCount({ LANGUAGE_MODEL_MAX_IMAGE_COUNT: value })).toThrow(
+    'expected a non-negative integer',
+  );
+});

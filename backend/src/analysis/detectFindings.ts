@@ -1,0 +1,73 @@
+import { LIMITS } from '@gablebid/domain';
+import { chunk } from 'es-toolkit';
+
+import { ANALYSIS_INSTRUCTIONS, analysisAnswerSchema } from './analysisPrompt';
+import type { DetectedFinding } from './mergeFindings';
+import { listImageReferences, loadImages, type ImageReference } from './modelImages';
+import {
+  buildModelSources,
+  buildSourceId,
+  resolveCaptureIds,
+  type JobsiteInput,
+} from './modelSources';
+import { fitText } from './modelText';
+import type { Jobsite } from './readJobsite';
+import { readMaxImageCount } from '../adapters/languageModel';
+import type { AiContext } from '../ai/runAiRequest';
+
+/** A later request adds only images. It lists the findings so far, so that the model does not repeat them. */
+function buildFollowUpInput(
+  input: JobsiteInput,
+  references: readonly ImageReference[],
+  detectedFindings: readonly DetectedFinding[],
+): JobsiteInput {
+  const newFindings = detectedFindings.map(({ category, text }, index) => ({
+    id: buildSourceId('finding', input.findings.length + index),
+    category,
+    text,
+    author: 'ai' as const,
+  }));
+  return {
+    project: input.project,
+    captures: input.captures.filter(({ id }) => references.some(({ sourceId }) => sourceId === id)),
+    measurements: [],
+    findings: [...input.findings, ...newFindings],
+  };
+}
+
+/** Sends as many requests as the model's image limit requires, so that every selected photo is seen. */
+export async function detectFindings(
+  { languageModel, objectStore, settings, signal }: AiContext,
+  jobsite: Jobsite,
+): Promise<DetectedFinding[]> {
+  const { input: jobsiteInput, sourcesById } = buildModelSources(jobsite);
+
+  async function requestFindings(
+    input: JobsiteInput,
+    references: ImageReference[],
+  ): Promise<DetectedFinding[]> {
+    const answer = await languageModel.generateObject({
+      taskName: 'jobsite_analysis',
+      instructions: ANALYSIS_INSTRUCTIONS,
+      input,
+      images: await loadImages(objectStore, references),
+      outputSchema: analysisAnswerSchema,
+      signal,
+    });
+    return answer.findings.map(({ category, text, sourceIds }) => ({
+      category,
+      text: fitText(text, LIMITS.maxFindingLength),
+      sourceCaptureIds: resolveCaptureIds(sourceIds, sourcesById),
+    }));
+  }
+
+  const maxImageCount = readMaxImageCount(settings);
+  const [firstBatch = [], ...laterBatches] =
+    maxImageCount > 0 ? chunk(listImageReferences(jobsite.media), maxImageCount) : [];
+  const findings = await requestFindings(jobsiteInput, firstBatch);
+  for (const batch of laterBatches)
+    findings.push(
+      ...(await requestFindings(buildFollowUpInput(jobsiteInput, batch, findings), batch)),
+    );
+  return findings;
+}

@@ -1,0 +1,82 @@
+import { formatNumber, getUnitFactor, type InputSource } from '@gablebid/domain';
+import { compact, sumBy } from 'es-toolkit';
+
+import { listCitedIds, type Term } from './quantityTerms';
+import { verifyCitation, type Evidence, type VerifiedQuantity } from './verifyCitation';
+import { resolveCaptureIds } from '../analysis/modelSources';
+
+/** Indexed by the power of length. */
+const BASE_UNITS = ['count', 'lf', 'sqft', 'cuft'];
+
+const OPERATIONS: Record<Term['operation'], { multiplier: number; prefix: string }> = {
+  add: { multiplier: 1, prefix: '+' },
+  add_twice: { multiplier: 2, prefix: '+ 2 ×' },
+  add_half: { multiplier: 0.5, prefix: '+ ½ ×' },
+  subtract: { multiplier: -1, prefix: '−' },
+};
+
+export interface EvaluatedTerms extends InputSource {
+  /** The signed value of each term, in `unit`. */
+  values: number[];
+  /** One of count, lf, sqft and cuft. */
+  unit: string;
+  formula: string;
+}
+
+function convertToBaseUnit({
+  qty,
+  unit,
+}: VerifiedQuantity): { value: number; power: number } | null {
+  // In a price book "M" means thousand, so the unit vocabulary does not read it as meter.
+  const unitName = unit === 'm' ? 'meter' : unit;
+  for (const [power, baseUnit] of BASE_UNITS.entries()) {
+    const factor = getUnitFactor(unitName, baseUnit);
+    if (factor !== null) return { value: qty * factor, power };
+  }
+  return null;
+}
+
+function evaluateTerm(
+  { operation, factors }: Term,
+  evidence: Evidence,
+): (VerifiedQuantity & { formula: string }) | null {
+  const quantities = compact(factors.map((citation) => verifyCitation(citation, evidence)));
+  const baseValues = compact(quantities.map(convertToBaseUnit));
+  const unit = BASE_UNITS[sumBy(baseValues, ({ power }) => power)];
+  if (!unit || factors.length === 0 || baseValues.length < factors.length) return null;
+
+  const { multiplier, prefix } = OPERATIONS[operation];
+  const factorTexts = quantities.map((quantity) =>
+    quantity.unit === 'count'
+      ? formatNumber(quantity.qty)
+      : `${formatNumber(quantity.qty)} ${quantity.unit}`,
+  );
+  return {
+    qty: baseValues.reduce((product, { value }) => product * value, multiplier),
+    unit,
+    isEstimated: quantities.some(({ isEstimated }) => isEstimated),
+    formula: `${prefix} ${factorTexts.join(' × ')}`,
+  };
+}
+
+/**
+ * Converts units and multiplies. Returns null when any citation fails or the terms differ in
+ * dimension, because a partial sum would look like a complete one.
+ */
+export function evaluateTerms(terms: readonly Term[], evidence: Evidence): EvaluatedTerms | null {
+  const products = compact(terms.map((term) => evaluateTerm(term, evidence)));
+  const unit = products[0]?.unit;
+  if (!unit || products.length < terms.length || products.some((product) => product.unit !== unit))
+    return null;
+
+  return {
+    values: products.map(({ qty }) => qty),
+    unit,
+    formula: products
+      .map(({ formula }) => formula)
+      .join(' ')
+      .replace(/^\+ /, ''),
+    captureIds: resolveCaptureIds(listCitedIds(terms), evidence.sourcesById),
+    isEstimated: products.some(({ isEstimated }) => isEstimated),
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  AppError,
+  type CallableInput,
+  type EstimateContent,
+  type GenerationStage,
+} from '@gablebid/domain';
+
+import { buildGeneratedEstimate } from './buildGeneratedEstimate';
+import { identifyScope, type Scope } from './identifyScope';
+import { priceScope } from './priceScope';
+import { readMaxImageCount } from '../adapters/languageModel';
+import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
+import { listImageReferences, loadImages } from '../analysis/modelImages';
+import { readJobsite, requireSources, type Jobsite } from '../analysis/readJobsite';
+import { getCollection, readOwnedDocument, readQuery } from '../database';
+import { queryLineItems } from '../estimates/queryLineItems';
+import { readNextVersion } from '../estimates/readNextVersion';
+
+async function readPreviousVersion(
+  context: AiContext,
+  estimateId: string,
+): Promise<EstimateContent> {
+  const estimate = await readOwnedDocument(context, 'estimates', estimateId);
+  if (estimate.projectId !== context.project.id)
+    throw new AppError(
+      'not_found',
+      `estimates/${estimateId} is not in projectId ${context.project.id}.`,
+    );
+  return { estimate, lineItems: await readQuery(queryLineItems(context.db, estimate)) };
+}
+
+async function runModelStage(
+  context: AiContext,
+  jobsite: Jobsite,
+  previous: EstimateContent | null,
+): Promise<Scope> {
+  const references = listImageReferences(jobsite.media).slice(
+    0,
+    readMaxImageCount(context.settings),
+  );
+  const [images] = await Promise.all([
+    loadImages(context.objectStore, references),
+    context.setStage('identifying' satisfies GenerationStage),
+  ]);
+  const scope = await identifyScope(context, { jobsite, images, previous });
+  await context.setStage('pricing' satisfies GenerationStage);
+  return scope;
+}
+
+export async function generateEstimate(
+  context: AiContext,
+  { previousEstimateId, shouldCarryOver }: CallableInput<'generateEstimate'>,
+): Promise<AiResultWriter> {
+  const { db, project } = context;
+  const [jobsite, previous] = await Promise.all([
+    readJobsite(db, project),
+    previousEstimateId ? readPreviousVersion(context, previousEstimateId) : null,
+  ]);
+  requireSources(jobsite.media, jobsite.measurements, jobsite.findings);
+
+  // The price book loads while the model runs.
+  const [scope, priceItems] = await Promise.all([
+    runModelStage(context, jobsite, previous),
+    readQuery(getCollection(db, 'priceItems').where('orgId', '==', project.orgId)),
+  ]);
+  const carried = shouldCarryOver ? previous : null;
+  const { estimate, lineItems } = buildGeneratedEstimate(
+    context,
+    priceScope(scope, priceItems, carried),
+    carried?.estimate,
+  );
+
+  return async (transaction) => {
+    const version = await readNextVersion(db, project, transaction);
+    transaction.create(getCollection(db, 'estimates').doc(estimate.id), { ...estimate, version });
+    for (const lineItem of lineItems)
+      transaction.create(getCollection(db, 'lineItems').doc(lineItem.id), lineItem);
+    return estimate.id;
+  };
+}

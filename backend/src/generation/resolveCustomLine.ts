@@ -1,0 +1,79 @@
+import {
+  formatNumber,
+  getUnitFactor,
+  LIMITS,
+  normalizeUnit,
+  roundQuantity,
+  type TakeoffLine,
+} from '@gablebid/domain';
+import { sum, upperFirst } from 'es-toolkit';
+
+import { evaluateTerms } from './evaluateTerms';
+import { listCitedIds } from './quantityTerms';
+import type { CustomLineAnswer } from './scopeAnswer';
+import type { Evidence } from './verifyCitation';
+import { resolveCaptureIds } from '../analysis/modelSources';
+import { fitText, normalizeText } from '../analysis/modelText';
+
+const DEFAULT_SECTION = 'Other work';
+const MAX_FORMULA_LENGTH = 500;
+
+type LineQuantity = Pick<TakeoffLine, 'qty' | 'unroundedQty' | 'unit' | 'formula' | 'isEstimated'>;
+
+const LUMP_SUM: LineQuantity = {
+  qty: 1,
+  unroundedQty: 1,
+  unit: 'job',
+  formula: 'No quantity was given, so this is one job.',
+  isEstimated: false,
+};
+
+/** Work that no assembly covers. */
+export interface CustomLine extends TakeoffLine {
+  isOptional: boolean;
+}
+
+function calculateQuantity(
+  { terms, unit: unitText, kind }: CustomLineAnswer,
+  evidence: Evidence,
+): LineQuantity {
+  const evaluated = evaluateTerms(terms, evidence);
+  if (!evaluated || sum(evaluated.values) <= 0) return LUMP_SUM;
+
+  const requestedUnit = fitText(normalizeUnit(unitText), LIMITS.maxUnitLength) || 'each';
+  // A plain number counts whatever the line is sold by, such as hours or loads.
+  const factor = evaluated.unit === 'count' ? 1 : getUnitFactor(evaluated.unit, requestedUnit);
+  const unit = factor === null ? evaluated.unit : requestedUnit;
+  const unroundedQty = sum(evaluated.values) * (factor ?? 1);
+  const qty = roundQuantity({ qty: unroundedQty, unit }, kind);
+  const result = `${formatNumber(qty)} ${unit}`;
+  const formula = result.startsWith(evaluated.formula)
+    ? result
+    : `${evaluated.formula} = ${result}`;
+  return {
+    qty,
+    unroundedQty,
+    unit,
+    formula: fitText(formula, MAX_FORMULA_LENGTH),
+    isEstimated: evaluated.isEstimated,
+  };
+}
+
+export function resolveCustomLine(answer: CustomLineAnswer, evidence: Evidence): CustomLine {
+  const description = fitText(upperFirst(answer.description.trim()), LIMITS.maxDescriptionLength);
+  return {
+    ...calculateQuantity(answer, evidence),
+    description,
+    trade: answer.trade,
+    kind: answer.kind,
+    isOptional: answer.isOptional,
+    section: fitText(answer.section, LIMITS.maxNameLength) || DEFAULT_SECTION,
+    scopeItemId: null,
+    lineKey: `custom:${answer.kind}:${fitText(normalizeText(description), LIMITS.maxDescriptionLength)}`,
+    includedLineKeys: [],
+    sourceCaptureIds: resolveCaptureIds(
+      [...answer.sourceIds, ...listCitedIds(answer.terms)],
+      evidence.sourcesById,
+    ),
+  };
+}

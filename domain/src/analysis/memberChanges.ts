@@ -1,0 +1,66 @@
+import { isEqual, omit, pick, union } from 'es-toolkit';
+
+import type { EstimateContent } from '../estimates';
+import type { StoredScopeItem } from '../takeoff';
+
+const GENERATED_FIELDS = ['section', 'product', 'wastePct', 'isOptional'] as const;
+
+type GeneratedField = (typeof GENERATED_FIELDS)[number];
+
+interface GeneratedScopeItem extends StoredScopeItem {
+  /** Like `generatedInputs`, for the other fields that the model sets. */
+  generatedFields?: Pick<StoredScopeItem, GeneratedField>;
+}
+
+/** True for a finding or line item that a member added or edited. */
+export function isMemberAuthored(item: { aiGenerated: boolean; edited: boolean }): boolean {
+  return item.edited || !item.aiGenerated;
+}
+
+/** Records the model's values, so that a later difference can be recognized as a member's edit. */
+export function markAsGenerated(scopeItem: StoredScopeItem): GeneratedScopeItem {
+  return {
+    ...scopeItem,
+    generatedInputs: scopeItem.inputs,
+    generatedFields: pick(scopeItem, GENERATED_FIELDS),
+  };
+}
+
+function listEditedInputNames({ inputs, generatedInputs = {} }: StoredScopeItem): string[] {
+  const names = union(Object.keys(inputs), Object.keys(generatedInputs));
+  return names.filter((name) => !isEqual(inputs[name], generatedInputs[name]));
+}
+
+/** Applies a member's answers and edits in `previous` to its regenerated counterpart. */
+export function applyScopeItemEdits(
+  regenerated: StoredScopeItem,
+  previous: GeneratedScopeItem,
+): StoredScopeItem {
+  const inputNames = listEditedInputNames(previous);
+  const editedFields = GENERATED_FIELDS.filter(
+    (field) => (previous[field] ?? null) !== (previous.generatedFields?.[field] ?? null),
+  );
+  return {
+    ...previous,
+    ...regenerated,
+    ...pick(previous, editedFields),
+    inputs: { ...omit(regenerated.inputs, inputNames), ...pick(previous.inputs, inputNames) },
+    inputSources: {
+      ...omit(regenerated.inputSources ?? {}, inputNames),
+      ...pick(previous.inputSources ?? {}, inputNames),
+    },
+  };
+}
+
+/** True when regenerating without carry-over could leave out something that a member did. */
+export function hasMemberChanges({ estimate, lineItems }: EstimateContent): boolean {
+  return (
+    estimate.updatedAt !== estimate.createdAt ||
+    estimate.discountCents > 0 ||
+    estimate.depositPct > 0 ||
+    lineItems.some(isMemberAuthored) ||
+    Object.values(estimate.scopeItems).some(
+      (scopeItem) => listEditedInputNames(scopeItem).length > 0,
+    )
+  );
+}

@@ -1,0 +1,65 @@
+import { formatCount } from '@gablebid/domain';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton, AppText, SectionLabel } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { SelectableCaptureTile } from './SelectableCaptureTile';
+import { UnreadyCapturesNotice } from './UnreadyCapturesNotice';
+import type { CaptureSelection } from './useCaptureSelection';
+
+interface CaptureSelectorProps {
+  selection: CaptureSelection;
+  measurementCount: number;
+}
+
+export function CaptureSelector({ selection, measurementCount }: CaptureSelectorProps): ReactNode {
+  const { media, selectedIds, toggleCapture } = selection;
+  const action =
+    selectedIds.length > 0
+      ? { label: 'Clear', onPress: selection.clearSelection }
+      : { label: 'Select recent', onPress: selection.selectRecent };
+  return (
+    <View style={styles.selector}>
+      {media.length > 0 ? (
+        <View>
+          <SectionLabel
+            title={`${selectedIds.length} of ${media.length} selected`}
+            trailing={<ActionButton {...action} variant="text" isCompact />}
+          />
+          <View style={styles.list}>
+            <FlashList
+              horizontal
+              data={media}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <SelectableCaptureTile
+                  capture={item}
+                  isSelected={selectedIds.includes(item.id)}
+                  onPress={() => toggleCapture(item.id)}
+                />
+              )}
+              maintainVisibleContentPosition={{ disabled: true }}
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.listContent}
+            />
+          </View>
+        </View>
+      ) : null}
+      {measurementCount > 0 ? (
+        <AppText variant="small" color="textMuted">
+          {formatCount(measurementCount, 'measurement is', 'measurements are')} always included.
+        </AppText>
+      ) : null}
+      <UnreadyCapturesNotice captures={media} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { gap: spacing.compact },
+  list: { marginHorizontal: -spacing.page },
+  listContent: { paddingHorizontal: spacing.page },
+});

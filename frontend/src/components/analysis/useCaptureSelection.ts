@@ -1,0 +1,49 @@
+import {
+  hasAnalyzableContent,
+  LIMITS,
+  listAnalysisMedia,
+  selectRecentMedia,
+  type Capture,
+} from '@gablebid/domain';
+import { useMemo, useState } from 'react';
+import { toast } from 'sonner-native';
+
+import { useProjectChildren } from '@/hooks/useDocuments';
+
+export interface CaptureSelection {
+  /** The project's photos and recordings, newest first. */
+  media: Capture[];
+  selectedIds: string[];
+  toggleCapture: (id: string) => void;
+  clearSelection: () => void;
+  selectRecent: () => void;
+}
+
+/** Follows the most recent captures until the member changes the selection. */
+export function useCaptureSelection(projectId: string): CaptureSelection {
+  const captures = useProjectChildren('captures', projectId);
+  const [chosenIds, setChosenIds] = useState<string[] | null>(null);
+  const media = useMemo(() => listAnalysisMedia(captures), [captures]);
+  const selectedIds = useMemo(() => {
+    const selectedMedia = chosenIds
+      ? media.filter((capture) => chosenIds.includes(capture.id) && hasAnalyzableContent(capture))
+      : selectRecentMedia(media);
+    return selectedMedia.map(({ id }) => id);
+  }, [media, chosenIds]);
+
+  function toggleCapture(id: string): void {
+    if (selectedIds.includes(id))
+      setChosenIds(selectedIds.filter((selectedId) => selectedId !== id));
+    else if (selectedIds.length < LIMITS.maxAnalysisCaptureCount)
+      setChosenIds([...selectedIds, id]);
+    else toast.error(`You can analyze up to ${LIMITS.maxAnalysisCaptureCount} captures at a time.`);
+  }
+
+  return {
+    media,
+    selectedIds,
+    toggleCapture,
+    clearSelection: () => setChosenIds([]),
+    selectRecent: () => setChosenIds(null),
+  };
+}

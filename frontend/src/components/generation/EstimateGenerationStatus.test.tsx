@@ -1,0 +1,51 @@
+import { buildCapture, buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
+import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
+import { screen } from '@testing-library/react-native';
+
+async function openEstimateTab(documentsByCollection = {}) {
+  const { member, project } = await createCompanyWithProject();
+  for (const [collection, document] of Object.entries(documentsByCollection))
+    await saveOnServer(collection, [{ ...document, ...buildChildOf(project) }]);
+  await renderApp({ member, url: `/projects/${project.id}?tab=estimate` });
+  return project;
+}
+
+test('says what to add when there is nothing to work from', async () => {
+  const { orgId } = await openEstimateTab();
+
+  await pressControl('Generate from captures');
+
+  expect(
+    await screen.findByText('Add a voice note, a measurement or photos first.'),
+  ).toBeOnTheScreen();
+  expect(await listOnServer('aiRequests', orgId)).toEqual([]);
+});
+
+test('points out a capture that is still uploading before it generates', async () => {
+  await openEstimateTab({
+    captures: buildCapture({ uploadState: 'queued' }),
+    measurements: buildMeasurement(),
+  });
+
+  await pressControl('Generate from captures');
+  expect(await screen.findByText('1 not uploaded yet')).toBeOnTheScreen();
+  await pressControl('Generate now');
+
+  expect(await screen.findByText('Install shingles')).toBeOnTheScreen();
+});
+
+test('generates the estimate when a failed request is retried', async () => {
+  const failedRequest = {
+    callableName: 'generateEstimate',
+    inputJson: '{}',
+    state: 'failed',
+    errorCode: 'model_output_invalid',
+    deadlineAt: Date.now(),
+  };
+  await openEstimateTab({ aiRequests: failedRequest, measurements: buildMeasurement() });
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Install shingles')).toBeOnTheScreen();
+});
