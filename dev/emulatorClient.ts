@@ -12,19 +12,22 @@ interface EmulatorClientOptions {
   host?: string;
   /** Distinguishes several clients in one process. */
   appName?: string;
+  /** For a proxy in front of the emulator. */
+  firestorePort?: number;
 }
 
 export function createEmulatorClient({
   persistence,
   host = LOOPBACK_HOST,
   appName,
+  firestorePort = PORTS.firestore,
 }: EmulatorClientOptions): FirebaseClient {
   const client = createFirebaseClient(
     initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName),
     persistence,
   );
   connectAuthEmulator(client.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(client.firestore, host, PORTS.firestore);
+  connectFirestoreEmulator(client.firestore, host, firestorePort);
   connectFunctionsEmulator(client.functions, host, PORTS.functions);
   return client;
 }

@@ -7,7 +7,7 @@ import { test as base, expect } from '@playwright/test';
 
 // Libraries log these only in the browser, or when a test cuts the connection or provokes a refusal.
 const THIRD_PARTY_MESSAGES =
-  /is deprecated\. Use|are deprecated\. Use|useNativeDriver|expo-notifications|BackHandler is not supported|Reduced motion|Failed to load resource|@firebase\/firestore/;
+  /is deprecated\. Use|are deprecated\. Use|useNativeDriver|expo-notifications|BackHandler is not supported|Reduced motion|entering\/exiting animation|Failed to load resource|@firebase\/firestore/;
 
 // The status bar and home indicator of the two phone sizes.
 const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };

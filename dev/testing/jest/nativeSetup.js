@@ -13,8 +13,16 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  // The library's mock omits the footer.
+  default: ({ children, footerComponent: Footer }) => (
+    <>
+      {children}
+      {Footer ? <Footer /> : null}
+    </>
+  ),
+  BottomSheetFooter: ({ children }) => children,
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { AppStack } from '@/components/app/AppStack';
+import { PendingMediaRecovery } from '@/components/captures/importing/PendingMediaRecovery';
+import { useSyncAlerts } from '@/components/sync/useSyncAlerts';
 import { EmptyView, LoadingView, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
 import { MemberContext, OrganizationContext } from '@/hooks/useSession';
@@ -14,6 +16,7 @@ export default function MemberLayout(): ReactNode {
   const member = useDocument('members', membership?.id) ?? membership;
   const organization = useDocument('organizations', membership?.orgId);
   const isOnline = useIsOnline();
+  useSyncAlerts();
 
   if (!member || !organization) {
     return (
@@ -34,6 +37,7 @@ export default function MemberLayout(): ReactNode {
     <MemberContext value={member}>
       <OrganizationContext value={organization}>
         <AppStack />
+        <PendingMediaRecovery />
       </OrganizationContext>
     </MemberContext>
   );

@@ -1,9 +1,16 @@
+import { Image } from 'expo-image';
 import { useCallback, useEffect, useState } from 'react';
 
 import { getLocalMediaPath } from '@/store/uploadsSlice';
 
 import { useServices } from './useServices';
 import { useIsOnline } from './useStore';
+
+/** An image that was shown once is in expo-image's disk cache under its storage key. */
+async function findCachedImageUri(key: string): Promise<string | null> {
+  const cachePath = await Image.getCachePathAsync(key);
+  return cachePath ? `file://${cachePath}` : null;
+}
 
 /** Returns a function that resolves a storage key to a file on this device, downloading it if needed. */
 export function useGetMediaFile(): (key: string) => Promise<string> {
@@ -27,6 +34,7 @@ export function useMediaUrl(key: string | null): string | null {
     let isCurrent = true;
     fileStorage
       .findUri(getLocalMediaPath(key))
+      .then((uri) => uri ?? findCachedImageUri(key))
       .then((uri) => uri ?? (isOnline ? mediaStore.getUrl(key) : null))
       .then((url) => isCurrent && url && setResult({ key, url }))
       .catch((error) => console.info(`Resolving key ${key} failed: ${String(error)}`));

@@ -2,6 +2,7 @@ import type { Project } from '@gablebid/domain';
 import { createContext, useEffect } from 'react';
 
 import { closeProject, openProject } from '@/store/connectionSlice';
+import { updatePreferences } from '@/store/preferencesSlice';
 
 import { useRequiredContext } from './useRequiredContext';
 import { useAppDispatch } from './useStore';
@@ -13,11 +14,12 @@ export function useProject(): Project {
   return useRequiredContext(ProjectContext, 'ProjectContext');
 }
 
-/** Keeps the listeners of the project's children running while the component is mounted. */
+/** Listens to the project's children while mounted, and remembers it as the last opened project. */
 export function useProjectListeners(projectId: string): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     dispatch(openProject(projectId));
+    dispatch(updatePreferences({ lastProjectId: projectId }));
     return () => {
       dispatch(closeProject(projectId));
     };

@@ -1,9 +1,13 @@
-import { AppError, parseMediaKey } from '@gablebid/domain';
+import { parseMediaKey } from '@gablebid/domain';
+import { debounce } from 'es-toolkit';
 import type { Functions } from 'firebase/functions';
 
 import { callFunction } from '@/api/callFunction';
 
+import { createDownloadUrlCache } from './downloadUrlCache';
 import type { FileStorage } from './fileStorage';
+
+const UPLOAD_STALL_TIMEOUT_MS = 60_000;
 
 export interface LocalFile {
   uri: string;
@@ -29,15 +33,24 @@ export function createSignedUrlMediaStore(
         contentType,
         sizeBytes,
       });
-      await fileStorage.uploadFile(uri, url, { contentType, onProgress });
+      const abortController = new AbortController();
+      const restartStallTimeout = debounce(() => abortController.abort(), UPLOAD_STALL_TIMEOUT_MS);
+      function handleProgress(fraction: number): void {
+        restartStallTimeout();
+        onProgress(fraction);
+      }
+      handleProgress(0);
+      await fileStorage
+        .uploadFile(uri, url, {
+          contentType,
+          onProgress: handleProgress,
+          signal: abortController.signal,
+        })
+        .finally(restartStallTimeout.cancel);
     },
-    async getUrl(key) {
-      const { urls } = await callFunction(functions, 'createDownloadUrls', {
-        files: [parseMediaKey(key)],
-      });
-      if (!urls[0]) throw new AppError('not_found', `No document owns key ${key}.`);
-      return urls[0];
-    },
+    getUrl: createDownloadUrlCache(
+      async (files) => (await callFunction(functions, 'createDownloadUrls', { files })).urls,
+    ),
     async remove(key) {
       await callFunction(functions, 'removeUpload', parseMediaKey(key));
     },

@@ -1,33 +1,34 @@
 import type { CollectionName } from '@gablebid/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
 
 import { applyWrite } from './applyWrite';
 import { acknowledgeOperation } from './outboxSlice';
 import type { DocumentsById, Scope } from './writes';
 
-/** The last known server state, by collection and scope id. */
-export type CacheState = Partial<Record<CollectionName, Record<string, DocumentsById>>>;
+/** The last known server state of one collection. */
+export interface CollectionCache {
+  scopes: Record<string, DocumentsById>;
+}
 
-const initialState: CacheState = {};
+export const replaceScope = createAction<Scope & { documents: DocumentsById }>(
+  'cache/replaceScope',
+);
 
-export const cacheSlice = createSlice({
-  name: 'cache',
-  initialState,
-  reducers: {
-    replaceScope(state, { payload }: PayloadAction<Scope & { documents: DocumentsById }>) {
-      const scopes = (state[payload.collection] ??= {});
-      scopes[payload.scopeId] = payload.documents;
-    },
-  },
-  extraReducers(builder) {
-    builder.addCase(acknowledgeOperation, (state, { payload }) => {
+/** Drops the cached children of the projects with these ids. */
+export const evictProjects = createAction<string[]>('cache/evictProjects');
+
+export function createCollectionReducer(collection: CollectionName): Reducer<CollectionCache> {
+  return createReducer<CollectionCache>({ scopes: {} }, (builder) => {
+    builder.addCase(replaceScope, ({ scopes }, { payload }) => {
+      if (payload.collection === collection) scopes[payload.scopeId] = payload.documents;
+    });
+    builder.addCase(evictProjects, ({ scopes }, { payload: projectIds }) => {
+      for (const projectId of projectIds) delete scopes[projectId];
+    });
+    builder.addCase(acknowledgeOperation, ({ scopes }, { payload }) => {
       for (const write of payload.unobservedWrites) {
-        const scopes = (state[write.collection] ??= {});
-        const documents = (scopes[write.scopeId] ??= {});
-        applyWrite(documents, write);
+        if (write.collection === collection) applyWrite((scopes[write.scopeId] ??= {}), write);
       }
     });
-  },
-});
-
-export const { replaceScope } = cacheSlice.actions;
+  });
+}

@@ -2,15 +2,26 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getScopeKey, type Scope } from './writes';
 
+/** The state of running synchronization. It is not persisted. */
 export interface ConnectionState {
   isOnline: boolean;
   /** By scope key: whether the listener is up to date with the server. */
   liveScopes: Record<string, boolean>;
   /** A project appears once for each mounted screen that shows it. */
   openProjectIds: string[];
+  /** By capture id: the fraction sent, for running uploads. */
+  uploadProgress: Record<string, number>;
+  /** True while unsynced work cannot be written to the device. */
+  isStorageFull: boolean;
 }
 
-const initialState: ConnectionState = { isOnline: true, liveScopes: {}, openProjectIds: [] };
+const initialState: ConnectionState = {
+  isOnline: true,
+  liveScopes: {},
+  openProjectIds: [],
+  uploadProgress: {},
+  isStorageFull: false,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -22,6 +33,15 @@ export const connectionSlice = createSlice({
     setScopeLive(state, { payload }: PayloadAction<Scope & { isLive: boolean }>) {
       state.liveScopes[getScopeKey(payload)] = payload.isLive;
     },
+    setStorageFull(state, { payload }: PayloadAction<boolean>) {
+      state.isStorageFull = payload;
+    },
+    setUploadProgress(state, { payload }: PayloadAction<{ captureId: string; fraction: number }>) {
+      state.uploadProgress[payload.captureId] = payload.fraction;
+    },
+    clearUploadProgress(state, { payload: captureId }: PayloadAction<string>) {
+      delete state.uploadProgress[captureId];
+    },
     openProject(state, { payload: projectId }: PayloadAction<string>) {
       state.openProjectIds.push(projectId);
     },
@@ -31,4 +51,12 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { setOnline, setScopeLive, openProject, closeProject } = connectionSlice.actions;
+export const {
+  setStorageFull,
+  setUploadProgress,
+  clearUploadProgress,
+  setOnline,
+  setScopeLive,
+  openProject,
+  closeProject,
+} = connectionSlice.actions;

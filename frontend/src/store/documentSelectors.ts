@@ -26,18 +26,30 @@ export function selectCachedScope(
   state: RootState,
   { collection, scopeId }: Scope,
 ): DocumentsById | undefined {
-  return state.cache[collection]?.[scopeId];
+  return state.cache[collection]?.scopes[scopeId];
 }
+
+/**
+ * A refused create stays visible, marked as failed, until it is retried or discarded. A refused line
+ * does not: it would change the total of an estimate that a teammate has finalized.
+ */
+const selectVisibleWrites = createSelector(
+  [(state: RootState) => state.outbox.failed, (state: RootState) => state.outbox.pending],
+  (failed, pending) => [
+    ...failed
+      .flatMap(({ writes }) => writes)
+      .filter(({ type, collection }) => type === 'create' && collection !== 'lineItems'),
+    ...pending.flatMap(({ writes }) => writes),
+  ],
+);
 
 function createScopeSelectors(scope: Scope): ScopeSelectors {
   const selectPendingWrites = createSelector(
-    (state: RootState) => state.outbox.pending,
-    (operations) =>
-      operations
-        .flatMap((operation) => operation.writes)
-        .filter(
-          (write) => write.collection === scope.collection && write.scopeId === scope.scopeId,
-        ),
+    selectVisibleWrites,
+    (writes) =>
+      writes.filter(
+        ({ collection, scopeId }) => collection === scope.collection && scopeId === scope.scopeId,
+      ),
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
   const selectById = createSelector(

@@ -1,7 +1,8 @@
 import type { EpochMs } from '@gablebid/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { chunk, remove } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 
+import { retryUpload } from './uploadsSlice';
 import { hasEffect, type Write } from './writes';
 
 const MAX_BATCH_WRITE_COUNT = 200;
@@ -23,6 +24,8 @@ export interface FailedOperation extends Operation {
 export interface OutboxState {
   pending: Operation[];
   failed: FailedOperation[];
+  /** The latest operation handed to Firestore. While it is pending, it may or may not be committed. */
+  sentOperationId: string | null;
 }
 
 export function buildOperations(
@@ -38,37 +41,71 @@ export function buildOperations(
   }));
 }
 
-const initialState: OutboxState = { pending: [], failed: [] };
+export function hasCreateOf(operation: Operation, documentId: string): boolean {
+  return operation.writes.some(({ type, id }) => type === 'create' && id === documentId);
+}
+
+function requeueFailed(state: OutboxState, isRetried: (operation: Operation) => boolean): void {
+  const [retried, remaining] = partition(state.failed, isRetried);
+  state.pending.push(...retried);
+  state.failed = remaining;
+}
+
+/** A refused create stays visible; deleting the document must remove it for good. */
+function dropFailedWritesOfDeleted(state: OutboxState, operations: Operation[]): void {
+  const deletes = operations
+    .flatMap(({ writes }) => writes)
+    .filter(({ type }) => type === 'delete');
+  if (deletes.length === 0 || state.failed.length === 0) return;
+  const deletedIds = new Set(deletes.map(({ id }) => id));
+  for (const operation of state.failed)
+    operation.writes = operation.writes.filter(({ id }) => !deletedIds.has(id));
+  state.failed = state.failed.filter(({ writes }) => writes.length > 0);
+}
+
+const initialState: OutboxState = { pending: [], failed: [], sentOperationId: null };
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    enqueueOperations(state, { payload }: PayloadAction<Operation[]>) {
-      state.pending.push(...payload);
+    enqueueOperations(state, { payload: operations }: PayloadAction<Operation[]>) {
+      dropFailedWritesOfDeleted(state, operations);
+      state.pending.push(...operations);
+    },
+    markOperationSent(state, { payload: id }: PayloadAction<string>) {
+      state.sentOperationId = id;
     },
     /** `unobservedWrites` are those that no live listener will deliver; the cache applies them. */
     acknowledgeOperation(
       state,
       { payload }: PayloadAction<{ id: string; unobservedWrites: Write[] }>,
     ) {
-      remove(state.pending, ({ id }) => id === payload.id);
+      state.pending = state.pending.filter(({ id }) => id !== payload.id);
     },
     failOperation(state, { payload }: PayloadAction<FailedOperation>) {
-      remove(state.pending, ({ id }) => id === payload.id);
+      state.pending = state.pending.filter(({ id }) => id !== payload.id);
       state.failed.push(payload);
     },
     retryOperations(state, { payload: ids }: PayloadAction<string[]>) {
-      state.pending.push(...remove(state.failed, ({ id }) => ids.includes(id)));
+      requeueFailed(state, ({ id }) => ids.includes(id));
     },
+    /** Pass only failed operations, or pending ones that were never sent. */
     discardOperations(state, { payload: ids }: PayloadAction<string[]>) {
-      remove(state.failed, ({ id }) => ids.includes(id));
+      state.pending = state.pending.filter(({ id }) => !ids.includes(id));
+      state.failed = state.failed.filter(({ id }) => !ids.includes(id));
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(retryUpload, (state, { payload: captureId }) => {
+      requeueFailed(state, ({ writes }) => writes.some(({ id }) => id === captureId));
+    });
   },
 });
 
 export const {
   enqueueOperations,
+  markOperationSent,
   acknowledgeOperation,
   failOperation,
   retryOperations,

@@ -6,9 +6,15 @@ import type { Appearance } from '@/theme/palettes';
 export interface PreferencesState {
   appearance: Appearance;
   isDiagnosticsEnabled: boolean;
+  /** The project that quick capture opens. */
+  lastProjectId: string | null;
 }
 
-const initialState: PreferencesState = { appearance: 'dark', isDiagnosticsEnabled: true };
+const initialState: PreferencesState = {
+  appearance: 'dark',
+  isDiagnosticsEnabled: true,
+  lastProjectId: null,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

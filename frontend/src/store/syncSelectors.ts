@@ -1,9 +1,9 @@
 import type { Capture, CollectionName, UploadState } from '@gablebid/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { partition } from 'es-toolkit';
 
 import type { RootState } from './createStore';
 import { selectCachedScope } from './documentSelectors';
+import { selectSyncItems } from './syncItemSelectors';
 import { hasUploadFailed } from './uploadsSlice';
 import { getScopeKey, ORGANIZATION_SCOPE, type Scope } from './writes';
 
@@ -42,18 +42,33 @@ export function selectHasFailedWrite(
 /** Combines the stored state with this device's upload queue. */
 export function selectUploadState(state: RootState, capture: Capture): UploadState {
   const upload = state.uploads.queue[capture.id];
+  if (capture.uploadState !== 'done' && selectHasFailedWrite(state, 'captures', capture.id))
+    return 'failed';
   if (!upload) return capture.uploadState;
   if (hasUploadFailed(upload)) return 'failed';
-  return capture.id in state.uploads.progress ? 'uploading' : 'queued';
+  return capture.id in state.connection.uploadProgress ? 'uploading' : 'queued';
 }
 
-export const selectSyncCounts = createSelector(
+/** The fraction sent, from 0 to 1. */
+export function selectUploadProgress(state: RootState, captureId: string): number {
+  return state.connection.uploadProgress[captureId] ?? 0;
+}
+
+/** The server signs an upload only for a capture document that it has. */
+export const selectReadyUploads = createSelector(
   [(state: RootState) => state.outbox, (state: RootState) => state.uploads.queue],
-  (outbox, queue) => {
-    const [failedUploads, pendingUploads] = partition(Object.values(queue), hasUploadFailed);
-    return {
-      pendingCount: outbox.pending.length + pendingUploads.length,
-      failedCount: outbox.failed.length + failedUploads.length,
-    };
+  ({ pending, failed }, queue) => {
+    const writes = [...pending, ...failed].flatMap((operation) => operation.writes);
+    const uncreatedIds = new Set(
+      writes.filter(({ type }) => type === 'create').map(({ id }) => id),
+    );
+    return Object.values(queue).filter(
+      (upload) => !hasUploadFailed(upload) && !uncreatedIds.has(upload.capture.id),
+    );
   },
 );
+
+export const selectSyncCounts = createSelector(selectSyncItems, (items) => {
+  const failedCount = items.filter((item) => item.hasFailed).length;
+  return { pendingCount: items.length - failedCount, failedCount };
+});

@@ -17,8 +17,6 @@ export interface Upload {
 export interface UploadsState {
   /** By capture id, in the order of queueing. */
   queue: Record<string, Upload>;
-  /** By capture id: the fraction sent, for running uploads only. Not persisted. */
-  progress: Record<string, number>;
 }
 
 export const MAX_UPLOAD_RETRY_COUNT = 3;
@@ -31,7 +29,7 @@ export function hasUploadFailed(upload: Upload): boolean {
   return upload.failedAttemptCount > MAX_UPLOAD_RETRY_COUNT;
 }
 
-const initialState: UploadsState = { queue: {}, progress: {} };
+const initialState: UploadsState = { queue: {} };
 
 export const uploadsSlice = createSlice({
   name: 'uploads',
@@ -39,12 +37,6 @@ export const uploadsSlice = createSlice({
   reducers: {
     enqueueUpload(state, { payload }: PayloadAction<Pick<Upload, 'capture' | 'files'>>) {
       state.queue[payload.capture.id] = { ...payload, failedAttemptCount: 0 };
-    },
-    setUploadProgress(state, { payload }: PayloadAction<{ captureId: string; fraction: number }>) {
-      state.progress[payload.captureId] = payload.fraction;
-    },
-    clearUploadProgress(state, { payload: captureId }: PayloadAction<string>) {
-      delete state.progress[captureId];
     },
     countFailedAttempt(state, { payload: captureId }: PayloadAction<string>) {
       const upload = state.queue[captureId];
@@ -60,11 +52,5 @@ export const uploadsSlice = createSlice({
   },
 });
 
-export const {
-  enqueueUpload,
-  setUploadProgress,
-  clearUploadProgress,
-  countFailedAttempt,
-  retryUpload,
-  dequeueUpload,
-} = uploadsSlice.actions;
+export const { enqueueUpload, countFailedAttempt, retryUpload, dequeueUpload } =
+  uploadsSlice.actions;

@@ -30,7 +30,7 @@ import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncConte
 
 const RECENT_LEAD_COUNT = 500;
 
-export function buildScopeQuery(firestore: Firestore, orgId: string, scope: Scope): Query {
+function buildScopeQuery(firestore: Firestore, orgId: string, scope: Scope): Query {
   const organizationQuery = query(
     collection(firestore, scope.collection),
     where('orgId', '==', orgId),
@@ -52,7 +52,7 @@ function readDocument(
 }
 
 /** The first server snapshot replaces the scope; later ones apply only their changes. */
-export function cacheSnapshot(store: AppStore, scope: Scope, snapshot: QuerySnapshot): void {
+function cacheSnapshot(store: AppStore, scope: Scope, snapshot: QuerySnapshot): void {
   const cachedDocuments = selectCachedScope(store.getState(), scope);
   const isIncremental = selectIsScopeLive(store.getState(), scope);
   const documents: DocumentsById = isIncremental ? { ...cachedDocuments } : {};

@@ -2,40 +2,60 @@ import { once } from 'es-toolkit';
 import { signOut, type User } from 'firebase/auth';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { createStore, type AppStore } from '@/store/createStore';
+import { createStore, type PersistedStore } from '@/store/createStore';
+import { eraseUserStorage } from '@/store/persistence/userStorage';
 
+import { evictProjectsWithMedia, selectCachedProjectIds } from './evictProjects';
 import { followNetwork, startSync } from './startSync';
 import type { SyncContext } from './syncContext';
+import { deleteLocalMedia } from './uploads/localMedia';
 
 /** The store and synchronization of one user, or of nobody while signed out. */
-export interface Session {
+export interface Session extends PersistedStore {
   user: User | null;
-  store: AppStore;
   /** Stops synchronizing. Unsynced work stays on the device for the user's next sign-in. */
   close(): Promise<void>;
   /** Deletes the user's data from the device and signs out. */
   purgeAndSignOut(): Promise<void>;
 }
 
-export interface SessionOptions extends Omit<SyncContext, 'store' | 'user'> {
+export interface SessionOptions extends Omit<SyncContext, 'store' | 'flush' | 'user' | 'signal'> {
   keyValueStorage: KeyValueStorage;
 }
 
 export async function openSession(options: SessionOptions, user: User | null): Promise<Session> {
-  const { store, ...persistence } = await createStore(options.keyValueStorage, user?.uid ?? null);
-  const stops = [followNetwork({ ...options, store })];
+  const { keyValueStorage, fileStorage, firebase } = options;
+  const userId = user?.uid ?? null;
+  const persistedStore = await createStore(keyValueStorage, userId);
+  const { store, flush, areQueuesUnreadable } = persistedStore;
+  const abortController = new AbortController();
+
+  const stopFollowingNetwork = followNetwork({ ...options, store });
+  const stopSync =
+    user && !areQueuesUnreadable
+      ? startSync(
+          { ...options, store, flush, user, signal: abortController.signal },
+          () => void purgeAndSignOut(),
+        )
+      : null;
 
   const close = once(async () => {
-    stops.forEach((stop) => stop());
-    await persistence.close();
+    abortController.abort();
+    stopSync?.();
+    stopFollowingNetwork();
+    await persistedStore.close();
   });
 
   async function purgeAndSignOut(): Promise<void> {
     await close();
-    await persistence.purge();
-    await signOut(options.firebase.auth);
+    await eraseUserStorage(keyValueStorage, userId);
+    await signOut(firebase.auth);
+    await deleteLocalMedia(
+      fileStorage,
+      Object.values(store.getState().uploads.queue).map(({ capture }) => capture),
+    );
+    await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(store.getState()));
   }
 
-  if (user) stops.unshift(startSync({ ...options, store, user }, () => void purgeAndSignOut()));
-  return { user, store, close, purgeAndSignOut };
+  return { user, store, flush, areQueuesUnreadable, close, purgeAndSignOut };
 }

@@ -1,17 +1,22 @@
 import { delay } from 'es-toolkit';
 
-import { acknowledgeOperation, failOperation, type Operation } from '@/store/outboxSlice';
+import {
+  acknowledgeOperation,
+  failOperation,
+  markOperationSent,
+  type Operation,
+} from '@/store/outboxSlice';
 import { selectIsScopeLive, selectIsServerReachable } from '@/store/syncSelectors';
 
 import { sendOperation } from './sendOperation';
 import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncContext';
 
 /** Sends pending operations one at a time, in order, while the server is reachable. */
-export function startOutbox({ store, firebase, user }: SyncContext): StopFunction {
+export function startOutbox({ store, firebase, user, signal }: SyncContext): StopFunction {
   let isSending = false;
-  let isStopped = false;
 
   async function processOperation(operation: Operation): Promise<void> {
+    store.dispatch(markOperationSent(operation.id));
     const result = await sendOperation(firebase.firestore, user.uid, operation);
     if (result.status === 'committed') {
       const unobservedWrites = operation.writes.filter(
@@ -27,7 +32,8 @@ export function startOutbox({ store, firebase, user }: SyncContext): StopFunctio
 
   function sendNextOperation(): void {
     const [operation] = store.getState().outbox.pending;
-    if (!operation || isSending || isStopped || !selectIsServerReachable(store.getState())) return;
+    if (!operation || isSending || signal.aborted || !selectIsServerReachable(store.getState()))
+      return;
     isSending = true;
     void processOperation(operation).finally(() => {
       isSending = false;
@@ -35,9 +41,5 @@ export function startOutbox({ store, firebase, user }: SyncContext): StopFunctio
     });
   }
 
-  const unsubscribe = store.subscribe(sendNextOperation);
-  return () => {
-    isStopped = true;
-    unsubscribe();
-  };
+  return store.subscribe(sendNextOperation);
 }

@@ -5,8 +5,9 @@ import { setOnline } from '@/store/connectionSlice';
 import { listenToMembership } from './listenToMembership';
 import { startListeners } from './startListeners';
 import { startOutbox } from './startOutbox';
-import { startUploads } from './startUploads';
+import { startPrefetch } from './startPrefetch';
 import type { StopFunction, SyncContext } from './syncContext';
+import { startUploads } from './uploads/startUploads';
 
 /** Toggling Firestore's network skips its reconnection backoff after an outage. */
 export function followNetwork({
@@ -36,7 +37,12 @@ export function startSync(context: SyncContext, onMemberRemoved: () => void): St
     const { member } = context.store.getState().membership;
     if (!member) return;
     stopWaiting();
-    stops.push(startOutbox(context), startUploads(context), startListeners(context, member.orgId));
+    stops.push(
+      startOutbox(context),
+      startUploads(context),
+      startPrefetch(context),
+      startListeners(context, member.orgId),
+    );
   }
 
   const stopWaiting = context.store.subscribe(startWhenMember);

@@ -1,15 +1,16 @@
 import type { User } from 'firebase/auth';
 
 import type { Services } from '@/services/services';
-import type { AppStore } from '@/store/createStore';
+import type { PersistedStore } from '@/store/createStore';
 
-export interface SyncContext extends Pick<
-  Services,
-  'firebase' | 'mediaStore' | 'fileStorage' | 'networkMonitor'
-> {
-  store: AppStore;
+export interface SyncContext
+  extends
+    Pick<Services, 'firebase' | 'mediaStore' | 'fileStorage' | 'networkMonitor'>,
+    Pick<PersistedStore, 'store' | 'flush'> {
   user: User;
   createId: () => string;
+  /** Aborts when the session closes. The store is no longer persisted from then on. */
+  signal: AbortSignal;
 }
 
 export type StopFunction = () => void;

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { useServices } from '@/hooks/useServices';
@@ -13,6 +14,12 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const [session, setSession] = useState<Session | null>(null);
 
   useEffect(() => followAuthState({ ...services, createId }, setSession), [services]);
+
+  useEffect(() => {
+    // The system may end a backgrounded app without notice, so throttled writes cannot wait.
+    const subscription = AppState.addEventListener('change', () => void session?.flush());
+    return () => subscription.remove();
+  }, [session]);
 
   if (!session) return null;
   return (

@@ -66,7 +66,7 @@ interface ChipsProps<Value> {
   /** The selected value, or several of them. */
   value: Value | readonly Value[] | null;
   /** Receives the value of the pressed chip. */
-  onSelect: (value: Value) => void;
+  onSelect: (value: NoInfer<Value>) => void;
 }
 
 function Chips<Value extends string>({ options, value, onSelect }: ChipsProps<Value>): ReactNode {

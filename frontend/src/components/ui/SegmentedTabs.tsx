@@ -10,7 +10,7 @@ import { PressableScale } from './PressableScale';
 interface SegmentedTabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
-  onSelect: (value: Value) => void;
+  onSelect: (value: NoInfer<Value>) => void;
 }
 
 export function SegmentedTabs<Value extends string>({

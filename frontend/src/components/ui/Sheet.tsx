@@ -1,7 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,8 @@ import { AppText } from './AppText';
 import { useConfirm } from './ConfirmDialog';
 import { IsInSheetContext } from './PlainTextInput';
 import { RoundButton } from './RoundButton';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
+import { useBackPress } from './useBackPress';
 import { DISCARD_CONFIRMATION } from './useDiscardGuard';
 
 interface SheetProps {
@@ -21,6 +22,8 @@ interface SheetProps {
   titleAccessory?: ReactNode;
   /** When true, closing asks before it discards the input. */
   isDirty?: boolean;
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -34,26 +37,19 @@ export function Sheet({
   subtitle,
   titleAccessory,
   isDirty = false,
+  footer,
   onClose,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const confirm = useConfirm();
-  const isFocused = useIsFocused();
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isFocused) void requestClose();
-    return isFocused;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(requestClose);
 
   return (
     <Portal>
@@ -61,38 +57,47 @@ export function Sheet({
         <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
           <Pressable aria-hidden onPress={requestClose} style={StyleSheet.absoluteFill} />
         </Animated.View>
-        <BottomSheet
-          accessible={false}
-          topInset={insets.top + spacing.lg}
-          enablePanDownToClose={!isDirty}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
+        <SheetFooterContext value={footer}>
+          <BottomSheet
+            footerComponent={footer ? SheetFooter : undefined}
+            accessible={false}
+            topInset={insets.top + spacing.lg}
+            enablePanDownToClose={!isDirty}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
           >
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}>
-              <View style={styles.header}>
-                <View style={styles.titles}>
-                  <AppText variant="title" role="heading" numberOfLines={3}>
-                    {title}
-                  </AppText>
-                  {subtitle ? (
-                    <AppText variant="small" color="textMuted">
-                      {subtitle}
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={Boolean(footer)}
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+            >
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: (footer ? 0 : insets.bottom) + spacing.md },
+                ]}
+              >
+                <View style={styles.header}>
+                  <View style={styles.titles}>
+                    <AppText variant="title" role="heading" numberOfLines={3}>
+                      {title}
                     </AppText>
-                  ) : null}
+                    {subtitle ? (
+                      <AppText variant="small" color="textMuted">
+                        {subtitle}
+                      </AppText>
+                    ) : null}
+                  </View>
+                  {titleAccessory}
+                  <RoundButton icon="x" label="Close" onPress={requestClose} />
                 </View>
-                {titleAccessory}
-                <RoundButton icon="x" label="Close" onPress={requestClose} />
+                <IsInSheetContext value>{children}</IsInSheetContext>
               </View>
-              <IsInSheetContext value>{children}</IsInSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetFooterContext>
       </View>
     </Portal>
   );

@@ -22,4 +22,5 @@ export * from './Sheet';
 export * from './StatusBadge';
 export * from './SurfaceCard';
 export * from './TopBar';
+export * from './useBackPress';
 export * from './useDiscardGuard';

@@ -13,14 +13,13 @@ export const DISCARD_CONFIRMATION: Confirmation = {
 };
 
 /** Asks before the user leaves a screen with unsaved input. Call the result before leaving after a save. */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean, confirmation = DISCARD_CONFIRMATION): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isReleasedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isReleasedRef.current || (await confirm(DISCARD_CONFIRMATION)))
-      navigation.dispatch(data.action);
+    if (isReleasedRef.current || (await confirm(confirmation))) navigation.dispatch(data.action);
   });
 
   return function releaseGuard() {

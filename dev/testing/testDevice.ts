@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildMediaKey,
+  type Capture,
+  type CaptureKind,
+  type Member,
+  type Project,
+} from '@gablebid/domain';
+import { once } from 'es-toolkit';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import type { FileStorage } from '@/services/fileStorage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { MediaStore } from '@/services/mediaStore';
+import type { RootState } from '@/store/createStore';
+import { buildOperations, enqueueOperations } from '@/store/outboxSlice';
+import { selectIsServerReachable, selectSyncCounts } from '@/store/syncSelectors';
+import { enqueueUpload, getLocalMediaPath } from '@/store/uploadsSlice';
+import { buildCreate, type Write } from '@/store/writes';
+import { openSession, type Session } from '@/sync/openSession';
+
+import { createEmulatorClient } from '../emulatorClient';
+import { createFakeMediaStore } from '../fakeMediaStore';
+import { buildCapture, buildChildOf } from './builders';
+import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
+import { createMemoryStorage } from './memoryStorage';
+import { createNodeFileStorage } from './nodeFileStorage';
+import { waitUntil } from './waitUntil';
+import { DEMO_PASSWORD } from '../seed/demoLogins';
+
+interface DeviceOptions {
+  keyValueStorage?: KeyValueStorage;
+  fileStorage?: FileStorage;
+  mediaStore?: MediaStore;
+  isOnline?: boolean;
+  firestorePort?: number;
+}
+
+/** The app's store and synchronization without its screens. */
+export interface TestDevice extends Session {
+  keyValueStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  getState(): RootState;
+  setOnline(isOnline: boolean): void;
+  write(...writes: Write[]): void;
+  addCapture(project: Project, file?: { kind: CaptureKind; sizeBytes: number }): Promise<Capture>;
+  /** Resolves when nothing is pending; failed work may remain. */
+  waitUntilSynced(): Promise<void>;
+  /** Ends the process. Pass the device as options to `startDevice` to launch it again. */
+  stop(): Promise<void>;
+}
+
+// Devices provoke refusals and disconnects on purpose, and the SDK would log each one.
+setLogLevel('silent');
+
+const stopFunctions: TestDevice['stop'][] = [];
+
+export async function stopDevices(): Promise<void> {
+  await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
+}
+
+/** A copy of the rows as they are now, as the next launch would find them after a kill. */
+export async function copyStorage(source: KeyValueStorage): Promise<KeyValueStorage> {
+  const copy = createMemoryStorage();
+  await Promise.all(
+    (await source.getAllKeys()).map(async (key) =>
+      copy.setItem(key, (await source.getItem(key)) ?? ''),
+    ),
+  );
+  return copy;
+}
+
+export async function startDevice(
+  member: Member,
+  options: DeviceOptions = {},
+): Promise<TestDevice> {
+  const {
+    keyValueStorage = createMemoryStorage(),
+    fileStorage = createNodeFileStorage(),
+    isOnline = true,
+    firestorePort,
+  } = options;
+  const mediaStore = options.mediaStore ?? createFakeMediaStore(fileStorage);
+  const networkMonitor = createFakeNetworkMonitor(isOnline);
+  const firebase = createEmulatorClient({
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+    firestorePort,
+  });
+  const { user } = await signInWithEmailAndPassword(firebase.auth, member.email, DEMO_PASSWORD);
+  const session = await openSession(
+    { firebase, keyValueStorage, fileStorage, mediaStore, networkMonitor, createId: randomUUID },
+    user,
+  );
+  const { getState, dispatch } = session.store;
+  const stop = once(async () => {
+    await session.close();
+    await deleteApp(firebase.auth.app);
+  });
+  stopFunctions.push(stop);
+  if (isOnline) await waitUntil(() => selectIsServerReachable(getState()));
+
+  function write(...writes: Write[]): void {
+    dispatch(enqueueOperations(buildOperations('Test change', writes, randomUUID)));
+  }
+
+  return {
+    ...session,
+    keyValueStorage,
+    fileStorage,
+    getState,
+    write,
+    setOnline: networkMonitor.setOnline,
+    async addCapture(project, { kind, sizeBytes } = { kind: 'photo', sizeBytes: 1000 }) {
+      const child = { ...buildChildOf(project), createdBy: member.userId };
+      const [fileName, contentType] =
+        kind === 'photo' ? ['original.jpg', 'image/jpeg'] : ['original.mp4', 'video/mp4'];
+      const key = buildMediaKey('captures', child, fileName);
+      await fileStorage.moveFile(
+        await fileStorage.writeTemporaryFile(child.id, new Uint8Array(sizeBytes)),
+        getLocalMediaPath(key),
+      );
+      const capture = buildCapture({
+        ...child,
+        kind,
+        storageKey: key,
+        sizeBytes,
+        uploadState: 'queued',
+      });
+      write(buildCreate('captures', capture));
+      dispatch(enqueueUpload({ capture, files: [{ key, contentType, sizeBytes }] }));
+      return capture;
+    },
+    waitUntilSynced: () => waitUntil(() => selectSyncCounts(getState()).pendingCount === 0),
+    stop,
+  };
+}

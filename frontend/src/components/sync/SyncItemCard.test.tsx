@@ -1,0 +1,68 @@
+import { buildProject } from '@gablebid/dev/testing/builders';
+import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import {
+  createCompany,
+  createCompanyWithProject,
+  readFromServer,
+  saveOnServer,
+} from '@gablebid/dev/testing/server';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+async function renameProjectOffline() {
+  const { member, project } = await createCompanyWithProject();
+  const { networkMonitor } = await renderApp({ member, url: `/projects/${project.id}/edit` });
+  await fillField('Project name', 'Renamed roof');
+  networkMonitor.setOnline(false);
+  await pressControl('Save changes');
+  await waitFor(() => expect(screen.queryByText('Edit project')).toBeNull());
+  act(() => router.push('/sync'));
+  return { project, networkMonitor };
+}
+
+/** The rules refuse any update of a project whose stored trade is invalid. */
+async function provokeRefusal() {
+  const { project, networkMonitor } = await renameProjectOffline();
+  await saveOnServer('projects', [buildProject({ ...project, trade: 'invalid' })]);
+  networkMonitor.setOnline(true);
+  await screen.findByText('1 failed');
+  return project;
+}
+
+test('lists an offline edit as pending', async () => {
+  await renameProjectOffline();
+
+  expect(await screen.findByTestId('sync-screen')).toHaveTextContent(/Edit Renamed roof.*pending/);
+});
+
+test('sends a refused edit again on Retry all', async () => {
+  const project = await provokeRefusal();
+  await saveOnServer('projects', [project]);
+
+  await pressControl('Retry all');
+
+  await screen.findByText('Everything is synced');
+  expect(await readFromServer('projects', project.id)).toMatchObject({ title: 'Renamed roof' });
+});
+
+test('discards a refused edit after confirmation', async () => {
+  await provokeRefusal();
+
+  await pressControl('Discard');
+  await pressControl('Discard for good');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
+test('explains unreadable storage in place of an empty app', async () => {
+  const { member } = await createCompany();
+  const keyValueStorage = {
+    ...createMemoryStorage(),
+    getItem: () => Promise.reject(new Error('disk I/O error')),
+  };
+
+  await renderApp({ member, services: { keyValueStorage } });
+
+  expect(await screen.findByText('Your saved work did not open')).toBeOnTheScreen();
+});

@@ -1,0 +1,31 @@
+import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '@/theme';
+
+/** The sheet takes a footer component; passing its content by context keeps it from remounting. */
+export const SheetFooterContext = createContext<ReactNode>(null);
+
+export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  const styles = useStyles();
+  const content = useContext(SheetFooterContext);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom: bottom + spacing.compact }]}>{content}</View>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.compact,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,36 @@
+import { Linking, Platform } from 'react-native';
+import { toast } from 'sonner-native';
+
+/** Resolves with false, after telling the user, when no app on the phone handles `url`. */
+async function openUrl(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    toast.error('No app on this phone can open that.');
+    return false;
+  }
+}
+
+/** Keeps the digits of the number and drops an extension such as "ext. 12". */
+function getDialString(phoneNumber: string): string {
+  return (/\+?[\s(]*\d[\d\s().\-–]*/.exec(phoneNumber)?.[0] ?? '').replace(/[^\d+]/g, '');
+}
+
+export function openDialer(phoneNumber: string): Promise<boolean> {
+  return openUrl(`tel:${getDialString(phoneNumber)}`);
+}
+
+export function openTextMessage(phoneNumber: string): Promise<boolean> {
+  return openUrl(`sms:${getDialString(phoneNumber)}`);
+}
+
+export function openEmail(address: string): Promise<boolean> {
+  return openUrl(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`);
+}
+
+/** `destination` is an address or "latitude,longitude". */
+export function openDirections(destination: string): Promise<boolean> {
+  const query = encodeURIComponent(destination);
+  return openUrl(Platform.OS === 'ios' ? `maps://?daddr=${query}` : `geo:0,0?q=${query}`);
+}

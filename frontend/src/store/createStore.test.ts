@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildEstimate,
+  buildLineItem,
+  buildPriceItem,
+  buildProject,
+} from '@gablebid/dev/testing/builders';
+import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { keyBy, range, sumBy } from 'es-toolkit';
+
+import { replaceScope } from './cacheSlice';
+import { createStore } from './createStore';
+import { selectDocuments } from './documentSelectors';
+import { buildOperations, enqueueOperations } from './outboxSlice';
+import { buildCreate, ORGANIZATION_SCOPE } from './writes';
+
+function buildCacheAction(collection, documents, scopeId = ORGANIZATION_SCOPE) {
+  return replaceScope({ collection, scopeId, documents: keyBy(documents, ({ id }) => id) });
+}
+
+function buildQueueAction(collection, documents) {
+  return enqueueOperations(
+    buildOperations(
+      'Test',
+      documents.map((document) => buildCreate(collection, document)),
+      randomUUID,
+    ),
+  );
+}
+
+const buildPriceItems = (count) => range(count).map(() => buildPriceItem());
+
+/** Launches the app, dispatches `actions`, quits, and returns the last state. */
+async function runLaunch(storage, actions = [], userId = 'user-1') {
+  const { store, close } = await createStore(storage, userId);
+  actions.forEach((action) => store.dispatch(action));
+  await close();
+  return store.getState();
+}
+
+function withFailingReads(storage) {
+  return {
+    ...storage,
+    getItem: (key) =>
+      key.startsWith('user:') ? Promise.reject(new Error('disk I/O error')) : storage.getItem(key),
+  };
+}
+
+test("restores 10,000 price items and 200 estimates of 25 lines within Android's limits", async () => {
+  const storage = createMemoryStorage();
+  const projectIds = range(200).map(() => randomUUID());
+  const formula = '24 squares + 10% waste × 3 bundles = 79.2, rounded up to 80';
+  await runLaunch(storage, [
+    buildCacheAction('priceItems', buildPriceItems(10_000)),
+    ...projectIds.map((id) => buildCacheAction('estimates', [buildEstimate()], id)),
+    ...projectIds.map((id) =>
+      buildCacheAction(
+        'lineItems',
+        range(25).map(() => buildLineItem({ formula })),
+        id,
+      ),
+    ),
+  ]);
+
+  const state = await runLaunch(storage);
+
+  const countChildren = (collection) =>
+    sumBy(projectIds, (id) => selectDocuments(state, collection, id).length);
+  expect([
+    selectDocuments(state, 'priceItems').length,
+    countChildren('estimates'),
+    countChildren('lineItems'),
+  ]).toEqual([10_000, 200, 5000]);
+});
+
+test('restores queued operations', async () => {
+  const storage = createMemoryStorage();
+  const project = buildProject();
+  await runLaunch(storage, [buildQueueAction('projects', [project])]);
+
+  expect(selectDocuments(await runLaunch(storage), 'projects')).toEqual([project]);
+});
+
+test("does not show one user's work to another", async () => {
+  const storage = createMemoryStorage();
+  await runLaunch(storage, [
+    buildQueueAction('projects', [buildProject()]),
+    buildCacheAction('projects', [buildProject()]),
+  ]);
+
+  expect(selectDocuments(await runLaunch(storage, [], 'user-2'), 'projects')).toEqual([]);
+});
+
+test('evicts the cache when a queue write would not fit', async () => {
+  const storage = createMemoryStorage({ maxTotalBytes: 300_000 });
+  await runLaunch(storage, [buildCacheAction('priceItems', buildPriceItems(1000))]);
+
+  await runLaunch(storage, [buildQueueAction('priceItems', buildPriceItems(400))]);
+
+  expect(selectDocuments(await runLaunch(storage), 'priceItems')).toHaveLength(400);
+});
+
+test('reports a queue write that cannot fit at all', async () => {
+  const state = await runLaunch(createMemoryStorage({ maxTotalBytes: 10_000 }), [
+    buildQueueAction('priceItems', buildPriceItems(400)),
+  ]);
+
+  expect(state.connection.isStorageFull).toBe(true);
+});
+
+test('keeps queued operations after a launch whose reads failed', async () => {
+  const storage = createMemoryStorage();
+  await runLaunch(storage, [buildQueueAction('projects', [buildProject()])]);
+
+  await runLaunch(withFailingReads(storage));
+
+  expect((await runLaunch(storage)).outbox.pending).toHaveLength(1);
+});
+
+test('keeps the cache after an offline launch whose reads failed', async () => {
+  const storage = createMemoryStorage();
+  await runLaunch(storage, [buildCacheAction('projects', [buildProject()])]);
+
+  await runLaunch(withFailingReads(storage));
+
+  expect(selectDocuments(await runLaunch(storage), 'projects')).toHaveLength(1);
+});

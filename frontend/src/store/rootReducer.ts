@@ -1,0 +1,66 @@
+import { ORGANIZATION_COLLECTIONS, PROJECT_COLLECTIONS } from '@gablebid/domain';
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer, type PersistConfig, type Storage } from 'redux-persist';
+
+import { createCollectionReducer, type CollectionCache } from './cacheSlice';
+import { connectionSlice, type ConnectionState } from './connectionSlice';
+import { membershipSlice, type MembershipState } from './membershipSlice';
+import { outboxSlice, type OutboxState } from './outboxSlice';
+import { CACHE_KEY_PREFIX } from './persistence/userStorage';
+import { preferencesSlice, type PreferencesState } from './preferencesSlice';
+import { uploadsSlice, type UploadsState } from './uploadsSlice';
+
+/** Raise this and pass `migrate` to `persistReducer` when the shape of persisted state changes. */
+const FORMAT_VERSION = 1;
+const CACHE_WRITE_INTERVAL_MS = 500;
+
+export const QUEUES_KEY = 'queues';
+
+export interface RootState {
+  cache: Record<string, CollectionCache>;
+  connection: ConnectionState;
+  membership: MembershipState;
+  outbox: OutboxState;
+  preferences: PreferencesState;
+  uploads: UploadsState;
+}
+
+export function createRootReducer(
+  userStorage: Storage,
+  deviceStorage: Storage,
+): Reducer<RootState> {
+  // A timeout would continue with empty state after a slow read, and then overwrite the stored one.
+  const config = { storage: userStorage, keyPrefix: '', version: FORMAT_VERSION, timeout: 0 };
+
+  function persist<State>(
+    options: { key: string } & Partial<PersistConfig<State>>,
+    reducer: Reducer<State>,
+  ): Reducer<State> {
+    // The result differs only by redux-persist's own `_persist` field.
+    return persistReducer({ ...config, ...options }, reducer) as Reducer<State>;
+  }
+
+  // One key per collection, so that editing a line does not serialize 10,000 prices again.
+  const collectionReducers = Object.fromEntries(
+    [...ORGANIZATION_COLLECTIONS, ...PROJECT_COLLECTIONS].map((collection) => [
+      collection,
+      persist(
+        { key: CACHE_KEY_PREFIX + collection, throttle: CACHE_WRITE_INTERVAL_MS },
+        createCollectionReducer(collection),
+      ),
+    ]),
+  );
+  const reducer: Reducer<RootState> = combineReducers({
+    cache: combineReducers(collectionReducers),
+    connection: connectionSlice.reducer,
+    membership: membershipSlice.reducer,
+    outbox: outboxSlice.reducer,
+    preferences: persist(
+      { key: 'device:preferences', storage: deviceStorage },
+      preferencesSlice.reducer,
+    ),
+    uploads: uploadsSlice.reducer,
+  });
+  // One key for both queues, so that a capture and its upload are stored together or not at all.
+  return persist({ key: QUEUES_KEY, whitelist: ['membership', 'outbox', 'uploads'] }, reducer);
+}

@@ -1,0 +1,58 @@
+import { CAPTURE_KIND_LABELS, type Capture, type EpochMs } from '@gablebid/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { orderBy } from 'es-toolkit';
+
+import type { RootState } from './createStore';
+import { hasCreateOf, type Operation } from './outboxSlice';
+import { hasUploadFailed } from './uploadsSlice';
+
+/** One piece of unsynced work, as the member thinks of it. */
+export interface SyncItem {
+  /** The id of the operation, or of `capture` for an upload. */
+  id: string;
+  label: string;
+  createdAt: EpochMs;
+  /** A project id, or the organization scope. */
+  scopeId: string | undefined;
+  hasFailed: boolean;
+  capture: Capture | null;
+}
+
+function buildOperationItem(
+  { id, label, createdAt, writes }: Operation,
+  hasFailed: boolean,
+): SyncItem {
+  return { id, label, createdAt, scopeId: writes[0]?.scopeId, hasFailed, capture: null };
+}
+
+/** Failed items first, then oldest first. A capture's document and its upload are one item. */
+export const selectSyncItems = createSelector(
+  [
+    (state: RootState) => state.outbox.pending,
+    (state: RootState) => state.outbox.failed,
+    (state: RootState) => state.uploads.queue,
+  ],
+  (pending, failed, queue) => {
+    const isEdit = ({ writes }: Operation): boolean =>
+      !writes.some(({ type, id }) => type === 'create' && id in queue);
+    const uploadItems = Object.values(queue).map((upload): SyncItem => {
+      const { capture } = upload;
+      const hasFailed =
+        hasUploadFailed(upload) || failed.some((operation) => hasCreateOf(operation, capture.id));
+      return {
+        id: capture.id,
+        label: CAPTURE_KIND_LABELS[capture.kind],
+        createdAt: capture.createdAt,
+        scopeId: capture.projectId,
+        hasFailed,
+        capture,
+      };
+    });
+    const items = [
+      ...failed.filter(isEdit).map((operation) => buildOperationItem(operation, true)),
+      ...pending.filter(isEdit).map((operation) => buildOperationItem(operation, false)),
+      ...uploadItems,
+    ];
+    return orderBy(items, ['hasFailed', 'createdAt'], ['desc', 'asc']);
+  },
+);

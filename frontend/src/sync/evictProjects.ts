@@ -1,0 +1,66 @@
+import { PROJECT_COLLECTIONS } from '@gablebid/domain';
+import { orderBy, sumBy, uniq } from 'es-toolkit';
+
+import { evictProjects } from '@/store/cacheSlice';
+import type { RootState } from '@/store/createStore';
+import { selectCachedScope, selectDocuments, selectDocumentsById } from '@/store/documentSelectors';
+
+import type { SyncContext } from './syncContext';
+import { deleteLocalMedia } from './uploads/localMedia';
+
+/** About 15 MB of line items, which leaves room for the price book within Android's total limit. */
+export const MAX_CACHED_CHILD_COUNT = 15_000;
+
+export function selectCachedProjectIds(state: RootState): string[] {
+  return uniq(
+    PROJECT_COLLECTIONS.flatMap((collection) => Object.keys(state.cache[collection]?.scopes ?? {})),
+  );
+}
+
+function selectProjectIdsInUse({ connection, outbox, uploads }: RootState): Set<string> {
+  return new Set([
+    ...connection.openProjectIds,
+    ...[...outbox.pending, ...outbox.failed].flatMap(({ writes }) =>
+      writes.map(({ scopeId }) => scopeId),
+    ),
+    ...Object.values(uploads.queue).map(({ capture }) => capture.projectId),
+  ]);
+}
+
+/** Deleted projects, and the least recently updated ones beyond the bound. Never one with unsynced work. */
+export function selectEvictableProjectIds(state: RootState): string[] {
+  const projects = selectDocumentsById(state, 'projects');
+  const idsInUse = selectProjectIdsInUse(state);
+  const newestFirst = orderBy(
+    selectCachedProjectIds(state).map((id) => ({ id, project: projects[id] })),
+    [({ project }) => project?.updatedAt ?? 0],
+    ['desc'],
+  );
+  const evictableIds: string[] = [];
+  let childCount = 0;
+  for (const { id, project } of newestFirst) {
+    childCount += sumBy(
+      PROJECT_COLLECTIONS,
+      (collection) =>
+        Object.keys(selectCachedScope(state, { collection, scopeId: id }) ?? {}).length,
+    );
+    if (!idsInUse.has(id) && (!project || childCount > MAX_CACHED_CHILD_COUNT))
+      evictableIds.push(id);
+  }
+  return evictableIds;
+}
+
+export async function evictProjectsWithMedia(
+  { store, fileStorage }: Pick<SyncContext, 'store' | 'fileStorage'>,
+  projectIds: string[],
+): Promise<void> {
+  const captures = projectIds.flatMap((projectId) =>
+    selectDocuments(store.getState(), 'captures', projectId),
+  );
+  store.dispatch(evictProjects(projectIds));
+  // An unfinished upload may belong to a teammate who signs in on this phone.
+  await deleteLocalMedia(
+    fileStorage,
+    captures.filter(({ uploadState }) => uploadState === 'done'),
+  );
+}

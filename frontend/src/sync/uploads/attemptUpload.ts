@@ -1,0 +1,105 @@
+import { BYTES_PER_MEGABYTE, CAPTURE_KIND_LABELS } from '@gablebid/domain';
+import { delay, round, sum, sumBy } from 'es-toolkit';
+import { doc, getDocFromServer } from 'firebase/firestore';
+
+import { setUploadProgress } from '@/store/connectionSlice';
+import { buildOperations, enqueueOperations } from '@/store/outboxSlice';
+import {
+  countFailedAttempt,
+  dequeueUpload,
+  getLocalMediaPath,
+  MAX_UPLOAD_RETRY_COUNT,
+  type Upload,
+  type UploadFile,
+} from '@/store/uploadsSlice';
+import { buildUpdate } from '@/store/writes';
+
+import type { SyncContext } from '../syncContext';
+
+const FIRST_BACKOFF_MS = 1000;
+const LARGE_FILE_BYTES = 8 * BYTES_PER_MEGABYTE;
+
+export function isLargeFile(file: UploadFile): boolean {
+  return file.sizeBytes > LARGE_FILE_BYTES;
+}
+
+async function sendFiles(
+  { store, mediaStore, fileStorage }: SyncContext,
+  { capture, files }: Upload,
+): Promise<void> {
+  const totalBytes = sumBy(files, (file) => file.sizeBytes);
+  const sentBytesByFile = files.map(() => 0);
+
+  async function sendFile(
+    { key, contentType, sizeBytes }: UploadFile,
+    index: number,
+  ): Promise<void> {
+    const uri = await fileStorage.findUri(getLocalMediaPath(key));
+    if (!uri) throw new Error(`The local file of key ${key} is missing.`);
+    await mediaStore.put(key, { uri, contentType }, (fileFraction) => {
+      sentBytesByFile[index] = fileFraction * sizeBytes;
+      store.dispatch(
+        setUploadProgress({
+          captureId: capture.id,
+          fraction: round(sum(sentBytesByFile) / totalBytes, 2),
+        }),
+      );
+    });
+  }
+
+  // Every transfer ends before a retry starts, so that no file is sent twice at once.
+  const transfers = files.map(sendFile);
+  await Promise.allSettled(transfers);
+  await Promise.all(transfers);
+}
+
+/** Asks the server why an attempt failed. A deleted capture is `permission-denied`. */
+function readServerState(
+  { firebase }: SyncContext,
+  captureId: string,
+): Promise<'done' | 'incomplete' | 'unreachable'> {
+  return getDocFromServer(doc(firebase.firestore, 'captures', captureId)).then(
+    (snapshot) => (snapshot.get('uploadState') === 'done' ? 'done' : 'incomplete'),
+    (error) => (error.code === 'permission-denied' ? 'incomplete' : 'unreachable'),
+  );
+}
+
+async function handleFailure(
+  context: SyncContext,
+  { capture, failedAttemptCount }: Upload,
+): Promise<void> {
+  const serverState = await readServerState(context, capture.id);
+  if (serverState === 'done') {
+    // The app was killed after the server had recorded an earlier attempt.
+    context.store.dispatch(dequeueUpload(capture.id));
+    return;
+  }
+  if (serverState === 'incomplete') context.store.dispatch(countFailedAttempt(capture.id));
+  if (failedAttemptCount < MAX_UPLOAD_RETRY_COUNT)
+    await delay(FIRST_BACKOFF_MS * 2 ** failedAttemptCount);
+}
+
+/** Sends a capture's files once. After a failure it resolves when the backoff has passed. */
+export async function attemptUpload(context: SyncContext, upload: Upload): Promise<void> {
+  const { store, fileStorage, flush, createId } = context;
+  const { capture, files } = upload;
+  try {
+    await sendFiles(context, upload);
+  } catch (error) {
+    console.info(`The upload of capture ${capture.id} failed: ${String(error)}`);
+    return handleFailure(context, upload);
+  }
+  if (context.signal.aborted || !store.getState().uploads.queue[capture.id]) return;
+
+  const write = buildUpdate('captures', capture, { uploadState: 'done' });
+  store.dispatch(
+    enqueueOperations(
+      buildOperations(`${CAPTURE_KIND_LABELS[capture.kind]} upload`, [write], createId),
+    ),
+  );
+  store.dispatch(dequeueUpload(capture.id));
+  // Small files stay for offline viewing. Large ones go once a restart can no longer need them.
+  const largeFiles = files.filter(isLargeFile);
+  if (largeFiles.length > 0) await flush();
+  await Promise.all(largeFiles.map(({ key }) => fileStorage.deleteFile(getLocalMediaPath(key))));
+}

@@ -1,0 +1,28 @@
+import type { Capture } from '@gablebid/domain';
+
+import { discardOperations, hasCreateOf } from '@/store/outboxSlice';
+import { dequeueUpload } from '@/store/uploadsSlice';
+
+import type { SyncContext } from '../syncContext';
+import { deleteLocalMedia } from './localMedia';
+
+/** Drops a capture's queue entry and local files. Resolves with true if the server never received it. */
+export async function discardUpload(
+  { store, fileStorage }: Pick<SyncContext, 'store' | 'fileStorage'>,
+  capture: Capture,
+): Promise<boolean> {
+  const { pending, failed, sentOperationId } = store.getState().outbox;
+  const uncommittedOperations = [...failed, ...pending.filter(({ id }) => id !== sentOperationId)];
+  const creation = uncommittedOperations.find((operation) => hasCreateOf(operation, capture.id));
+  if (creation) {
+    // A measurement is created with its capture, and either may have been edited since.
+    const createdIds = creation.writes.filter(({ type }) => type === 'create').map(({ id }) => id);
+    const relatedOperations = uncommittedOperations.filter(({ writes }) =>
+      writes.some(({ id }) => createdIds.includes(id)),
+    );
+    store.dispatch(discardOperations(relatedOperations.map(({ id }) => id)));
+  }
+  store.dispatch(dequeueUpload(capture.id));
+  await deleteLocalMedia(fileStorage, [capture]);
+  return creation !== undefined;
+}
