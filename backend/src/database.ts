@@ -4,9 +4,12 @@ import {
   type Collections,
   type ProjectCollectionName,
 } from '@gablebid/domain';
+import { chunk } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { MemberContext } from './context';
+
+const DELETE_BATCH_SIZE = 500;
 
 export function getCollection<Name extends CollectionName>(
   db: Firestore,
@@ -46,4 +49,14 @@ export async function readOwnedDocument<Name extends CollectionName>(
     throw new AppError('not_found', `${name}/${id} does not exist in orgId ${member.orgId}.`);
   }
   return document;
+}
+
+/** Deletes in batches, so it can be interrupted and run again. */
+export async function deleteQueryResults(query: Query<unknown>): Promise<void> {
+  const { docs } = await query.select().get();
+  for (const snapshots of chunk(docs, DELETE_BATCH_SIZE)) {
+    const batch = query.firestore.batch();
+    for (const snapshot of snapshots) batch.delete(snapshot.ref);
+    await batch.commit();
+  }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Member } from '../accounts';
 import {
   buildOptionalTextSchema,
   buildRequiredTextSchema,
@@ -62,4 +63,8 @@ export interface Project extends OrganizationChild, ProjectFields {
   createdBy: string;
   createdAt: EpochMs;
   updatedAt: EpochMs;
+}
+
+export function canDeleteProject(project: Project, member: Member): boolean {
+  return member.role === 'admin' || project.createdBy === member.userId;
 }

@@ -1,5 +1,5 @@
 import { EMPTY_PROJECT_SUMMARY, type ProjectFields } from '@gablebid/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ProjectForm } from '@/components/projects/ProjectForm';
@@ -11,6 +11,7 @@ import { buildCreate } from '@/store/writes';
 
 export default function NewProjectRoute(): ReactNode {
   const { orgId, userId } = useMember();
+  const { then, mode } = useLocalSearchParams<{ then?: 'capture'; mode?: string }>();
   const write = useWrite();
   const [id] = useState(createId);
 
@@ -26,7 +27,9 @@ export default function NewProjectRoute(): ReactNode {
       updatedAt: now,
     };
     write(`Create ${project.title}`, [buildCreate('projects', project)]);
-    router.replace(`/projects/${id}`);
+    if (then === 'capture')
+      router.dismissTo({ pathname: '/capture', params: { projectId: id, mode } });
+    else router.replace(`/projects/${id}`);
   }
 
   return (

@@ -12,6 +12,7 @@ import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { AddressField } from '@/components/location/AddressField';
 import {
   ActionButton,
   BottomBar,
@@ -34,7 +35,7 @@ interface ProjectFormProps {
 
 export function ProjectForm({ project, onSubmit }: ProjectFormProps): ReactNode {
   const { trades } = useOrganization();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
       title: project?.title ?? '',
@@ -63,12 +64,7 @@ export function ProjectForm({ project, onSubmit }: ProjectFormProps): ReactNode 
           label="Project name"
           placeholder="Maple Street roof"
         />
-        <ControlledField
-          control={control}
-          name="address"
-          label="Address"
-          autoComplete="street-address"
-        />
+        <AddressField control={control} setValue={setValue} />
         <SectionLabel title="Customer" />
         <ControlledField
           control={control}

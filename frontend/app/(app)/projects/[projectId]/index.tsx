@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CaptureTab } from '@/components/captures/CaptureTab';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { EstimateTab } from '@/components/estimates/EstimateTab';
-import { ProjectMenu } from '@/components/projects/ProjectMenu';
+import { ProjectDetailsSheet } from '@/components/projects/ProjectDetailsSheet';
 import { RoundButton, Screen, SegmentedTabs, TopBar } from '@/components/ui';
 import { VisualizeTab } from '@/components/visualizations/VisualizeTab';
 import { useProject } from '@/hooks/useProject';
@@ -22,7 +22,7 @@ const TABS = [
 export default function ProjectRoute(): ReactNode {
   const project = useProject();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const selectedTab = TABS.find(({ value }) => value === tab) ?? TABS[0];
 
   return (
@@ -34,7 +34,7 @@ export default function ProjectRoute(): ReactNode {
           <RoundButton
             icon="more-horizontal"
             label="Project details"
-            onPress={() => setIsMenuOpen(true)}
+            onPress={() => setAreDetailsOpen(true)}
           />
         }
       />
@@ -46,7 +46,7 @@ export default function ProjectRoute(): ReactNode {
         />
       </View>
       <selectedTab.Content />
-      {isMenuOpen ? <ProjectMenu onClose={() => setIsMenuOpen(false)} /> : null}
+      {areDetailsOpen ? <ProjectDetailsSheet onClose={() => setAreDetailsOpen(false)} /> : null}
     </Screen>
   );
 }

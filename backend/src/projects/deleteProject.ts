@@ -1,0 +1,43 @@
+import {
+  AppError,
+  buildProjectMediaPrefix,
+  canDeleteProject,
+  PROJECT_COLLECTIONS,
+  type CallableInput,
+  type CallableOutput,
+  type OrganizationChild,
+} from '@gablebid/domain';
+
+import type { BackendContext, MemberContext } from '../context';
+import { deleteQueryResults, getCollection, queryProjectChildren } from '../database';
+
+/** Deletes the project document, after which the rules refuse new children. A trigger deletes the rest. */
+export async function deleteProject(
+  { db, member }: MemberContext,
+  { projectId }: CallableInput<'deleteProject'>,
+): Promise<CallableOutput<'deleteProject'>> {
+  const reference = getCollection(db, 'projects').doc(projectId);
+  const project = (await reference.get()).data();
+  // An absent project counts as deleted, so a call can be repeated after a lost response.
+  if (project?.orgId !== member.orgId) return {};
+  if (!canDeleteProject(project, member)) {
+    throw new AppError(
+      'project_delete_forbidden',
+      `uid ${member.userId} is neither an admin nor createdBy of project ${projectId}.`,
+    );
+  }
+  await reference.delete();
+  return {};
+}
+
+export async function deleteProjectChildren(
+  { db, objectStore }: BackendContext,
+  project: OrganizationChild,
+): Promise<void> {
+  await Promise.all(
+    PROJECT_COLLECTIONS.map((collection) =>
+      deleteQueryResults(queryProjectChildren(db, collection, project)),
+    ),
+  );
+  await objectStore.deleteByPrefix(buildProjectMediaPrefix(project.orgId, project.id));
+}
