@@ -11,3 +11,11 @@ export {
 } from './inputs/inputDefinition';
 export * from './listAssemblyLines';
 export * from './types';
+export * from './editing/listOptionalChanges';
+export * from './form/listFormFields';
+export { parseInputText } from './form/parseInputText';
+export * from './form/scopeItemForm';
+export { SHARED_SECTION } from './lines/buildLine';
+export { getSectionName } from './lines/expandScopeItem';
+export * from './searchAssemblies';
+export * from './editing/calculatePriceChange';

@@ -1,3 +1,4 @@
+import { formatCount } from '../../numbers';
 import { defineAssembly, type InputProblem, type MaterialRule, type TaskRule } from '../assembly';
 import {
   defineCount,
@@ -37,6 +38,19 @@ function getInteriorArea(inputs: InputReader<InteriorWallName>): Term {
 
 function applyCoats(inputs: InputReader<'coatCount'>, area: Term): Term {
   return multiplyTerms(area, inputs.getTerm('coatCount'));
+}
+
+/** Wall labor is priced by the number of coats, so its description states them. */
+function describeWithCoats(
+  description: string,
+): Pick<TaskRule<'coatCount'>, 'description' | 'describe' | 'variants'> {
+  const appendCoats = (coatCount: number): string =>
+    `${description}, ${formatCount(coatCount, 'coat')}`;
+  return {
+    description,
+    describe: (inputs) => appendCoats(inputs.getNumber('coatCount')),
+    variants: [1, 2].map(appendCoats),
+  };
 }
 
 function findNetAreaProblem(netArea: Term): InputProblem<'wallArea'> | null {
@@ -85,11 +99,11 @@ const interiorPainting = defineAssembly({
   label: 'Interior painting',
   description: 'Walls, ceiling and trim of a room',
   inputs: [
-    defineInput('wallArea', 'Wall area', 'area', { ...REQUIRED, alternativeName: 'perimeter' }),
     defineInput('perimeter', 'Room perimeter', 'length', {
       sideNames: ['roomLength', 'roomWidth'],
     }),
     ...defineSides('room'),
+    defineInput('wallArea', 'Wall area', 'area', { ...REQUIRED, alternativeName: 'perimeter' }),
     defineInput('wallHeight', 'Wall height', 'length', { ...PROMINENT, defaultValue: 8 }),
     defineInput('ceilingArea', 'Ceiling area', 'area', PROMINENT),
     ...PAINT_INPUTS,
@@ -104,7 +118,7 @@ const interiorPainting = defineAssembly({
     },
     {
       key: 'paintWalls',
-      description: 'Paint walls',
+      ...describeWithCoats('Paint walls'),
       unit: 'sqft',
       demand: getInteriorArea,
       includes: ['wallPaint'],
@@ -156,7 +170,7 @@ const exteriorPainting = defineAssembly({
     { key: 'scrape', description: 'Scrape and sand', unit: 'sqft', demand: getExteriorArea },
     {
       key: 'paintWalls',
-      description: 'Paint exterior walls',
+      ...describeWithCoats('Paint exterior walls'),
       unit: 'sqft',
       demand: getExteriorArea,
       includes: ['exteriorPaint'],

@@ -29,7 +29,7 @@ function requantifyLine(lineItem: LineItem, line: CalculatedLine): Partial<LineI
     { ...lineItem, ...quantity },
     { ...pick(lineItem, ['id', 'trade', 'unit']), name: lineItem.description },
   );
-  return conversion && { ...quantity, ...conversion, ...pick(lineItem, PRICE_FIELDS) };
+  return conversion && { ...quantity, ...conversion };
 }
 
 /**
@@ -42,18 +42,24 @@ function refreshLine(
   pricedLine: LineItemFields,
 ): Partial<LineItemFields> {
   const keepsPrice = !lineItem.needsPrice && lineItem.description === line.description;
-  const changes = keepsPrice ? requantifyLine(lineItem, line) : null;
-  return (
-    changes ?? pick(pricedLine, ['description', 'coverage', ...QUANTITY_FIELDS, ...PRICE_FIELDS])
-  );
+  const quantity = keepsPrice && requantifyLine(lineItem, line);
+  return quantity
+    ? { ...quantity, ...pick(lineItem, PRICE_FIELDS) }
+    : pick(pricedLine, ['description', 'coverage', ...QUANTITY_FIELDS, ...PRICE_FIELDS]);
 }
 
 /** Returns the estimate's line as it should be after the change. */
 export function buildNextLine(
-  { before, after, lineItem }: LinePair,
+  { before, after, lineItem, parentLineItem }: LinePair,
   pricedLine: LineItemFields,
 ): LineItemFields {
-  if (!lineItem) return { ...pricedLine, optional: after.isOptional };
+  if (!lineItem) {
+    const inheritedFields = parentLineItem && {
+      ...refreshLine(parentLineItem, after, pricedLine),
+      taxable: parentLineItem.taxable,
+    };
+    return { ...pricedLine, ...inheritedFields, optional: after.isOptional };
+  }
   return {
     ...lineItem,
     ...(!lineItem.edited && refreshLine(lineItem, after, pricedLine)),

@@ -6,6 +6,8 @@ export interface LinePair {
   before?: CalculatedLine;
   after: CalculatedLine;
   lineItem?: LineItem;
+  /** The summed line that `after` is split from. */
+  parentLineItem?: LineItem;
 }
 
 export interface LinePairing {
@@ -44,10 +46,20 @@ export function pairLines(
     return lineItem;
   }
 
+  function pairSplitLine(after: CalculatedLine): LinePair {
+    const before = beforeLines.find(
+      ({ lineKey, contributorIds }) =>
+        lineKey === after.lineKey && contributorIds.some((id) => id === after.scopeItemId),
+    );
+    const parentLineItem =
+      before && lineItems.find((lineItem) => getLineIdentity(lineItem) === getLineIdentity(before));
+    return { before, after, parentLineItem };
+  }
+
   const pairs = afterLines.map((after): LinePair => {
     const before =
       beforeByGroupKey.get(after.groupKey) ?? unpairedLines.get(getLineIdentity(after));
-    return { before, after, lineItem: before && takeLineItem(before) };
+    return before ? { before, after, lineItem: takeLineItem(before) } : pairSplitLine(after);
   });
   const obsoleteLines = beforeLines.flatMap((line) => takeLineItem(line) ?? []);
   // An edited line outlives its takeoff line. When that line returns, it must not be billed twice.

@@ -11,6 +11,7 @@ export function convertMeasurement(
 ): number | null {
   if (unit === 'count') return dimension === 'count' ? value : null;
   const targetUnit = MEASURED_DIMENSIONS.includes(dimension) && DIMENSION_UNITS[dimension];
-  const factor = targetUnit ? getUnitFactor(unit, targetUnit) : null;
+  // `getUnitFactor` reads price book spellings, in which "M" can also mean a thousand.
+  const factor = targetUnit ? getUnitFactor(unit === 'm' ? 'meter' : unit, targetUnit) : null;
   return factor === null ? null : value * factor;
 }

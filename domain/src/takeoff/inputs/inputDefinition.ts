@@ -8,6 +8,7 @@ export type InputDimension =
   | 'count'
   | 'percent'
   | 'pitch'
+  | 'rate'
   | 'year'
   | 'boolean'
   | 'choice'

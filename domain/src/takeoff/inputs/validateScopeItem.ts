@@ -1,19 +1,20 @@
 import type { Assembly, InputProblem } from '../assembly';
 import type { ScopeItem } from '../types';
-import { defineInput, type InputDefinition } from './inputDefinition';
+import { defineInput } from './inputDefinition';
 import { createInputReader } from './inputReader';
 import { validateInput } from './validateInput';
 
-export const OVERRIDE_DEFINITIONS: InputDefinition<'wastePct' | 'coverage'>[] = [
-  defineInput('wastePct', 'Waste', 'percent', {
-    question: 'How much waste should be added?',
-    range: [0, 100],
-  }),
-  defineInput('coverage', 'Coverage', 'area', {
-    question: 'How much does one package cover?',
-    allowsZero: false,
-  }),
-];
+export const WASTE_OVERRIDE = defineInput('wastePct', 'Waste', 'percent', {
+  question: 'How much waste should be added?',
+  range: [0, 100],
+});
+
+export const COVERAGE_OVERRIDE = defineInput('coverage', 'Coverage', 'rate', {
+  question: 'How much does one package cover?',
+  allowsZero: false,
+});
+
+export const OVERRIDE_DEFINITIONS = [WASTE_OVERRIDE, COVERAGE_OVERRIDE];
 
 /** Returns the scope item with canonical inputs. It can be calculated when `problems` is empty. */
 export function validateScopeItem(

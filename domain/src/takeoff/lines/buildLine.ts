@@ -17,13 +17,12 @@ export interface CalculatedLine extends TakeoffLine {
 }
 
 /** Sums a group of demands and rounds once. Returns null for an empty group. */
-export function buildLine(groupKey: string, demands: LineDemand[]): CalculatedLine | null {
+export function buildLine(groupKey: string, group: LineDemand[]): CalculatedLine | null {
   // Stored scope items are an unordered map, so a line's identity cannot depend on their order.
-  const [owner, ...others] = sortBy(demands, [({ scopeItemId }) => scopeItemId ?? '']);
+  const demands = sortBy(group, [({ scopeItemId }) => scopeItemId ?? '']);
+  const [owner, ...rest] = demands;
   if (!owner) return null;
-  const unroundedQty = owner.isOncePerEstimate
-    ? 1
-    : sumBy([owner, ...others], ({ amount }) => amount.value);
+  const unroundedQty = owner.isOncePerEstimate ? 1 : sumBy(demands, ({ amount }) => amount.value);
   const qty = roundQuantity({ qty: unroundedQty, unit: owner.unit }, owner.kind);
   return {
     ...pick(owner, [
@@ -38,11 +37,11 @@ export function buildLine(groupKey: string, demands: LineDemand[]): CalculatedLi
     ]),
     qty,
     unroundedQty,
-    formula: formatFormula([owner, ...others], unroundedQty, qty),
-    section: others.every(({ section }) => section === owner.section)
+    formula: formatFormula([owner, ...rest], unroundedQty, qty),
+    section: rest.every(({ section }) => section === owner.section)
       ? owner.section
       : SHARED_SECTION,
-    sourceCaptureIds: uniq([owner, ...others].flatMap(({ sourceCaptureIds }) => sourceCaptureIds)),
+    sourceCaptureIds: uniq(demands.flatMap(({ sourceCaptureIds }) => sourceCaptureIds)),
     isEstimated: demands.some(({ isEstimated }) => isEstimated),
     groupKey,
     contributorIds: demands.flatMap(({ scopeItemId }) => scopeItemId ?? []),

@@ -1,0 +1,193 @@
+import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+import { pickBy } from 'es-toolkit';
+
+import { listOptionalChanges } from './listOptionalChanges';
+import { recalculateLines } from './recalculateLines';
+import { applyPriceItem } from '../../matching';
+
+const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
+const CHOSEN_PRICE = {
+  unitPriceCents: 4500,
+  markupPct: 35,
+  needsPrice: false,
+  priceItemId: 'chosen',
+};
+
+const buildRoof = (inputs, fields = {}) => ({
+  roof: { id: 'roof', assemblyId: 'roof_replacement', inputs, ...fields },
+});
+const buildRoom = (id) => ({
+  [id]: { id, section: id, assemblyId: 'interior_painting', inputs: { wallArea: 400 } },
+});
+const listLines = ({ lineItems }, lineKey) => lineItems.filter((line) => line.lineKey === lineKey);
+
+function changeScope(draft, scopeChanges, priceItems = []) {
+  const result = recalculateLines({ ...draft, scopeChanges }, priceItems);
+  const remainingLines = draft.lineItems
+    .filter((line) => !result.deletedLines.includes(line))
+    .map((line) => result.updates.find(({ lineItem }) => lineItem === line)?.nextLine ?? line);
+  return {
+    scopeItems: pickBy({ ...draft.scopeItems, ...result.scopeChanges }, Boolean),
+    lineItems: [...remainingLines, ...result.createdLines.map(buildLineItem)],
+  };
+}
+
+/** Changes the lines with `lineKey`, or deletes them when `changes` is null. */
+function changeLine(draft, lineKey, changes) {
+  const lineItems = draft.lineItems
+    .filter((line) => changes || line.lineKey !== lineKey)
+    .map((line) => (line.lineKey === lineKey ? { ...line, ...changes } : line));
+  return { ...draft, lineItems };
+}
+
+function setSectionOptional({ scopeItems, lineItems }, section, optional) {
+  const changedLines = lineItems.map((line) =>
+    line.section === section ? { ...line, optional } : line,
+  );
+  return changeScope(
+    { scopeItems, lineItems: changedLines },
+    listOptionalChanges(scopeItems, changedLines),
+  );
+}
+
+describe('one scope item', () => {
+  const draft = changeScope(EMPTY_DRAFT, buildRoof({ roofArea: 2400, pipeCount: 2 }));
+  const largerRoof = buildRoof({ roofArea: 3000 });
+
+  test('recalculates a line at its chosen price, markup and flags', () => {
+    const choices = { ...CHOSEN_PRICE, taxable: false, optional: true, section: 'Garage' };
+
+    expect(
+      listLines(changeScope(changeLine(draft, 'shingles', choices), largerRoof), 'shingles'),
+    ).toMatchObject([{ ...choices, qty: 99 }]);
+  });
+
+  test('keeps the unit that a line is priced in', () => {
+    const perSquare = applyPriceItem(
+      listLines(draft, 'shingles')[0],
+      buildPriceItem({ name: 'HDZ', unit: 'square', unitCostCents: 12_000 }),
+    );
+
+    expect(
+      listLines(changeScope(changeLine(draft, 'shingles', perSquare), largerRoof), 'shingles'),
+    ).toMatchObject([{ qty: 33, unit: 'square', unitPriceCents: 12_000, needsPrice: false }]);
+  });
+
+  test('does not carry a price over to another product', () => {
+    const result = changeScope(
+      changeLine(draft, 'shingles', CHOSEN_PRICE),
+      buildRoof({ roofArea: 2400 }, { product: 'Designer' }),
+    );
+
+    expect(listLines(result, 'shingles')).toMatchObject([
+      { description: 'Designer shingles', needsPrice: true, unitPriceCents: 0 },
+    ]);
+  });
+
+  test('keeps an edited line', () => {
+    expect(
+      listLines(
+        changeScope(changeLine(draft, 'shingles', { qty: 85, edited: true }), largerRoof),
+        'shingles',
+      ),
+    ).toMatchObject([{ qty: 85 }]);
+  });
+
+  test('does not restore a deleted line', () => {
+    expect(
+      listLines(changeScope(changeLine(draft, 'dumpster', null), largerRoof), 'dumpster'),
+    ).toEqual([]);
+  });
+
+  test('deletes a line that is no longer needed', () => {
+    expect(listLines(changeScope(draft, largerRoof), 'pipeBoots')).toEqual([]);
+  });
+
+  test('does not duplicate an edited line whose input returns', () => {
+    const withoutPipes = changeScope(changeLine(draft, 'pipeBoots', { edited: true }), largerRoof);
+
+    expect(
+      listLines(
+        changeScope(withoutPipes, buildRoof({ roofArea: 3000, pipeCount: 4 })),
+        'pipeBoots',
+      ),
+    ).toMatchObject([{ qty: 2 }]);
+  });
+
+  test('leaves only edited lines after its removal', () => {
+    expect(
+      changeScope(changeLine(draft, 'permit', { edited: true }), { roof: null }).lineItems,
+    ).toMatchObject([{ lineKey: 'permit' }]);
+  });
+
+  test('adds no material that an installed price includes', () => {
+    const priceItems = [
+      buildPriceItem({ name: 'Shingles, installed', trade: 'roofing', unit: 'square', kind: null }),
+    ];
+
+    const result = changeScope(
+      changeScope(EMPTY_DRAFT, buildRoof({ roofArea: 2400 }), priceItems),
+      largerRoof,
+      priceItems,
+    );
+
+    expect(listLines(result, 'install')).toMatchObject([{ qty: 30, needsPrice: false }]);
+    expect(listLines(result, 'shingles')).toEqual([]);
+  });
+});
+
+describe('rooms that share paint', () => {
+  const oneRoom = changeLine(
+    changeScope(EMPTY_DRAFT, buildRoom('Hall')),
+    'wallPaint',
+    CHOSEN_PRICE,
+  );
+  const threeRooms = changeScope(changeScope(oneRoom, buildRoom('Den')), buildRoom('Loft'));
+
+  test('grows one line as rooms are added', () => {
+    expect(listLines(threeRooms, 'wallPaint')).toMatchObject([
+      { ...CHOSEN_PRICE, qty: 7, section: 'Whole job' },
+    ]);
+  });
+
+  test.each(['Den', 'Loft'])('shrinks the line when %s is removed', (id) => {
+    expect(listLines(changeScope(threeRooms, { [id]: null }), 'wallPaint')).toMatchObject([
+      { ...CHOSEN_PRICE, qty: 5 },
+    ]);
+  });
+
+  test.each(['Den', 'Loft'])('gives %s its own paint when it becomes optional', (section) => {
+    expect(listLines(setSectionOptional(threeRooms, section, true), 'wallPaint')).toMatchObject([
+      { ...CHOSEN_PRICE, qty: 5, optional: false, section: 'Whole job' },
+      { ...CHOSEN_PRICE, qty: 3, optional: true, section },
+    ]);
+  });
+
+  test.each(['Den', 'Loft'])('sums the paint again when %s is included again', (section) => {
+    const result = setSectionOptional(
+      setSectionOptional(threeRooms, section, true),
+      section,
+      false,
+    );
+
+    expect(listLines(result, 'wallPaint')).toMatchObject([{ qty: 7, optional: false }]);
+  });
+
+  test('gives a new room its own paint beside an edited line', () => {
+    const result = changeScope(
+      changeLine(oneRoom, 'wallPaint', { qty: 4, edited: true }),
+      buildRoom('Den'),
+    );
+
+    expect(listLines(result, 'wallPaint')).toMatchObject([
+      { section: 'Hall', qty: 4 },
+      { section: 'Den', qty: 3 },
+    ]);
+  });
+
+  test('adds only the new room’s paint after the line was deleted', () => {
+    expect(
+      listLines(changeScope(changeLine(oneRoom, 'wallPaint', null), buildRoom('Den')), 'wallPaint'),
+    ).toMatchObject([{ section: 'Den', qty: 3 }]);
+  });
+});

@@ -1,0 +1,47 @@
+import { buildChildOf, buildEstimate } from '@gablebid/dev/testing/builders';
+import { readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
+
+import { expect, test } from '../fixtures';
+
+test('template screens', async ({ app, company, page }) => {
+  const project = await readFromServer('projects', `${company.member.orgId}-roof`);
+  const scopeItems = {
+    roof: { id: 'roof', assemblyId: 'roof_replacement', section: 'Detached garage', inputs: {} },
+  };
+  await saveOnServer('estimates', [
+    buildEstimate({ ...buildChildOf(project), version: 9, scopeItems }),
+  ]);
+  await app.signIn(company.member.email, `/projects/${project.id}/templates`);
+  await expect(app.getText('Roof repair')).toBeVisible();
+  await app.saveScreenshot('takeoff-templates');
+
+  await app.pressControl(/^Roof replacement/);
+  await app.pressControl('Add to estimate');
+  await app.saveScreenshot('takeoff-form-error');
+
+  await app.fillField('Footprint (sqft)', `42'6" x 28'`);
+  await app.fillField('Roof pitch', '6/12');
+  await app.saveScreenshot('takeoff-form');
+
+  await app.pressControl(/^Material/);
+  await app.fillField('Product', 'Architectural shingles, lifetime, in weathered wood');
+  await app.saveScreenshot('takeoff-material');
+
+  await app.getText('44 bundle').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.saveScreenshot('takeoff-preview');
+
+  await page.goto(`/projects/${project.id}?tab=estimate`);
+  await expect(app.getText('What is the roof area?')).toBeVisible();
+  await app.saveScreenshot('takeoff-question');
+
+  await app.pressControl('Answer');
+  await app.pressControl('Roof area · 2,400 sqft');
+  await app.saveScreenshot('takeoff-answer');
+
+  await app.pressControl('Add to estimate');
+  await app.pressControl(/^Tear off shingles/);
+  await app.pressControl('Change measurements');
+  await app.fillField('Roof area (sqft)', '480,000');
+  await app.getControl('Recalculate').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('takeoff-scope-item');
+});

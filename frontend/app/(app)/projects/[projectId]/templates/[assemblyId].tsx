@@ -1,0 +1,64 @@
+import { buildDraftEstimate, findAssembly } from '@gablebid/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { TemplateForm } from '@/components/takeoff/TemplateForm';
+import { EmptyView, LoadingView, Screen, TopBar } from '@/components/ui';
+import { useDocument, useIsLoading } from '@/hooks/useDocuments';
+import { useProject } from '@/hooks/useProject';
+import { useOrganization } from '@/hooks/useSession';
+import { useCreateProjectChild } from '@/hooks/useWrite';
+
+export default function TemplateRoute(): ReactNode {
+  const { id: projectId, title } = useProject();
+  const { taxPct } = useOrganization();
+  const { assemblyId, estimateId } = useLocalSearchParams<{
+    assemblyId: string;
+    estimateId?: string;
+  }>();
+  const createChild = useCreateProjectChild();
+  const [newDraft] = useState(() => buildDraftEstimate(createChild(projectId), taxPct));
+  const estimate = useDocument('estimates', estimateId, projectId) ?? newDraft;
+  const isEstimateLoading = useIsLoading('estimates', projectId);
+  const areLinesLoading = useIsLoading('lineItems', projectId);
+  const assembly = findAssembly(assemblyId);
+
+  function renderContent(): ReactNode {
+    if (!assembly)
+      return (
+        <EmptyView
+          icon="layers"
+          title="Template not found"
+          message="Go back and choose one from the list."
+        />
+      );
+    if (estimateId && (isEstimateLoading || areLinesLoading)) return <LoadingView />;
+    if (estimate.status === 'final')
+      return (
+        <EmptyView
+          icon="lock"
+          title="This estimate is final"
+          message="Choose Revise on the estimate to add more work."
+        />
+      );
+    return (
+      <TemplateForm
+        estimate={estimate}
+        assembly={assembly}
+        onAdded={() =>
+          router.dismissTo({
+            pathname: '/projects/[projectId]',
+            params: { projectId, tab: 'estimate' },
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TopBar title={assembly?.label ?? 'Template'} subtitle={title} />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TemplateList } from '@/components/takeoff/TemplateList';
+import { Screen, TopBar } from '@/components/ui';
+import { useProject } from '@/hooks/useProject';
+
+export default function TemplatesRoute(): ReactNode {
+  const { id: projectId, title } = useProject();
+  const { estimateId } = useLocalSearchParams<{ estimateId?: string }>();
+  return (
+    <Screen>
+      <TopBar title="Add from template" subtitle={title} />
+      <TemplateList
+        onSelect={({ id: assemblyId }) =>
+          router.push({
+            pathname: '/projects/[projectId]/templates/[assemblyId]',
+            params: { projectId, assemblyId, estimateId },
+          })
+        }
+      />
+    </Screen>
+  );
+}

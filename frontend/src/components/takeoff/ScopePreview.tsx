@@ -1,0 +1,73 @@
+import {
+  calculateLineTotal,
+  formatCount,
+  formatNumber,
+  SHARED_SECTION,
+  type Recalculation,
+} from '@gablebid/domain';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LineBadges } from '@/components/estimates/LineBadges';
+import { LineSummary } from '@/components/estimates/LineSummary';
+import { AppText, Notice, RowGroup, SectionLabel, StatusBadge, SurfaceCard } from '@/components/ui';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { spacing } from '@/theme';
+
+import { describeKeptLines } from './describeKeptLines';
+
+export const ScopePreview = memo(function ScopePreview({
+  preview,
+}: {
+  preview: Recalculation | null;
+}): ReactNode {
+  const formatCents = useMoneyFormat();
+  if (!preview) {
+    return (
+      <>
+        <SectionLabel title="Preview" />
+        <SurfaceCard>
+          <AppText variant="small" color="textMuted">
+            Complete the measurements to see the items and their prices.
+          </AppText>
+        </SurfaceCard>
+      </>
+    );
+  }
+  const { nextLines, keptLines } = preview;
+  return (
+    <>
+      <SectionLabel title={`Preview · ${formatCount(nextLines.length, 'item')}`} />
+      {keptLines.length > 0 ? (
+        <Notice tone="info" icon="info" message={describeKeptLines(keptLines)} />
+      ) : null}
+      <RowGroup>
+        {nextLines.map((line) => (
+          <View key={`${line.scopeItemId}/${line.lineKey}`}>
+            <LineSummary
+              title={line.description}
+              amount={line.needsPrice ? '—' : formatCents(calculateLineTotal(line))}
+              detail={`${formatNumber(line.qty)} ${line.unit}`}
+            >
+              {line.section === SHARED_SECTION ? <StatusBadge label="whole job" /> : null}
+              <LineBadges line={line} />
+            </LineSummary>
+            {line.formula ? (
+              <AppText variant="caption" color="textMuted" style={styles.formula}>
+                {line.formula.split('\n').at(-1)}
+              </AppText>
+            ) : null}
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  formula: {
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.compact,
+  },
+});

@@ -1,0 +1,48 @@
+import { getSectionName, type Assembly, type Estimate } from '@gablebid/domain';
+import { useState, type ReactNode } from 'react';
+
+import { BottomBar, ScrollContent, useDiscardGuard } from '@/components/ui';
+import { createId } from '@/services/createId';
+
+import { ScopeItemFields } from './ScopeItemFields';
+import { ScopePreview } from './ScopePreview';
+import { SubmitRow } from './SubmitRow';
+import { useScopeItemForm } from './useScopeItemForm';
+import { useScopeWrite } from './useScopeWrite';
+
+interface TemplateFormProps {
+  estimate: Estimate;
+  assembly: Assembly;
+  onAdded: () => void;
+}
+
+export function TemplateForm({ estimate, assembly, onAdded }: TemplateFormProps): ReactNode {
+  // The id is fixed, so a double tap saves the same scope item again and adds nothing.
+  const [emptyScopeItem] = useState(() => ({
+    id: createId(),
+    assemblyId: assembly.id,
+    inputs: {},
+  }));
+  const { form, preview } = useScopeItemForm(estimate, assembly, emptyScopeItem);
+  const writeScope = useScopeWrite(estimate);
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit((scopeItem) => {
+    if (!writeScope(`Add ${getSectionName(assembly, scopeItem)}`, { [scopeItem.id]: scopeItem }))
+      return;
+    releaseGuard();
+    onAdded();
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <ScopeItemFields control={form.control} assembly={assembly} />
+        <ScopePreview preview={preview} />
+      </ScrollContent>
+      <BottomBar>
+        <SubmitRow preview={preview} label="Add to estimate" onPress={submitForm} />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,181 @@
+import {
+  buildChildOf,
+  buildEstimate,
+  buildLineItem,
+  buildMeasurement,
+  buildPriceItem,
+} from '@gablebid/dev/testing/builders';
+import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
+import { LIMITS, recalculateLines } from '@gablebid/domain';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
+
+async function createRoofingProject() {
+  const { member, project } = await createCompanyWithProject({ project: { trade: 'roofing' } });
+  const priceItem = buildPriceItem({
+    orgId: member.orgId,
+    name: 'Shingle bundle',
+    trade: 'roofing',
+    unit: 'bundle',
+    unitCostCents: 4000,
+    markupPct: 20,
+  });
+  await saveOnServer('priceItems', [priceItem]);
+  return { member, project, priceItem, projectUrl: `/projects/${project.id}` };
+}
+
+async function saveDraft(project, scopeItems, lines) {
+  const estimate = buildEstimate({ ...buildChildOf(project), scopeItems });
+  await saveOnServer(
+    'lineItems',
+    lines.map((line, sort) =>
+      buildLineItem({ ...line, ...buildChildOf(project), estimateId: estimate.id, sort }),
+    ),
+  );
+  await saveOnServer('estimates', [estimate]);
+  return estimate;
+}
+
+async function openRoofDraft(inputs) {
+  const { member, project, priceItem, projectUrl } = await createRoofingProject();
+  const scopeChanges = {
+    roof: { id: 'roof', assemblyId: 'roof_replacement', inputs, generatedInputs: inputs },
+  };
+  const { createdLines } = recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [
+    priceItem,
+  ]);
+  await saveDraft(project, scopeChanges, createdLines);
+  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+  return member;
+}
+
+async function waitForShingles({ orgId }, expected) {
+  await waitFor(async () => {
+    const lineItems = await listOnServer('lineItems', orgId);
+    expect(lineItems.filter(({ lineKey }) => lineKey === 'shingles')).toMatchObject(expected);
+  });
+}
+
+test('makes a priced estimate from a template offline and syncs it later', async () => {
+  const { member, projectUrl } = await createRoofingProject();
+  const { networkMonitor } = await renderApp({ member, url: `${projectUrl}/templates` });
+  await pressControl(/^Roof replacement/);
+  await fillField('Footprint (sqft)', `42'6" x 28'`);
+  await fillField('Roof pitch', '6/12');
+  await screen.findAllByText('$2,112.00');
+
+  act(() => networkMonitor.setOnline(false));
+  await pressControl('Add to estimate');
+
+  expect(await screen.findByText('44 bundle × $40.00 + 20%')).toBeVisible();
+  expect(await listOnServer('estimates', member.orgId)).toEqual([]);
+  act(() => networkMonitor.setOnline(true));
+  await waitForShingles(member, [{ qty: 44, unitPriceCents: 4000, aiGenerated: false }]);
+});
+
+test('converts a chosen measurement and records it as the source', async () => {
+  const { member, project, projectUrl } = await createRoofingProject();
+  const measurement = buildMeasurement({
+    ...buildChildOf(project),
+    label: 'Main roof',
+    value: 24,
+    unit: 'square',
+  });
+  await saveOnServer('measurements', [measurement]);
+  await renderApp({ member, url: `${projectUrl}/templates/roof_replacement` });
+
+  await pressControl('Main roof · 24 squares');
+  await pressControl('Add to estimate');
+
+  await waitForShingles(member, [{ qty: 80, sourceCaptureIds: [measurement.captureId] }]);
+});
+
+test('finds a template by one of its materials', async () => {
+  const { member, projectUrl } = await createRoofingProject();
+  await renderApp({ member, url: `${projectUrl}/templates` });
+
+  await fillField('Search templates', 'Pickets');
+
+  expect(screen.getByText('Wood fence')).toBeVisible();
+  expect(screen.queryByText('Roof replacement')).toBeNull();
+});
+
+test('refuses a template that passes the line limit and keeps the form', async () => {
+  const { member, project, projectUrl } = await createRoofingProject();
+  const estimate = await saveDraft(project, {}, Array(LIMITS.maxLineItemCount - 1).fill({}));
+  await renderApp({ member, url: `${projectUrl}/templates/roof_repair?estimateId=${estimate.id}` });
+
+  await fillField('Repair area (sqft)', '100');
+  await pressControl('Add to estimate');
+
+  expect(await screen.findByText(/500/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('100')).toBeOnTheScreen();
+});
+
+test('adds the lines once a missing input is answered, with no AI request', async () => {
+  const member = await openRoofDraft({});
+  await screen.findByText('What is the roof area?');
+
+  await pressControl('Answer');
+  await fillField('Roof area (sqft)', '2,400');
+  await pressControl('Add to estimate');
+
+  await waitForShingles(member, [{ qty: 80, aiGenerated: true }]);
+  expect(screen.queryByText('What is the roof area?')).toBeNull();
+  expect(await listOnServer('aiRequests', member.orgId)).toEqual([]);
+});
+
+test('recalculates the lines when a measurement changes', async () => {
+  const member = await openRoofDraft({ roofArea: 2400 });
+
+  await pressControl(/^Shingles/);
+  await pressControl('Change measurements');
+  await fillField('Roof area (sqft)', '3000');
+  await pressControl('Recalculate');
+
+  await waitForShingles(member, [{ qty: 99, unitPriceCents: 4000, edited: false }]);
+});
+
+test('removes a scope item with its lines after a confirmation', async () => {
+  const member = await openRoofDraft({ roofArea: 2400 });
+
+  await pressControl(/^Shingles/);
+  await pressControl('Change measurements');
+  await pressControl('Remove this work');
+  await pressControl('Remove');
+
+  await waitForShingles(member, []);
+});
+
+test('takes a room’s paint out of the total when its section becomes optional', async () => {
+  const { member, project, projectUrl } = await createRoofingProject();
+  const scopeChanges = Object.fromEntries(
+    ['Den', 'Hall'].map((id) => [
+      id,
+      { id, section: id, assemblyId: 'interior_painting', inputs: { wallArea: 400 } },
+    ]),
+  );
+  await saveDraft(
+    project,
+    scopeChanges,
+    recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, []).createdLines,
+  );
+  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+
+  await pressControl(/Den/);
+  await pressControl(/^Make optional/);
+
+  await waitFor(async () => {
+    const lineItems = await listOnServer('lineItems', member.orgId);
+    expect(
+      sortBy(
+        lineItems.filter(({ lineKey }) => lineKey === 'wallPaint'),
+        ['section'],
+      ),
+    ).toMatchObject([
+      { section: 'Den', qty: 3, optional: true },
+      { section: 'Hall', qty: 3, optional: false },
+    ]);
+  });
+});
