@@ -1,5 +1,25 @@
-import type { BackendContext, FunctionGroup } from '../context';
+import type { Estimate } from '@gablebid/domain';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 
-export function createEstimateFunctions(_context: BackendContext): FunctionGroup {
-  return {};
+import { authenticateMember } from '../callables/authenticate';
+import { DEFAULT_RUNTIME_OPTIONS, defineCallable } from '../callables/defineCallable';
+import type { BackendContext, FunctionGroup } from '../context';
+import { finalizeEstimate } from './finalizeEstimate';
+import { handleEstimateWrite } from './handleEstimateWrite';
+
+export function createEstimateFunctions(context: BackendContext): FunctionGroup {
+  return {
+    finalizeEstimate: defineCallable(context, 'finalizeEstimate', {
+      authenticate: authenticateMember,
+      handle: finalizeEstimate,
+    }),
+    onEstimateWritten: onDocumentWritten(
+      { ...DEFAULT_RUNTIME_OPTIONS, document: 'estimates/{estimateId}', retry: true },
+      async (event) => {
+        // An estimate is deleted only with its project, which then needs no summary.
+        const estimate = event.data?.after.data() as Estimate | undefined;
+        if (estimate) await handleEstimateWrite(context, estimate);
+      },
+    ),
+  };
 }

@@ -1,3 +1,21 @@
-export const estimateContracts = {};
+import { z } from 'zod';
 
-export const estimateErrorMessages = {};
+import { emptyObjectSchema, idSchema, LIMITS } from '../core';
+
+export const estimateContracts = {
+  finalizeEstimate: {
+    input: z.object({ estimateId: idSchema, expectedTotalCents: z.int().nonnegative() }),
+    output: emptyObjectSchema,
+  },
+};
+
+export const estimateErrorMessages = {
+  estimate_empty: 'Add at least one item that is not optional before you finalize.',
+  estimate_final: 'This version is final and cannot be changed.',
+  estimate_needs_price: 'Give every item a price before you finalize.',
+  estimate_line_invalid: 'An item has a quantity, price or markup that is out of range.',
+  estimate_total_changed: 'A teammate changed the total. Check it, then finalize again.',
+  estimate_has_failed_writes: 'Some changes were not saved. Retry or discard them first.',
+  estimate_line_limit: `An estimate holds up to ${LIMITS.maxLineItemCount} items.`,
+  total_too_large: 'That total is too large. Check the quantities and prices.',
+};

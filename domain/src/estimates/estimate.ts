@@ -1,5 +1,8 @@
+import { orderBy } from 'es-toolkit';
+
 import type { EpochMs, ProjectChild } from '../core';
 import type { StoredScopeItem } from '../takeoff';
+import type { LineItem } from './lineItem';
 
 export interface Estimate extends ProjectChild {
   /** Assigned by the server; null while a draft made on the phone has not synced. */
@@ -17,6 +20,11 @@ export interface Estimate extends ProjectChild {
   updatedAt: EpochMs;
 }
 
+export interface EstimateContent {
+  estimate: Estimate;
+  lineItems: readonly LineItem[];
+}
+
 export function buildDraftEstimate(base: ProjectChild, taxPct: number): Estimate {
   return {
     ...base,
@@ -30,4 +38,22 @@ export function buildDraftEstimate(base: ProjectChild, taxPct: number): Estimate
     totalCents: 0,
     updatedAt: base.createdAt,
   };
+}
+
+/** Newest first. A draft without a `version` will get the next one, so it counts as newer. */
+export function sortEstimates(estimates: readonly Estimate[]): Estimate[] {
+  return orderBy(estimates, [({ version }) => version ?? Infinity, 'createdAt'], ['desc', 'desc']);
+}
+
+export function getNextVersion(estimates: readonly Estimate[]): number {
+  return Math.max(0, ...estimates.map(({ version }) => version ?? 0)) + 1;
+}
+
+export function formatVersionName({ version }: Pick<Estimate, 'version'>): string {
+  return version === null ? 'New version' : `Version ${version}`;
+}
+
+/** Formats an estimate as "Version 2 · Draft". */
+export function formatVersionLabel(estimate: Pick<Estimate, 'version' | 'status'>): string {
+  return `${formatVersionName(estimate)} · ${estimate.status === 'final' ? 'Final' : 'Draft'}`;
 }

@@ -63,3 +63,24 @@ export const LINE_ITEM_DEFAULTS: Omit<
   scopeItemId: null,
   lineKey: null,
 };
+
+/** The fields whose values a member sees and sets. */
+export const LINE_VALUE_FIELDS = [
+  'description',
+  'section',
+  'kind',
+  'trade',
+  'qty',
+  'unit',
+  'unitPriceCents',
+  'markupPct',
+  'needsPrice',
+  'taxable',
+  'optional',
+] as const;
+
+export type LineValueField = (typeof LINE_VALUE_FIELDS)[number];
+
+export function listChangedFields(before: LineItemFields, after: LineItemFields): LineValueField[] {
+  return LINE_VALUE_FIELDS.filter((field) => before[field] !== after[field]);
+}

@@ -1,42 +1,98 @@
 import Big from 'big.js';
-import { sumBy } from 'es-toolkit';
 
-export interface LinePrice {
-  qty: number;
-  unitPriceCents: number;
-  markupPct: number;
-}
+import { calculateLineAmounts, type LineAmounts, type PricedLine } from './calculateLineTotal';
 
-export interface EstimateTotalsInput {
-  lineItems: readonly (LinePrice & { taxable: boolean; optional: boolean })[];
+export interface EstimateAdjustments {
   taxPct: number;
   discountCents: number;
+  depositPct?: number;
+}
+
+export interface EstimateTotalsInput extends EstimateAdjustments {
+  lineItems: readonly PricedLine[];
 }
 
 export interface EstimateTotals {
+  costCents: number;
+  markupCents: number;
+  /** Profit after the discount as a share of the price before tax; null when that price is 0. */
+  marginPct: number | null;
   subtotalCents: number;
   /** The discount that was applied: never more than the subtotal. */
   discountCents: number;
   taxCents: number;
   totalCents: number;
+  depositCents: number;
+  /** The sum of the optional lines, which no other figure includes. */
+  optionalCents: number;
 }
 
-function roundToCents(value: Big): number {
-  return value.round(0, Big.roundHalfUp).toNumber();
+// A constructor of its own, so that a division rounds once, half up, to an integer.
+const IntegerQuotient = Big();
+IntegerQuotient.DP = 0;
+
+function divideAndRound(dividend: Big, divisor: Big | number): number {
+  return new IntegerQuotient(dividend).div(divisor).toNumber();
 }
 
-export function calculateLineTotal({ qty, unitPriceCents, markupPct }: LinePrice): number {
-  return roundToCents(new Big(markupPct).plus(100).times(0.01).times(qty).times(unitPriceCents));
-}
+/**
+ * Adds up amounts that the caller may have cached. The discount reduces the taxable amount
+ * proportionally. Returns null when a sum is beyond the safe integer range.
+ */
+export function sumLineAmounts(
+  lines: readonly LineAmounts[],
+  { taxPct, depositPct = 0, discountCents: requestedDiscountCents }: EstimateAdjustments,
+): EstimateTotals | null {
+  let costCents = 0;
+  let subtotalCents = 0;
+  let taxableCents = 0;
+  let optionalCents = 0;
+  for (const line of lines) {
+    if (line.optional) {
+      optionalCents += line.totalCents;
+    } else {
+      costCents += line.costCents;
+      subtotalCents += line.totalCents;
+      if (line.taxable) taxableCents += line.totalCents;
+    }
+  }
+  if (!Number.isSafeInteger(subtotalCents + optionalCents)) return null;
 
-/** Optional lines are excluded. The discount reduces the taxable amount proportionally. */
-export function calculateEstimateTotals(input: EstimateTotalsInput): EstimateTotals {
-  const includedLines = input.lineItems.filter((lineItem) => !lineItem.optional);
-  const taxableLines = includedLines.filter((lineItem) => lineItem.taxable);
-  const subtotalCents = sumBy(includedLines, calculateLineTotal);
-  const discountCents = Math.min(input.discountCents, subtotalCents);
+  const discountCents = Math.min(requestedDiscountCents, subtotalCents);
   const netCents = subtotalCents - discountCents;
-  const grossTax = new Big(sumBy(taxableLines, calculateLineTotal)).times(input.taxPct).times(0.01);
-  const taxCents = netCents === 0 ? 0 : roundToCents(grossTax.times(netCents).div(subtotalCents));
-  return { subtotalCents, discountCents, taxCents, totalCents: netCents + taxCents };
+  const net = new Big(netCents);
+  const taxCents =
+    netCents === 0
+      ? 0
+      : divideAndRound(net.times(taxableCents).times(taxPct), new Big(subtotalCents).times(100));
+  const totalCents = netCents + taxCents;
+  if (!Number.isSafeInteger(totalCents)) return null;
+
+  return {
+    costCents,
+    markupCents: subtotalCents - costCents,
+    marginPct: netCents === 0 ? null : divideAndRound(net.minus(costCents).times(1000), net) / 10,
+    subtotalCents,
+    discountCents,
+    taxCents,
+    totalCents,
+    depositCents: divideAndRound(new Big(totalCents).times(depositPct), 100),
+    optionalCents,
+  };
+}
+
+/** Returns null when a total is beyond the safe integer range. */
+export function tryCalculateEstimateTotals(input: EstimateTotalsInput): EstimateTotals | null {
+  return sumLineAmounts(input.lineItems.map(calculateLineAmounts), input);
+}
+
+/** Throws a RangeError when a total is beyond the safe integer range. */
+export function calculateEstimateTotals(input: EstimateTotalsInput): EstimateTotals {
+  const totals = tryCalculateEstimateTotals(input);
+  if (!totals) {
+    throw new RangeError(
+      `The total of ${input.lineItems.length} lineItems at taxPct ${input.taxPct} exceeds Number.MAX_SAFE_INTEGER.`,
+    );
+  }
+  return totals;
 }

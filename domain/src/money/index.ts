@@ -1,2 +1,3 @@
+export * from './calculateLineTotal';
 export * from './calculateTotals';
 export * from './formatMoney';

@@ -13,3 +13,8 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Formats 8.25 as "8.25%". `parseDecimal` reads the result back. */
+export function formatPercent(pct: number): string {
+  return `${formatNumber(pct)}%`;
+}

@@ -31,11 +31,20 @@ export const qtyTextSchema = decimalTextSchema
       .max(LIMITS.maxQty, `Enter ${formatNumber(LIMITS.maxQty)} or less.`),
   );
 
-/** Parses an amount in currency units into integer cents. */
-export const centsTextSchema = decimalTextSchema
-  .pipe(z.number().nonnegative('Enter 0 or more.'))
+/** Parses an amount in currency units into integer cents. It never rounds a typed price. */
+export const centsTextSchema = z
+  .string()
+  // `parseDecimal` ignores a percent sign, which would make a discount of "10%" one of 10.00.
+  .refine((text) => !text.includes('%'), 'Enter an amount, not a percentage.')
+  .pipe(decimalTextSchema)
+  .pipe(
+    z
+      .number()
+      .nonnegative('Enter 0 or more.')
+      .refine((amount) => roundDecimal(amount, 2) === amount, 'Use 2 decimals or fewer.'),
+  )
   .transform(convertToCents)
-  .pipe(z.number().max(Number.MAX_SAFE_INTEGER, 'That amount is too large.'));
+  .pipe(z.int('That amount is too large.'));
 
 function buildPercentTextSchema(maxPct: number): z.ZodType<number, string> {
   const message = `Enter 0% to ${maxPct}%.`;

@@ -1,0 +1,82 @@
+import { createProjectContext } from '@gablebid/dev/testing/backendContext';
+import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+
+import { finalizeEstimate } from './finalizeEstimate';
+
+async function createDraft(lines, estimateFields = {}) {
+  const context = await createProjectContext();
+  const { estimate } = await saveEstimateWithLines(context, lines, estimateFields);
+  return {
+    finalizeAt: (expectedTotalCents, caller = context) =>
+      finalizeEstimate(caller, { estimateId: estimate.id, expectedTotalCents }),
+    readEstimate: async () => (await context.db.doc(`estimates/${estimate.id}`).get()).data(),
+  };
+}
+
+test('stores the totals of the lines', async () => {
+  const { finalizeAt, readEstimate } = await createDraft([{}, { optional: true }], { taxPct: 10 });
+
+  await finalizeAt(52800);
+
+  expect(await readEstimate()).toMatchObject({
+    status: 'final',
+    subtotalCents: 48000,
+    totalCents: 52800,
+  });
+});
+
+test('accepts a deliberately free line', async () => {
+  const { finalizeAt, readEstimate } = await createDraft([{}, { unitPriceCents: 0 }]);
+
+  await finalizeAt(48000);
+
+  expect((await readEstimate()).status).toBe('final');
+});
+
+test('numbers a draft that the trigger has not reached', async () => {
+  const { finalizeAt, readEstimate } = await createDraft([{}], { version: null });
+
+  await finalizeAt(48000);
+
+  expect((await readEstimate()).version).toBe(1);
+});
+
+test.each([
+  [
+    'a line that needs a price',
+    [{}, { unitPriceCents: 0, needsPrice: true }],
+    'estimate_needs_price',
+  ],
+  [
+    'an add-on that needs a price',
+    [{}, { needsPrice: true, optional: true }],
+    'estimate_needs_price',
+  ],
+  ['a total that the member did not see', [{ qty: 11 }], 'estimate_total_changed'],
+  ['an estimate without lines', [], 'estimate_empty'],
+  ['a markup beyond the limit', [{ markupPct: 501 }], 'estimate_line_invalid'],
+  ['a total beyond the safe integer range', [{ unitPriceCents: 2 ** 52 }], 'total_too_large'],
+])('refuses %s', async (_name, lines, errorCode) => {
+  const { finalizeAt, readEstimate } = await createDraft(lines);
+
+  await expect(finalizeAt(48000)).rejects.toMatchObject({ errorCode });
+  expect((await readEstimate()).status).toBe('draft');
+});
+
+test('refuses the estimate of another organization', async () => {
+  const { finalizeAt } = await createDraft([{}]);
+
+  await expect(finalizeAt(48000, await createProjectContext())).rejects.toMatchObject({
+    errorCode: 'not_found',
+  });
+});
+
+test('a repeated call changes nothing', async () => {
+  const { finalizeAt, readEstimate } = await createDraft([{}]);
+  await finalizeAt(48000);
+  const finalEstimate = await readEstimate();
+
+  await finalizeAt(48000);
+
+  expect(await readEstimate()).toEqual(finalEstimate);
+});

@@ -1,0 +1,17 @@
+import type { Estimate, EstimateContent, LineItem, Project } from '@gablebid/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { buildEstimateWithLines } from './estimateBuilders';
+import { saveDocuments } from '../seed/seedContext';
+
+/** For handler tests and benchmarks; screen tests use `createEstimateOnServer`. */
+export async function saveEstimateWithLines(
+  { db, project }: { db: Firestore; project: Project },
+  lines: Partial<LineItem>[],
+  estimateFields: Partial<Estimate> = {},
+): Promise<EstimateContent> {
+  const content = buildEstimateWithLines(project, lines, estimateFields);
+  await saveDocuments(db, 'lineItems', content.lineItems);
+  await saveDocuments(db, 'estimates', [content.estimate]);
+  return content;
+}

@@ -1,0 +1,50 @@
+import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildEstimateWithLines, buildNumberedLines } from '@gablebid/dev/testing/estimateBuilders';
+import { sumBy } from 'es-toolkit';
+
+import { buildCustomerEstimate } from './buildCustomerEstimate';
+
+function buildForLines(lines, estimateFields = {}) {
+  return buildCustomerEstimate(buildEstimateWithLines(buildProject(), lines, estimateFields));
+}
+
+test('holds no cost, markup, margin or formula', () => {
+  const customerEstimate = buildForLines([
+    { id: 'line', unitPriceCents: 7919, markupPct: 37.5, formula: 'a formula' },
+  ]);
+
+  expect(JSON.stringify(customerEstimate)).not.toMatch(/7919|37\.5|cost|markup|margin|formula/i);
+});
+
+test('shows no rate that does not multiply to the line total', () => {
+  const { sections } = buildForLines([{ qty: 1200, unitPriceCents: 85, markupPct: 15 }]);
+
+  expect(sections[0].lines).toMatchObject([{ rateCents: null, totalCents: 117300 }]);
+});
+
+test('does not present a line that needs a price as free', () => {
+  const { sections } = buildForLines([{ unitPriceCents: 0, needsPrice: true }]);
+
+  expect(sections[0].lines).toMatchObject([{ isPriced: false, rateCents: null }]);
+});
+
+test('lists optional lines as add-ons outside the total', () => {
+  expect(
+    buildForLines([{ section: 'Roof' }, { section: 'Shed', qty: 1, optional: true }]),
+  ).toMatchObject({
+    sections: [{ name: 'Roof' }],
+    addOns: [{ name: 'Shed', subtotalCents: 4800 }],
+    totalCents: 48000,
+  });
+});
+
+test('its sections, discount and tax add up to the total', () => {
+  const { sections, discountCents, taxCents, totalCents } = buildForLines(buildNumberedLines(60), {
+    taxPct: 9.975,
+    discountCents: 12345,
+  });
+
+  expect(sumBy(sections, ({ subtotalCents }) => subtotalCents) - discountCents + taxCents).toBe(
+    totalCents,
+  );
+});

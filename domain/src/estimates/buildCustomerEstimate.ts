@@ -1,0 +1,69 @@
+import { partition, pick, sumBy } from 'es-toolkit';
+
+import { calculateEstimateTotals, calculateLineTotal, calculateSellingRate } from '../money';
+import type { EstimateContent } from './estimate';
+import type { LineItem } from './lineItem';
+import { groupIntoSections, sortLineItems, type LineSection } from './sections';
+
+export interface CustomerLine extends Pick<
+  LineItem,
+  'id' | 'description' | 'kind' | 'qty' | 'unit'
+> {
+  /** The selling price of one unit; null when `qty` times it would not give `totalCents`. */
+  rateCents: number | null;
+  totalCents: number;
+  /** False for a draft's line that needs a price, which must not be shown as free. */
+  isPriced: boolean;
+}
+
+export interface CustomerSection {
+  /** Empty for lines that have no section. */
+  name: string;
+  lines: CustomerLine[];
+  subtotalCents: number;
+}
+
+export interface CustomerEstimate {
+  sections: CustomerSection[];
+  /** Optional work, outside every total. */
+  addOns: CustomerSection[];
+  subtotalCents: number;
+  discountCents: number;
+  taxPct: number;
+  taxCents: number;
+  totalCents: number;
+  depositPct: number;
+  depositCents: number;
+}
+
+function buildCustomerLine(lineItem: LineItem): CustomerLine {
+  return {
+    ...pick(lineItem, ['id', 'description', 'kind', 'qty', 'unit']),
+    rateCents: lineItem.needsPrice ? null : calculateSellingRate(lineItem),
+    totalCents: calculateLineTotal(lineItem),
+    isPriced: !lineItem.needsPrice,
+  };
+}
+
+function buildCustomerSection({ name, lineItems }: LineSection): CustomerSection {
+  const lines = lineItems.map(buildCustomerLine);
+  return { name, lines, subtotalCents: sumBy(lines, (line) => line.totalCents) };
+}
+
+/**
+ * All that a customer may see of an estimate: no cost, markup or formula.
+ * Throws a RangeError when a total is beyond the safe integer range.
+ */
+export function buildCustomerEstimate({ estimate, lineItems }: EstimateContent): CustomerEstimate {
+  const totals = calculateEstimateTotals({ ...estimate, lineItems });
+  const [addOns, sections] = partition(
+    groupIntoSections(sortLineItems(lineItems)),
+    (section) => section.isOptional,
+  );
+  return {
+    sections: sections.map(buildCustomerSection),
+    addOns: addOns.map(buildCustomerSection),
+    ...pick(estimate, ['taxPct', 'depositPct']),
+    ...pick(totals, ['subtotalCents', 'discountCents', 'taxCents', 'totalCents', 'depositCents']),
+  };
+}

@@ -1,0 +1,23 @@
+import { pick } from 'es-toolkit';
+
+import type { ProjectChild } from '../core';
+import { buildDraftEstimate, type EstimateContent } from './estimate';
+
+/** A new draft with the same content. `createChild` supplies the id and owner of each document. */
+export function copyEstimate(
+  { estimate, lineItems }: EstimateContent,
+  createChild: () => ProjectChild,
+): EstimateContent {
+  const draft = {
+    ...buildDraftEstimate(createChild(), estimate.taxPct),
+    ...pick(estimate, ['discountCents', 'depositPct', 'scopeItems']),
+  };
+  return {
+    estimate: draft,
+    lineItems: lineItems.map((lineItem) => ({
+      ...lineItem,
+      ...createChild(),
+      estimateId: draft.id,
+    })),
+  };
+}

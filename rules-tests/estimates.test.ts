@@ -1,0 +1,49 @@
+import { buildEstimate } from '@gablebid/dev/testing/builders';
+
+import { attemptCreate, attemptUpdate } from './environment';
+import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';
+
+const buildDraft = (fields) => buildEstimate({ version: null, ...fields });
+
+testOwnership('estimates', {
+  buildDocument: buildDraft,
+  changes: { taxPct: 8.25 },
+  creators: ALL_MEMBERS,
+  editors: ALL_MEMBERS,
+  deleters: [],
+});
+
+testProjectParent('estimates', buildDraft);
+
+describe.each([{ version: 7 }, { status: 'final' }, { subtotalCents: 1 }, { totalCents: 1 }])(
+  'the server’s field %j',
+  (fields) => {
+    test('is denied in a create', async () => {
+      expect(await attemptCreate('admin', 'estimates', buildDraft(fields))).toBe('denied');
+    });
+
+    test('is denied in an update', async () => {
+      expect(await attemptUpdate('admin', 'estimates', buildEstimate(), fields)).toBe('denied');
+    });
+  },
+);
+
+test.each([
+  [{ taxPct: 100, depositPct: 100, discountCents: 5000 }, 'allowed'],
+  [{ taxPct: 100.001 }, 'denied'],
+  [{ taxPct: -1 }, 'denied'],
+  [{ depositPct: 101 }, 'denied'],
+  [{ discountCents: -1 }, 'denied'],
+  [{ discountCents: 0.5 }, 'denied'],
+])('an update with %j is %s', async (changes, expected) => {
+  expect(await attemptUpdate('owner', 'estimates', buildEstimate(), changes)).toBe(expected);
+});
+
+test.each([{ taxPct: 5 }, { updatedAt: 1 }, { status: 'draft' }])(
+  'a final estimate denies %j',
+  async (changes) => {
+    expect(
+      await attemptUpdate('admin', 'estimates', buildEstimate({ status: 'final' }), changes),
+    ).toBe('denied');
+  },
+);

@@ -1,0 +1,107 @@
+import { buildEstimate, buildLineItem } from '@gablebid/dev/testing/builders';
+import { LIMITS } from '@gablebid/domain';
+
+import {
+  attemptCreate,
+  attemptDelete,
+  attemptUpdate,
+  getClient,
+  getDecision,
+  saveAsServer,
+} from './environment';
+import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';
+
+beforeAll(() =>
+  saveAsServer(
+    'estimates',
+    buildEstimate({ id: 'estimate-1' }),
+    buildEstimate({ id: 'final-estimate', status: 'final' }),
+    buildEstimate({ id: 'foreign-estimate', orgId: 'org-2' }),
+    buildEstimate({ id: 'other-project-estimate', projectId: 'project-2' }),
+  ),
+);
+
+testOwnership('lineItems', {
+  buildDocument: buildLineItem,
+  changes: { qty: 12, edited: true },
+  creators: ALL_MEMBERS,
+  editors: ALL_MEMBERS,
+  deleters: ALL_MEMBERS,
+});
+
+testProjectParent('lineItems', buildLineItem);
+
+test.each([
+  ['qty', LIMITS.maxQty, 'allowed'],
+  ['qty', LIMITS.maxQty + 1, 'denied'],
+  ['qty', 0, 'denied'],
+  ['qty', NaN, 'denied'],
+  ['qty', '10', 'denied'],
+  ['unitPriceCents', 0, 'allowed'],
+  ['unitPriceCents', -1, 'denied'],
+  ['unitPriceCents', 0.5, 'denied'],
+  ['unitPriceCents', Number.MAX_SAFE_INTEGER + 1, 'denied'],
+  ['markupPct', LIMITS.maxMarkupPct, 'allowed'],
+  ['markupPct', LIMITS.maxMarkupPct + 0.001, 'denied'],
+  ['markupPct', -1, 'denied'],
+  ['sort', 0.5, 'allowed'],
+  ['sort', NaN, 'denied'],
+  ['kind', 'fee', 'denied'],
+  ['aiGenerated', true, 'denied'],
+  ['estimateId', 'final-estimate', 'denied'],
+])('an update of %s to %p is %s', async (field, value, expected) => {
+  expect(await attemptUpdate('owner', 'lineItems', buildLineItem(), { [field]: value })).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['description', 0, 'denied'],
+  ['description', LIMITS.maxDescriptionLength, 'allowed'],
+  ['description', LIMITS.maxDescriptionLength + 1, 'denied'],
+  ['unit', LIMITS.maxUnitLength, 'allowed'],
+  ['unit', LIMITS.maxUnitLength + 1, 'denied'],
+  ['section', LIMITS.maxNameLength, 'allowed'],
+  ['section', LIMITS.maxNameLength + 1, 'denied'],
+])('a %s of %i characters is %s', async (field, length, expected) => {
+  expect(
+    await attemptCreate('owner', 'lineItems', buildLineItem({ [field]: 'é'.repeat(length) })),
+  ).toBe(expected);
+});
+
+test.each(['final-estimate', 'foreign-estimate', 'other-project-estimate', 'absent-estimate'])(
+  'denies a create in %s',
+  async (estimateId) => {
+    expect(await attemptCreate('admin', 'lineItems', buildLineItem({ estimateId }))).toBe('denied');
+  },
+);
+
+test('denies an update in a final estimate', async () => {
+  expect(
+    await attemptUpdate('admin', 'lineItems', buildLineItem({ estimateId: 'final-estimate' }), {
+      qty: 1,
+    }),
+  ).toBe('denied');
+});
+
+test('denies a delete in a final estimate', async () => {
+  expect(
+    await attemptDelete('admin', 'lineItems', buildLineItem({ estimateId: 'final-estimate' })),
+  ).toBe('denied');
+});
+
+test('allows a delete of a line that a teammate already deleted', async () => {
+  expect(await getDecision(getClient('owner').doc('lineItems/absent').delete())).toBe('allowed');
+});
+
+test('allows a draft and its lines in one batch', async () => {
+  const client = getClient('owner');
+  const estimate = buildEstimate({ version: null });
+  const batch = client.batch().set(client.doc(`estimates/${estimate.id}`), estimate);
+  for (let sort = 0; sort < 30; sort += 1) {
+    const lineItem = buildLineItem({ estimateId: estimate.id, sort });
+    batch.set(client.doc(`lineItems/${lineItem.id}`), lineItem);
+  }
+
+  expect(await getDecision(batch.commit())).toBe('allowed');
+});
