@@ -1,4 +1,5 @@
-import type { ProjectChild } from '../core';
+import type { Member } from '../accounts';
+import type { EpochMs, ProjectChild } from '../core';
 
 export const CAPTURE_KINDS = [
   'photo',
@@ -54,6 +55,9 @@ export interface Capture extends ProjectChild {
   transcript: string | null;
   transcriptSegments: TranscriptSegment[];
   transcriptState: 'pending' | 'done' | 'failed' | null;
+  /** A transcription that is still pending after this time has failed. */
+  transcriptDeadlineAt: EpochMs | null;
+  transcriptErrorCode: string | null;
 }
 
 /** Values of the fields that only some kinds of capture use. */
@@ -72,4 +76,10 @@ export const CAPTURE_DEFAULTS: Omit<Capture, keyof ProjectChild | 'kind' | 'uplo
   transcript: null,
   transcriptSegments: [],
   transcriptState: null,
+  transcriptDeadlineAt: null,
+  transcriptErrorCode: null,
 };
+
+export function canDeleteCapture(member: Member, capture: Capture): boolean {
+  return capture.createdBy === member.userId || member.role === 'admin';
+}

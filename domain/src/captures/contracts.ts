@@ -1,5 +1,25 @@
-export const captureContracts = {};
+import { z } from 'zod';
+
+import { BYTES_PER_MEGABYTE, emptyObjectSchema, idSchema, LIMITS } from '../core';
+
+const captureInputSchema = z.object({ captureId: idSchema });
+
+export const captureContracts = {
+  deleteCapture: { input: captureInputSchema, output: emptyObjectSchema },
+  retryTranscription: { input: captureInputSchema, output: emptyObjectSchema },
+};
 
 export const captureErrorMessages = {
   transcriber_not_configured: 'Transcription has not been set up for this service yet.',
+  capture_delete_denied: 'Only the person who captured this, or an admin, can delete it.',
+  capture_file_empty: 'That file is empty.',
+  capture_file_too_large: 'That file is too large to upload.',
+  capture_file_unreadable: 'That file could not be opened. It may be damaged.',
+  scan_type_unsupported: 'Choose a USDZ, OBJ or GLB file.',
+  scan_too_large: `A 3D scan can be up to ${LIMITS.maxScanBytes / BYTES_PER_MEGABYTE} MB. Export it with less detail.`,
+  video_too_long: `A video can be up to ${LIMITS.maxVideoSeconds / 60} minutes. Trim it and add it again.`,
+  voice_type_unsupported: 'Choose an M4A recording, such as one from your phone’s voice recorder.',
+  voice_too_long: `A voice note can be up to ${LIMITS.maxVoiceSeconds / 60} minutes. Trim it and add it again.`,
+  recording_failed:
+    'The phone could not finish this recording. Check its free space and try again.',
 };

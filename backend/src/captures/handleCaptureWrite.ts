@@ -1,0 +1,19 @@
+import type { Capture } from '@gablebid/domain';
+
+import type { BackendContext } from '../context';
+import { needsTranscript, transcribeCapture } from './transcribeCapture';
+import { updateCaptureSummary } from './updateCaptureSummary';
+
+/** Reacts to a creation, a deletion and a finished upload. Other changes cost no read. */
+export async function handleCaptureWrite(
+  context: BackendContext,
+  before: Capture | undefined,
+  after: Capture | undefined,
+): Promise<void> {
+  const capture = after ?? before;
+  if (!capture || before?.uploadState === after?.uploadState) return;
+  await Promise.all([
+    updateCaptureSummary(context.db, capture),
+    after && needsTranscript(after) && transcribeCapture(context, after.id),
+  ]);
+}

@@ -1,0 +1,21 @@
+import { measurementFormSchema } from './measurementForm';
+
+test.each(['6/12', '6:12', '6 in 12'])('reads a pitch of %s as a rise of 6', (value) => {
+  expect(measurementFormSchema.parse({ label: 'Roof pitch', value, unit: 'ft' })).toEqual({
+    label: 'Roof pitch',
+    value: 6,
+    unit: 'count',
+  });
+});
+
+test.each([
+  ['abc', /^Enter a number like/],
+  ['0', /^Enter more than 0/],
+  ['2000 x 2000', /^Enter 1,000,000 or less/],
+])('reports %s at the value field', (value, expectedMessage) => {
+  const { error } = measurementFormSchema.safeParse({ label: 'Lot', value, unit: 'ft' });
+
+  expect(error.issues).toMatchObject([
+    { path: ['value'], message: expect.stringMatching(expectedMessage) },
+  ]);
+});

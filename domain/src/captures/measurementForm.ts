@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import { buildRequiredTextSchema, LIMITS, type Trade } from '../core';
+import { formatNumber } from '../numbers';
+import { MEASUREMENT_UNITS, type MeasuredValue, type MeasurementUnit } from './measurement';
+import { parseMeasurement } from './parseMeasurement';
+
+/** The labels that each trade measures most, with the usual unit of each. */
+export const SUGGESTED_MEASUREMENTS: Record<Trade, Record<string, MeasurementUnit>> = {
+  roofing: {
+    'Roof area': 'sqft',
+    Pitch: 'count',
+    'Eave length': 'lf',
+    'Rake length': 'lf',
+    'Ridge length': 'lf',
+    'Hip length': 'lf',
+    'Valley length': 'lf',
+    'Pipe boots': 'count',
+  },
+  exteriors: {
+    'Wall area': 'sqft',
+    Perimeter: 'lf',
+    'Gutter length': 'lf',
+    Downspouts: 'count',
+    Windows: 'count',
+    Doors: 'count',
+  },
+  painting: {
+    'Wall area': 'sqft',
+    'Ceiling area': 'sqft',
+    'Trim length': 'lf',
+    Doors: 'count',
+    Windows: 'count',
+  },
+  windows_doors: {
+    Windows: 'count',
+    Doors: 'count',
+    'Opening width': 'in',
+    'Opening height': 'in',
+  },
+  flooring: { 'Floor area': 'sqft', Perimeter: 'lf', Doors: 'count' },
+  landscaping: {
+    'Lawn area': 'sqft',
+    'Bed area': 'sqft',
+    'Mulch depth': 'in',
+    'Fence length': 'lf',
+    Gates: 'count',
+  },
+  tree_services: { Trees: 'count', 'Tree height': 'ft', 'Stump diameter': 'in' },
+  cleaning: {
+    'Floor area': 'sqft',
+    'Surface area': 'sqft',
+    Windows: 'count',
+    'Gutter length': 'lf',
+  },
+  handyman: {
+    Patches: 'count',
+    'Patch area': 'sqft',
+    Fixtures: 'count',
+    Length: 'ft',
+    Width: 'ft',
+    Height: 'ft',
+  },
+  remodeling: {
+    'Floor area': 'sqft',
+    'Wall area': 'sqft',
+    'Ceiling area': 'sqft',
+    'Surface area': 'sqft',
+    'Base cabinet length': 'lf',
+  },
+  property_maintenance: { 'Lawn area': 'sqft', 'Gutter length': 'lf', 'Surface area': 'sqft' },
+};
+
+const PITCH_LABEL = /pitch|slope/i;
+const PITCH_NOTATION = /^\s*([\d.,]+)\s*(?:[/:]|in)\s*12\s*$/;
+
+const inputSchema = z.object({
+  label: buildRequiredTextSchema('Say what you measured.', LIMITS.maxNameLength),
+  value: z.string(),
+  unit: z.enum(MEASUREMENT_UNITS),
+});
+
+/** Like `parseMeasurement`, except that a roof pitch of `6/12` is a rise of 6 and not a fraction. */
+export function parseMeasurementInput({
+  label,
+  value,
+  unit,
+}: z.input<typeof inputSchema>): MeasuredValue | null {
+  const riseText = PITCH_LABEL.test(label) ? PITCH_NOTATION.exec(value)?.[1] : undefined;
+  return riseText ? parseMeasurement(riseText, 'count') : parseMeasurement(value, unit);
+}
+
+export const measurementFormSchema = inputSchema
+  .transform((input) => ({ ...input, value: NaN, ...parseMeasurementInput(input) }))
+  .pipe(
+    inputSchema.extend({
+      value: z
+        .number('Enter a number like 24, a length like 10\'6" or an area like 12 x 14.')
+        .positive('Enter more than 0.')
+        .max(LIMITS.maxQty, `Enter ${formatNumber(LIMITS.maxQty)} or less.`),
+    }),
+  );
