@@ -1,4 +1,10 @@
+import type { VideoCompressor } from '@/services/capture/videoCompressor';
 import type { DeviceServices } from '@/services/services';
 
+/** Leaves a library video at its original size. */
+export const passthroughVideoCompressor: VideoCompressor = { compressVideo: async (uri) => uri };
+
 /** Stand-ins for the native modules that Expo Go lacks. */
-export const expoGoServices: Partial<DeviceServices> = {};
+export const expoGoServices: Partial<DeviceServices> = {
+  videoCompressor: passthroughVideoCompressor,
+};

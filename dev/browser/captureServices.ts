@@ -1,5 +1,17 @@
+import { toast } from 'sonner-native';
+
 import type { CaptureServices } from '@/services/capture/captureServices';
 
-export const browserCaptureServices: Partial<CaptureServices> = {
+import { passthroughVideoCompressor } from '../expoGoServices';
+import { BrowserCameraView } from './captureCameraView';
+import { browserMediaReader } from './captureMediaReader';
+
+export const browserCaptureServices: CaptureServices = {
+  CameraView: BrowserCameraView,
   geocoder: { findAddress: async () => null },
+  mediaReader: browserMediaReader,
+  videoCompressor: passthroughVideoCompressor,
+  async openSystemSettings() {
+    toast('Change this permission in your browser’s site settings.');
+  },
 };

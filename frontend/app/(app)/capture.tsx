@@ -1,13 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PageTitle, Screen, ScrollContent } from '@/components/ui';
+import { parseCaptureMode } from '@/components/captures/recording/captureModes';
+import { CaptureModeView } from '@/components/captures/recording/CaptureModeView';
+import { ProjectChooser } from '@/components/captures/recording/ProjectChooser';
+import { LoadingView, Screen, ScrollContent, TopBar } from '@/components/ui';
+import { useDocument, useIsLoading } from '@/hooks/useDocuments';
+import { useAppSelector } from '@/hooks/useStore';
 
 export default function CaptureRoute(): ReactNode {
+  const params = useLocalSearchParams<{ projectId?: string; mode?: string }>();
+  const mode = parseCaptureMode(params.mode);
+  const lastProjectId = useAppSelector((state) => state.preferences.lastProjectId);
+  const project = useDocument('projects', params.projectId || lastProjectId);
+  const isLoading = useIsLoading('projects');
+
   return (
-    <Screen>
-      <ScrollContent hasFloatingBar>
-        <PageTitle overline="Gablebid" title="Capture" />
-      </ScrollContent>
+    <Screen testID="capture-screen">
+      {project ? (
+        <CaptureModeView project={project} mode={mode} />
+      ) : (
+        <>
+          <TopBar title="Choose a project" subtitle="What you capture is saved to it" />
+          <ScrollContent>
+            {isLoading ? <LoadingView /> : <ProjectChooser mode={mode} />}
+          </ScrollContent>
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,13 +1,52 @@
 import type { ReactNode } from 'react';
 
-import { EmptyView } from '@/components/ui';
+import { FindingsCard } from '@/components/analysis/FindingsCard';
+import { EmptyView, LoadingView, OfflineNotice, ScrollContent } from '@/components/ui';
+import { useIsLoading, useProjectChildren } from '@/hooks/useDocuments';
+import { useProject } from '@/hooks/useProject';
+import { useIsOnline } from '@/hooks/useStore';
+
+import { CaptureActionBar } from './gallery/CaptureActionBar';
+import { CaptureGallery } from './gallery/CaptureGallery';
+import { ImportNotice } from './importing/ImportNotice';
+import { useCaptureImport } from './importing/useCaptureImport';
 
 export function CaptureTab(): ReactNode {
+  const project = useProject();
+  const captures = useProjectChildren('captures', project.id);
+  const measurements = useProjectChildren('measurements', project.id);
+  const isLoading = useIsLoading('captures', project.id);
+  const isOnline = useIsOnline();
+  const captureImport = useCaptureImport(project.id);
+
+  const header = (
+    <>
+      {!isOnline && captures.length < project.summary.captureCount ? (
+        <OfflineNotice detail="Some captures are not on this phone yet. You can still add new ones." />
+      ) : null}
+      <ImportNotice remainingCount={captureImport.remainingCount} />
+      <FindingsCard />
+    </>
+  );
   return (
-    <EmptyView
-      icon="camera"
-      title="No captures yet"
-      message="Photos, notes and measurements appear here."
-    />
+    <>
+      {captures.length > 0 ? (
+        <CaptureGallery captures={captures} measurements={measurements} header={header} />
+      ) : (
+        <ScrollContent hasFloatingBar>
+          {header}
+          {isLoading ? (
+            <LoadingView />
+          ) : (
+            <EmptyView
+              icon="camera"
+              title="No captures yet"
+              message="Take photos, talk through the job and add measurements. It all works without signal."
+            />
+          )}
+        </ScrollContent>
+      )}
+      <CaptureActionBar captureImport={captureImport} />
+    </>
   );
 }

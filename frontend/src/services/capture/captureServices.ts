@@ -1,14 +1,23 @@
-import { reverseGeocodeAsync } from 'expo-location';
+import { CameraView } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+
+import { deviceGeocoder, type Geocoder } from './geocoder';
+import { deviceMediaReader, type MediaReader } from './mediaReader';
+import { deviceVideoCompressor, type VideoCompressor } from './videoCompressor';
 
 export interface CaptureServices {
-  geocoder: { findAddress(latitude: number, longitude: number): Promise<string | null> };
+  CameraView: typeof CameraView;
+  geocoder: Geocoder;
+  mediaReader: MediaReader;
+  videoCompressor: VideoCompressor;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings: () => Promise<void>;
 }
 
 export const deviceCaptureServices: CaptureServices = {
-  geocoder: {
-    async findAddress(latitude, longitude) {
-      const [address] = await reverseGeocodeAsync({ latitude, longitude });
-      return address?.formattedAddress ?? null;
-    },
-  },
+  CameraView,
+  geocoder: deviceGeocoder,
+  mediaReader: deviceMediaReader,
+  videoCompressor: deviceVideoCompressor,
+  openSystemSettings: openSettings,
 };

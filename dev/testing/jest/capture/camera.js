@@ -1,0 +1,39 @@
+const { Component, createElement } = require('react');
+
+const { writeCacheFile } = require('../../captureFiles');
+
+const grantPermission = async () => ({ granted: true });
+
+class CameraView extends Component {
+  componentDidMount() {
+    setTimeout(() => this.props.onCameraReady());
+  }
+
+  async takePictureAsync() {
+    return { uri: writeCacheFile('jpg', await require('../../capturePhotos').buildTwoColorJpeg()) };
+  }
+
+  recordAsync() {
+    return new Promise((resolve) => {
+      this.resolveRecording = resolve;
+    });
+  }
+
+  stopRecording() {
+    this.resolveRecording({ uri: writeCacheFile('mov', 'recorded video') });
+  }
+
+  render() {
+    return createElement('CameraView', { ...this.props, testID: 'camera-view' });
+  }
+}
+
+module.exports = {
+  CameraView,
+  Camera: {
+    getCameraPermissionsAsync: jest.fn(grantPermission),
+    requestCameraPermissionsAsync: jest.fn(grantPermission),
+    getMicrophonePermissionsAsync: jest.fn(grantPermission),
+    requestMicrophonePermissionsAsync: jest.fn(grantPermission),
+  },
+};

@@ -1,0 +1,220 @@
+import { buildProject } from '@gablebid/dev/testing/builders';
+import {
+  createPhotoAsset,
+  interceptAppState,
+  renderNewProject,
+  waitForUploads,
+} from '@gablebid/dev/testing/jest/capture/captureScreens';
+import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
+import { LIMITS, MAX_MARKER_COUNT, VOICE_STOP_SECONDS } from '@gablebid/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
+import { mockRecorder } from 'expo-audio';
+import { Camera, CameraView } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { mockVideoPlayer } from 'expo-video';
+import { Linking } from 'react-native';
+
+async function startRecording(mode) {
+  const app = await renderNewProject(mode);
+  await pressControl('Start recording');
+  await screen.findByRole('button', { name: 'Stop and save' });
+  return app;
+}
+
+describe('project', () => {
+  test('the center tab opens the camera for the last project', async () => {
+    await renderNewProject();
+    await screen.findByText('No captures yet');
+
+    await pressControl('Back');
+    await pressControl('Capture');
+
+    expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Project: Maple Street roof')).toBeOnTheScreen();
+  });
+
+  test('saves to the chosen project', async () => {
+    const { project } = await renderNewProject('photo');
+    const otherProject = buildProject({ orgId: project.orgId, title: 'Birch Lane repaint' });
+    await saveOnServer('projects', [otherProject]);
+    await screen.findByRole('button', { name: 'Take photo' });
+
+    await pressControl('Project: Maple Street roof');
+    await pressControl(/Birch Lane repaint/);
+    await screen.findByLabelText('Project: Birch Lane repaint');
+    await pressControl('Take photo');
+
+    expect(await waitForUploads(project)).toMatchObject([{ projectId: otherProject.id }]);
+  });
+
+  test('returns to capture after creating a project', async () => {
+    const { member } = await createCompany();
+    await renderApp({ member, url: '/capture?mode=voice' });
+
+    await pressControl('New project');
+    await fillField('Project name', 'Oak Road fence');
+    await fillField('Customer name', 'Sam Ito');
+    await pressControl('Create project');
+
+    expect(await screen.findByLabelText('Microphone level')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Project: Oak Road fence')).toBeOnTheScreen();
+  });
+});
+
+describe('photo', () => {
+  test('acceptance check 2: a photo taken online appears in the gallery as done', async () => {
+    const { project } = await renderNewProject();
+
+    await pressControl('Camera');
+    await pressControl('Take photo');
+    await pressControl('1 capture');
+    await waitForUploads(project);
+
+    expect(await screen.findByRole('button', { name: 'Photo' })).toBeOnTheScreen();
+    expect(screen.queryByText(/pending|uploading|failed/)).toBeNull();
+  });
+
+  test('takes several photos without leaving the camera', async () => {
+    const { project } = await renderNewProject('photo');
+
+    await pressControl('Take photo');
+    await screen.findByText('1 capture');
+    await pressControl('Take photo');
+
+    expect(await waitForUploads(project, 2)).toMatchObject([{ kind: 'photo' }, { kind: 'photo' }]);
+  });
+});
+
+describe('video', () => {
+  test('limits the duration and the bitrate in the camera', async () => {
+    const recordAsync = jest.spyOn(CameraView.prototype, 'recordAsync');
+
+    await startRecording('video');
+
+    expect(recordAsync).toHaveBeenCalledWith({
+      maxDuration: LIMITS.maxVideoSeconds,
+      codec: 'avc1',
+    });
+    expect(screen.getByTestId('camera-view')).toHaveProp('videoBitrate', 2_500_000);
+  });
+
+  test('saves a frame at each mark of a walkthrough, up to the limit', async () => {
+    const { project } = await startRecording('walkthrough');
+
+    const markButton = screen.getByRole('button', { name: 'Mark' });
+    for (let index = 0; index <= MAX_MARKER_COUNT; index += 1) {
+      fireEvent.press(markButton);
+      await delay(2);
+    }
+    await pressControl('Stop and save');
+
+    const [{ markerSeconds, frames }] = await waitForUploads(project);
+    expect(markerSeconds).toHaveLength(MAX_MARKER_COUNT);
+    expect(frames.map(({ atSeconds }) => atSeconds)).toEqual(markerSeconds);
+  });
+
+  test('keeps a recording whose frames cannot be read', async () => {
+    mockVideoPlayer.generateThumbnailsAsync.mockRejectedValueOnce(new Error('Decoder failed.'));
+    const { project } = await startRecording('video');
+
+    await pressControl('Stop and save');
+
+    expect(await waitForUploads(project)).toMatchObject([{ kind: 'video', frames: [] }]);
+  });
+
+  test('saves the recording when the screen is closed', async () => {
+    const { project } = await startRecording('video');
+
+    await pressControl('Close capture');
+
+    expect(await waitForUploads(project)).toMatchObject([{ kind: 'video' }]);
+    expect(screen.queryByTestId('capture-screen')).toBeNull();
+  });
+});
+
+describe('voice note', () => {
+  test('acceptance check 3: is pending offline, then uploads and gets a transcript', async () => {
+    const { services } = await renderNewProject();
+    await screen.findByText('No captures yet');
+    services.networkMonitor.setOnline(false);
+
+    await pressControl('Add voice note');
+    await pressControl('Start recording');
+    await pressControl('Stop and save');
+    await pressControl('1 capture');
+    expect(await screen.findByText('pending')).toBeOnTheScreen();
+    services.networkMonitor.setOnline(true);
+
+    expect(await screen.findByText(/Sample transcript/)).toBeOnTheScreen();
+    expect(screen.queryByText('pending')).toBeNull();
+  });
+
+  test('shows the time and the level, and pauses', async () => {
+    await startRecording('voice');
+
+    mockRecorder.durationMillis = 68_000;
+    await screen.findByText('1:08');
+    await pressControl('Pause');
+
+    expect(await screen.findByText('Paused')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Microphone level')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  test('stops by itself just under ten minutes', async () => {
+    const { project } = await startRecording('voice');
+
+    mockRecorder.durationMillis = VOICE_STOP_SECONDS * 1000;
+
+    expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 598 }]);
+  });
+
+  test('is saved when the app goes to the background', async () => {
+    const setAppState = interceptAppState();
+    const { project } = await startRecording('voice');
+
+    mockRecorder.durationMillis = 7000;
+    await screen.findByText('0:07');
+    setAppState('background');
+
+    expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 7 }]);
+  });
+
+  test('is saved when the system ends the recording', async () => {
+    const { project } = await startRecording('voice');
+
+    mockRecorder.durationMillis = 9000;
+    await screen.findByText('0:09');
+    await mockRecorder.stop();
+    mockRecorder.emit('recordingStatusUpdate', { isFinished: true });
+
+    expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 9 }]);
+  });
+});
+
+describe('denied permission', () => {
+  test('offers the library in place of the camera', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [await createPhotoAsset()] });
+    const { project } = await renderNewProject('photo');
+
+    await screen.findByText('Camera access is off');
+    await pressControl('Choose from library');
+
+    expect(await waitForUploads(project)).toMatchObject([{ kind: 'photo' }]);
+  });
+
+  test('opens the recorder after the microphone is allowed in the settings', async () => {
+    const setAppState = interceptAppState();
+    Camera.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await renderNewProject('voice');
+
+    await screen.findByText('Microphone access is off');
+    await pressControl('Open settings');
+    await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+    setAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,105 @@
+import { clamp } from 'es-toolkit';
+import type { CameraMode, CameraView as CameraViewInstance } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Notice, RoundButton } from '@/components/ui';
+import { useServices } from '@/hooks/useServices';
+import { VIDEO_BITRATE } from '@/services/capture/videoCompressor';
+import { createStyles, radius, spacing } from '@/theme';
+
+const PINCH_SENSITIVITY = 0.25;
+
+interface ViewfinderProps {
+  mode: CameraMode;
+  /** Receives the camera when it is ready to capture, and null when it is closed. */
+  onCameraChange: (camera: CameraViewInstance | null) => void;
+  /** Keeps the camera open behind another screen, because closing it would discard the recording. */
+  isRecording?: boolean;
+  /** Shown over the bottom of the preview. */
+  children?: ReactNode;
+}
+
+export function Viewfinder({
+  mode,
+  onCameraChange,
+  isRecording,
+  children,
+}: ViewfinderProps): ReactNode {
+  const styles = useStyles();
+  const { CameraView } = useServices();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraViewInstance | null>(null);
+  const [isLightOn, setIsLightOn] = useState(false);
+  const [zoom, setZoom] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const setCameraRef = useCallback(
+    (camera: CameraViewInstance | null) => {
+      cameraRef.current = camera;
+      if (!camera) onCameraChange(null);
+    },
+    [onCameraChange],
+  );
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) =>
+      setZoom((value) => clamp(value + (scaleChange - 1) * PINCH_SENSITIVITY, 0, 1)),
+    );
+
+  return (
+    <GestureDetector gesture={pinch}>
+      <View style={styles.frame}>
+        {(isFocused && !hasFailed) || isRecording ? (
+          <CameraView
+            ref={setCameraRef}
+            mode={mode}
+            zoom={zoom}
+            enableTorch={isLightOn}
+            videoQuality="720p"
+            videoBitrate={VIDEO_BITRATE}
+            responsiveOrientationWhenOrientationLocked
+            onCameraReady={() => onCameraChange(cameraRef.current)}
+            onMountError={({ message }) => {
+              console.info(`Starting the camera failed: ${message}`);
+              setHasFailed(true);
+            }}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : null}
+        <View style={styles.lightButton}>
+          <RoundButton
+            icon={isLightOn ? 'zap' : 'zap-off'}
+            label={isLightOn ? 'Turn light off' : 'Turn light on'}
+            variant="media"
+            onPress={() => setIsLightOn(!isLightOn)}
+          />
+        </View>
+        {hasFailed ? (
+          <Notice
+            icon="camera-off"
+            message="The camera did not start"
+            detail="Close other apps that use it, or add from your library."
+            action={{ label: 'Retry', onPress: () => setHasFailed(false) }}
+          />
+        ) : null}
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    flex: 1,
+    gap: spacing.sm,
+    overflow: 'hidden',
+    marginHorizontal: spacing.compact,
+    padding: spacing.compact,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.mediaBackground,
+  },
+  lightButton: { alignSelf: 'flex-end', marginBottom: 'auto' },
+}));

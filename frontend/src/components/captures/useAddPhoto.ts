@@ -1,0 +1,41 @@
+import type { Capture } from '@gablebid/domain';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { toast } from 'sonner-native';
+
+import { useServices } from '@/hooks/useServices';
+
+import { useMediaPicker } from './importing/useMediaPicker';
+
+interface PhotoActions {
+  takePhoto: () => Promise<Capture | null>;
+  pickPhoto: () => Promise<Capture | null>;
+}
+
+/** Adds one photo through the system's camera or library. Null means that the user canceled or was told why not. */
+export function useAddPhoto(projectId: string): PhotoActions {
+  const { openSystemSettings } = useServices();
+  const { pickMedia } = useMediaPicker();
+
+  async function addPhoto(launchPicker: () => Promise<ImagePickerResult>): Promise<Capture | null> {
+    const [capture] = await pickMedia(projectId, launchPicker);
+    return capture ?? null;
+  }
+
+  return {
+    pickPhoto: () => addPhoto(() => launchImageLibraryAsync({ mediaTypes: ['images'] })),
+    async takePhoto() {
+      const { granted } = await requestCameraPermissionsAsync();
+      if (granted) return addPhoto(() => launchCameraAsync({ mediaTypes: ['images'] }));
+      toast.error('Camera access is off', {
+        description: 'Allow it in settings, or choose a photo from your library.',
+        action: { label: 'Open settings', onClick: openSystemSettings },
+      });
+      return null;
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { formatTimestamp } from '@gablebid/domain';
+import { clamp } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Bar } from 'react-native-progress';
+
+import { AppText, RoundButton, SurfaceCard } from '@/components/ui';
+import { MIN_TOUCH_SIZE, spacing, useColors } from '@/theme';
+
+import type { AudioPlayback } from './useAudioPlayback';
+
+const SEEK_STEP_SECONDS = 10;
+
+export function AudioPlayerCard({ playback }: { playback: AudioPlayback }): ReactNode {
+  const colors = useColors();
+  const { isAvailable, isPlaying, positionSeconds, durationSeconds, togglePlayback, playFrom } =
+    playback;
+  const [trackWidth, setTrackWidth] = useState(1);
+  const [draggedSeconds, setDraggedSeconds] = useState<number | null>(null);
+  const shownSeconds = draggedSeconds ?? positionSeconds;
+  const timeText = `${formatTimestamp(shownSeconds)} / ${formatTimestamp(durationSeconds)}`;
+
+  const convertToSeconds = (x: number): number => clamp(x / trackWidth, 0, 1) * durationSeconds;
+  const seekGesture = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(isAvailable)
+    .onUpdate(({ x }) => setDraggedSeconds(convertToSeconds(x)))
+    // Unlike onEnd, this also follows a tap.
+    .onFinalize(({ x }) => {
+      setDraggedSeconds(null);
+      playFrom(convertToSeconds(x));
+    });
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <RoundButton
+        icon={isPlaying ? 'pause' : 'play'}
+        label={isPlaying ? 'Pause' : 'Play'}
+        variant="primary"
+        disabled={!isAvailable}
+        onPress={togglePlayback}
+      />
+      <GestureDetector gesture={seekGesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label="Playback position"
+          aria-valuetext={timeText}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            playFrom(
+              positionSeconds +
+                (nativeEvent.actionName === 'increment' ? 1 : -1) * SEEK_STEP_SECONDS,
+            )
+          }
+          onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+          style={styles.track}
+        >
+          <Bar
+            progress={shownSeconds / durationSeconds || 0}
+            width={null}
+            borderWidth={0}
+            animated={false}
+            color={colors.primaryFill}
+            unfilledColor={colors.borderStrong}
+          />
+        </View>
+      </GestureDetector>
+      <AppText variant="small" color="textMuted" isTabular>
+        {timeText}
+      </AppText>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
+  track: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

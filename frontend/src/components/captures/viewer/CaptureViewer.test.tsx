@@ -1,0 +1,161 @@
+import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
+import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
+import { buildWav } from '@gablebid/dev/testing/captureFiles';
+import {
+  createPhotoAsset,
+  objectStore,
+  renderNewProject,
+} from '@gablebid/dev/testing/jest/capture/captureScreens';
+import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import {
+  createCompanyWithProject,
+  createMemberAccount,
+  readFromServer,
+  saveOnServer,
+} from '@gablebid/dev/testing/server';
+import { buildTranscriptFields } from '@gablebid/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import { mockAudioPlayer } from 'expo-audio';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { mockVideoPlayer } from 'expo-video';
+
+const RECORDING_FIELDS = {
+  durationSeconds: 90,
+  transcriptState: 'done',
+  ...buildTranscriptFields([
+    { startSeconds: 0, endSeconds: 20, text: 'South slope first.' },
+    { startSeconds: 20, endSeconds: 30, text: 'The rich vent is cracked.' },
+  ]),
+};
+
+async function renderViewer(fields, { query = '', isTeammate = false } = {}) {
+  const { member: owner, project } = await createCompanyWithProject();
+  const capture = buildCaptureWithKeys({ ...buildChildOf(project), ...fields });
+  await saveOnServer('captures', [capture]);
+  const member = isTeammate
+    ? await createMemberAccount({ orgId: owner.orgId, role: 'member' })
+    : owner;
+  await renderApp({ member, url: `/projects/${project.id}/captures/${capture.id}${query}` });
+  return capture;
+}
+
+function waitForFields(collection, id, expectedFields) {
+  return waitFor(async () =>
+    expect(await readFromServer(collection, id)).toMatchObject(expectedFields),
+  );
+}
+
+test('seeks the video to a pressed marker', async () => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'walkthrough', markerSeconds: [68] });
+
+  await pressControl('1:08');
+
+  expect(mockVideoPlayer.currentTime).toBe(68);
+});
+
+test('seeks a voice note to a pressed transcript segment', async () => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'voice' });
+
+  await pressControl(/rich vent/);
+
+  expect(mockAudioPlayer.seekTo).toHaveBeenLastCalledWith(20);
+});
+
+test('starts at the time in the link', async () => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'video' }, { query: '?at=42' });
+  await screen.findByText('South slope first.');
+
+  mockVideoPlayer.emit('statusChange', { status: 'readyToPlay' });
+
+  expect(mockVideoPlayer.seekBy).toHaveBeenLastCalledWith(42);
+});
+
+test('saves the owner’s correction of a transcript', async () => {
+  const { id } = await renderViewer({ ...RECORDING_FIELDS, kind: 'voice' });
+
+  await pressControl('Correct the text at 0:20');
+  await fillField('What was said', 'The ridge vent is cracked.');
+  await pressControl('Save');
+
+  await waitForFields('captures', id, {
+    transcript: 'South slope first. The ridge vent is cracked.',
+  });
+});
+
+test('transcribes again after Retry', async () => {
+  const { storageKey } = await renderViewer({
+    kind: 'voice',
+    transcriptState: 'failed',
+    transcriptErrorCode: 'model_unavailable',
+  });
+  await objectStore.putObject(storageKey, buildWav(1));
+
+  await screen.findByText('Transcript failed');
+  await pressControl('Retry');
+
+  expect(await screen.findByText(/Sample transcript/)).toBeOnTheScreen();
+});
+
+test('shows a transcription past its deadline as failed', async () => {
+  await renderViewer({
+    kind: 'voice',
+    transcriptState: 'pending',
+    transcriptDeadlineAt: Date.now() - 1,
+  });
+
+  expect(await screen.findByText('This took too long. Try again.')).toBeOnTheScreen();
+});
+
+test('offers a teammate no correction, caption or deletion', async () => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'voice' }, { isTeammate: true });
+
+  await screen.findByText('South slope first.');
+
+  expect(screen.queryByRole('button', { name: /Correct|caption|Delete/ })).toBeNull();
+});
+
+test('saves a caption', async () => {
+  const { id } = await renderViewer({ kind: 'photo' });
+
+  await pressControl('Add a caption');
+  await fillField('Caption', ' Hail damage ');
+  await pressControl('Save');
+
+  await waitForFields('captures', id, { caption: 'Hail damage' });
+});
+
+test('saves an edited measurement', async () => {
+  const { id, orgId, projectId, createdBy } = await renderViewer({ kind: 'measurement' });
+  await saveOnServer('measurements', [
+    buildMeasurement({ id, captureId: id, orgId, projectId, createdBy }),
+  ]);
+
+  await pressControl('Edit measurement');
+  await fillField('Value', '2,650');
+  await pressControl('Save measurement');
+
+  await waitForFields('measurements', id, { value: 2650, unit: 'sqft' });
+});
+
+test('deletes a capture after confirmation', async () => {
+  const { id } = await renderViewer({ kind: 'photo' });
+
+  await pressControl('Delete capture');
+  await pressControl('Delete');
+
+  await waitFor(async () => expect(await readFromServer('captures', id)).toBeUndefined());
+});
+
+test('deletes an unsent capture without a connection', async () => {
+  const { services } = await renderNewProject();
+  await screen.findByText('No captures yet');
+  services.networkMonitor.setOnline(false);
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [await createPhotoAsset()] });
+  await pressControl('Add from library');
+
+  await pressControl('Photo');
+  await pressControl('Delete capture');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No captures yet')).toBeOnTheScreen();
+});

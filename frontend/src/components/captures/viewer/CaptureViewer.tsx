@@ -1,0 +1,61 @@
+import { CAPTURE_KIND_LABELS, type Capture, type CaptureKind } from '@gablebid/domain';
+import { lowerFirst } from 'es-toolkit';
+import { useNavigation } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import { goBack, LoadingView, useConfirm } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+import { CaptureNotFound } from './CaptureNotFound';
+import { CaptureTopBar } from './CaptureTopBar';
+import { MeasurementViewer } from './MeasurementViewer';
+import { PhotoViewer } from './PhotoViewer';
+import { ScanViewer } from './ScanViewer';
+import { useDeleteCapture } from './useDeleteCapture';
+import { VideoViewer } from './VideoViewer';
+import { VoiceViewer } from './VoiceViewer';
+
+const VIEWERS: Record<CaptureKind, ComponentType<{ capture: Capture; startSeconds: number }>> = {
+  photo: PhotoViewer,
+  video: VideoViewer,
+  walkthrough: VideoViewer,
+  voice: VoiceViewer,
+  scan3d: ScanViewer,
+  measurement: MeasurementViewer,
+};
+
+export function CaptureViewer({
+  capture,
+  startSeconds,
+}: {
+  capture?: Capture;
+  startSeconds: number;
+}): ReactNode {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const deleteCapture = useDeleteCapture();
+  const deletion = useAsyncAction(async (deletedCapture: Capture) => {
+    await deleteCapture(deletedCapture);
+    if (navigation.isFocused()) goBack();
+  });
+
+  async function confirmDeletion(deletedCapture: Capture): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete this ${lowerFirst(CAPTURE_KIND_LABELS[deletedCapture.kind])}?`,
+      message: 'It is removed for the whole team and cannot be restored.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.run(deletedCapture);
+  }
+
+  if (deletion.isRunning) return <LoadingView label="Deleting" />;
+  if (!capture) return <CaptureNotFound />;
+  const Viewer = VIEWERS[capture.kind];
+  return (
+    <>
+      <CaptureTopBar capture={capture} onDelete={() => confirmDeletion(capture)} />
+      <Viewer capture={capture} startSeconds={startSeconds} />
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  buildTranscriptFields,
+  formatTimestamp,
+  MAX_TRANSCRIPT_LENGTH,
+  type Capture,
+} from '@gablebid/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GroupedRow, PillChip, SectionLabel, useContentPadding } from '@/components/ui';
+import { useMember } from '@/hooks/useSession';
+import { useWrite } from '@/hooks/useWrite';
+import { buildUpdate } from '@/store/writes';
+import { spacing } from '@/theme';
+
+import { TextEntrySheet } from '../TextEntrySheet';
+import { CaptureDetails } from './CaptureDetails';
+import { MediaUnavailableNotice } from './MediaUnavailableNotice';
+import { TranscriptRow } from './TranscriptRow';
+import { TranscriptStatus } from './TranscriptStatus';
+
+interface RecordingTimelineProps {
+  capture: Capture;
+  positionSeconds: number;
+  onSeek: (seconds: number) => void;
+}
+
+/** The markers and the transcript under a player. Pressing either seeks to its time. */
+export function RecordingTimeline({
+  capture,
+  positionSeconds,
+  onSeek,
+}: RecordingTimelineProps): ReactNode {
+  const contentPadding = useContentPadding();
+  const write = useWrite();
+  const isOwner = useMember().userId === capture.createdBy;
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const { markerSeconds, transcriptSegments: segments } = capture;
+  const editedSegment = editedIndex === null ? undefined : segments[editedIndex];
+
+  function saveCorrection(text: string): void {
+    const correctedSegments = segments.map((segment) =>
+      segment === editedSegment ? { ...segment, text } : segment,
+    );
+    write('Correct transcript', [
+      buildUpdate('captures', capture, buildTranscriptFields(correctedSegments)),
+    ]);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <MediaUnavailableNotice capture={capture} />
+      <CaptureDetails capture={capture} />
+      {markerSeconds.length > 0 ? (
+        <>
+          <SectionLabel title="Marks" />
+          <View style={styles.markers}>
+            {markerSeconds.map((seconds, index) => (
+              <PillChip
+                key={index}
+                icon="flag"
+                label={formatTimestamp(seconds)}
+                onPress={() => onSeek(seconds)}
+              />
+            ))}
+          </View>
+        </>
+      ) : null}
+      <SectionLabel title="Transcript" />
+      {segments.length === 0 ? <TranscriptStatus capture={capture} /> : null}
+    </View>
+  );
+  return (
+    <>
+      <FlashList
+        data={segments}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === segments.length - 1}>
+            <TranscriptRow
+              segment={item}
+              isPlaying={positionSeconds >= item.startSeconds && positionSeconds < item.endSeconds}
+              onSeek={onSeek}
+              onCorrect={isOwner ? () => setEditedIndex(index) : undefined}
+            />
+          </GroupedRow>
+        )}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentPadding}
+      />
+      {editedSegment ? (
+        <TextEntrySheet
+          title="Correct transcript"
+          label="What was said"
+          initialText={editedSegment.text}
+          maxLength={
+            MAX_TRANSCRIPT_LENGTH - (capture.transcript?.length ?? 0) + editedSegment.text.length
+          }
+          onSave={saveCorrection}
+          onClose={() => setEditedIndex(null)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.compact, paddingBottom: spacing.sm },
+  markers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import { ERROR_MESSAGES, parseErrorCode, type Capture } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { AiAvailabilityNotice } from '@/components/ai/AiAvailabilityNotice';
+import { Notice } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useIsAiAvailable } from '@/hooks/usePlanStatus';
+
+import { useTranscriptState } from '../useTranscriptState';
+
+/** Says why a recording has no transcript to show. */
+export function TranscriptStatus({ capture }: { capture: Capture }): ReactNode {
+  const transcriptState = useTranscriptState(capture);
+  const isAiAvailable = useIsAiAvailable();
+  const retryTranscription = useCallable('retryTranscription');
+  const retry = useAsyncAction(() => retryTranscription({ captureId: capture.id }));
+
+  if (capture.uploadState !== 'done')
+    return <Notice tone="neutral" icon="clock" message="The transcript follows the upload." />;
+  if (transcriptState === 'done')
+    return (
+      <Notice tone="neutral" icon="mic-off" message="No speech was heard in this recording." />
+    );
+  if (transcriptState !== 'failed' || retry.isRunning) {
+    return (
+      <Notice tone="ai" icon="loader" message="Transcribing" detail="You can leave this screen." />
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone="danger"
+        message="Transcript failed"
+        detail={ERROR_MESSAGES[parseErrorCode(capture.transcriptErrorCode ?? 'ai_timeout')]}
+        action={isAiAvailable ? { label: 'Retry', onPress: retry.run } : undefined}
+      />
+      <AiAvailabilityNotice />
+    </>
+  );
+}

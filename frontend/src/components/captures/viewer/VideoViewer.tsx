@@ -1,0 +1,73 @@
+import type { Capture } from '@gablebid/domain';
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMediaUrl } from '@/hooks/useMediaUrl';
+import { createStyles, spacing } from '@/theme';
+
+import { useAvailableKey } from '../useAvailableKey';
+import { RecordingTimeline } from './RecordingTimeline';
+
+function enableTimeUpdates(player: VideoPlayer): void {
+  player.timeUpdateEventInterval = 0.5;
+}
+
+function playFrom(player: VideoPlayer, seconds: number): void {
+  player.currentTime = seconds;
+  player.play();
+}
+
+export function VideoViewer({
+  capture,
+  startSeconds,
+}: {
+  capture: Capture;
+  startSeconds: number;
+}): ReactNode {
+  const styles = useStyles();
+  const uri = useMediaUrl(useAvailableKey(capture, 'storageKey'));
+  const player = useVideoPlayer(uri, enableTimeUpdates);
+  const timeUpdate = useEvent(player, 'timeUpdate');
+  const statusChange = useEvent(player, 'statusChange');
+  const reload = useAsyncAction(() => player.replaceAsync(uri));
+  const hasLoadedRef = useRef(false);
+  // The status returns to readyToPlay after every seek.
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status !== 'readyToPlay' || hasLoadedRef.current) return;
+    hasLoadedRef.current = true;
+    player.seekBy(startSeconds);
+  });
+
+  return (
+    <>
+      <View style={styles.viewport}>
+        {statusChange?.status === 'error' ? (
+          <View style={styles.notice}>
+            <Notice
+              tone="danger"
+              message="The video could not be played."
+              action={{ label: 'Retry', onPress: reload.run }}
+            />
+          </View>
+        ) : (
+          <VideoView player={player} contentFit="contain" playsInline style={styles.video} />
+        )}
+      </View>
+      <RecordingTimeline
+        capture={capture}
+        positionSeconds={timeUpdate?.currentTime ?? startSeconds}
+        onSeek={(seconds) => playFrom(player, seconds)}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  viewport: { height: '38%', justifyContent: 'center', backgroundColor: colors.mediaBackground },
+  video: { width: '100%', height: '100%' },
+  notice: { padding: spacing.page },
+}));

@@ -1,0 +1,58 @@
+import { clamp } from 'es-toolkit';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect, useRef } from 'react';
+
+import { showError } from '@/hooks/useAsyncAction';
+
+// Players stop slightly before the nominal end.
+const END_TOLERANCE_SECONDS = 0.3;
+
+export interface AudioPlayback {
+  isAvailable: boolean;
+  isPlaying: boolean;
+  positionSeconds: number;
+  durationSeconds: number;
+  togglePlayback: () => void;
+  playFrom: (seconds: number) => void;
+}
+
+/** `knownDurationSeconds` applies until the file is loaded. */
+export function useAudioPlayback(
+  uri: string | null,
+  knownDurationSeconds: number,
+  startSeconds = 0,
+): AudioPlayback {
+  const player = useAudioPlayer(uri, { updateInterval: 250 });
+  const { isLoaded, playing, currentTime, duration } = useAudioPlayerStatus(player);
+  const durationSeconds =
+    duration > 0 && Number.isFinite(duration) ? duration : knownDurationSeconds;
+
+  const hasLoadedRef = useRef(false);
+  useEffect(() => {
+    if (!uri || !isLoaded || hasLoadedRef.current) return;
+    hasLoadedRef.current = true;
+    if (startSeconds > 0) player.seekTo(startSeconds).catch(showError);
+  }, [uri, isLoaded, player, startSeconds]);
+
+  function playFrom(seconds: number): void {
+    // By default, iOS plays nothing while the ring switch is on silent.
+    Promise.all([
+      setAudioModeAsync({ playsInSilentMode: true }),
+      player.seekTo(clamp(seconds, 0, durationSeconds)),
+    ])
+      .then(() => player.play())
+      .catch(showError);
+  }
+
+  return {
+    isAvailable: uri !== null,
+    isPlaying: playing,
+    positionSeconds: currentTime,
+    durationSeconds,
+    playFrom,
+    togglePlayback() {
+      if (playing) player.pause();
+      else playFrom(currentTime >= durationSeconds - END_TOLERANCE_SECONDS ? 0 : currentTime);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { getErrorMessage } from '@gablebid/domain';
+import type { ImageResult } from 'expo-image-manipulator';
+import { useEffect, useState } from 'react';
+
+import { useGetMediaFile } from '@/hooks/useMediaUrl';
+import { readImageSize } from '@/services/capture/images';
+
+interface EditableImage {
+  /** Null while loading and after a failure. */
+  image: ImageResult | null;
+  errorMessage: string | null;
+  retryLoading: () => void;
+}
+
+/** Brings a stored photo onto the device and reads its size as displayed. */
+export function useEditableImage(storageKey: string | null): EditableImage {
+  const getMediaFile = useGetMediaFile();
+  const [image, setImage] = useState<ImageResult | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!storageKey || errorMessage) return;
+    getMediaFile(storageKey)
+      .then(async (uri) => setImage({ uri, ...(await readImageSize(uri)) }))
+      .catch((error) => {
+        console.info(`Loading key ${storageKey} failed: ${String(error)}`);
+        setErrorMessage(getErrorMessage(error));
+      });
+  }, [getMediaFile, storageKey, errorMessage]);
+
+  return { image, errorMessage, retryLoading: () => setErrorMessage(null) };
+}

@@ -1,0 +1,115 @@
+import {
+  AppError,
+  findCaptureFileExtension,
+  LIMITS,
+  selectFrameTimes,
+  type Capture,
+  type CaptureFileExtension,
+} from '@gablebid/domain';
+import { zip } from 'es-toolkit';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+import type { CaptureServices } from './captureServices';
+import { compressImage } from './images';
+import type { MediaReader } from './mediaReader';
+
+/** A capture whose files are ready for upload but still temporary. */
+export interface CaptureDraft {
+  fields: Pick<Capture, 'kind'> & Partial<Capture>;
+  uri: string;
+  extension: CaptureFileExtension;
+  thumbnailUri?: string;
+  frames?: { atSeconds: number; uri: string }[];
+}
+
+interface VideoFields {
+  kind: 'video' | 'walkthrough';
+  durationSeconds: number;
+  markerSeconds: number[];
+}
+
+const PHOTO_MAX_SIDE = 2048;
+const THUMBNAIL_MAX_SIDE = 480;
+// A camera that stops at the limit writes a slightly longer file.
+const DURATION_TOLERANCE_SECONDS = 1;
+
+function throwUnreadable(cause: unknown): never {
+  throw new AppError('capture_file_unreadable', `Decoding failed: ${String(cause)}`, { cause });
+}
+
+export async function preparePhoto(
+  sourceUri: string,
+  fields: Partial<Capture> = {},
+): Promise<CaptureDraft> {
+  const { uri, width, height } = await compressImage(sourceUri, PHOTO_MAX_SIDE).catch(
+    throwUnreadable,
+  );
+  const thumbnail = await compressImage(uri, THUMBNAIL_MAX_SIDE);
+  return {
+    fields: { ...fields, kind: 'photo', width, height },
+    uri,
+    extension: 'jpg',
+    thumbnailUri: thumbnail.uri,
+  };
+}
+
+/** `fields.durationSeconds` is an estimate, used when the file's own duration cannot be read. */
+export async function prepareVideo(
+  mediaReader: MediaReader,
+  uri: string,
+  fields: VideoFields,
+): Promise<CaptureDraft> {
+  const draft = { fields, uri, extension: findCaptureFileExtension(fields.kind, uri) ?? 'mp4' };
+  try {
+    const durationSeconds = await mediaReader.getDurationSeconds(uri);
+    const times = selectFrameTimes(durationSeconds, fields.markerSeconds);
+    const frameUris = await mediaReader.extractFrames(uri, times);
+    const [firstFrameUri] = frameUris;
+    if (!firstFrameUri) throw new Error('extractFrames returned no frames.');
+    return {
+      ...draft,
+      fields: { ...fields, durationSeconds },
+      thumbnailUri: (await compressImage(firstFrameUri, THUMBNAIL_MAX_SIDE)).uri,
+      frames: zip(times, frameUris).map(([atSeconds, frameUri]) => ({ atSeconds, uri: frameUri })),
+    };
+  } catch (error) {
+    // A recording cannot be repeated, so it is saved even without stills.
+    console.info(`Extracting frames from uri ${uri} failed: ${String(error)}`);
+    return draft;
+  }
+}
+
+export async function prepareImportedVideo(
+  { mediaReader, videoCompressor }: CaptureServices,
+  uri: string,
+): Promise<CaptureDraft> {
+  const durationSeconds = await mediaReader.getDurationSeconds(uri).catch(throwUnreadable);
+  if (durationSeconds > LIMITS.maxVideoSeconds + DURATION_TOLERANCE_SECONDS) {
+    throw new AppError('video_too_long', `durationSeconds is ${durationSeconds}.`);
+  }
+  const compressedUri = await videoCompressor.compressVideo(uri);
+  return prepareVideo(mediaReader, compressedUri, {
+    kind: 'video',
+    durationSeconds,
+    markerSeconds: [],
+  });
+}
+
+export async function prepareImportedVoiceNote(
+  mediaReader: MediaReader,
+  { uri, name }: DocumentPickerAsset,
+): Promise<CaptureDraft> {
+  const extension = findCaptureFileExtension('voice', name);
+  if (!extension) throw new AppError('voice_type_unsupported', `File name is ${name}.`);
+  const durationSeconds = await mediaReader.getDurationSeconds(uri).catch(throwUnreadable);
+  if (durationSeconds > LIMITS.maxVoiceSeconds) {
+    throw new AppError('voice_too_long', `durationSeconds is ${durationSeconds}.`);
+  }
+  return { fields: { kind: 'voice', fileName: name, durationSeconds }, uri, extension };
+}
+
+export function prepareScan({ uri, name }: DocumentPickerAsset): CaptureDraft {
+  const extension = findCaptureFileExtension('scan3d', name);
+  if (!extension) throw new AppError('scan_type_unsupported', `File name is ${name}.`);
+  return { fields: { kind: 'scan3d', fileName: name }, uri, extension };
+}
