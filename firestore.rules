@@ -17,6 +17,7 @@ service cloud.firestore {
       let member = get(getPath('members', request.auth.uid)).data;
       return member.orgId == orgId
         && member.status == 'active'
+        && member.email == request.auth.token.email
         && request.auth.token.auth_time >= member.minAuthTime;
     }
 
@@ -142,24 +143,91 @@ service cloud.firestore {
     }
 
     match /captures/{id} {
-      function isValidCapture(data) {
-        return data.kind in ['photo', 'video', 'voice', 'walkthrough', 'scan3d', 'measurement']
-          && data.uploadState in ['queued', 'done']
-          && isText(data.caption, 0, 200);
+      function getOriginalKeys(kind, prefix) {
+        let videoKeys = [prefix + 'original.mp4', prefix + 'original.mov'];
+        return {
+          'photo': [prefix + 'original.jpg'],
+          'video': videoKeys,
+          'walkthrough': videoKeys,
+          'voice': [prefix + 'original.m4a'],
+          'scan3d': [prefix + 'original.usdz', prefix + 'original.obj', prefix + 'original.glb'],
+          'measurement': [null]
+        }[kind];
+      }
+
+      // Rules have no loops, and a function call per frame exceeds the limit of 1,000 expressions.
+      function hasOwnFrameKeys(frames, prefix) {
+        let count = frames.size();
+        return isList(frames, 20)
+          && (count <= 0 || frames[0].storageKey == prefix + '0.jpg')
+          && (count <= 1 || frames[1].storageKey == prefix + '1.jpg')
+          && (count <= 2 || frames[2].storageKey == prefix + '2.jpg')
+          && (count <= 3 || frames[3].storageKey == prefix + '3.jpg')
+          && (count <= 4 || frames[4].storageKey == prefix + '4.jpg')
+          && (count <= 5 || frames[5].storageKey == prefix + '5.jpg')
+          && (count <= 6 || frames[6].storageKey == prefix + '6.jpg')
+          && (count <= 7 || frames[7].storageKey == prefix + '7.jpg')
+          && (count <= 8 || frames[8].storageKey == prefix + '8.jpg')
+          && (count <= 9 || frames[9].storageKey == prefix + '9.jpg')
+          && (count <= 10 || frames[10].storageKey == prefix + '10.jpg')
+          && (count <= 11 || frames[11].storageKey == prefix + '11.jpg')
+          && (count <= 12 || frames[12].storageKey == prefix + '12.jpg')
+          && (count <= 13 || frames[13].storageKey == prefix + '13.jpg')
+          && (count <= 14 || frames[14].storageKey == prefix + '14.jpg')
+          && (count <= 15 || frames[15].storageKey == prefix + '15.jpg')
+          && (count <= 16 || frames[16].storageKey == prefix + '16.jpg')
+          && (count <= 17 || frames[17].storageKey == prefix + '17.jpg')
+          && (count <= 18 || frames[18].storageKey == prefix + '18.jpg')
+          && (count <= 19 || frames[19].storageKey == prefix + '19.jpg');
+      }
+
+      function hasOwnStorageKeys(data) {
+        let prefix = data.orgId + '/projects/' + data.projectId + '/captures/' + id + '/';
+        return data.storageKey in getOriginalKeys(data.kind, prefix)
+          && data.thumbnailKey in [null, prefix + 'thumbnail.jpg']
+          && (data.frames == [] || hasOwnFrameKeys(data.frames, prefix + 'frame-'));
+      }
+
+      function isOptionalSize(value) {
+        return value == null || value >= 0;
+      }
+
+      function isValidNewCapture(data) {
+        return id.matches('[A-Za-z0-9_-]{1,128}')
+          && data.uploadState == (data.kind == 'measurement' ? 'done' : 'queued')
+          && isText(data.caption, 0, 200)
+          && isOptionalText(data.parentCaptureId, 128)
+          && isOptionalText(data.fileName, 1024)
+          && isOptionalSize(data.sizeBytes) && isOptionalSize(data.durationSeconds)
+          && isOptionalSize(data.width) && isOptionalSize(data.height)
+          && isList(data.markerSeconds, 20)
+          && [data.transcript, data.transcriptSegments, data.transcriptState, data.transcriptDeadlineAt,
+            data.transcriptErrorCode] == [null, [], null, null, null];
+      }
+
+      function isTranscriptCorrection(data) {
+        return resource.data.transcriptState == 'done'
+          && changesOnly(['transcript', 'transcriptSegments'])
+          && isText(data.transcript, 0, 50000)
+          && isList(data.transcriptSegments, resource.data.transcriptSegments.size());
+      }
+
+      function isCaptionOrUploadChange(data) {
+        return changesOnly(['caption', 'uploadState'])
+          && isText(data.caption, 0, 200)
+          && data.uploadState in [resource.data.uploadState, 'done'];
       }
 
       allow read: if isInOrganization();
       allow create: if isNewProjectChild(id, ['kind', 'caption', 'storageKey', 'thumbnailKey', 'uploadState',
           'parentCaptureId', 'fileName', 'sizeBytes', 'width', 'height', 'durationSeconds', 'markerSeconds',
-          'frames', 'transcript', 'transcriptSegments', 'transcriptState'])
-        && isValidCapture(request.resource.data)
-        && request.resource.data.transcript == null
-        && request.resource.data.transcriptState == null;
+          'frames', 'transcript', 'transcriptSegments', 'transcriptState', 'transcriptDeadlineAt',
+          'transcriptErrorCode'])
+        && isValidNewCapture(request.resource.data)
+        && hasOwnStorageKeys(request.resource.data);
       allow update: if isInOrganization()
         && isUser(resource.data.createdBy)
-        && changesOnly(['caption', 'uploadState'])
-        && isValidCapture(request.resource.data)
-        && request.resource.data.uploadState in [resource.data.uploadState, 'done'];
+        && (isCaptionOrUploadChange(request.resource.data) || isTranscriptCorrection(request.resource.data));
     }
 
     match /measurements/{id} {
@@ -171,7 +239,7 @@ service cloud.firestore {
 
       function hasOwnCapture(data) {
         let capture = getAfter(getPath('captures', data.captureId)).data;
-        return capture.projectId == data.projectId && isUser(capture.createdBy);
+        return capture.kind == 'measurement' && capture.projectId == data.projectId && isUser(capture.createdBy);
       }
 
       allow read: if isInOrganization();
@@ -183,7 +251,6 @@ service cloud.firestore {
         && changesOnly(['label', 'value', 'unit'])
         && isValidMeasurement(request.resource.data);
     }
-
     match /aiRequests/{id} {
       allow read: if isInOrganization();
     }
@@ -194,11 +261,12 @@ service cloud.firestore {
           && data.category in ['issue', 'area', 'material']
           && isList(data.sourceCaptureIds, 100)
           && data.aiGenerated is bool
-          && data.edited is bool;
+          && data.edited is bool
+          && isText(data.get('generatedText', ''), 0, 1000);
       }
 
       allow read: if isInOrganization();
-      allow create: if isNewProjectChild(id, ['text', 'category', 'sourceCaptureIds', 'aiGenerated', 'edited'])
+      allow create: if isNewProjectChild(id, ['text', 'category', 'sourceCaptureIds', 'aiGenerated', 'edited', 'generatedText'])
         && isValidFinding(request.resource.data);
       allow update: if isInOrganization()
         && changesOnly(['text', 'category', 'edited'])
@@ -287,7 +355,7 @@ service cloud.firestore {
           && isList(data.sourceCaptureIds, 100)
           && isOptionalText(data.scopeItemId, 128)
           && isOptionalText(data.lineKey, 250)
-          && data.sort is int;
+          && isInRange(data.sort, -9007199254740991, 9007199254740991);
       }
 
       function isInDraft(data) {
@@ -307,11 +375,33 @@ service cloud.firestore {
     }
 
     match /visualizations/{id} {
+      function hasValidFlags(data) {
+        return data.isSaved is bool && data.isChosen is bool && (data.isSaved || !data.isChosen);
+      }
+
       allow read: if isInOrganization();
+      allow update: if isInOrganization()
+        && resource.data.state == 'done'
+        && changesOnly(['isSaved', 'isChosen'])
+        && hasValidFlags(request.resource.data);
     }
 
     match /masks/{id} {
+      function isValidMask(data) {
+        return isList(data.shapes, 200)
+          && data.updatedAt is int
+          && data.surface in ['roof', 'siding', 'trim', 'door', 'walls', 'cabinets', 'floor', 'countertop',
+            'landscaping'];
+      }
+
       allow read: if isInOrganization();
+      allow create: if isNewProjectChild(id, ['captureId', 'surface', 'shapes', 'updatedAt'])
+        && getAfter(getPath('captures', request.resource.data.captureId)).data.projectId
+          == request.resource.data.projectId
+        && isValidMask(request.resource.data);
+      allow update: if isInOrganization()
+        && changesOnly(['shapes', 'updatedAt'])
+        && isValidMask(request.resource.data);
     }
 
     match /documents/{id} {

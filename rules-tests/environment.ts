@@ -15,6 +15,7 @@ export const MEMBERS = {
   admin: buildMember({ userId: 'admin', role: 'admin' }),
   removedMember: buildMember({ userId: 'removed', status: 'removed' }),
   revokedToken: buildMember({ userId: 'revoked', minAuthTime: AUTH_TIME + 1 }),
+  changedAddress: buildMember({ userId: 'changed', email: 'original@example.com' }),
   otherOrganization: buildMember({ userId: 'outsider', orgId: 'org-2' }),
 };
 
@@ -34,7 +35,12 @@ beforeAll(async () => {
   clients.signedOut = environment.unauthenticatedContext().firestore();
   for (const [caller, { userId, orgId, role }] of Object.entries(MEMBERS)) {
     clients[caller] = environment
-      .authenticatedContext(userId, { orgId, role, auth_time: AUTH_TIME })
+      .authenticatedContext(userId, {
+        orgId,
+        role,
+        email: `${userId}@example.com`,
+        auth_time: AUTH_TIME,
+      })
       .firestore();
   }
   await saveAsServer('members', ...Object.values(MEMBERS));

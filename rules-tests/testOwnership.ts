@@ -8,7 +8,13 @@ import {
   MEMBERS,
 } from './environment';
 
-const OUTSIDERS = ['signedOut', 'otherOrganization', 'removedMember', 'revokedToken'];
+const OUTSIDERS = [
+  'signedOut',
+  'otherOrganization',
+  'removedMember',
+  'revokedToken',
+  'changedAddress',
+];
 
 /**
  * The tests that every collection needs. `buildDocument(fields)` returns a valid document of `owner`,

@@ -3,7 +3,13 @@ import { createMemberContext } from '@gablebid/dev/testing/backendContext';
 import { authenticateAdmin, authenticateMember, authenticateUser } from './authenticate';
 
 function buildToken(member, claims = {}) {
-  return { uid: member.userId, orgId: member.orgId, auth_time: 1000, ...claims };
+  return {
+    uid: member.userId,
+    orgId: member.orgId,
+    email: member.email,
+    auth_time: 1000,
+    ...claims,
+  };
 }
 
 test('refuses a request without a token', async () => {
@@ -34,6 +40,15 @@ test('refuses a token issued before minAuthTime', async () => {
   const context = await createMemberContext({ member: { minAuthTime: 1001 } });
 
   await expect(authenticateMember(context, buildToken(context.member))).rejects.toMatchObject({
+    errorCode: 'unauthenticated',
+  });
+});
+
+test('refuses a token for another address than the member has', async () => {
+  const context = await createMemberContext();
+  const token = buildToken(context.member, { email: 'changed@example.com' });
+
+  await expect(authenticateMember(context, token)).rejects.toMatchObject({
     errorCode: 'unauthenticated',
   });
 });

@@ -40,6 +40,10 @@ export async function authenticateMember(
       `uid ${token.uid} is not an active member of its orgId claim.`,
     );
   }
+  // A membership belongs to its address, so changing the account's address does not carry it along.
+  if (token.email !== member.email) {
+    throw new AppError('unauthenticated', `email of uid ${token.uid} differs from the member's.`);
+  }
   if (token.auth_time < member.minAuthTime) {
     throw new AppError('unauthenticated', `auth_time of uid ${token.uid} is before minAuthTime.`);
   }

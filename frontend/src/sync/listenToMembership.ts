@@ -1,10 +1,16 @@
 import type { Member } from '@gablebid/domain';
+import { signOut, type User } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 
 import { callFunction } from '@/api/callFunction';
 import { setMembership } from '@/store/membershipSlice';
 
 import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncContext';
+
+async function isTokenRevoked(user: User, member: Member): Promise<boolean> {
+  const { claims } = await user.getIdTokenResult();
+  return Number(claims.auth_time) < member.minAuthTime || claims.email !== member.email;
+}
 
 /** Resolves once the ID token carries `orgId`, which the rules and callables require. */
 async function ensureOrgClaim({ user, firebase }: SyncContext, orgId: string): Promise<void> {
@@ -14,14 +20,19 @@ async function ensureOrgClaim({ user, firebase }: SyncContext, orgId: string): P
   await user.getIdToken(true);
 }
 
-/** Mirrors the user's own member document, and calls `onRemoved` when a known membership ends. */
-export function listenToMembership(context: SyncContext, onRemoved: () => void): StopFunction {
+/** Mirrors the user's own member document, and calls `onEnded` when a known membership ends. */
+export function listenToMembership(
+  context: SyncContext,
+  onEnded: (wasRemovedByAdmin: boolean) => void,
+): StopFunction {
   const { store, firebase, user } = context;
   let latestMember: Member | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function activateMember(member: Member): Promise<void> {
     try {
+      // Unsynced work stays on the device, because the user may sign in again.
+      if (await isTokenRevoked(user, member)) return await signOut(firebase.auth);
       await ensureOrgClaim(context, member.orgId);
       if (member === latestMember) store.dispatch(setMembership(member));
     } catch (error) {
@@ -40,7 +51,7 @@ export function listenToMembership(context: SyncContext, onRemoved: () => void):
       clearTimeout(retryTimer);
       latestMember = snapshot.get('status') === 'active' ? (snapshot.data() as Member) : null;
       const knownOrgId = store.getState().membership.member?.orgId;
-      if (knownOrgId && knownOrgId !== latestMember?.orgId) onRemoved();
+      if (knownOrgId && knownOrgId !== latestMember?.orgId) onEnded(snapshot.exists());
       else if (latestMember) void activateMember(latestMember);
       else store.dispatch(setMembership(null));
     },

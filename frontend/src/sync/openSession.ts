@@ -21,6 +21,7 @@ export interface Session extends PersistedStore {
 
 export interface SessionOptions extends Omit<SyncContext, 'store' | 'flush' | 'user' | 'signal'> {
   keyValueStorage: KeyValueStorage;
+  onRemovedByAdmin?: () => void;
 }
 
 export async function openSession(options: SessionOptions, user: User | null): Promise<Session> {
@@ -33,10 +34,7 @@ export async function openSession(options: SessionOptions, user: User | null): P
   const stopFollowingNetwork = followNetwork({ ...options, store });
   const stopSync =
     user && !areQueuesUnreadable
-      ? startSync(
-          { ...options, store, flush, user, signal: abortController.signal },
-          () => void purgeAndSignOut(),
-        )
+      ? startSync({ ...options, store, flush, user, signal: abortController.signal }, endMembership)
       : null;
 
   const close = once(async () => {
@@ -55,6 +53,11 @@ export async function openSession(options: SessionOptions, user: User | null): P
       Object.values(store.getState().uploads.queue).map(({ capture }) => capture),
     );
     await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(store.getState()));
+  }
+
+  function endMembership(wasRemovedByAdmin: boolean): void {
+    if (wasRemovedByAdmin) options.onRemovedByAdmin?.();
+    void purgeAndSignOut();
   }
 
   return { user, store, flush, areQueuesUnreadable, close, purgeAndSignOut };

@@ -30,8 +30,11 @@ export function followNetwork({
 }
 
 /** Keeps the store of a signed-in user in step with the server. */
-export function startSync(context: SyncContext, onMemberRemoved: () => void): StopFunction {
-  const stops = [listenToMembership(context, onMemberRemoved)];
+export function startSync(
+  context: SyncContext,
+  onMembershipEnded: (wasRemovedByAdmin: boolean) => void,
+): StopFunction {
+  const stops = [listenToMembership(context, onMembershipEnded)];
 
   function startWhenMember(): void {
     const { member } = context.store.getState().membership;

@@ -1,6 +1,8 @@
+import { ERROR_MESSAGES } from '@gablebid/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
+import { toast } from 'sonner-native';
 
 import { useServices } from '@/hooks/useServices';
 import { SessionContext } from '@/hooks/useSession';
@@ -8,12 +10,20 @@ import { createId } from '@/services/createId';
 import { followAuthState } from '@/sync/followAuthState';
 import type { Session } from '@/sync/openSession';
 
+function showRemovalToast(): void {
+  toast.error(ERROR_MESSAGES.not_a_member);
+}
+
 /** Provides the store of whoever is signed in. Renders nothing until the first store is restored. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [session, setSession] = useState<Session | null>(null);
 
-  useEffect(() => followAuthState({ ...services, createId }, setSession), [services]);
+  useEffect(
+    () =>
+      followAuthState({ ...services, createId, onRemovedByAdmin: showRemovalToast }, setSession),
+    [services],
+  );
 
   useEffect(() => {
     // The system may end a backgrounded app without notice, so throttled writes cannot wait.
