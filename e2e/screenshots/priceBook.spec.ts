@@ -86,6 +86,22 @@ test('price book screens', async ({ app, page, company }) => {
   await app.pressControl('Import 3 prices');
   await expect(app.getText('Prices imported')).toBeVisible();
   await app.saveScreenshot('price-book-import-done');
+
+  await app.pressControl('Done');
+  await page.context().setOffline(true);
+  await app.fillField('Search prices', 'st');
+  await expect(app.getText(/^Offline/)).toBeVisible();
+  await app.saveScreenshot('price-book-offline');
+});
+
+test('price item picker', async ({ app, company }) => {
+  await app.signIn(company.member.email, `/projects/${company.projects.gutters.id}?tab=estimate`);
+  await app.pressControl(/Add from price book/);
+  await app.fillField('Search prices', 'gutter');
+  await app.pressControl(/Install gutters/, 'checkbox');
+  await app.pressControl(/K-style/, 'checkbox');
+  await expect(app.getControl('Add 2 items')).toBeVisible();
+  await app.saveScreenshot('price-book-picker');
 });
 
 test('empty price book screens', async ({ app, company }) => {

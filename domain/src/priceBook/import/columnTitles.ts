@@ -2,9 +2,11 @@ import { deburr } from 'es-toolkit';
 
 import type { ColumnIndexes, PriceColumn, Row } from './types';
 
+const MAX_TITLE_LENGTH = 80;
+
 /** Titles that contain a price word but do not hold the current price of one unit. */
 const EXCLUDED_TITLE =
-  /^(?:sales )?(?:tax|vat|gst)\b|\b(?:ext|extended|account|date|updated|discount|old|previous|tier|level|(?:cost|price|rate|markup) (?:code|type|category|group))\b/;
+  /^(?:sales )?(?:tax|vat|gst)\b|\b(?:ext|extended|account|date|updated|discount|old|previous|tier|level|production|coverage|spread|application|waste|commission|(?:cost|price|rate|markup) (?:code|type|category|group))\b/;
 
 /** In order of precedence. A column takes the first pattern that matches an unclaimed title. */
 const TITLE_PATTERNS: [PriceColumn, RegExp][] = [
@@ -70,7 +72,7 @@ function normalizeTitle(title: string): string {
 
 /** Normalizes a header row. The title of a column that must not be imported becomes "excluded". */
 export function normalizeTitles(row: Row): string[] {
-  const titles = row.map(normalizeTitle);
+  const titles = row.map((cell) => (cell.length > MAX_TITLE_LENGTH ? '' : normalizeTitle(cell)));
   // Beside a quantity, a total or an amount covers the whole line and not one unit.
   const hasQuantity = titles.some((title) => /^(?:est )?(?:qty|quantity|hours)$/.test(title));
   return titles.map((title) =>

@@ -7,6 +7,8 @@ import { LIMITS, type Trade } from '../../core';
 import { normalizeUnit } from '../../units';
 
 const DEFAULT_UNIT = 'each';
+/** Any other "per" in a description is incidental, as in "serviced once per month". */
+const PRICING_PHRASE = /(?:^|\b(?:pric(?:ed?|ing)|charged|billed|sold|rate|cost)(?: is)? )per .*/i;
 const TOTAL_LABEL =
   /^(?:sum|sub[- ]?totals?\b.*|totals?(?: (?:for .+|costs?|price|amount|materials?|labou?r))?|.+ (?:sub)?totals?) ?:?$/i;
 
@@ -38,7 +40,7 @@ function inferUnit(row: Row, { columnIndexes, titleUnit }: SheetContext): string
     splitAmountCell(amountCell).unit ??
     findStatedUnit(getCell(row, columnIndexes.name)) ??
     titleUnit ??
-    findStatedUnit(getCell(row, columnIndexes.description))
+    findStatedUnit(PRICING_PHRASE.exec(getCell(row, columnIndexes.description))?.[0] ?? '')
   );
 }
 

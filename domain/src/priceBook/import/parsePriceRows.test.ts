@@ -95,6 +95,7 @@ test.each([
   'Item,Qty,Unit,Unit Cost,Total Price\nDrip edge,2,lf,13.75,27.50',
   'Description,Unit,Material,Labor\nDrip edge,lf,10.00,3.75',
   'Name,Unit,Unit Cost,Material Cost,Labor Cost\nDrip edge,lf,13.75,10.00,3.75',
+  'Item,Unit,Production Rate,Unit Cost\nDrip edge,lf,150,13.75',
   'name,unit,unitCostCents\nDrip edge,lf,1375',
 ])('reads one drip edge from %j', (text) => {
   expect(parseLines(text)).toMatchObject({ items: [DRIP_EDGE], rejectedRows: [] });
@@ -109,12 +110,21 @@ test.each([
   expect(parseLines('Name,Unit,Price', `Sod,${cell},5`).items[0].unit).toBe(expected);
 });
 
-test.each(['Shingles (3 bundles per square)', 'Nails 7200 per box', 'Window/door trim'])(
+test.each(['Shingles (3 bundles per square)', 'Nails 7200 per box', 'Diagnostic / service call'])(
   'takes no unit from the name %s',
   (name) => {
     expect(parseLines('Name,Price', `${name},40`).items[0].unit).toBe('each');
   },
 );
+
+test.each([
+  ['Priced per square foot.', 'sqft'],
+  ['We visit once per month.', 'each'],
+])('reads the description %j as the unit %s', (description, expected) => {
+  expect(parseLines('Name,Description,Price', `Lawn,${description},40`).items[0].unit).toBe(
+    expected,
+  );
+});
 
 test('keeps names with inch marks and a leading #', () => {
   const result = parseLines(

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { LIMITS } from '../../core';
 import { PRICE_BOOK_LIMIT_MESSAGE } from '../priceItem';
 import { hasAmountColumn } from './detectColumns';
@@ -5,7 +7,7 @@ import { detectLayout, isCompleteHeader } from './detectLayout';
 import { buildNameKey, buildSkuKey } from './itemKeys';
 import { parseCsvRows } from './parseCsvRows';
 import { parsePriceRow } from './parsePriceRow';
-import { buildSheetContext, buildTableContext } from './sheetContext';
+import { buildSheetContext, buildTableContext, getCell } from './sheetContext';
 import { parseTrade } from './textCells';
 import type {
   ImportedItem,
@@ -50,7 +52,9 @@ export function parsePriceRows(
   /** A row that holds only a trade's name sets the trade of the rows below it. */
   function rejectRow(row: Row, rowNumber: number, reason: string): void {
     const cells = row.filter(Boolean);
-    const text = cells.join(' · ');
+    // The name leads, because exports often start with internal ids.
+    const name = getCell(row, context.columnIndexes.name);
+    const text = uniq(name ? [name, ...cells] : cells).join(' · ');
     const sectionTrade = cells.length === 1 ? parseTrade(text) : null;
     if (sectionTrade) defaultTrade = sectionTrade;
     rejectedRows.push({

@@ -59,22 +59,18 @@ export function parseKind(text: string): LineKind | null {
     : null;
 }
 
-const STATED_UNIT = /(?:\bper |(?:^|price|cost|rate|[\s$(])\/ ?)([^(),;:]+(?:,\d[^(),;:]*)?)/i;
+const STATED_UNIT = /(?:\bper |(?:^|price|cost|rate|[$(]) ?\/ ?)([^(),;:]+(?:,\d[^(),;:]*)?)/i;
+/** "3 bundles per square" is not the unit of the price. */
+const STATED_COVERAGE = /(?:^|[\s(])\d[\d,.]* (?:[a-z.]+s |sq\.? ?ft\.? |sf |lf )?per /i;
 const MAX_UNIT_WORD_COUNT = 3;
 
 /** Finds the unit in text such as "Gutters (per linear foot)" or "Price/SF". */
 export function findStatedUnit(text: string): string | null {
   const words = STATED_UNIT.exec(text)?.[1]?.split(' ', MAX_UNIT_WORD_COUNT) ?? [];
-  // "3 bundles per square" states a coverage, not the unit of the price.
-  if (
-    words.length === 0 ||
-    /(?:^|[\s(])\d[\d,.]* (?:[a-z.]+s |sq\.? ?ft\.? |sf |lf )?per /i.test(text)
-  )
-    return null;
+  if (words.length === 0 || STATED_COVERAGE.test(text)) return null;
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const unit = parseUnit(words.slice(0, wordCount).join(' '));
-    const isAlternative = unit.category === 'countedNoun' && !/\bper /i.test(text);
-    if (unit.category !== 'unknown' && !isAlternative) return unit.name;
+    if (unit.category !== 'unknown') return unit.name;
   }
   return null;
 }

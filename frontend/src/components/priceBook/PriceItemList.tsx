@@ -69,7 +69,7 @@ export function PriceItemList({
     <>
       <View style={styles.filters}>
         <SearchField label="Search prices" value={searchText} onChangeText={setSearchText} />
-        <FilterChips
+        <FilterChips<Trade | 'all'>
           options={buildOptions(['all', ...usedTrades], FILTER_LABELS)}
           value={trade}
           onSelect={setSelectedTrade}

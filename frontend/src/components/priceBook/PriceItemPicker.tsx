@@ -1,7 +1,7 @@
 import { formatCount, type PriceItem, type Trade } from '@gablebid/domain';
 import { xor } from 'es-toolkit';
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { ActionButton, BottomBar, Screen, TopBar, useBackPress } from '@/components/ui';
@@ -28,6 +28,8 @@ function PickerContent({
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const toggleItem = useCallback(({ id }: PriceItem) => setCheckedIds((ids) => xor(ids, [id])), []);
   useBackPress(onClose);
+  // A field under the picker would otherwise keep the focus and receive keystrokes.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function selectItems(ids: string[]): void {
     onClose();

@@ -84,7 +84,7 @@ export function ImportReview({ worksheet: { name, rows }, onStart }: ImportRevie
             {defaultedCounts.markupPct || markupError ? (
               <FormField
                 label="Markup for new items"
-                hint={`No selling price in ${formatCount(defaultedCounts.markupPct ?? 0, 'row')}. Existing items keep their markup.`}
+                hint={`${formatCount(defaultedCounts.markupPct ?? 0, 'row has', 'rows have')} a cost but no selling price.`}
                 placeholder="0%"
                 keyboardType="decimal-pad"
                 value={markupText}
