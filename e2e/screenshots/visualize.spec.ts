@@ -1,0 +1,64 @@
+import { expect, test } from '../fixtures';
+
+test('visualize review screens', async ({ app, company, page }) => {
+  await app.signIn(company.member.email, `/projects/${company.projects.exterior.id}?tab=visualize`);
+  await expect(page.locator('img[src*="result-1"]')).toBeVisible();
+  await app.saveScreenshot('visualize-review');
+
+  await app.pressControl('Sage, Saved', 'radio');
+  await app.saveScreenshot('visualize-choice');
+
+  await app.pressControl('Full screen');
+  await app.saveScreenshot('visualize-full-screen');
+
+  await app.pressControl('Back');
+  await app.pressControl('Edit and try again with changes');
+  await app.saveScreenshot('visualize-request');
+
+  await app.pressControl('Edit the marked siding Only the gold area changes');
+  await app.pressControl('Erase', 'radio');
+  await app.saveScreenshot('visualize-mask');
+
+  await app.pressControl('Back');
+  await app.pressControl('Charcoal', 'checkbox');
+  await app.pressControl('Custom color');
+  await app.fillField('Paint name or code', 'Northern Shoreline Cranberry Exterior 2062-40');
+  await app.fillField('Hex value', '8e2633');
+  await app.saveScreenshot('visualize-custom-color');
+
+  await app.pressControl('Add color');
+  await app.pressControl('Lap siding', 'checkbox');
+  await app.saveScreenshot('visualize-swatches');
+
+  await app.fillField('Describe the change', 'Keep the white trim #slow #fail-one');
+  await app.saveScreenshot('visualize-prompt');
+
+  await app.pressControl('Make 4 previews');
+  await expect(app.getControl('Retry Warm white')).toBeVisible();
+  await app.saveScreenshot('visualize-pending');
+
+  await expect(app.getControl('Sage', 'radio')).toBeVisible();
+  await app.getText('failed').click();
+  await app.saveScreenshot('visualize-failed');
+
+  await page.context().setOffline(true);
+  await expect(app.getText('Needs connection')).toBeVisible();
+  await app.saveScreenshot('visualize-offline');
+});
+
+test('visualize first request screens', async ({ app, company, page }) => {
+  const { db, member, projects } = company;
+  await db.doc(`captures/${member.orgId}-livingRoom`).update({ uploadState: 'queued' });
+  await app.signIn(member.email, `/projects/${projects.painting.id}?tab=visualize`);
+  await expect(app.getText('No previews yet')).toBeVisible();
+  await app.saveScreenshot('visualize-empty');
+
+  await app.pressControl('New preview');
+  await app.pressControl('Navy', 'checkbox');
+  await app.pressControl('Make preview');
+  await app.saveScreenshot('visualize-waiting');
+
+  await page.goto(`/projects/${projects.gutters.id}/visualize/new`);
+  await expect(app.getText('Start with a photo')).toBeVisible();
+  await app.saveScreenshot('visualize-no-photo');
+});

@@ -1,0 +1,89 @@
+import { buildChildOf } from '@gablebid/dev/testing/builders';
+import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
+import { buildVisualization } from '@gablebid/dev/testing/visualizationBuilders';
+import { createProjectWithPhoto } from '@gablebid/dev/testing/visualizationServer';
+import { screen, waitFor } from '@testing-library/react-native';
+
+async function openTab(variantFields, organization = {}) {
+  const { member, project, photo } = await createProjectWithPhoto({ organization });
+  const sharedFields = { baseCaptureId: photo.id, resultKey: photo.storageKey, createdAt: 2 };
+  const variants = variantFields.map((fields, variantIndex) =>
+    buildVisualization({ ...buildChildOf(project), ...sharedFields, variantIndex, ...fields }),
+  );
+  await saveOnServer('visualizations', variants);
+  const services = await renderApp({ member, url: `/projects/${project.id}?tab=visualize` });
+  const expectLabels = (expected, isIncluded = Boolean) =>
+    waitFor(async () => {
+      const storedVariants = await listOnServer('visualizations', member.orgId);
+      expect(storedVariants.filter(isIncluded).map(({ label }) => label)).toEqual(expected);
+    });
+  return { ...services, variants, expectLabels };
+}
+
+const CHOSEN_AND_SAVED = [
+  { isSaved: true, isChosen: true },
+  { label: 'Sage', isSaved: true },
+];
+
+test("moves the customer's choice to another variant", async () => {
+  const { expectLabels } = await openTab(CHOSEN_AND_SAVED);
+
+  await pressControl('Sage, Saved', 'radio');
+  await pressControl('Customer’s choice');
+
+  await expectLabels(['Sage'], ({ isChosen }) => isChosen);
+});
+
+test('shows one choice after a teammate chose without seeing the first', async () => {
+  const { variants } = await openTab(CHOSEN_AND_SAVED);
+
+  await saveOnServer('visualizations', [{ ...variants[1], isChosen: true }]);
+
+  expect(await screen.findByLabelText('Slate blue, Saved')).toBeOnTheScreen();
+});
+
+test('discards the selected variant after a confirmation', async () => {
+  const { expectLabels } = await openTab([{}, { label: 'Sage' }]);
+
+  await pressControl('Discard');
+  await pressControl('Discard preview');
+
+  await expectLabels(['Sage']);
+});
+
+test('opens the share sheet with a JPEG file', async () => {
+  const { fileSharer, fileStorage } = await openTab([{}]);
+
+  await pressControl('Share');
+
+  await waitFor(() => expect(fileSharer.shareFile).toHaveBeenCalled());
+  const bytes = await fileStorage.readBytes(fileSharer.shareFile.mock.calls[0][0].uri);
+  expect([...bytes.slice(0, 2)]).toEqual([0xff, 0xd8]);
+});
+
+test('offers Retry for a variant that is pending past its deadline', async () => {
+  await openTab([{ state: 'pending', deadlineAt: Date.now() - 1 }]);
+
+  expect(await screen.findByRole('button', { name: 'Retry Slate blue' })).toBeOnTheScreen();
+});
+
+test('shows the variants of one photo at a time', async () => {
+  await openTab([
+    {},
+    { label: 'Sage', requestId: 'earlier', baseCaptureId: 'other-photo', createdAt: 1 },
+  ]);
+
+  await pressControl('Photo 2', 'radio');
+
+  expect(await screen.findByRole('radio', { name: 'Sage' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Slate blue' })).toBeNull();
+});
+
+test('keeps previews viewable but disables new ones when the plan is past due', async () => {
+  await openTab([{}], { planStatus: 'past_due' });
+
+  expect(await screen.findByRole('radio', { name: 'Slate blue' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'New preview' })).toBeDisabled();
+  expect(screen.getByText('Manage on web')).toBeOnTheScreen();
+});

@@ -1,0 +1,102 @@
+import { isSameSwatch, type Swatch } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Icon, IconCircle, PressableScale } from '@/components/ui';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { SwatchImage } from './SwatchImage';
+
+const SWATCH_SIZE = 46;
+
+interface SwatchPickerProps {
+  swatches: readonly Swatch[];
+  selectedSwatches: readonly Swatch[];
+  onToggle: (swatch: Swatch) => void;
+  /** Adds a last cell for entering a custom color. */
+  onAddCustom?: () => void;
+}
+
+export function SwatchPicker({
+  swatches,
+  selectedSwatches,
+  onToggle,
+  onAddCustom,
+}: SwatchPickerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {swatches.map((swatch) => {
+        const isSelected = selectedSwatches.some((selected) => isSameSwatch(selected, swatch));
+        return (
+          <PressableScale
+            key={swatch.name + swatch.hex}
+            role="checkbox"
+            aria-label={swatch.name}
+            aria-checked={isSelected}
+            onPress={() => onToggle(swatch)}
+            style={styles.cell}
+          >
+            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <View style={styles.swatch}>
+                <SwatchImage swatch={swatch} />
+              </View>
+              {isSelected ? (
+                <View style={styles.check}>
+                  <Icon name="check" size={12} color="onPrimary" />
+                </View>
+              ) : null}
+            </View>
+            <AppText
+              variant="caption"
+              color={isSelected ? 'primary' : 'textSecondary'}
+              numberOfLines={2}
+              style={styles.label}
+            >
+              {swatch.name}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+      {onAddCustom ? (
+        <PressableScale aria-label="Custom color" onPress={onAddCustom} style={styles.cell}>
+          <View style={styles.ring}>
+            <IconCircle name="plus" size={SWATCH_SIZE} />
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            Custom
+          </AppText>
+        </PressableScale>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.compact,
+  },
+  cell: { width: '20%', alignItems: 'center', gap: 2 },
+  ring: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: 'transparent' },
+  selectedRing: { borderColor: colors.primaryFill },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  check: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryFill,
+  },
+  label: { maxWidth: '100%', textAlign: 'center' },
+}));

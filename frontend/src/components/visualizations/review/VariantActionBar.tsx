@@ -1,0 +1,66 @@
+import { PREVIEW_NOTICE, type Visualization } from '@gablebid/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionButton, AppText, RoundButton } from '@/components/ui';
+import { useIsAiAvailable } from '@/hooks/usePlanStatus';
+import { useIsOnline } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { useVariantActions } from './useVariantActions';
+
+export function VariantActionBar({ variant }: { variant: Visualization }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const isAiAvailable = useIsAiAvailable();
+  const isOnline = useIsOnline();
+  const { saveVariant, toggleChoice, discard } = useVariantActions(variant);
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.compact) }]}>
+      <AppText variant="caption" color="textMuted">
+        {PREVIEW_NOTICE}
+      </AppText>
+      <View style={styles.buttons}>
+        <RoundButton
+          icon="plus"
+          label="New preview"
+          disabled={!isAiAvailable}
+          onPress={() =>
+            router.push(
+              `/projects/${variant.projectId}/visualize/new?captureId=${variant.baseCaptureId}`,
+            )
+          }
+        />
+        <ActionButton
+          label="Discard"
+          variant="secondary"
+          disabled={!isOnline || discard.isRunning}
+          onPress={discard.run}
+        />
+        {variant.isSaved ? (
+          <ActionButton
+            label={variant.isChosen ? 'Clear choice' : 'Customer’s choice'}
+            variant={variant.isChosen ? 'secondary' : 'primary'}
+            disabled={discard.isRunning}
+            onPress={toggleChoice}
+            style={styles.mainButton}
+          />
+        ) : (
+          <ActionButton
+            label="Save to project"
+            disabled={variant.state !== 'done' || discard.isRunning}
+            onPress={saveVariant}
+            style={styles.mainButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.sm + 2, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
+});

@@ -1,0 +1,18 @@
+import { ERROR_MESSAGES, parseErrorCode, type Visualization } from '@gablebid/domain';
+
+import { useHasTimePassed } from '@/hooks/useHasTimePassed';
+
+interface VariantStatus {
+  state: Visualization['state'];
+  errorMessage: string | null;
+}
+
+/** A variant whose function stopped without recording an outcome fails at its deadline. */
+export function useVariantStatus({ state, deadlineAt, errorCode }: Visualization): VariantStatus {
+  const isOverdue = useHasTimePassed(state === 'pending' ? deadlineAt : null);
+  if (isOverdue) return { state: 'failed', errorMessage: ERROR_MESSAGES.ai_timeout };
+  return {
+    state,
+    errorMessage: state === 'failed' ? ERROR_MESSAGES[parseErrorCode(errorCode)] : null,
+  };
+}
