@@ -16,6 +16,7 @@ test('template screens', async ({ app, company, page }) => {
   await app.saveScreenshot('takeoff-templates');
 
   await app.pressControl(/^Roof replacement/);
+  await expect(app.getControl('Roof area · 2,400 sqft')).toBeVisible();
   await app.pressControl('Add to estimate');
   await app.saveScreenshot('takeoff-form-error');
 

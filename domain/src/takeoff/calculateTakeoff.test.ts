@@ -27,6 +27,13 @@ describe('roofs', () => {
     );
   });
 
+  test('counts tear-off per layer', () => {
+    expect(findLine('tearOff', buildRoof({ roofArea: 2400, layerCount: 2 }))).toMatchObject({
+      description: 'Tear off shingles, per layer',
+      qty: 48,
+    });
+  });
+
   test('applies no pitch factor to a measured roof area', () => {
     expect(findLine('install', buildRoof({ roofArea: 2400, pitch: 12 })).qty).toBe(24);
   });

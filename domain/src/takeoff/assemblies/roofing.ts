@@ -87,6 +87,9 @@ const roofReplacement = defineAssembly({
     {
       key: 'tearOff',
       description: 'Tear off shingles',
+      // The quantity already counts every layer, so a two-layer price would charge them twice.
+      describe: (inputs) =>
+        `Tear off shingles${inputs.getNumber('layerCount') > 1 ? ', per layer' : ''}`,
       unit: 'square',
       when: 'includesRemoval',
       demand: (inputs) =>

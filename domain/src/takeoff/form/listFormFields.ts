@@ -31,7 +31,7 @@ function describeEmptyInput(
   if (sideNames)
     return `${name === 'perimeter' ? 'The distance around' : 'The area'}, or length × width like 12'6" x 14'`;
   const alternative = assembly.inputs.find((input) => input.name === alternativeName);
-  return alternative && `Enter this or the ${alternative.label.toLowerCase()}`;
+  return alternative && `Or leave empty to use the ${alternative.label.toLowerCase()}`;
 }
 
 function listInputFields(assembly: Assembly): ScopeField[] {

@@ -8,7 +8,12 @@ import { Icon, ListRow, RowGroup } from '@/components/ui';
 import { ScopeInputField } from './ScopeInputField';
 import type { ScopeFormControl } from './useScopeItemForm';
 
-const SUMMARY_LABEL_COUNT = 3;
+function summarizeFields(fields: ScopeField[]): string {
+  const labels = fields.map(({ label }) => label);
+  return (labels.length > 3 ? [...labels.slice(0, 2), `${labels.length - 2} more`] : labels).join(
+    ' · ',
+  );
+}
 
 interface FieldListProps {
   control: ScopeFormControl;
@@ -31,15 +36,12 @@ function CollapsibleFields({
   if (!isExpanded && fields.some(({ name }) => errors[name])) setIsExpanded(true);
   if (fields.length === 0) return null;
 
-  const labels = fields.slice(0, SUMMARY_LABEL_COUNT).map(({ label }) => label);
-  if (fields.length > SUMMARY_LABEL_COUNT)
-    labels.push(`${fields.length - SUMMARY_LABEL_COUNT} more`);
   return (
     <>
       <RowGroup>
         <ListRow
           title={title}
-          subtitle={isExpanded ? null : labels.join(' · ')}
+          subtitle={isExpanded ? null : summarizeFields(fields)}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
           onPress={() => setIsExpanded(!isExpanded)}
         />

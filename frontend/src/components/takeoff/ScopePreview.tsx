@@ -16,6 +16,17 @@ import { spacing } from '@/theme';
 
 import { describeKeptLines } from './describeKeptLines';
 
+/** The last row of a formula, unless it only repeats the quantity. */
+function FinalStep({ formula }: { formula: string | null }): ReactNode {
+  const step = formula?.split('\n').at(-1) ?? '';
+  if (!step.includes('=')) return null;
+  return (
+    <AppText variant="caption" color="textMuted" style={styles.formula}>
+      {step}
+    </AppText>
+  );
+}
+
 export const ScopePreview = memo(function ScopePreview({
   preview,
 }: {
@@ -52,11 +63,7 @@ export const ScopePreview = memo(function ScopePreview({
               {line.section === SHARED_SECTION ? <StatusBadge label="whole job" /> : null}
               <LineBadges line={line} />
             </LineSummary>
-            {line.formula ? (
-              <AppText variant="caption" color="textMuted" style={styles.formula}>
-                {line.formula.split('\n').at(-1)}
-              </AppText>
-            ) : null}
+            <FinalStep formula={line.formula} />
           </View>
         ))}
       </RowGroup>

@@ -17,11 +17,14 @@ interface SubmitRowProps {
 export function SubmitRow({ preview, label, onPress }: SubmitRowProps): ReactNode {
   const formatCents = useMoneyFormat();
   const changeCents = preview ? calculatePriceChange(preview) : 0;
+  const increaseLabel = preview?.createdLines.some(({ needsPrice }) => needsPrice)
+    ? 'Adds at least'
+    : 'Adds';
   return (
     <View style={styles.row}>
       <View style={styles.cell}>
         <LabelledTotal
-          label={changeCents < 0 ? 'Takes off' : 'Adds'}
+          label={changeCents < 0 ? 'Takes off' : increaseLabel}
           amount={preview ? formatCents(Math.abs(changeCents)) : '—'}
         />
       </View>

@@ -9,7 +9,7 @@ import {
   type StoredScopeItem,
 } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 
 import { useLineItems } from '@/components/estimates/useLineItems';
@@ -48,5 +48,15 @@ export function useScopeItemForm(
       ? recalculateLines({ scopeItems, scopeChanges: { [data.id]: data }, lineItems }, priceItems)
       : null;
   }, [schema, formValues, scopeItems, lineItems, priceItems]);
+
+  // One field can answer another's error, as a footprint does for a missing roof area.
+  const {
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [formValues, isSubmitted, trigger]);
+
   return { form, preview };
 }
