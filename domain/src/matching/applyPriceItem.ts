@@ -8,7 +8,7 @@ import { convertLine } from './lineConversion';
 import { resolveItemUnit } from './resolveItemUnit';
 import type { MatchablePriceItem } from './types';
 
-const CONVERSION_NOTE_PREFIX = '. Priced per ';
+const CONVERSION_NOTE_PREFIX = '\nPriced per ';
 
 function appendConversionNote(
   formula: string,

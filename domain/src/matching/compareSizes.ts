@@ -9,7 +9,7 @@ export interface SizeComparison {
   hasUnconfirmedTier: boolean;
 }
 
-const TOLERANCE = 1e-6;
+const EPSILON = 1e-6;
 
 function areComparable(first: Size, second: Size): boolean {
   if (first.dimension === second.dimension) return true;
@@ -19,10 +19,12 @@ function areComparable(first: Size, second: Size): boolean {
 
 function containsSize(itemSize: Size, lineSize: Size): boolean {
   const factor = itemSize.dimension && lineSize.dimension ? lineSize.scale / itemSize.scale : 1;
+  // Tiers are written "30-60" in one book and "31-60" in another.
+  const tolerance = lineSize.min < lineSize.max ? 1 : EPSILON;
   return (
     areComparable(itemSize, lineSize) &&
-    lineSize.min * factor >= itemSize.min - TOLERANCE &&
-    lineSize.max * factor <= itemSize.max + TOLERANCE
+    lineSize.min * factor >= itemSize.min - tolerance &&
+    lineSize.max * factor <= itemSize.max + tolerance
   );
 }
 
@@ -37,6 +39,14 @@ export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparis
   for (const lineSize of lineSizes) {
     const index = extraSizes.findIndex((itemSize) => containsSize(itemSize, lineSize));
     if (index >= 0) extraSizes.splice(index, 1);
+    // The first size decides a tier: a "28 in stump, 6 in below grade" is not "up to 18 in".
+    else if (
+      extraSizes.some(
+        (size) =>
+          size.min !== size.max && size.scale === lineSize.scale && areComparable(size, lineSize),
+      )
+    )
+      return null;
     else missingSizes.push(lineSize);
   }
   if (missingSizes.some((missing) => extraSizes.some((extra) => areComparable(missing, extra))))

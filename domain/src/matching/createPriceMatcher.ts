@@ -8,12 +8,25 @@ import { buildIndexedItem } from './indexedItem';
 import { convertLine } from './lineConversion';
 import { createNameParser } from './parsing/parseName';
 import { inferLineScope } from './priceScope';
-import { findSoleItem, selectMatch } from './selectMatch';
-import { findInOtherTrades, rankSearchHits, sortByScore } from './suggestItems';
+import { type Candidate, findSoleItem, selectMatch } from './selectMatch';
+import { findBySharedWords, rankSearchHits, sortByScore } from './suggestItems';
 import { createTradeIndex } from './tradeIndex';
 import type { MatchableLine, MatchablePriceItem, PriceMatch, PriceMatcher } from './types';
 
 const SUGGESTION_COUNT = 3;
+
+function findEqualNames(
+  line: MatchableLine,
+  priceItems: readonly MatchablePriceItem[],
+): MatchablePriceItem[] {
+  const description = line.description.trim().toLowerCase();
+  return priceItems.filter(
+    ({ trade, kind, name }) =>
+      trade === line.trade &&
+      (kind ?? line.kind) === line.kind &&
+      name.toLowerCase() === description,
+  );
+}
 
 /** See docs/price-matching.md. A trade is indexed when its first line is matched. */
 export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): PriceMatcher {
@@ -31,12 +44,17 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
     const name = parseName(line.description, line.trade);
     const features = extractFeatures(name, { ...line, scope: inferLineScope(name, line.kind) });
     const hits = getTradeIndex(line.trade)(features);
-    const candidates = hits.flatMap((hit) => {
-      const comparison = compareFeatures(features, hit.features);
-      return comparison ? { ...hit, comparison } : [];
-    });
+    const candidates: Candidate[] = [];
+    for (const indexedItem of hits.keys()) {
+      const comparison = compareFeatures(features, indexedItem.features);
+      if (comparison) candidates.push({ comparison, ...indexedItem });
+    }
 
+    // A name such as "Misc. materials" has no terms to compare, so it acts as its own alias.
+    const hasSubject = features.requiredIds.length + features.objectIds.length > 0;
     const aliasedItems = findAliasedItems(line);
+    if (!hasSubject && aliasedItems.length === 0)
+      aliasedItems.push(...findEqualNames(line, priceItems));
     const match =
       aliasedItems.length > 0
         ? findSoleItem(
@@ -56,8 +74,9 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
       ),
       ...rankSearchHits(line, features, hits),
     ]);
-    if (suggestions.length < SUGGESTION_COUNT)
-      suggestions.push(...findInOtherTrades(line, features, priceItems));
+    if (suggestions.length < SUGGESTION_COUNT) {
+      suggestions.push(...findBySharedWords(line, priceItems).slice(0, SUGGESTION_COUNT));
+    }
     return {
       priceItemId: null,
       suggestedPriceItemIds: uniq(suggestions)

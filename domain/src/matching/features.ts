@@ -4,7 +4,8 @@ import type { Size } from './parsing/extractSizes';
 import type { Term } from './parsing/lexicon';
 import type { ParsedName } from './parsing/parseName';
 import { isWorkScope, type PriceScope } from './priceScope';
-import { INCIDENTAL_TERMS, PAINTED_SURFACES } from './vocabulary/termRoles';
+import { findHeadTerm, isVerb, listRequiredTerms } from './requiredTerms';
+import { PAINTED_SURFACES, SURROUNDINGS_GROUPS } from './vocabulary/termRoles';
 import { TRADE_PROFILES } from './vocabulary/tradeProfiles';
 
 /** What is compared between a line and a price item. */
@@ -12,9 +13,14 @@ export interface Features {
   scope: PriceScope;
   /** The terms that say what the name is, without those that the trade implies. */
   coreTerms: Term[];
+  /** Qualifiers after a preposition that still describe the work: "by the glue-down method". */
+  contextQualifiers: Term[];
   objectIds: string[];
+  /** Objects that only modify the head noun: the "drain" of "drain pipe". */
+  modifierIds: string[];
   /** Ids that the other name must provide. */
   requiredIds: string[];
+  alternativeIds: string[];
   /** Ids that this name states or implies. */
   providedIds: Set<string>;
   /** Ids that make one compatible item a better match than another. */
@@ -25,50 +31,39 @@ export interface Features {
 
 const PAINT: Term = { id: 'paint', type: 'process' };
 
-function isVerb({ type }: Term): boolean {
-  return type === 'action' || type === 'process';
+function getId({ id }: Term): string {
+  return id;
 }
 
-/** The terms that name the thing: its objects, or else its material, or else whatever is left. */
-function findSubjectTerms(name: ParsedName, terms: Term[], isWork: boolean): Term[] {
-  const isNoun = (term: Term): boolean =>
-    term.type === 'object' || (term.type === 'process' && !isWork);
-  const nouns = terms.filter(isNoun);
-  if (nouns.length > 0) {
-    // The last noun of a compound is its head: a "gutter wedge" is a wedge, an "Acme gutter" a gutter.
-    const head = name.segments
-      .find((segment) => segment.some(isNoun))
-      ?.filter((term) => isNoun(term) || term.type === 'unknown')
-      .at(-1);
-    return head?.type === 'unknown' && head.id.length > 3 ? [...nouns, head] : nouns;
-  }
-  const materials = terms.filter(({ group }) => group === 'material');
-  const genericNouns = terms.filter(
-    ({ type, group }) => type === 'genericNoun' || group === 'room',
-  );
-  return [
-    ...(materials.length > 0 ? materials : genericNouns),
-    ...terms.filter(({ type }) => type === 'unknown'),
-  ];
+function listObjectIds(terms: Term[]): string[] {
+  return terms.filter(({ type }) => type === 'object').map(getId);
 }
 
 /** Adds the verb or noun that the name leaves to its category or its trade. */
-function listStatedTerms(name: ParsedName, trade: Trade, unit: string, isWork: boolean): Term[] {
-  const terms = name.segments.flat();
-  if (terms.some(isVerb)) return terms;
-  if (isWork) return [...terms, ...name.categoryTerms.filter(isVerb)];
-  const isPaint = trade === 'painting' && 'liquid' in parseUnit(unit).sizes;
-  const hasOtherSubject = terms.some(
-    ({ type, id }) => type === 'object' && !PAINTED_SURFACES.includes(id),
-  );
-  return isPaint && !hasOtherSubject ? [...terms, PAINT] : terms;
+function listStatedTerms(
+  { terms, categoryTerms }: ParsedName,
+  trade: Trade,
+  unit: string,
+  isWork: boolean,
+): Term[] {
+  const { defaultObject } = TRADE_PROFILES[trade];
+  if (terms.some(isVerb)) {
+    const needsObject = isWork && defaultObject && listObjectIds(terms).length === 0;
+    return needsObject ? [...terms, { id: defaultObject, type: 'object' }] : terms;
+  }
+  if (isWork) return [...terms, ...categoryTerms.filter(isVerb)];
+  const isPaint =
+    trade === 'painting' &&
+    'liquid' in parseUnit(unit).sizes &&
+    listObjectIds(terms).every((id) => PAINTED_SURFACES.includes(id));
+  return isPaint ? [...terms, PAINT] : terms;
 }
 
 export function extractFeatures(
   name: ParsedName,
   { trade, unit, scope }: { trade: Trade; unit: string; scope: PriceScope },
 ): Features {
-  const { impliedTerms = [], distinctiveTerms = [], defaultAction } = TRADE_PROFILES[trade];
+  const { impliedTerms = [], defaultAction } = TRADE_PROFILES[trade];
   const isWork = isWorkScope(scope);
   const statedTerms = listStatedTerms(name, trade, unit, isWork);
   const hasVerb = statedTerms.some(isVerb);
@@ -78,34 +73,33 @@ export function extractFeatures(
   const categoryTerms = name.categoryTerms.filter((term) => !isVerb(term));
 
   const providedIds = new Set<string>();
-  for (const { id, parentIds = [] } of [...statedTerms, ...contextTerms, ...categoryTerms]) {
+  for (const { id, parentIds } of [...statedTerms, ...contextTerms, ...categoryTerms]) {
     providedIds.add(id);
-    for (const parentId of parentIds) providedIds.add(parentId);
+    parentIds?.forEach((parentId) => providedIds.add(parentId));
   }
   if (!hasVerb && scope !== 'material' && defaultAction) providedIds.add(defaultAction);
   if (!hasVerb && isWork) providedIds.add('install');
 
-  const subjectTerms = findSubjectTerms(name, statedTerms, isWork);
-  const incidentalIds = isWork
-    ? statedTerms.flatMap(({ id }) => INCIDENTAL_TERMS.get(id) ?? [])
-    : [];
-  const isRequired = (term: Term): boolean =>
-    (isVerb(term) ? term.id !== 'install' : subjectTerms.includes(term)) ||
-    term.isDistinctive ||
-    distinctiveTerms.includes(term.id);
+  const objectIds = listObjectIds(statedTerms);
+  const hasModifiers = listObjectIds(coreTerms).length > 1 && !name.hasObjectList;
+  const headId = hasModifiers ? findHeadTerm(name, isWork)?.id : undefined;
 
   return {
     scope,
     coreTerms,
-    objectIds: statedTerms.filter(({ type }) => type === 'object').map(({ id }) => id),
-    requiredIds: coreTerms
-      .filter((term) => isRequired(term) && !incidentalIds.includes(term.id))
-      .map(({ id }) => id),
+    contextQualifiers: contextTerms.filter(
+      ({ group }) => group && !SURROUNDINGS_GROUPS.includes(group),
+    ),
+    objectIds,
+    modifierIds:
+      headId && !impliedTerms.includes(headId) ? objectIds.filter((id) => id !== headId) : [],
+    requiredIds: listRequiredTerms(name, statedTerms, trade, scope).map(getId),
+    alternativeIds: name.alternativeIds,
     providedIds,
     rankedIds: [...coreTerms, ...contextTerms]
       .filter(({ type }) => type !== 'genericNoun')
-      .map(({ id }) => id),
-    negatedIds: name.negatedTerms.map(({ id }) => id),
+      .map(getId),
+    negatedIds: name.negatedTerms.map(getId),
     sizes: name.sizes,
   };
 }

@@ -28,8 +28,8 @@ export function isWorkScope(scope: PriceScope): boolean {
 }
 
 /** The scope that a name states in words, which outranks its kind. */
-function findStatedScope({ segments, scopeMarkers }: ParsedName): PriceScope | undefined {
-  const ids = segments.flat().map(({ id }) => id);
+function findStatedScope({ terms, scopeMarkers }: ParsedName): PriceScope | undefined {
+  const ids = terms.map(({ id }) => id);
   const hasLabor = scopeMarkers.includes('labor');
   const hasMaterial = scopeMarkers.includes('material');
   if (scopeMarkers.includes('installed')) return hasLabor ? 'laborOnly' : 'installed';
@@ -39,8 +39,8 @@ function findStatedScope({ segments, scopeMarkers }: ParsedName): PriceScope | u
   return hasMaterial ? 'material' : undefined;
 }
 
-function hasAction({ segments, categoryTerms }: ParsedName): boolean {
-  return [categoryTerms, ...segments].some((terms) => terms.some(({ type }) => type === 'action'));
+function hasAction({ terms, categoryTerms }: ParsedName): boolean {
+  return [...categoryTerms, ...terms].some(({ type }) => type === 'action');
 }
 
 export function inferLineScope(name: ParsedName, kind: LineKind): PriceScope {
@@ -56,8 +56,6 @@ export function inferItemScope(name: ParsedName, unit: string, kind?: LineKind |
   if (kind === 'task' || hasAction(name) || WORK_UNITS.includes(unit)) return 'work';
   const { category, sizes } = parseUnit(unit);
   if (kind === 'material' || category === 'package' || 'liquid' in sizes) return 'material';
-  const hasCoating = [name.categoryTerms, ...name.segments]
-    .flat()
-    .some(({ id }) => COATINGS.includes(id));
+  const hasCoating = [...name.categoryTerms, ...name.terms].some(({ id }) => COATINGS.includes(id));
   return hasCoating && ('area' in sizes || 'length' in sizes) ? 'work' : 'unstated';
 }

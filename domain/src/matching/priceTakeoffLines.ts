@@ -6,7 +6,17 @@ import { createAliasLookup } from './aliases';
 import { applyPriceItem } from './applyPriceItem';
 import { createPriceMatcher } from './createPriceMatcher';
 import { getPriceScope, isInstalledPrice } from './indexedItem';
-import type { MatchablePriceItem } from './types';
+import type { MatchablePriceItem, PriceMatcher } from './types';
+import { SHARED_SECTION } from '../takeoff/lines/buildLine';
+
+interface LineMatch {
+  line: TakeoffLine;
+  item?: MatchablePriceItem;
+  suggestedPriceItemIds: string[];
+}
+
+/** A form prices its preview on every keystroke, against the same immutable array. */
+const matchersByPriceBook = new WeakMap<readonly MatchablePriceItem[], PriceMatcher>();
 
 function buildUnpricedLine(line: TakeoffLine, aiGenerated: boolean): LineItemFields {
   return {
@@ -37,18 +47,23 @@ function buildUnpricedLine(line: TakeoffLine, aiGenerated: boolean): LineItemFie
  * A bare noun such as "Vinyl siding" may be a material price or an installed price. When the
  * takeoff lists the material separately, it prices that line and is only suggested for the task.
  */
-function isAmbiguousForTask(line: TakeoffLine, item: MatchablePriceItem): boolean {
-  return (
-    line.includedLineKeys.length > 0 &&
+function withdrawAmbiguousMatch(match: LineMatch, matches: LineMatch[]): LineMatch {
+  const { line, item } = match;
+  if (!item || line.kind !== 'task') return match;
+  const hasMaterialLine =
+    line.includedLineKeys.length > 0 ||
+    matches.some((other) => other.item === item && other.line.kind === 'material');
+  const isAmbiguous =
+    hasMaterialLine &&
     getPriceScope(item) === 'unstated' &&
-    createAliasLookup([item])(line).length === 0
-  );
+    createAliasLookup([item])(line).length === 0;
+  return isAmbiguous ? { line, suggestedPriceItemIds: [item.id] } : match;
 }
 
 function includesLine(task: TakeoffLine, line: TakeoffLine): boolean {
   return (
     task.scopeItemId === line.scopeItemId &&
-    task.section === line.section &&
+    (task.section === line.section || line.section === SHARED_SECTION) &&
     task.trade === line.trade &&
     task.includedLineKeys.includes(line.lineKey)
   );
@@ -60,28 +75,24 @@ export function priceTakeoffLines(
   priceItems: readonly MatchablePriceItem[],
   { aiGenerated }: { aiGenerated: boolean },
 ): LineItemFields[] {
-  const matcher = createPriceMatcher(priceItems);
+  const matcher = matchersByPriceBook.get(priceItems) ?? createPriceMatcher(priceItems);
+  matchersByPriceBook.set(priceItems, matcher);
   const itemsById = new Map(priceItems.map((item) => [item.id, item]));
 
-  const results = lines.map((line) => {
-    const { priceItemId, suggestedPriceItemIds } = matcher.matchLine(line);
-    const item = itemsById.get(priceItemId ?? '');
-    const unpricedLine = buildUnpricedLine(line, aiGenerated);
-    const priceFields =
-      item && !isAmbiguousForTask(line, item) && applyPriceItem(unpricedLine, item);
-    return priceFields
-      ? { line, fields: { ...unpricedLine, ...priceFields }, isInstalled: isInstalledPrice(item) }
-      : {
-          line,
-          fields: {
-            ...unpricedLine,
-            suggestedPriceItemIds: item ? [item.id] : suggestedPriceItemIds,
-          },
-        };
-  });
+  const matches = lines
+    .map((line): LineMatch => {
+      const { priceItemId, suggestedPriceItemIds } = matcher.matchLine(line);
+      return { line, item: itemsById.get(priceItemId ?? ''), suggestedPriceItemIds };
+    })
+    .map((match, _index, allMatches) => withdrawAmbiguousMatch(match, allMatches));
 
-  const installedTasks = results.filter(({ isInstalled }) => isInstalled);
-  return results
+  const installedTasks = matches.filter(
+    ({ line, item }) => line.includedLineKeys.length > 0 && item && isInstalledPrice(item),
+  );
+  return matches
     .filter(({ line }) => !installedTasks.some((task) => includesLine(task.line, line)))
-    .map(({ fields }) => fields);
+    .map(({ line, item, suggestedPriceItemIds }) => {
+      const unpricedLine = { ...buildUnpricedLine(line, aiGenerated), suggestedPriceItemIds };
+      return { ...unpricedLine, ...(item && applyPriceItem(unpricedLine, item)) };
+    });
 }

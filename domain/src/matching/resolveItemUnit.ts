@@ -7,14 +7,13 @@ const SLASH_RATE_UNITS = ['lf', 'sqft', 'sqyd', 'square', 'cuyd', 'gallon', 'ton
 const PACKAGE_SUFFIX_PATTERN = /\b(bundle|roll|sheet|bag|pallet|pail|bucket|tube)\)?$/i;
 
 function findUnitInName(name: string): string | undefined {
-  for (const [, separator = '', rate = ''] of name.matchAll(RATE_PATTERN)) {
-    const words = rate.split(' ');
+  for (const rate of name.match(RATE_PATTERN) ?? []) {
+    const words = rate.replace(/^(per|\/) ?/i, '').split(' ');
     const unit = [3, 2, 1]
       .map((wordCount) => parseUnit(words.slice(0, wordCount).join(' ').replace(/,$/, '')))
       .find(({ category }) => category !== 'unknown');
     // A slash also joins alternatives ("Kitchen/Bath") and initials ("W/H").
-    if (unit && (!separator.startsWith('/') || SLASH_RATE_UNITS.includes(unit.name)))
-      return unit.name;
+    if (unit && (!rate.startsWith('/') || SLASH_RATE_UNITS.includes(unit.name))) return unit.name;
   }
   return PACKAGE_SUFFIX_PATTERN.exec(name)?.[1];
 }

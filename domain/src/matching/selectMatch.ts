@@ -50,5 +50,5 @@ export function selectMatch(line: MatchableLine, candidates: Candidate[]): Candi
       ({ comparison, unit }) => !comparison.isMoreSpecific && getUnitFactor(line.unit, unit) === 1,
     ),
   );
-  return match?.comparison.hasUnconfirmedTier ? undefined : match;
+  return match?.comparison.needsConfirmation ? undefined : match;
 }

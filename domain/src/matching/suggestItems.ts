@@ -1,14 +1,23 @@
-import { escapeRegExp } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { compareSizes } from './compareSizes';
 import type { Features } from './features';
 import { convertLine } from './lineConversion';
+import { findTerm } from './parsing/lexicon';
+import { splitWords } from './parsing/splitWords';
 import { COMPATIBLE_SCOPES } from './priceScope';
-import type { SearchHit } from './tradeIndex';
+import type { SearchHits } from './tradeIndex';
 import type { MatchableLine, MatchablePriceItem } from './types';
 
-/** Multiplies the relevance once for each of unit, scope and size that conflicts. */
-const CONFLICT_PENALTY = 0.5;
+/** Multiplies the relevance once for each of unit, subject, scope and size that conflicts. */
+const CONFLICT_PENALTY = 0.6;
+
+const MIN_SHARED_WORD_LENGTH = 4;
+
+function isActionOrPreposition(word: string): boolean {
+  const type = findTerm(word)?.type;
+  return type === 'action' || type === 'preposition';
+}
 
 /** Sorts by descending score. The id breaks ties, so that the order of the book never matters. */
 export function sortByScore(
@@ -24,37 +33,40 @@ export function sortByScore(
 export function rankSearchHits(
   line: MatchableLine,
   lineFeatures: Features,
-  hits: SearchHit[],
+  hits: SearchHits,
 ): MatchablePriceItem[] {
+  const isConvertible = memoize((unit: string) => convertLine(line, unit) !== null);
   return sortByScore(
-    hits.map(({ item, unit, features, relevance }) => {
+    [...hits].map(([{ item, unit, features }, relevance]) => {
       const conflictCount =
-        Number(!convertLine(line, unit)) +
+        Number(!isConvertible(unit)) +
+        Number(!features.requiredIds.every((id) => lineFeatures.providedIds.has(id))) +
         Number(!COMPATIBLE_SCOPES[lineFeatures.scope].includes(features.scope)) +
         Number(!compareSizes(lineFeatures.sizes, features.sizes));
-      // Rounded, because the index's running average of name lengths depends on insertion order.
-      return { item, score: Math.fround(relevance) * CONFLICT_PENALTY ** conflictCount };
+      return { item, score: relevance * CONFLICT_PENALTY ** conflictCount };
     }),
   );
 }
 
-/** Items of other trades that name the line's objects. Scans the names, to leave those trades unindexed. */
-export function findInOtherTrades(
+/**
+ * Items of any trade whose name contains a word of the line. Scans the
+ * raw names, which leaves the other trades unindexed.
+ */
+export function findBySharedWords(
   line: MatchableLine,
-  lineFeatures: Features,
   priceItems: readonly MatchablePriceItem[],
 ): MatchablePriceItem[] {
-  const subjectIds =
-    lineFeatures.objectIds.length > 0 ? lineFeatures.objectIds : lineFeatures.requiredIds;
-  if (subjectIds.length === 0) return [];
-  const subjectPattern = new RegExp(subjectIds.map(escapeRegExp).join('|'), 'i');
-  const words = line.description.toLowerCase().split(/\W+/);
+  const words = splitWords(line.description.toLowerCase()).filter(
+    (word) => word.length >= MIN_SHARED_WORD_LENGTH && !isActionOrPreposition(word),
+  );
+  if (words.length === 0) return [];
+  const wordPattern = new RegExp(words.join('|'), 'gi');
   return sortByScore(
     priceItems
-      .filter(({ trade, name }) => trade !== line.trade && subjectPattern.test(name))
-      .map((item) => {
-        const name = item.name.toLowerCase();
-        return { item, score: words.filter((word) => name.includes(word)).length };
-      }),
+      .filter(({ name }) => name.search(wordPattern) >= 0)
+      .map((item) => ({
+        item,
+        score: (item.name.match(wordPattern)?.length ?? 0) + Number(item.trade === line.trade),
+      })),
   );
 }

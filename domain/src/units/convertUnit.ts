@@ -31,7 +31,9 @@ export function convertUnit(
   const directFactor = getUnitFactor(unit, targetUnit);
   if (!coverage) return directFactor === null ? null : { factor: directFactor, coverage: null };
 
-  const coverageFactor = getUnitFactor(coverage.unit, targetUnit);
+  // Nails priced "each" are priced by the box, not by each of the 7,200 nails in it.
+  const isPackageCount = parseUnit(unit).category === 'package' && coverage.unit === 'each';
+  const coverageFactor = isPackageCount ? null : getUnitFactor(coverage.unit, targetUnit);
   // A "400 sqft roll" is a roll, but its stated size outranks the roll that the takeoff assumed.
   const hasStatedSize = /^\d/.test(parseUnit(targetUnit).name);
   if (coverageFactor !== null && (directFactor === null || hasStatedSize)) {

@@ -11,7 +11,8 @@ interface UnitDefinition {
 /** Base units: foot, square foot, cubic foot, gallon, pound and hour. */
 export const MEASURED_UNITS: Record<string, UnitDefinition> = {
   in: {
-    spellings: 'inch, ", dia in, in dia, diameter inch, inch diameter, inch of diameter, inch dbh',
+    spellings:
+      'inch, ", dia in, dia inch, in dia, inch dia, diameter inch, inch diameter, inch of diameter, inch dbh',
     sizes: { length: 1 / 12 },
   },
   lf: {
@@ -38,7 +39,7 @@ export const MEASURED_UNITS: Record<string, UnitDefinition> = {
   hour: { spellings: 'hr, h, hourly, mh, man hour, man hr, labor hour', sizes: { time: 1 } },
   each: {
     spellings: 'ea, unit, item, count, ct, qty, no, un, quantity',
-    sizes: { count: 1, each: 1 },
+    sizes: { count: 1 },
   },
   piece: { spellings: 'pc, pce, stick, stk, length', sizes: { count: 1 } },
   job: {

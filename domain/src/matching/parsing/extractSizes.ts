@@ -74,6 +74,7 @@ export function extractSizes(text: string): { sizes: Size[]; remainingText: stri
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS[word]));
   if (!/\d/.test(numericText)) return { sizes, remainingText: text };
   const remainingText = numericText
+    .replace(/\bno\.? ?(?=\d)/, '#')
     .replace(/\b3[- ]?tab/, 'three tab')
     .replace(/\b1\/4 (round|rnd)/, 'quarter round')
     .replace(/(\d),(?=\d{3})/g, '$1')

@@ -1,4 +1,4 @@
-import { memoize, once } from 'es-toolkit';
+import { memoize, once, uniq } from 'es-toolkit';
 
 import { buildPhraseTable, parsePhrases, type Phrase } from './phraseTable';
 import { splitWords } from './splitWords';
@@ -64,11 +64,19 @@ const listTermPhrases = once(() => [
   ),
 ]);
 
-const listSharedRewrites = once(() =>
-  [ABBREVIATIONS, PRODUCT_NAMES, COMPOUNDS].flatMap(parseRewrites),
-);
+const listSharedRewrites = once((): Phrase<string>[] => [
+  // Rewriting a phrase to itself protects its words: "base shoe" must not become "baseboard shoe".
+  ...listTermPhrases()
+    .filter(({ words }) => words.length > 1)
+    .map(({ words }) => ({ words, values: words })),
+  ...[ABBREVIATIONS, PRODUCT_NAMES, COMPOUNDS].flatMap(parseRewrites),
+]);
 
 export const getTermTable = once(() => buildPhraseTable(listTermPhrases()));
+
+export function findTerm(word: string): Term | undefined {
+  return getTermTable().children.get(word)?.values?.[0];
+}
 
 export const getRewriteTable = memoize((trade: Trade) =>
   buildPhraseTable([
@@ -77,12 +85,15 @@ export const getRewriteTable = memoize((trade: Trade) =>
   ]),
 );
 
-/** Every word of the vocabulary. */
-export const getKnownWords = once(() => {
-  const tradeRewrites = Object.values(TRADE_PROFILES).flatMap(({ rewrites = '' }) =>
-    parseRewrites(rewrites),
-  );
-  return new Set(
-    [...listTermPhrases(), ...listSharedRewrites(), ...tradeRewrites].flatMap(({ words }) => words),
-  );
-});
+const listAllPhrases = once(() => [
+  ...listTermPhrases(),
+  ...listSharedRewrites(),
+  ...Object.values(TRADE_PROFILES).flatMap(({ rewrites = '' }) => parseRewrites(rewrites)),
+]);
+
+export const getKnownWords = once(() => new Set(listAllPhrases().flatMap(({ words }) => words)));
+
+/** The known words without the generated spellings that join two words. */
+export const listSimpleWords = once(() =>
+  uniq(listAllPhrases().flatMap(({ words, isJoined }) => (isJoined ? [] : words))),
+);

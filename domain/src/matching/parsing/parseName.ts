@@ -2,13 +2,15 @@ import { memoize } from 'es-toolkit';
 
 import { correctWord, listStems } from './correctWord';
 import { extractSizes, type Size } from './extractSizes';
-import { getRewriteTable, getTermTable, type Term } from './lexicon';
+import { findTerm, getRewriteTable, getTermTable, type Term } from './lexicon';
 import { replacePhrases } from './phraseTable';
 import { splitWords } from './splitWords';
 import type { Trade } from '../../core';
 
 export interface ParsedName {
-  /** The terms that say what the name is, in its punctuation-separated segments. */
+  /** The terms that say what the name is. */
+  terms: Term[];
+  /** `terms`, grouped by punctuation. */
   segments: Term[][];
   /** The terms of a "Category:" prefix. */
   categoryTerms: Term[];
@@ -16,6 +18,10 @@ export interface ParsedName {
   contextTerms: Term[];
   /** The terms after "without". */
   negatedTerms: Term[];
+  /** Terms joined by "or", of which any one is enough: "Tub or shower". */
+  alternativeIds: string[];
+  /** True when "and" joins two objects: "Soffit and fascia". */
+  hasObjectList: boolean;
   scopeMarkers: string[];
   sizes: Size[];
 }
@@ -40,21 +46,33 @@ function normalizeText(text: string): string {
 function parseUnlistedWord(word: string): Term {
   if (!/[\p{L}\d]/u.test(word)) return { id: word.trim(), type: 'separator' };
   const stems = listStems(word);
-  const [term] = stems.flatMap((stem) => getTermTable().children.get(stem)?.values ?? []);
+  const term = stems.map(findTerm).find(Boolean);
   return term ?? { id: (stems.at(-1) ?? word).replace(/e$/, ''), type: 'unknown' };
 }
 
-function hasObject(terms: Term[]): boolean {
-  return terms.some(({ type }) => type === 'object');
+function hasSubject(terms: Term[]): boolean {
+  return terms.some(
+    ({ type, group }) => type === 'object' || type === 'unknown' || group === 'material',
+  );
+}
+
+function findJoinedTerms(terms: Term[], conjunction: 'and' | 'or'): Term[] {
+  const index = terms.map(({ id }) => id).lastIndexOf(conjunction);
+  if (index < 1) return [];
+  const [before, after] = [terms[index - 1], terms[index + 1]];
+  return before && before.type === after?.type ? [before, after] : [];
 }
 
 function groupTerms(terms: Term[], sizes: Size[]): ParsedName {
   let segment: Term[] = [];
   const name: ParsedName = {
+    terms: [],
     segments: [segment],
     categoryTerms: [],
     contextTerms: [],
     negatedTerms: [],
+    alternativeIds: findJoinedTerms(terms, 'or').map(({ id }) => id),
+    hasObjectList: findJoinedTerms(terms, 'and')[0]?.type === 'object',
     scopeMarkers: [],
     sizes,
   };
@@ -72,9 +90,10 @@ function groupTerms(terms: Term[], sizes: Size[]): ParsedName {
     else if (term.type === 'negation') destination = name.negatedTerms;
     else if (term.type === 'preposition') {
       // In "Repair hole in drywall", the object comes after the preposition.
-      if (name.segments.some(hasObject)) destination = name.contextTerms;
+      if (hasSubject(name.terms)) destination = name.contextTerms;
     } else if (term.type !== 'separator') {
       destination.push(term);
+      if (destination === segment) name.terms.push(term);
       if (destination === name.negatedTerms) destination = segment;
     } else if (term.id !== ',' || destination !== name.contextTerms) {
       segment = [];

@@ -1,5 +1,8 @@
 import { splitWords } from './splitWords';
 
+/** Shorter joins are other words: "t o" is not "to". */
+const MIN_JOINED_LENGTH = 6;
+
 /** A trie keyed by word. */
 export interface PhraseTable<Value> {
   values?: Value[];
@@ -19,6 +22,7 @@ function insertPhrase<Value>(table: PhraseTable<Value>, words: string[], values:
 export interface Phrase<Value> {
   words: string[];
   values: Value[];
+  isJoined?: boolean;
 }
 
 /** Reads comma-separated spellings. Two words may also be written as one: "housewrap". */
@@ -26,8 +30,11 @@ export function parsePhrases<Value>(spellings: string, values: Value[]): Phrase<
   return spellings.split(',').flatMap((spelling) => {
     const words = splitWords(spelling);
     const compound = words.join('');
-    const variants = words.length === 2 && compound.length > 5 ? [words, [compound]] : [words];
-    return variants.map((variant) => ({ words: variant, values }));
+    const isJoinable = words.length === 2 && compound.length >= MIN_JOINED_LENGTH;
+    return [
+      { words, values },
+      ...(isJoinable ? [{ words: [compound], values, isJoined: true }] : []),
+    ];
   });
 }
 
@@ -45,16 +52,20 @@ export function replacePhrases<Value>(
   getFallback: (word: string) => Value,
 ): Value[] {
   const result: Value[] = [];
-  let nextIndex = 0;
-  words.forEach((word, index) => {
-    if (index < nextIndex) return;
+  let index = 0;
+  while (index < words.length) {
+    const word = words[index] ?? '';
     let values: Value[] | undefined;
     let node = table.children.get(word);
-    for (let endIndex = index + 1; node; endIndex += 1) {
-      if (node.values) [values, nextIndex] = [node.values, endIndex];
+    index += 1;
+    for (let endIndex = index; node; endIndex += 1) {
+      if (node.values) {
+        values = node.values;
+        index = endIndex;
+      }
       node = node.children.get(words[endIndex] ?? '');
     }
-    result.push(...(values ?? [getFallback(word)]));
-  });
+    for (const value of values ?? [getFallback(word)]) result.push(value);
+  }
   return result;
 }

@@ -14,6 +14,7 @@ export function splitWords(text: string): string[] {
       negation ? ' without ' : ' with ',
     )
     .replace(/[&+]/g, ' and ')
+    .replace(/ \/ /g, ' or ')
     .replace(/'/g, '');
   return (spelledOut.match(TOKEN_PATTERN) ?? []).map(singularize);
 }

@@ -16,7 +16,7 @@ export const SIZE_UNITS: [dimension: string, scale: number, spellings: string][]
   ['weight', 2000, 'ton'],
   ['years', 1, 'yr, year'],
   ['hours', 1, 'hr, hour'],
-  ['coats', 1, 'coat, ct'],
+  ['coats', 1, 'coat'],
   ['layers', 1, 'layer, lyr, ply'],
   ['stories', 1, 'story, storey, stories, sty'],
   ['bedrooms', 1, 'bedroom, bed, br, bdrm'],
@@ -26,7 +26,7 @@ export const SIZE_UNITS: [dimension: string, scale: number, spellings: string][]
   ['workers', 1, 'man, person'],
   ['zones', 1, 'zone'],
   ['ways', 1, 'way'],
-  ['pack', 1, 'pk, pack, pc, count, bdl, bundle'],
+  ['pack', 1, 'pk, pack, pc, ct, count, bdl, bundle'],
   ['current', 1, 'a, amp'],
   ['voltage', 1, 'v, volt'],
   ['power', 1, 'hp'],
@@ -35,8 +35,9 @@ export const SIZE_UNITS: [dimension: string, scale: number, spellings: string][]
 ];
 
 /** Ratings that precede their number, as in "R-19" and "#30", with the dimension of each. */
-export const DIMENSION_PREFIXES: Record<string, string> = {
-  '#': 'weight',
+export const DIMENSION_PREFIXES: Record<string, string | null> = {
+  // Pounds of felt, gallons of a nursery pot or a gauge of screw.
+  '#': null,
   r: 'rValue',
   merv: 'merv',
   level: 'level',

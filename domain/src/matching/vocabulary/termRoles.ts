@@ -21,34 +21,8 @@ export const COATINGS = [
   'wax',
 ];
 
-/** What the price of a task is taken to include: "Tear off and haul away". */
-export const INCIDENTAL_TERMS = new Map(
-  Object.entries({
-    haul: ['debris'],
-    remove: ['haul', 'cleanup', 'scrape', 'chipping'],
-    replace: ['remove', 'haul', 'test'],
-    reset: ['remove'],
-    install: ['delivery', 'test', 'fabricate', 'compaction'],
-    excavate: ['haul'],
-    prune: ['haul', 'cleanup'],
-    cleanup: ['haul', 'debris'],
-    clean: ['haul', 'prep'],
-    paint: ['prep', 'mask'],
-    stain: ['seal'],
-    prep: ['mask'],
-    scrape: ['sand', 'prep'],
-    regrade: ['prep', 'level'],
-    mow: ['edging', 'prune'],
-    test: ['certify'],
-    'touch up': ['paint'],
-    dumpster: ['haul', 'delivery'],
-    permit: ['inspect'],
-    carpet: ['pad', 'tack strip'],
-    door: ['frame', 'jamb'],
-    tile: ['grout', 'thinset'],
-    gutter: ['downspout', 'hanger'],
-  }),
-);
-
 /** By the gallon, a painter's "Ceiling flat white" is paint. */
 export const PAINTED_SURFACES = ['wall', 'ceiling', 'trim', 'door', 'cabinet'];
+
+/** Qualifier groups that, after a preposition, describe the surroundings: "over the concrete slab". */
+export const SURROUNDINGS_GROUPS = ['material', 'room', 'side', 'color', 'sizeClass', 'season'];

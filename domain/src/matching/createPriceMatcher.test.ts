@@ -1,0 +1,167 @@
+import { TRADES } from '../core';
+import { listAssemblyLines } from '../takeoff';
+import { addAlias, removeAlias } from './aliases';
+import { createPriceMatcher } from './createPriceMatcher';
+
+function matchLine(line, items) {
+  const { trade = 'roofing', kind = 'material', unit = 'each' } = line;
+  const priceItems = items.map((item) => {
+    const fields = typeof item === 'string' ? { name: item } : item;
+    return { id: fields.name, trade, unit, ...fields };
+  });
+  return createPriceMatcher(priceItems).matchLine({ ...line, trade, kind, unit });
+}
+
+test.each([
+  ['case and plurals', 'roofing', 'material', 'Pipe boots', 'PIPE BOOT'],
+  ['word order', 'windows_doors', 'task', 'Install storm door', 'Storm door installation'],
+  ['abbreviations', 'exteriors', 'material', 'Aluminum downspout', 'DNSPT ALUM'],
+  ['unlisted shorthand', 'exteriors', 'material', 'Steel bracket', 'BRCKT STL'],
+  ['synonyms', 'roofing', 'material', 'Ice barrier', 'I&W shield'],
+  ['product names', 'exteriors', 'material', 'House wrap', 'Tyvek® HomeWrap'],
+  ['typos', 'exteriors', 'material', 'Gutter guard', 'Guter gaurd'],
+  ['a category prefix', 'painting', 'task', 'Paint baseboards', 'Paint Labor:Baseboards'],
+  ['location words', 'flooring', 'task', 'Install carpet in the upstairs closet', 'Lay carpet'],
+  ['equal sizes', 'windows_doors', 'material', '72 in patio door', "Patio door 6'"],
+  ['fractions', 'remodeling', 'material', '5¼” baseboard', 'Baseboard 5.25 in'],
+  ['a size within a tier', 'handyman', 'task', 'Mount 65 in TV', 'TV mounting (56"-75")'],
+  ['alternatives', 'handyman', 'task', 'Caulk shower', 'Re-caulk tub or shower'],
+  ['incidental work', 'roofing', 'task', 'Tear off shingles', 'Tear-off & haul away'],
+  ['a name made of stop words', 'roofing', 'material', 'Misc. materials', 'MISC. MATERIALS'],
+  ['words outside the vocabulary', 'roofing', 'material', 'Bardeaux d’été', 'bardeaux d’ete'],
+])('tolerates %s', (_title, trade, kind, description, name) => {
+  expect(matchLine({ description, trade, kind }, [name]).priceItemId).toBe(name);
+});
+
+test.each([
+  ['size', 'roofing', 'material', '5/8 in plywood 4x8', 'Plywood 1/2 4x8'],
+  ['repeated size', 'flooring', 'material', '24x24 tile', 'Tile 12x24'],
+  ['tier', 'tree_services', 'task', 'Grind 28 in stump to 6 in deep', 'Grind stump up to 18in'],
+  ['unstated tier', 'roofing', 'task', 'Tear off shingles', 'Tear-off, two layers'],
+  ['material', 'exteriors', 'material', 'Vinyl soffit', 'Aluminum soffit'],
+  ['premium material', 'roofing', 'material', 'Copper drip edge', 'Drip edge'],
+  ['action', 'exteriors', 'task', 'Remove siding', 'Install siding'],
+  ['repair against replacement', 'handyman', 'task', 'Repair faucet', 'Replace faucet'],
+  ['labor against material', 'roofing', 'material', 'Ridge vent', 'Ridge vent labor'],
+  ['excluded labor', 'roofing', 'task', 'Install vent', 'Vent (labor not included)'],
+  ['material against labor', 'roofing', 'task', 'Install ridge vent', 'Ridge vent, material only'],
+  ['a product against a task', 'flooring', 'task', 'Install carpet', 'Nylon plush carpet'],
+  ['an accessory', 'exteriors', 'material', 'Gutter', 'Gutter guard'],
+  ['an unknown accessory', 'exteriors', 'material', 'Gutter wedge', 'Gutter'],
+  ['negation', 'handyman', 'task', 'Install mailbox with post', 'Mailbox install w/o post'],
+  ['object and location', 'painting', 'task', 'Paint walls around windows', 'Paint windows'],
+])('refuses a conflict of %s, and suggests the item', (_title, trade, kind, description, name) => {
+  expect(matchLine({ description, trade, kind }, [name])).toEqual({
+    priceItemId: null,
+    suggestedPriceItemIds: [name],
+  });
+});
+
+test.each([
+  ['Shingles', 'Shingle bundle'],
+  ['Architectural shingles', 'Shingle bundle'],
+  ['Starter strip', null],
+  ['Ridge cap shingles', null],
+])('"Shingle bundle" for the line "%s" gives %s', (description, expectedId) => {
+  expect(matchLine({ description, unit: 'bundle' }, ['Shingle bundle']).priceItemId).toBe(
+    expectedId,
+  );
+});
+
+test.each([
+  ['priced at 0', { unitCostCents: 0 }],
+  ['in an inconvertible unit', { unit: 'lb' }],
+  ['of another trade', { trade: 'exteriors' }],
+])('only suggests an item %s', (_title, fields) => {
+  expect(matchLine({ description: 'Flashing' }, [{ name: 'Flashing', ...fields }])).toEqual({
+    priceItemId: null,
+    suggestedPriceItemIds: ['Flashing'],
+  });
+});
+
+test('a tie gives three suggestions', () => {
+  const names = ['Pipe boot 2"', 'Pipe boot 3"', 'Pipe boot 4"', 'Pipe boot 6"'];
+  expect(matchLine({ description: 'Pipe boots' }, names)).toEqual({
+    priceItemId: null,
+    suggestedPriceItemIds: names.slice(0, 3),
+  });
+});
+
+test('one name at two prices is a tie', () => {
+  const items = [100, 200].map((cents) => ({
+    id: `${cents}`,
+    name: 'Flashing',
+    unitCostCents: cents,
+  }));
+  expect(matchLine({ description: 'Flashing' }, items).priceItemId).toBeNull();
+});
+
+test('an unqualified line takes the unqualified item', () => {
+  expect(
+    matchLine({ description: 'Drip edge' }, ['White drip edge', 'Drip edge']).priceItemId,
+  ).toBe('Drip edge');
+});
+
+test('a roll of another size does not price the counted rolls', () => {
+  const line = { description: 'Underlayment', unit: 'roll', coverage: { qty: 1000, unit: 'sqft' } };
+  expect(matchLine(line, ['Underlayment 4 SQ']).priceItemId).toBeNull();
+  expect(matchLine(line, ['Underlayment 10 SQ']).priceItemId).not.toBeNull();
+});
+
+test('a painting rate per square foot does not price gallons of paint', () => {
+  const line = {
+    description: 'Wall paint',
+    trade: 'painting',
+    unit: 'gallon',
+    coverage: { qty: 350, unit: 'sqft' },
+  };
+  expect(matchLine(line, [{ name: 'Paint walls', unit: 'sqft' }]).priceItemId).toBeNull();
+});
+
+test('every assembly line matches its own item in a book set up from those lines', () => {
+  const lines = listAssemblyLines(TRADES);
+  const items = lines.map((line) => ({
+    ...line,
+    id: JSON.stringify(line),
+    name: line.description,
+  }));
+  const matcher = createPriceMatcher(items);
+  expect(lines.map((line) => matcher.matchLine(line).priceItemId)).toEqual(
+    items.map(({ id }) => id),
+  );
+});
+
+describe('an alias', () => {
+  const line = { description: 'Starter strip', trade: 'roofing' };
+  const buildAliasedItem = (trade) => ({
+    name: 'SS-120',
+    trade,
+    aliases: addAlias({ trade }, line),
+  });
+
+  test('wins over an equal name', () => {
+    expect(matchLine(line, ['Starter strip', buildAliasedItem('roofing')]).priceItemId).toBe(
+      'SS-120',
+    );
+  });
+
+  test('matches an item chosen from another trade', () => {
+    expect(matchLine(line, [buildAliasedItem('handyman')]).priceItemId).toBe('SS-120');
+  });
+
+  test('does not apply to the same words in another trade', () => {
+    expect(
+      matchLine({ ...line, trade: 'exteriors' }, [buildAliasedItem('roofing')]).priceItemId,
+    ).toBeNull();
+  });
+
+  test('is stored once', () => {
+    expect(addAlias({ trade: 'roofing', aliases: ['STARTER  strip'] }, line)).toEqual([
+      'Starter strip',
+    ]);
+  });
+
+  test('can be removed', () => {
+    expect(removeAlias(buildAliasedItem('handyman'), line)).toEqual([]);
+  });
+});

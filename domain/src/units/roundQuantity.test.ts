@@ -1,0 +1,13 @@
+import { roundQuantity } from './roundQuantity';
+
+test.each([
+  ['task', 26.666, 'square', 26.67],
+  ['task', 1.005, 'hour', 1.01],
+  ['task', 0.001, 'acre', 0.01],
+  ['material', 26.4, 'square', 27],
+  ['material', 50 * 1.1, 'bundle', 55],
+  ['material', 3.1, 'cuyd', 3.5],
+  ['material', 0, 'bag', 0],
+])('a %s of %d %s is %d', (kind, qty, unit, expectedQty) => {
+  expect(roundQuantity({ qty, unit }, kind)).toBe(expectedQty);
+});
