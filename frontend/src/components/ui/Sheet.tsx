@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -44,6 +44,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const confirm = useConfirm();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
@@ -57,7 +58,12 @@ export function Sheet({
         <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
           <Pressable aria-hidden onPress={requestClose} style={StyleSheet.absoluteFill} />
         </Animated.View>
-        <SheetFooterContext value={footer}>
+        <SheetFooterContext
+          value={{
+            children: footer,
+            onLayout: (event) => setFooterHeight(event.nativeEvent.layout.height),
+          }}
+        >
           <BottomSheet
             footerComponent={footer ? SheetFooter : undefined}
             accessible={false}
@@ -69,14 +75,13 @@ export function Sheet({
             handleIndicatorStyle={styles.handle}
           >
             <BottomSheetScrollView
-              enableFooterMarginAdjustment={Boolean(footer)}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
             >
               <View
                 style={[
                   styles.content,
-                  { paddingBottom: (footer ? 0 : insets.bottom) + spacing.md },
+                  { paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.md },
                 ]}
               >
                 <View style={styles.header}>

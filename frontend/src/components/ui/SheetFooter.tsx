@@ -1,20 +1,20 @@
 import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@/theme';
 
 /** The sheet takes a footer component; passing its content by context keeps it from remounting. */
-export const SheetFooterContext = createContext<ReactNode>(null);
+export const SheetFooterContext = createContext<Pick<ViewProps, 'children' | 'onLayout'>>({});
 
 export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
   const styles = useStyles();
-  const content = useContext(SheetFooterContext);
+  const viewProps = useContext(SheetFooterContext);
   const { bottom } = useSafeAreaInsets();
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: bottom + spacing.compact }]}>{content}</View>
+      <View {...viewProps} style={[styles.footer, { paddingBottom: bottom + spacing.compact }]} />
     </BottomSheetFooter>
   );
 }
