@@ -2,7 +2,7 @@ import { buildProject } from '@gablebid/dev/testing/builders';
 import { buildEstimateWithLines, buildNumberedLines } from '@gablebid/dev/testing/estimateBuilders';
 import { sumBy } from 'es-toolkit';
 
-import { buildCustomerEstimate } from './buildCustomerEstimate';
+import { buildCustomerEstimate, formatTaxLabel } from './buildCustomerEstimate';
 
 function buildForLines(lines, estimateFields = {}) {
   return buildCustomerEstimate(buildEstimateWithLines(buildProject(), lines, estimateFields));
@@ -47,4 +47,11 @@ test('its sections, discount and tax add up to the total', () => {
   expect(sumBy(sections, ({ subtotalCents }) => subtotalCents) - discountCents + taxCents).toBe(
     totalCents,
   );
+});
+
+test.each([
+  [true, 'Tax (8.25%)'],
+  [false, 'Tax (8.25%, taxable items)'],
+])('labels the tax when a line has taxable %p', (taxable, expected) => {
+  expect(formatTaxLabel(buildForLines([{}, { taxable }], { taxPct: 8.25 }))).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import { partition, pick, sumBy } from 'es-toolkit';
 
 import { calculateEstimateTotals, calculateLineTotal, calculateSellingRate } from '../money';
+import { formatPercent } from '../numbers';
 import type { EstimateContent } from './estimate';
 import type { LineItem } from './lineItem';
 import { groupIntoSections, sortLineItems, type LineSection } from './sections';
@@ -31,6 +32,7 @@ export interface CustomerEstimate {
   discountCents: number;
   taxPct: number;
   taxCents: number;
+  hasUntaxedLines: boolean;
   totalCents: number;
   depositPct: number;
   depositCents: number;
@@ -64,6 +66,21 @@ export function buildCustomerEstimate({ estimate, lineItems }: EstimateContent):
     sections: sections.map(buildCustomerSection),
     addOns: addOns.map(buildCustomerSection),
     ...pick(estimate, ['taxPct', 'depositPct']),
-    ...pick(totals, ['subtotalCents', 'discountCents', 'taxCents', 'totalCents', 'depositCents']),
+    ...pick(totals, [
+      'subtotalCents',
+      'discountCents',
+      'taxCents',
+      'hasUntaxedLines',
+      'totalCents',
+      'depositCents',
+    ]),
   };
+}
+
+/** Says when the rate covers only some lines, so that the tax does not look miscalculated. */
+export function formatTaxLabel({
+  taxPct,
+  hasUntaxedLines,
+}: Pick<CustomerEstimate, 'taxPct' | 'hasUntaxedLines'>): string {
+  return `Tax (${formatPercent(taxPct)}${hasUntaxedLines && taxPct > 0 ? ', taxable items' : ''})`;
 }

@@ -21,6 +21,8 @@ export interface EstimateTotals {
   /** The discount that was applied: never more than the subtotal. */
   discountCents: number;
   taxCents: number;
+  /** True when the tax applies to less than the whole subtotal. */
+  hasUntaxedLines: boolean;
   totalCents: number;
   depositCents: number;
   /** The sum of the optional lines, which no other figure includes. */
@@ -75,6 +77,7 @@ export function sumLineAmounts(
     subtotalCents,
     discountCents,
     taxCents,
+    hasUntaxedLines: taxableCents < subtotalCents,
     totalCents,
     depositCents: divideAndRound(new Big(totalCents).times(depositPct), 100),
     optionalCents,

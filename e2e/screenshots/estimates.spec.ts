@@ -1,0 +1,121 @@
+import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+
+import { expect, test } from '../fixtures';
+
+function openEstimateTab(app, company, projectName) {
+  return app.signIn(
+    company.member.email,
+    `/projects/${company.projects[projectName].id}?tab=estimate`,
+  );
+}
+
+test('estimate editor', async ({ app, company, page }) => {
+  await openEstimateTab(app, company, 'roof');
+  await expect(app.getText('1 item needs a price')).toBeVisible();
+  await app.saveScreenshot('estimate');
+
+  await app.pressControl(/^Architectural shingles/);
+  await app.saveScreenshot('estimate-line');
+  await app.pressControl('Edit details');
+  await page.mouse.wheel(0, 2000);
+  await app.saveScreenshot('estimate-line-details');
+  await app.pressControl('Close');
+
+  await app.pressControl('Review');
+  await app.saveScreenshot('estimate-review');
+  await app.pressControl('Close');
+
+  await app.pressControl(/show breakdown/);
+  await app.saveScreenshot('estimate-breakdown');
+  await app.pressControl('Tax, discount and deposit');
+  await app.saveScreenshot('estimate-adjustments');
+  await app.pressControl('Close');
+
+  await app.pressControl('Version 2 · Draft');
+  await app.saveScreenshot('estimate-versions');
+  await app.pressControl('Compare');
+  await app.saveScreenshot('estimate-compare');
+});
+
+test('estimate with rooms', async ({ app, company }) => {
+  await openEstimateTab(app, company, 'painting');
+  await app.pressControl('Add items');
+  await app.saveScreenshot('estimate-add');
+  await app.pressControl('Close');
+
+  await app.pressControl(/show breakdown/);
+  await app.pressControl('Markup for all items');
+  await app.saveScreenshot('estimate-markup');
+  await app.pressControl('Close');
+
+  await app.pressControl(/^Living room section/);
+  await app.saveScreenshot('estimate-section');
+  await app.pressControl('Reorder items');
+  await app.saveScreenshot('estimate-reorder');
+});
+
+test('final estimate', async ({ app, company, page }) => {
+  await openEstimateTab(app, company, 'exterior');
+  await expect(app.getControl('Revise')).toBeVisible();
+  await app.saveScreenshot('estimate-final');
+
+  await app.pressControl(/^Paint exterior walls/);
+  await app.saveScreenshot('estimate-final-line');
+  await app.pressControl('Close');
+
+  await app.pressControl('Customer view');
+  await app.saveScreenshot('estimate-customer');
+  await page.mouse.wheel(0, 2000);
+  await app.saveScreenshot('estimate-customer-totals');
+});
+
+test('first estimate', async ({ app, company }) => {
+  await openEstimateTab(app, company, 'flooring');
+  await expect(app.getControl('Generate from captures')).toBeEnabled();
+  await app.saveScreenshot('estimate-empty');
+
+  await app.pressControl(/Add by hand/);
+  await app.saveScreenshot('estimate-new-line');
+  await app.fillField('Quantity', 'a few');
+  await app.pressControl('Save');
+  await app.saveScreenshot('estimate-line-errors');
+});
+
+test('estimate with long names, large amounts and a refused edit', async ({
+  app,
+  company,
+  context,
+}) => {
+  const description =
+    'Standing seam copper roofing with hand-formed valleys, snow guards and soldered dormer flashing';
+  const section = 'Main building, north and east wings including the carriage house';
+  const { estimate } = await saveEstimateWithLines(
+    { db: company.db, project: company.projects.gutters },
+    [
+      {
+        description,
+        section,
+        qty: 128500.25,
+        unit: 'sqft',
+        unitPriceCents: 18950,
+        markupPct: 32.5,
+        aiGenerated: true,
+        isEstimated: true,
+      },
+      { description: 'Site visit', section, qty: 1, unit: 'job', unitPriceCents: 0 },
+    ],
+  );
+  await openEstimateTab(app, company, 'gutters');
+  await expect(app.getText(description)).toBeVisible();
+  await app.saveScreenshot('estimate-long');
+
+  await context.setOffline(true);
+  await app.pressControl(/^Standing seam/);
+  await app.saveScreenshot('estimate-long-line');
+  await app.fillField('Markup', '35');
+  await app.pressControl('Save');
+  await company.db.doc(`estimates/${estimate.id}`).update({ status: 'final' });
+  await context.setOffline(false);
+  await expect(app.getControl('Keep as a new draft')).toBeVisible();
+  await app.saveScreenshot('estimate-refused-edit');
+});

@@ -1,0 +1,102 @@
+import {
+  buildCustomerEstimate,
+  ERROR_MESSAGES,
+  formatNumber,
+  formatSectionTitle,
+  type CustomerEstimate,
+  type Estimate,
+} from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, EmptyView, SurfaceCard } from '@/components/ui';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { useProject } from '@/hooks/useProject';
+import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { selectTotals } from './estimateSelectors';
+import { GroupedList } from './GroupedList';
+import { LineSummary } from './LineSummary';
+import { SectionHeading } from './SectionHeading';
+import { SellingTotals } from './totals/SellingTotals';
+import { useLineItems } from './useLineItems';
+
+/** Receives only the customer's figures, so it cannot show a cost. */
+function CustomerEstimateList({
+  customerEstimate,
+}: {
+  customerEstimate: CustomerEstimate;
+}): ReactNode {
+  const { name: businessName } = useOrganization();
+  const { customerName } = useProject();
+  const formatCents = useMoneyFormat();
+  const { sections, addOns, totalCents } = customerEstimate;
+  const hasUnpricedLines = sections.some(({ lines }) => lines.some(({ isPriced }) => !isPriced));
+  const groups = [...sections, ...addOns].map((section, index) => ({
+    key: String(index),
+    heading: {
+      title: formatSectionTitle({ name: section.name, isOptional: addOns.includes(section) }),
+      amount: formatCents(section.subtotalCents),
+    },
+    items: section.lines,
+  }));
+
+  return (
+    <GroupedList
+      groups={groups}
+      getItemKey={({ id }) => id}
+      renderHeading={(heading) => <SectionHeading {...heading} />}
+      renderItem={(line) => (
+        <LineSummary
+          title={line.description}
+          amount={line.isPriced ? formatCents(line.totalCents) : 'To be priced'}
+          detail={`${formatNumber(line.qty)} ${line.unit}${line.rateCents ? ` × ${formatCents(line.rateCents)}` : ''}`}
+        />
+      )}
+      ListHeaderComponent={
+        <SurfaceCard tone="primary">
+          <AppText variant="overline" color="primary">
+            {businessName}
+          </AppText>
+          <AppText variant="largeTitle" isTabular>
+            {formatCents(totalCents)}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            Prepared for {customerName}
+            {hasUnpricedLines ? '. Items to be priced are not in this total.' : ''}
+          </AppText>
+        </SurfaceCard>
+      }
+      ListFooterComponent={
+        <View style={styles.totals}>
+          <SellingTotals totals={customerEstimate} />
+          {addOns.length > 0 ? (
+            <AppText variant="small" color="textMuted">
+              Optional items are not included in the total.
+            </AppText>
+          ) : null}
+        </View>
+      }
+    />
+  );
+}
+
+export function CustomerView({ estimate }: { estimate: Estimate }): ReactNode {
+  const lineItems = useLineItems(estimate);
+  const hasTotals = useAppSelector((state) => selectTotals(state, estimate) !== null);
+  if (!hasTotals)
+    return (
+      <EmptyView
+        icon="alert-circle"
+        title="Not ready to show"
+        message={ERROR_MESSAGES.total_too_large}
+      />
+    );
+  return <CustomerEstimateList customerEstimate={buildCustomerEstimate({ estimate, lineItems })} />;
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: spacing.sm, marginTop: spacing.page },
+});

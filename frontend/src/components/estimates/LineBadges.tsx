@@ -1,0 +1,21 @@
+import type { LineItemFields } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { StatusBadge } from '@/components/ui';
+
+/** "AI" or "edited". A line that was added by hand has no badge. */
+export function OriginBadge({ line }: { line: LineItemFields }): ReactNode {
+  const isCalculated = line.aiGenerated || line.scopeItemId !== null;
+  if (isCalculated && line.edited) return <StatusBadge label="edited" tone="info" />;
+  return line.aiGenerated ? <StatusBadge label="AI" tone="ai" /> : null;
+}
+
+export function LineBadges({ line }: { line: LineItemFields }): ReactNode {
+  return (
+    <>
+      <OriginBadge line={line} />
+      {line.isEstimated ? <StatusBadge label="estimated" /> : null}
+      {line.needsPrice ? <StatusBadge label="needs price" tone="warning" /> : null}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, SectionLabel } from '@/components/ui';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+interface SectionHeadingProps {
+  title: string;
+  amount?: string;
+  hasMenu?: boolean;
+}
+
+export function SectionHeading({ title, amount, hasMenu }: SectionHeadingProps): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <SectionLabel
+        title={title}
+        trailing={
+          <>
+            <AppText variant="small" color="textMuted" isTabular>
+              {amount}
+            </AppText>
+            {hasMenu ? <Icon name="more-horizontal" color="textMuted" /> : null}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end', paddingBottom: spacing.sm },
+});

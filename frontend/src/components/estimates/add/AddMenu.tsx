@@ -1,0 +1,44 @@
+import { formatSectionTitle, type SectionKey } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import type { EstimateGeneration } from '@/components/generation/useEstimateGeneration';
+import { MenuSheet, type MenuAction } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useStore';
+
+import type { EstimateSheetProps } from '../sheetRequest';
+import { buildAddActions } from './buildAddActions';
+
+interface AddMenuProps extends EstimateSheetProps {
+  section?: SectionKey;
+  generation: EstimateGeneration;
+}
+
+export function AddMenu({
+  estimate,
+  section,
+  generation,
+  onOpenSheet,
+  onClose,
+}: AddMenuProps): ReactNode {
+  const isOnline = useIsOnline();
+  const addActions = buildAddActions(
+    { projectId: estimate.projectId, estimateId: estimate.id, section },
+    onOpenSheet,
+  );
+  const generateAction: MenuAction = {
+    title: 'Generate from captures',
+    subtitle: isOnline ? 'As a new version. This one is kept.' : 'Needs connection',
+    icon: 'zap',
+    disabled: generation.isDisabled,
+    onPress: generation.generate,
+  };
+
+  return (
+    <MenuSheet
+      title="Add items"
+      subtitle={section && formatSectionTitle(section)}
+      actions={section ? addActions : [...addActions, generateAction]}
+      onClose={onClose}
+    />
+  );
+}

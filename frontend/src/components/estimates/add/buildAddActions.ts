@@ -1,0 +1,40 @@
+import type { SectionKey } from '@gablebid/domain';
+import { router } from 'expo-router';
+
+import type { MenuAction } from '@/components/ui';
+
+import type { OpenSheet } from '../sheetRequest';
+
+interface AddTarget {
+  projectId: string;
+  /** Omitted while the project has no estimate. */
+  estimateId?: string;
+  section?: SectionKey;
+}
+
+/** The ways to add lines that need no connection. */
+export function buildAddActions(
+  { section, ...params }: AddTarget,
+  onOpenSheet: OpenSheet,
+): MenuAction[] {
+  return [
+    {
+      title: 'Add from template',
+      subtitle: 'Quantities from your measurements',
+      icon: 'layers',
+      onPress: () => router.push({ pathname: '/projects/[projectId]/templates', params }),
+    },
+    {
+      title: 'Add from price book',
+      subtitle: 'One item or several',
+      icon: 'book-open',
+      onPress: () => onOpenSheet({ type: 'priceBook', section }),
+    },
+    {
+      title: 'Add by hand',
+      subtitle: 'Any task or material',
+      icon: 'edit-3',
+      onPress: () => onOpenSheet({ type: 'newLine', section }),
+    },
+  ];
+}

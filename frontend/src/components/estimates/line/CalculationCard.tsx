@@ -1,0 +1,38 @@
+import type { LineItemFields } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { AppText, SurfaceCard } from '@/components/ui';
+
+import { SourceChips } from './SourceChips';
+
+/** Where the quantity came from. Renders nothing for a line without a formula or sources. */
+export function CalculationCard({
+  line,
+  projectId,
+}: {
+  line: LineItemFields;
+  projectId: string;
+}): ReactNode {
+  const { formula, isEstimated, sourceCaptureIds, description } = line;
+  if (!formula && sourceCaptureIds.length === 0) return null;
+
+  const tone = formula ? 'ai' : 'info';
+  return (
+    <SurfaceCard tone={tone}>
+      <AppText variant="overline" color={tone}>
+        {formula ? 'How this was calculated' : 'Quantity entered by hand'}
+      </AppText>
+      {formula ? <AppText>{formula}</AppText> : null}
+      {isEstimated ? (
+        <AppText variant="small" color="warning">
+          Estimated, not measured. Check it on site.
+        </AppText>
+      ) : null}
+      <SourceChips
+        projectId={projectId}
+        sourceCaptureIds={sourceCaptureIds}
+        description={description}
+      />
+    </SurfaceCard>
+  );
+}

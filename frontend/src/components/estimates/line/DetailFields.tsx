@@ -1,0 +1,90 @@
+import {
+  getTaxScope,
+  isTaxableInScope,
+  LINE_KIND_LABELS,
+  LINE_KINDS,
+  TRADE_LABELS,
+  TRADES,
+  type Estimate,
+  type LineKind,
+} from '@gablebid/domain';
+import { compact, union, uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  AppText,
+  buildOptions,
+  ControlledField,
+  FilterChips,
+  RowGroup,
+  SegmentedTabs,
+  SwitchRow,
+} from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+
+import { useLineItems } from '../useLineItems';
+import type { LineForm } from './useLineForm';
+
+const KIND_OPTIONS = buildOptions(LINE_KINDS, LINE_KIND_LABELS);
+const AS_EDIT = { shouldDirty: true };
+
+export function DetailFields({
+  estimate,
+  lineForm,
+}: {
+  estimate: Estimate;
+  lineForm: LineForm;
+}): ReactNode {
+  const { trades } = useOrganization();
+  const lineItems = useLineItems(estimate);
+  const { control, setValue } = lineForm.form;
+  const [kind, trade, section, taxable, optional] = useWatch({
+    control,
+    name: ['kind', 'trade', 'section', 'taxable', 'optional'],
+  });
+  const sectionNames = compact(uniq(lineItems.map((lineItem) => lineItem.section)));
+  const orderedTrades = union([lineForm.baseLine.trade, ...trades], TRADES);
+
+  function selectKind(newKind: LineKind): void {
+    setValue('kind', newKind, AS_EDIT);
+    const taxScope = getTaxScope(lineItems);
+    if (taxScope === 'materials')
+      setValue('taxable', isTaxableInScope({ kind: newKind, taxable }, taxScope), AS_EDIT);
+  }
+
+  return (
+    <>
+      <SegmentedTabs options={KIND_OPTIONS} value={kind} onSelect={selectKind} />
+      <AppText variant="small" color="textMuted">
+        Trade
+      </AppText>
+      <FilterChips
+        options={buildOptions(orderedTrades, TRADE_LABELS)}
+        value={trade}
+        onSelect={(value) => setValue('trade', value, AS_EDIT)}
+      />
+      <ControlledField control={control} name="section" label="Section" placeholder="Living room" />
+      {sectionNames.some((name) => name !== section) ? (
+        <FilterChips
+          options={sectionNames.map((name) => ({ value: name, label: name }))}
+          value={section}
+          onSelect={(value) => setValue('section', value, AS_EDIT)}
+        />
+      ) : null}
+      <RowGroup>
+        <SwitchRow
+          title="Taxable"
+          value={taxable}
+          onChange={(value) => setValue('taxable', value, AS_EDIT)}
+        />
+        <SwitchRow
+          title="Optional add-on"
+          subtitle="Offered outside the total"
+          value={optional}
+          onChange={(value) => setValue('optional', value, AS_EDIT)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatCount } from '@gablebid/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MissingInputsNotice } from '@/components/takeoff/MissingInputsNotice';
+import { Notice } from '@/components/ui';
+import { useDocument } from '@/hooks/useDocuments';
+import { useAppSelector } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { selectEstimates, selectUnpricedLineItems } from '../estimateSelectors';
+import type { OpenSheet } from '../sheetRequest';
+import type { EstimateKey } from '../useLineItems';
+import { FailedChangesNotice } from '../versions/FailedChangesNotice';
+
+interface EstimateNoticesProps {
+  estimateKey: EstimateKey;
+  onOpenSheet: OpenSheet;
+}
+
+/** What the member should do next: rescue refused changes, answer questions, price, or propose. */
+export function EstimateNotices({ estimateKey, onOpenSheet }: EstimateNoticesProps): ReactNode {
+  const estimates = useAppSelector((state) => selectEstimates(state, estimateKey.projectId));
+  const estimate = useDocument('estimates', estimateKey.id, estimateKey.projectId);
+  const unpricedCount = useAppSelector(
+    (state) => selectUnpricedLineItems(state, estimateKey).length,
+  );
+  if (!estimate) return null;
+
+  return (
+    <View style={styles.notices}>
+      {estimates.map((version) => (
+        <FailedChangesNotice key={version.id} estimate={version} />
+      ))}
+      {estimate.status === 'final' ? (
+        <Notice
+          tone="ai"
+          icon="check-circle"
+          message="Ready for a proposal"
+          action={{ label: 'Write it', onPress: () => router.setParams({ tab: 'documents' }) }}
+        />
+      ) : (
+        <MissingInputsNotice estimate={estimate} />
+      )}
+      {unpricedCount > 0 ? (
+        <Notice
+          message={`${formatCount(unpricedCount, 'item needs', 'items need')} a price`}
+          action={{ label: 'Review', onPress: () => onOpenSheet({ type: 'review' }) }}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingTop: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Icon, PressableScale } from '@/components/ui';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+
+import type { OpenSheet } from '../sheetRequest';
+
+interface EstimateToolbarProps {
+  projectId: string;
+  estimateId: string;
+  versionLabel: string;
+  onOpenSheet: OpenSheet;
+}
+
+export const EstimateToolbar = memo(function EstimateToolbar({
+  projectId,
+  estimateId,
+  versionLabel,
+  onOpenSheet,
+}: EstimateToolbarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.toolbar}>
+      <PressableScale
+        aria-label={versionLabel}
+        onPress={() => onOpenSheet({ type: 'versions' })}
+        style={styles.pill}
+      >
+        <AppText variant="small" color="textSecondary">
+          {versionLabel}
+        </AppText>
+        <Icon name="chevron-down" size={15} />
+      </PressableScale>
+      <PressableScale
+        aria-label="Customer view"
+        onPress={() => router.push(`/projects/${projectId}/estimates/${estimateId}/customer-view`)}
+        style={styles.pill}
+      >
+        <Icon name="eye" size={15} />
+        <AppText variant="small" color="textSecondary">
+          Customer view
+        </AppText>
+      </PressableScale>
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  pill: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.compact,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.control,
+  },
+}));

@@ -1,0 +1,26 @@
+import type { LineSection, SortChange } from '@gablebid/domain';
+
+import { useAppStore } from '@/hooks/useStore';
+import { selectDocumentsById } from '@/store/documentSelectors';
+import { buildUpdate } from '@/store/writes';
+
+import { selectSections } from '../estimateSelectors';
+import { useEstimateWrite } from '../useEstimateWrite';
+import type { EstimateKey } from '../useLineItems';
+
+/** The returned function saves the changes that `move` calculates from the current sections. */
+export function useReorder(
+  key: EstimateKey,
+): (move: (sections: LineSection[]) => SortChange[]) => void {
+  const store = useAppStore();
+  const writeEstimate = useEstimateWrite();
+
+  return function reorderLines(move) {
+    const estimate = selectDocumentsById(store.getState(), 'estimates', key.projectId)[key.id];
+    if (!estimate) return;
+    const writes = move(selectSections(store.getState(), key)).map(({ lineItem, sort }) =>
+      buildUpdate('lineItems', lineItem, { sort }),
+    );
+    writeEstimate('Reorder estimate items', estimate, writes);
+  };
+}

@@ -1,0 +1,94 @@
+import {
+  adjustmentsFormSchema,
+  formatMoneyInput,
+  formatPercent,
+  getTaxScope,
+  isTaxableInScope,
+  TAX_SCOPE_LABELS,
+  TAX_SCOPES,
+} from '@gablebid/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  ActionButton,
+  buildOptions,
+  ControlledChips,
+  ControlledField,
+  FieldRow,
+  Sheet,
+} from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+import { buildUpdate } from '@/store/writes';
+
+import { DECIMAL_FIELD_PROPS } from '../decimalFieldProps';
+import { selectTotals } from '../estimateSelectors';
+import type { EstimateSheetProps } from '../sheetRequest';
+import { useEstimateWrite } from '../useEstimateWrite';
+import { useLineItems } from '../useLineItems';
+
+const TAX_SCOPE_OPTIONS = buildOptions(TAX_SCOPES, TAX_SCOPE_LABELS);
+
+export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): ReactNode {
+  const { currency } = useOrganization();
+  const writeEstimate = useEstimateWrite();
+  const lineItems = useLineItems(estimate);
+  const totals = useAppSelector((state) => selectTotals(state, estimate));
+  // Only what differs from these values is written, so a teammate's concurrent change is kept.
+  const [initial] = useState({ estimate, taxScope: getTaxScope(lineItems) });
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(adjustmentsFormSchema),
+    defaultValues: {
+      taxPct: formatPercent(initial.estimate.taxPct),
+      discountCents: formatMoneyInput(initial.estimate.discountCents, currency),
+      depositPct: formatPercent(initial.estimate.depositPct),
+      taxScope: initial.taxScope,
+    },
+  });
+
+  const submitForm = handleSubmit(({ taxScope, ...adjustments }) => {
+    if (totals && adjustments.discountCents > totals.subtotalCents) {
+      setError('discountCents', { message: 'Enter no more than the subtotal.' });
+      return;
+    }
+    const affectedLineItems = taxScope === initial.taxScope ? [] : lineItems;
+    const isSaved = writeEstimate('Edit tax, discount and deposit', estimate, [
+      ...affectedLineItems.map((lineItem) =>
+        buildUpdate('lineItems', lineItem, { taxable: isTaxableInScope(lineItem, taxScope) }),
+      ),
+      buildUpdate('estimates', initial.estimate, adjustments),
+    ]);
+    if (isSaved) onClose();
+  });
+
+  return (
+    <Sheet title="Tax, discount and deposit" isDirty={formState.isDirty} onClose={onClose}>
+      <ControlledField control={control} name="taxPct" label="Tax rate" {...DECIMAL_FIELD_PROPS} />
+      <ControlledChips
+        control={control}
+        name="taxScope"
+        label="Charge tax on"
+        options={TAX_SCOPE_OPTIONS}
+      />
+      <FieldRow>
+        <ControlledField
+          control={control}
+          name="discountCents"
+          label="Discount"
+          hint="Amount off before tax"
+          {...DECIMAL_FIELD_PROPS}
+        />
+        <ControlledField
+          control={control}
+          name="depositPct"
+          label="Deposit"
+          hint="Percent of the total"
+          {...DECIMAL_FIELD_PROPS}
+        />
+      </FieldRow>
+      <ActionButton label="Save" onPress={submitForm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { AppError, calculateTakeoff, findFinalizeError, type Estimate } from '@gablebid/domain';
+import { toast } from 'sonner-native';
+
+import { useConfirm } from '@/components/ui';
+import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { useAppStore } from '@/hooks/useStore';
+import { waitForOutbox } from '@/sync/waitForOutbox';
+
+import { selectLineItems } from '../useLineItems';
+import { selectEstimateOperations } from '../versions/selectEstimateOperations';
+
+/** The action takes the total on screen; the server refuses to finalize at any other. */
+export function useFinalizeEstimate(
+  estimate: Estimate,
+): AsyncAction<[expectedTotalCents: number | null]> {
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const formatCents = useMoneyFormat();
+  const finalizeEstimate = useCallable('finalizeEstimate');
+
+  return useAsyncAction(async (expectedTotalCents: number | null) => {
+    const state = store.getState();
+    const errorCode = state.connection.isOnline
+      ? findFinalizeError(selectLineItems(state, estimate))
+      : 'offline';
+    if (errorCode || expectedTotalCents === null) {
+      throw new AppError(
+        errorCode ?? 'total_too_large',
+        `estimateId ${estimate.id} cannot be finalized.`,
+      );
+    }
+
+    const { missingInputs } = calculateTakeoff(Object.values(estimate.scopeItems));
+    const warning =
+      missingInputs.length > 0 ? 'Work that still needs a measurement is not in this total. ' : '';
+    const isConfirmed = await confirm({
+      title: `Finalize at ${formatCents(expectedTotalCents)}?`,
+      message: `${warning}A final version cannot be changed, but you can revise it as a new draft.`,
+      confirmLabel: 'Finalize estimate',
+    });
+    if (!isConfirmed) return;
+
+    await waitForOutbox(store);
+    if (selectEstimateOperations(store.getState(), estimate, 'failed').length > 0) {
+      throw new AppError(
+        'estimate_has_failed_writes',
+        `estimateId ${estimate.id} has failed operations.`,
+      );
+    }
+    await finalizeEstimate({ estimateId: estimate.id, expectedTotalCents });
+    toast.success('Estimate finalized');
+  });
+}

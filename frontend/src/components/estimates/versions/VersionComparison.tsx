@@ -1,0 +1,113 @@
+import {
+  compareEstimates,
+  formatMoneyDifference,
+  formatTotal,
+  formatVersionName,
+  type Estimate,
+} from '@gablebid/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, EmptyView, FilterChips, SurfaceCard } from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { AmountRow } from '../AmountRow';
+import { selectEstimates, selectTotalCents } from '../estimateSelectors';
+import { GroupedList } from '../GroupedList';
+import { LineSummary } from '../LineSummary';
+import { SectionHeading } from '../SectionHeading';
+import { useLineItems } from '../useLineItems';
+import { describeComparison } from './describeComparison';
+
+function VersionTotal({ estimate }: { estimate: Estimate }): ReactNode {
+  const { currency } = useOrganization();
+  const totalCents = useAppSelector((state) => selectTotalCents(state, estimate));
+  return (
+    <AmountRow label={formatVersionName(estimate)} amount={formatTotal(totalCents, currency)} />
+  );
+}
+
+function DifferenceList({ before, after }: { before: Estimate; after: Estimate }): ReactNode {
+  const { currency } = useOrganization();
+  const comparison = compareEstimates(
+    { estimate: before, lineItems: useLineItems(before) },
+    { estimate: after, lineItems: useLineItems(after) },
+  );
+  const { totalDifferenceCents } = comparison;
+
+  return (
+    <GroupedList
+      groups={describeComparison(comparison, { before, after, currency })}
+      getItemKey={({ id }) => id}
+      renderHeading={(title) => <SectionHeading title={title} />}
+      renderItem={(row) => <LineSummary {...row} />}
+      ListHeaderComponent={
+        <SurfaceCard>
+          <VersionTotal estimate={before} />
+          <VersionTotal estimate={after} />
+          {totalDifferenceCents === null ? null : (
+            <AmountRow
+              label="Difference"
+              amount={formatMoneyDifference(totalDifferenceCents, currency)}
+              isEmphasized
+            />
+          )}
+        </SurfaceCard>
+      }
+      ListEmptyComponent={
+        <EmptyView
+          icon="check"
+          title="No differences"
+          message="These versions have the same items and prices."
+        />
+      }
+    />
+  );
+}
+
+/** Compares `estimate` with another version, by default the one before it. */
+export function VersionComparison({ estimate }: { estimate: Estimate }): ReactNode {
+  const estimates = useAppSelector((state) => selectEstimates(state, estimate.projectId));
+  const [otherId, setOtherId] = useState<string | null>(null);
+  const index = estimates.indexOf(estimate);
+  const otherEstimates = estimates.filter(({ id }) => id !== estimate.id);
+  const other =
+    estimates.find(({ id }) => id === otherId) ?? estimates[index + 1] ?? estimates[index - 1];
+  if (!other) {
+    return (
+      <EmptyView
+        icon="columns"
+        title="Only one version"
+        message="Duplicate it or generate another to compare."
+      />
+    );
+  }
+
+  const [before, after] = estimates.indexOf(other) > index ? [other, estimate] : [estimate, other];
+  return (
+    <>
+      {otherEstimates.length > 1 ? (
+        <View style={styles.versions}>
+          <AppText variant="small" color="textMuted">
+            {formatVersionName(estimate)} compared with
+          </AppText>
+          <FilterChips
+            options={otherEstimates.map((version) => ({
+              value: version.id,
+              label: formatVersionName(version),
+            }))}
+            value={other.id}
+            onSelect={setOtherId}
+          />
+        </View>
+      ) : null}
+      <DifferenceList before={before} after={after} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  versions: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.compact },
+});

@@ -1,0 +1,84 @@
+import {
+  formatRelativeTime,
+  formatTotal,
+  formatVersionLabel,
+  type Estimate,
+} from '@gablebid/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ActionButton, FieldRow, ListRow, RowGroup, Sheet, StatusBadge } from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+
+import { selectEstimates, selectTotalCents } from '../estimateSelectors';
+import type { EstimateSheetProps } from '../sheetRequest';
+import { useDuplicateEstimate } from './useDuplicateEstimate';
+
+interface VersionRowProps {
+  estimate: Estimate;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function VersionRow({ estimate, isSelected, onPress }: VersionRowProps): ReactNode {
+  const { currency } = useOrganization();
+  const totalCents = useAppSelector((state) => selectTotalCents(state, estimate));
+  return (
+    <ListRow
+      icon={estimate.status === 'final' ? 'lock' : 'edit-3'}
+      title={formatVersionLabel(estimate)}
+      subtitle={`${formatTotal(totalCents, currency)} · ${formatRelativeTime(estimate.updatedAt)}`}
+      trailing={isSelected ? <StatusBadge label="Viewing" tone="primary" /> : null}
+      onPress={onPress}
+    />
+  );
+}
+
+interface VersionsSheetProps extends EstimateSheetProps {
+  onSelect: (estimateId: string) => void;
+}
+
+export function VersionsSheet({ estimate, onSelect, onClose }: VersionsSheetProps): ReactNode {
+  const { id, projectId } = estimate;
+  const estimates = useAppSelector((state) => selectEstimates(state, projectId));
+  const duplicateEstimate = useDuplicateEstimate(estimate);
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet title="Versions" onClose={onClose}>
+      <RowGroup>
+        {estimates.map((version) => (
+          <VersionRow
+            key={version.id}
+            estimate={version}
+            isSelected={version.id === id}
+            onPress={() => closeAndRun(() => onSelect(version.id))}
+          />
+        ))}
+      </RowGroup>
+      <FieldRow>
+        <ActionButton
+          label="Duplicate"
+          icon="copy"
+          variant="secondary"
+          onPress={() => closeAndRun(duplicateEstimate)}
+        />
+        {estimates.length > 1 ? (
+          <ActionButton
+            label="Compare"
+            icon="columns"
+            variant="secondary"
+            onPress={() =>
+              closeAndRun(() => router.push(`/projects/${projectId}/estimates/${id}/compare`))
+            }
+          />
+        ) : null}
+      </FieldRow>
+    </Sheet>
+  );
+}
