@@ -19,3 +19,5 @@ export { SHARED_SECTION } from './lines/buildLine';
 export { getSectionName } from './lines/expandScopeItem';
 export * from './searchAssemblies';
 export * from './editing/calculatePriceChange';
+export { requantifyLine } from './editing/buildNextLine';
+export { getLineIdentity } from './editing/pairLines';

@@ -22,7 +22,10 @@ const PRICE_FIELDS = [
 ] as const;
 
 /** Returns the new quantity in the unit that `lineItem` is priced in, or null when inconvertible. */
-function requantifyLine(lineItem: LineItem, line: CalculatedLine): Partial<LineItemFields> | null {
+export function requantifyLine(
+  lineItem: LineItem,
+  line: CalculatedLine,
+): Partial<LineItemFields> | null {
   const quantity = { ...pick(line, QUANTITY_FIELDS), coverage: line.coverage ?? null };
   if (lineItem.unit === line.unit) return quantity;
   const conversion = applyPriceItem(
