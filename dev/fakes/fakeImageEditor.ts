@@ -8,38 +8,14 @@ import {
   openRawImage,
   readGrayImage,
   readRgbImage,
-  type RawImage,
 } from '@gablebid/backend/src/visualizations/images/rawImage';
 import { recolorArea } from '@gablebid/backend/src/visualizations/images/recolor';
 import { AppError } from '@gablebid/domain';
-import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
+import { estimateSurfaceMask } from './fakeImageEditorMask';
+
 const SLOW_DELAY_MS = 5000;
-
-/** The RGB distance from the dominant color at which a pixel no longer belongs to the surface. */
-const MAX_COLOR_DISTANCE = 80;
-
-/** Selects pixels like the dominant color of the part of the photo where the surface usually is. */
-async function estimateSurfaceMask(photo: RawImage, prompt: string): Promise<RawImage> {
-  const [width, height] = [Math.floor(photo.width / 3), Math.floor(photo.height / 5)];
-  const isGround = /only the (floor|landscaping)/.test(prompt);
-  const upperRowIndex = prompt.includes('only the roof') ? 1 : 2;
-  const region = { left: width, top: height * (isGround ? 4 : upperRowIndex), width, height };
-  const { dominant } = await openRawImage(
-    await readRgbImage(openRawImage(photo).extract(region)),
-  ).stats();
-  const data = Buffer.alloc(photo.width * photo.height);
-  for (let index = 0; index < data.length; index += 1) {
-    const distance = Math.hypot(
-      photo.data.readUInt8(index * 3) - dominant.r,
-      photo.data.readUInt8(index * 3 + 1) - dominant.g,
-      photo.data.readUInt8(index * 3 + 2) - dominant.b,
-    );
-    data[index] = clamp((MAX_COLOR_DISTANCE - distance) * 10, 0, 255);
-  }
-  return { ...photo, data, channels: 1 };
-}
 
 /** Paints the prompt's color. Any other choice adds lines whose layout is derived from the prompt. */
 async function paintPrompt({
@@ -67,7 +43,7 @@ async function paintPrompt({
         .toBuffer(),
     ),
   );
-  const mask = await (maskPng ? readGrayImage(sharp(maskPng)) : estimateSurfaceMask(photo, prompt));
+  const mask = maskPng ? await readGrayImage(sharp(maskPng)) : estimateSurfaceMask(photo, prompt);
   const shading = await measureShading(linedPhoto, mask);
   return openRawImage(recolorArea({ ...shading, photo }, { hex, sheen: 0 }))
     .jpeg({ quality: 95 })

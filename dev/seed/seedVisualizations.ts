@@ -88,7 +88,7 @@ async function seedPaintVariants(
 }
 
 export async function seedVisualizations(context: SeedContext): Promise<void> {
-  const { exterior, painting } = context.projects;
+  const { exterior, painting, roof } = context.projects;
   const sidingMask = buildRegionMask(
     exterior,
     'exteriorHouse',
@@ -101,6 +101,7 @@ export async function seedVisualizations(context: SeedContext): Promise<void> {
     'walls',
     PICTURE_REGIONS.livingRoom.walls,
   );
-  await saveDocuments(context.db, 'masks', [sidingMask, wallMask]);
+  const roofMask = buildRegionMask(roof, 'roofHouse', 'roof', PICTURE_REGIONS.roofHouse.roof);
+  await saveDocuments(context.db, 'masks', [sidingMask, wallMask, roofMask]);
   await seedPaintVariants(context, exterior, sidingMask);
 }

@@ -2,7 +2,7 @@ import {
   createSolidImage,
   createVisualizationFixture,
 } from '@gablebid/dev/testing/visualizationContext';
-import { delay } from 'es-toolkit';
+import { waitUntil } from '@gablebid/dev/testing/waitUntil';
 import sharp from 'sharp';
 
 import { buildVariantKeys } from './storeVariantImages';
@@ -10,13 +10,14 @@ import { buildVariantKeys } from './storeVariantImages';
 test('records a variant while an earlier one is still running', async () => {
   let statesDuringFirst;
   async function editImage({ prompt }) {
-    while (prompt.includes('Slate blue') && !statesDuringFirst?.includes('done')) {
-      await delay(20);
-      statesDuringFirst = (await fixture.listVariants()).map(({ state }) => state);
+    if (prompt.includes('Slate blue')) {
+      await waitUntil(async () => (await listStates()).includes('done'));
+      statesDuringFirst = await listStates();
     }
     return createSolidImage('red');
   }
   const fixture = await createVisualizationFixture({ imageEditor: { editImage } });
+  const listStates = async () => (await fixture.listVariants()).map(({ state }) => state);
 
   await fixture.generateVariants(2);
 

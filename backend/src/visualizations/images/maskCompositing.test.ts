@@ -19,6 +19,19 @@ test('does not soften the border of the photo', async () => {
   expect(await readOpacities([buildSquareShape(0, 1)], [0, 199])).toEqual([255, 255]);
 });
 
+test('covers a narrow strip completely', async () => {
+  const strip = {
+    operation: 'add',
+    strokeWidth: 0.02,
+    points: [
+      { x: 0.5, y: 0 },
+      { x: 0.5, y: 1 },
+    ],
+  };
+
+  expect(await readOpacities([strip], [97, 98, 101, 102])).toEqual([0, 255, 255, 0]);
+});
+
 test('applies shapes in order', async () => {
   const shapes = [
     buildSquareShape(0, 1),
