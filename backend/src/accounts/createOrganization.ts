@@ -6,14 +6,16 @@ import { uniq } from 'es-toolkit';
 import type { UserContext } from '../context';
 import { getCollection } from '../database';
 import { syncClaims } from './claims';
+import { readAccount } from './readAccount';
 
 /** Creates a trial organization with the caller as admin. A repeated call returns the same one. */
 export async function createOrganization(
   context: UserContext,
   { name, displayName, trades, currency, timeZone }: CallableInput<'createOrganization'>,
 ): Promise<CallableOutput<'createOrganization'>> {
-  const { db, token, getNow } = context;
-  const memberReference = getCollection(db, 'members').doc(token.uid);
+  const { db, getNow } = context;
+  const { userId, email, minAuthTime } = await readAccount(context);
+  const memberReference = getCollection(db, 'members').doc(userId);
   const result = await db.runTransaction(async (transaction) => {
     const existingMember = (await transaction.get(memberReference)).data();
     if (existingMember?.status === 'active') return { orgId: existingMember.orgId };
@@ -38,13 +40,20 @@ export async function createOrganization(
       terms: '',
       createdAt,
     });
-    const email = token.email ?? '';
     transaction.set(
       memberReference,
-      buildActiveMember({ orgId, userId: token.uid, role: 'admin', displayName, email, createdAt }),
+      buildActiveMember({
+        orgId,
+        userId,
+        minAuthTime,
+        role: 'admin',
+        displayName,
+        email,
+        createdAt,
+      }),
     );
     return { orgId };
   });
-  await syncClaims(context, token.uid);
+  await syncClaims(context, userId);
   return result;
 }

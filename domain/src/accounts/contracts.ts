@@ -8,35 +8,83 @@ import {
   tradeSchema,
   TRADES,
 } from '../core';
+import { diagnosticsReportSchema } from './diagnostics';
+import { ROLES } from './member';
+import { currencySchema, timeZoneSchema } from './regions';
+import {
+  codeRequestSchema,
+  newCredentialsSchema,
+  SIGN_IN_LIMITS,
+  signInCodeSchema,
+} from './signIn';
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export const displayNameSchema = buildRequiredTextSchema('Enter your name.', LIMITS.maxNameLength);
-
-export const newOrganizationSchema = z.object({
-  name: buildRequiredTextSchema('Enter your business name.', LIMITS.maxNameLength),
-  displayName: displayNameSchema,
-  trades: z.array(tradeSchema).min(1, 'Choose at least one trade.').max(TRADES.length),
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Enter a code like USD.'),
-  timeZone: z.string().trim().refine(isTimeZone, 'Enter a time zone like America/Chicago.'),
+export const profileSchema = z.object({
+  displayName: buildRequiredTextSchema('Enter your name.', LIMITS.maxNameLength),
 });
 
+export const newOrganizationSchema = profileSchema.extend({
+  name: buildRequiredTextSchema('Enter your business name.', LIMITS.maxNameLength),
+  trades: z.array(tradeSchema).min(1, 'Choose at least one trade.').max(TRADES.length),
+  currency: currencySchema,
+  timeZone: timeZoneSchema,
+});
+
+const pendingInviteSchema = z.object({
+  id: idSchema,
+  organizationName: z.string(),
+  invitedByName: z.string(),
+  role: z.enum(ROLES),
+});
+
+export type PendingInvite = z.output<typeof pendingInviteSchema>;
+
+const membershipOutputSchema = z.object({ orgId: idSchema });
+
+const signInOutputSchema = z.object({ customToken: z.string() });
+
 export const accountContracts = {
-  createOrganization: { input: newOrganizationSchema, output: z.object({ orgId: idSchema }) },
+  requestSignInCode: { input: codeRequestSchema, output: emptyObjectSchema },
+  verifySignInCode: {
+    input: codeRequestSchema.extend({ code: signInCodeSchema }),
+    output: signInOutputSchema.extend({ isPasswordRemoved: z.boolean() }),
+  },
+  resetPassword: {
+    input: newCredentialsSchema.extend({ code: signInCodeSchema }),
+    output: signInOutputSchema,
+  },
+  createOrganization: { input: newOrganizationSchema, output: membershipOutputSchema },
+  listOwnInvites: {
+    input: emptyObjectSchema,
+    // `needsVerification`: invites exist but are withheld, because the address is unverified.
+    output: z.object({ invites: z.array(pendingInviteSchema), needsVerification: z.boolean() }),
+  },
+  acceptInvite: {
+    input: profileSchema.extend({ inviteId: idSchema }),
+    output: membershipOutputSchema,
+  },
   refreshClaims: { input: emptyObjectSchema, output: emptyObjectSchema },
+  deleteAccount: {
+    // The scope that the user agreed to, so that a stale team list never deletes an organization.
+    input: z.object({ confirmedScope: z.enum(['account', 'organization']) }),
+    output: emptyObjectSchema,
+  },
+  reportDiagnostics: { input: diagnosticsReportSchema, output: emptyObjectSchema },
 };
 
 export const accountErrorMessages = {
   mailer_not_configured: 'Email sending has not been set up for this service yet.',
+  sign_in_code_not_configured: 'Sign-in codes have not been set up for this service yet.',
+  sign_in_code_wrong: 'That code is not right. Check the newest email and try again.',
+  sign_in_code_expired: 'That code has expired or was already used. Ask for a new one.',
+  sign_in_locked: `Too many wrong codes. Wait ${SIGN_IN_LIMITS.lockMinutes} minutes, then ask for a new one.`,
+  rate_limited: 'Too many tries for now. Wait a while and try again.',
+  credentials_invalid: 'That email and password do not match. Try again, or sign in with a code.',
+  email_in_use: 'This email already has an account. Sign in with your password or a code.',
+  password_too_weak: 'Choose a longer password that is harder to guess.',
+  account_disabled: 'This account has been switched off.',
+  email_unverified: 'Confirm your email address first.',
+  invite_unavailable: 'This invite is no longer open. Ask for a new one.',
+  already_in_organization: 'You already belong to an organization.',
+  admin_handover_required: 'Make a teammate an admin before you delete your account.',
+  deletion_scope_changed: 'Your team has changed. Check what will be deleted and try again.',
 };

@@ -17,6 +17,7 @@ export interface Member extends OrganizationChild {
   role: Role;
   status: 'invited' | 'active' | 'removed';
   displayName: string;
+  /** The address under which the membership began. It never changes. */
   email: string;
   notifications: NotificationSettings;
   /** Tokens whose `auth_time` (Unix seconds) is earlier are refused by rules and callables. */
@@ -25,13 +26,14 @@ export interface Member extends OrganizationChild {
 }
 
 export function buildActiveMember(
-  fields: Pick<Member, 'orgId' | 'userId' | 'role' | 'displayName' | 'email' | 'createdAt'>,
+  fields: Pick<Member, 'orgId' | 'userId' | 'role' | 'displayName' | 'email' | 'createdAt'> &
+    Partial<Pick<Member, 'minAuthTime'>>,
 ): Member {
   return {
+    minAuthTime: 0,
     ...fields,
     id: fields.userId,
     status: 'active',
     notifications: { newLeadAlert: true, newLeadEmail: true },
-    minAuthTime: 0,
   };
 }

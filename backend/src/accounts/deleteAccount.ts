@@ -1,0 +1,68 @@
+import {
+  AppError,
+  buildOrganizationMediaPrefix,
+  getAccountDeletionScope,
+  type CallableInput,
+  type CallableOutput,
+} from '@gablebid/domain';
+
+import { authenticateMember } from '../callables/authenticate';
+import type { BackendContext, UserContext } from '../context';
+import { deleteQueryResults, getCollection, readQuery } from '../database';
+
+/** One transaction, so that two admins who leave at once cannot both count on the other. */
+async function deleteMembership(
+  context: UserContext,
+  { confirmedScope }: CallableInput<'deleteAccount'>,
+): Promise<void> {
+  const { db, token } = context;
+  const members = getCollection(db, 'members');
+  if ((await members.doc(token.uid).get()).get('status') !== 'active') return;
+  const { orgId } = (await authenticateMember(context, token)).member;
+
+  await db.runTransaction(async (transaction) => {
+    const team = await readQuery(members.where('orgId', '==', orgId), transaction);
+    const member = team.find(({ id, status }) => id === token.uid && status === 'active');
+    if (!member) return;
+
+    const scope = getAccountDeletionScope(member, team);
+    if (scope === 'blocked')
+      throw new AppError(
+        'admin_handover_required',
+        `uid ${token.uid} is the last admin of orgId ${orgId}.`,
+      );
+    if (scope !== confirmedScope)
+      throw new AppError('deletion_scope_changed', `The scope is ${scope}, not ${confirmedScope}.`);
+
+    if (scope === 'organization') transaction.delete(getCollection(db, 'organizations').doc(orgId));
+    transaction.delete(members.doc(token.uid));
+  });
+}
+
+/**
+ * The Auth user goes last, so that an interrupted call can be repeated. Deleting the organization
+ * document triggers `deleteOrganizationData`.
+ */
+export async function deleteAccount(
+  context: UserContext,
+  input: CallableInput<'deleteAccount'>,
+): Promise<CallableOutput<'deleteAccount'>> {
+  const { db, auth, token } = context;
+  await deleteMembership(context, input);
+  // Covers the idempotency records, and the member document of someone who was removed earlier.
+  await db.recursiveDelete(getCollection(db, 'members').doc(token.uid));
+  await auth.deleteUser(token.uid);
+  return {};
+}
+
+/** Lists the collections, so that server-only ones are covered without a list to maintain. */
+export async function deleteOrganizationData(
+  { db, objectStore }: BackendContext,
+  orgId: string,
+): Promise<void> {
+  const collections = await db.listCollections();
+  await Promise.all(
+    collections.map((collection) => deleteQueryResults(collection.where('orgId', '==', orgId))),
+  );
+  await objectStore.deleteByPrefix(buildOrganizationMediaPrefix(orgId));
+}

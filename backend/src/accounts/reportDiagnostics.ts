@@ -1,0 +1,20 @@
+import type { CallableInput, CallableOutput } from '@gablebid/domain';
+import { partition } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
+
+import type { UserContext } from '../context';
+import { consumeRateLimit, type RateLimit } from './consumeRateLimit';
+
+const REPORT_LIMITS: RateLimit[] = [{ maxCount: 10, windowMinutes: 60 }];
+
+/** The caller's id serves only the rate limit and is not logged. */
+export async function reportDiagnostics(
+  context: UserContext,
+  { events, ...device }: CallableInput<'reportDiagnostics'>,
+): Promise<CallableOutput<'reportDiagnostics'>> {
+  await consumeRateLimit(context, `diagnostics_${context.token.uid}`, REPORT_LIMITS);
+  const [crashes, usageEvents] = partition(events, ({ type }) => type === 'crash');
+  if (crashes.length > 0) logger.warn('App crash report.', { ...device, crashes });
+  if (usageEvents.length > 0) logger.info('App usage report.', { ...device, usageEvents });
+  return {};
+}

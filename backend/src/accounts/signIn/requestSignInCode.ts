@@ -1,0 +1,35 @@
+import { randomInt } from 'node:crypto';
+
+import { SIGN_IN_LIMITS, type CallableInput, type CallableOutput } from '@gablebid/domain';
+
+import type { BackendContext } from '../../context';
+import { consumeRateLimit, type RateLimit } from '../consumeRateLimit';
+import { hashValues, storeCode } from './codeRecord';
+
+const { codeLength, codeLifetimeMinutes } = SIGN_IN_LIMITS;
+
+// A lock voids the code, so the daily limit also caps an address at 100 guesses a day.
+const SEND_LIMITS: RateLimit[] = [
+  { maxCount: 5, windowMinutes: 15 },
+  { maxCount: 20, windowMinutes: 24 * 60 },
+];
+
+/** Never looks up the account, so neither the response nor its timing reveals whether one exists. */
+export async function requestSignInCode(
+  context: BackendContext,
+  { email }: CallableInput<'requestSignInCode'>,
+): Promise<CallableOutput<'requestSignInCode'>> {
+  await consumeRateLimit(context, `signInCode_${hashValues(context, email)}`, SEND_LIMITS);
+  const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
+  await storeCode(context, email, code);
+  await context.mailer.sendMail({
+    to: email,
+    subject: `${code} is your Gablebid code`,
+    text: [
+      `Your Gablebid code is ${code}.`,
+      `It works once, for the next ${codeLifetimeMinutes} minutes. Do not share it with anyone.`,
+      'If you did not ask for it, you can ignore this email.',
+    ].join('\n\n'),
+  });
+  return {};
+}
