@@ -87,6 +87,12 @@ test('a tie gives three suggestions', () => {
   });
 });
 
+test('the usual tier is suggested first', () => {
+  const names = ['Tear-off, double layer', 'Tear-off, single layer'];
+  const match = matchLine({ description: 'Tear off shingles', kind: 'task' }, names);
+  expect(match.suggestedPriceItemIds[0]).toBe('Tear-off, single layer');
+});
+
 test('one name at two prices is a tie', () => {
   const items = [100, 200].map((cents) => ({
     id: `${cents}`,

@@ -70,7 +70,10 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
       ...aliasedItems,
       ...(match ? [match.item] : []),
       ...sortByScore(
-        candidates.map(({ item, comparison }) => ({ item, score: comparison.sharedCount })),
+        candidates.map(({ item, comparison }) => ({
+          item,
+          score: comparison.sharedCount - Number(comparison.needsConfirmation),
+        })),
       ),
       ...rankSearchHits(line, features, hits),
     ]);
