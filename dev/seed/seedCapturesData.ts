@@ -28,7 +28,7 @@ export const DEMO_JOBSITES: DemoJobsite[] = [
     projectName: 'exterior',
     photos: [
       ['exteriorHouse', 'Front of the house'],
-      ['exteriorDetail', 'Siding and window trim'],
+      ['exteriorDetail', 'Peeling siding and window trim'],
     ],
     measurements: [
       ['Exterior wall area', 2150, 'sqft'],

@@ -20,7 +20,12 @@ const DEMO_FINDINGS: [DemoProjectName, FindingCategory, text: string, sourceName
     'Going back with architectural shingles and 40 feet of ridge vent.',
     ['roof-voice'],
   ],
-  ['exterior', 'issue', 'Paint is peeling under the front windows.', ['exterior-voice']],
+  [
+    'exterior',
+    'issue',
+    'Paint is peeling under the front windows.',
+    ['exteriorDetail', 'exterior-voice'],
+  ],
   [
     'exterior',
     'area',

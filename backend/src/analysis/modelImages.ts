@@ -77,8 +77,9 @@ async function loadImage(
       .resize(MAX_IMAGE_PIXEL_SIZE, MAX_IMAGE_PIXEL_SIZE, {
         fit: 'inside',
         withoutEnlargement: true,
+        kernel: 'linear',
       })
-      .jpeg()
+      .jpeg({ optimizeCoding: false })
       .toBuffer();
     return { sourceId, label, jpeg };
   } catch (cause) {

@@ -107,7 +107,7 @@ test.each([
   async ({ shouldCarryOver, qty, discountCents }) => {
     const context = await setUpRoof();
     const first = await generateAndRead(context);
-    const editedLine = { ...findShingles(first), qty: 85, edited: true };
+    const editedLine = { ...findShingles(first), qty: 85, formula: null, edited: true };
     await saveDocuments(context.db, 'lineItems', [editedLine]);
     await saveDocuments(context.db, 'estimates', [{ ...first.estimate, discountCents: 5000 }]);
 

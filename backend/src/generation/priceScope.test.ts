@@ -52,11 +52,24 @@ test('recalculates unedited lines', () => {
 test('an edited line replaces its regenerated counterpart', () => {
   const carried = buildFirstVersion({
     editLine: ({ description }) =>
-      description === 'Shingles' && { description: 'Timberline', qty: 85, edited: true },
+      description === 'Shingles' && {
+        description: 'Timberline',
+        qty: 85,
+        formula: null,
+        edited: true,
+      },
   });
 
   expect(findLines(regenerateLines(carried), /^(Shingles|Timberline)/)).toMatchObject([
     { qty: 85, edited: true },
+  ]);
+});
+
+test('a line with an edited price keeps it and follows the new quantity', () => {
+  const carried = buildFirstVersion({ editLine: () => ({ unitPriceCents: 9900, edited: true }) });
+
+  expect(findLines(regenerateLines(carried), /^Shingles/)).toMatchObject([
+    { qty: 99, unitPriceCents: 9900, edited: true },
   ]);
 });
 

@@ -1,5 +1,4 @@
 import {
-  applyPriceItem,
   applyScopeItemEdits,
   getTaxScope,
   isMemberAuthored,
@@ -17,6 +16,7 @@ import { compact, difference, keyBy, mapValues, pickBy, zipWith } from 'es-toolk
 
 import type { Scope } from './identifyScope';
 import { omitReplacedLines } from './omitReplacedLines';
+import { refreshCarriedLines } from './refreshCarriedLines';
 
 export interface PricedScope {
   scopeItems: Estimate['scopeItems'];
@@ -53,12 +53,6 @@ function priceCustomLines(
   }));
 }
 
-/** The markup stays, because setting one markup for all items does not mark them as edited. */
-function applyCurrentCost(line: LineItemFields, priceItem: PriceItem | undefined): LineItemFields {
-  if (!priceItem || isMemberAuthored(line)) return line;
-  return { ...line, ...applyPriceItem(line, priceItem), markupPct: line.markupPct };
-}
-
 /** Calculates and prices `scope`, as a change to `carried` when a previous version is carried over. */
 export function priceScope(
   scope: Scope,
@@ -87,12 +81,11 @@ export function priceScope(
     [...createdLines, ...priceCustomLines(scope, priceItems)],
     keptLines.filter(({ scopeItemId }) => !scopeItems[scopeItemId ?? '']),
   );
-  const priceItemsById = keyBy(priceItems, ({ id }) => id);
   const taxScope = getTaxScope(lineItems);
   return {
     scopeItems,
     lines: [
-      ...keptLines.map((line) => applyCurrentCost(line, priceItemsById[line.priceItemId ?? ''])),
+      ...refreshCarriedLines(keptLines, Object.values(scopeItems), priceItems),
       ...newLines.map((line) => ({ ...line, taxable: isTaxableInScope(line, taxScope) })),
     ],
   };

@@ -79,6 +79,7 @@ test.each([
     'an unquoted value from a capture without an image',
     [buildTerm([citeQuote(null, 2000, 'sqft')])],
   ],
+  ['square feet taken for squares', [buildTerm([citeQuote('3,000 sqft', 3000, 'square', 'f1')])]],
   ['a length given for an area', [buildTerm([citeMeasurement('m2')])]],
   [
     'a sum of an area and a length',

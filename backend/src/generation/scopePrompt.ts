@@ -69,7 +69,7 @@ A scope item is one assembly from the catalog below, which expands into its list
 4. product is the new main material as named on site, such as "Architectural shingles", or null. It is never the material being removed.
 5. isOptional is true only for an add-on that the customer wants priced separately.
 6. options holds the assembly's options that the sources settle, with the value as text. Set includesRemoval to "false" when there is nothing to take out.
-7. previousScopeItems and previousCustomLines come from an earlier estimate and are no evidence of work. When one of your scope items is the same job as a previous one, set previousId to its id, and otherwise to null. Word a custom line exactly like a previous one for the same work.
+7. previousScopeItems and previousCustomLines come from an earlier estimate and are no evidence of work. Divide the work as they do. When one of your scope items is the same job as a previous one, set previousId to its id, and otherwise to null. Word a custom line exactly like a previous one for the same work.
 
 # Quantities
 A quantity is a list of terms. Software multiplies each term's factors and sums the terms. operation is "add", "subtract", "add_twice" (two opposite sides) or "add_half" (a triangle, from its base and height). Every factor cites one source:

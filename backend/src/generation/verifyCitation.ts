@@ -8,6 +8,8 @@ import { normalizeText } from '../analysis/modelText';
 /** Allows 10.33 for "10 feet 4". */
 const VALUE_TOLERANCE = 0.01;
 
+const SQUARE_FEET = /sq(?:uare)?\W*f(?:ee|oo)?t/i;
+
 /** What the model was given, against which its citations are checked. */
 export interface Evidence extends Pick<ModelSources, 'sourcesById'> {
   /** Ids of the captures that had an image in the request. */
@@ -43,6 +45,8 @@ export function verifyCitation(
   const estimatedQuantity = { qty: value, unit, isEstimated: true };
   if (!quote) return imageSourceIds.has(sourceId) ? estimatedQuantity : null;
   if (!containsQuote(source, quote)) return null;
+  // Taking "square feet" for roofing squares would multiply the job by 100.
+  if (unit === 'square' && SQUARE_FEET.test(quote)) return null;
 
   const isStated = listStatedNumbers(quote).some(
     (number) => Math.abs(number - value) < VALUE_TOLERANCE,

@@ -9,17 +9,19 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { SourceChips } from '@/components/estimates/line/SourceChips';
 import {
   ActionButton,
+  AppText,
   buildOptions,
   ControlledChips,
   ControlledField,
   FieldRow,
   Sheet,
 } from '@/components/ui';
+import { useProjectChildren } from '@/hooks/useDocuments';
 import { useProject } from '@/hooks/useProject';
 
-import { FindingSources } from './FindingSources';
 import { useFindingActions } from './useFindingActions';
 
 const CATEGORY_OPTIONS = buildOptions(FINDING_CATEGORIES, FINDING_CATEGORY_LABELS);
@@ -32,6 +34,9 @@ interface FindingSheetProps {
 
 export function FindingSheet({ finding, onClose }: FindingSheetProps): ReactNode {
   const project = useProject();
+  const hasSources = useProjectChildren('captures', project.id).some(({ id }) =>
+    finding?.sourceCaptureIds.includes(id),
+  );
   const { addFinding, editFinding, deleteFinding } = useFindingActions(project.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(findingFormSchema),
@@ -63,7 +68,18 @@ export function FindingSheet({ finding, onClose }: FindingSheetProps): ReactNode
         label="Category"
         options={CATEGORY_OPTIONS}
       />
-      {finding ? <FindingSources finding={finding} /> : null}
+      {finding && hasSources ? (
+        <>
+          <AppText variant="small" color="textMuted">
+            Found in
+          </AppText>
+          <SourceChips
+            projectId={project.id}
+            sourceCaptureIds={finding.sourceCaptureIds}
+            description={finding.text}
+          />
+        </>
+      ) : null}
       <FieldRow>
         {finding ? (
           <ActionButton

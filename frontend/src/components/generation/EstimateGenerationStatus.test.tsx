@@ -16,9 +16,7 @@ test('says what to add when there is nothing to work from', async () => {
 
   await pressControl('Generate from captures');
 
-  expect(
-    await screen.findByText('Add a voice note, a measurement or photos first.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Add at least one of these first.')).toBeOnTheScreen();
   expect(await listOnServer('aiRequests', orgId)).toEqual([]);
 });
 

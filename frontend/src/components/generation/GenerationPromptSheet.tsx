@@ -35,7 +35,7 @@ export function GenerationPromptSheet({
     return (
       <Sheet
         title="Nothing to work from yet"
-        subtitle="Add a voice note, a measurement or photos first."
+        subtitle="Add at least one of these first."
         onClose={closePrompt}
       >
         {notice}
