@@ -10,7 +10,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppThemeProvider } from '@/components/app/AppThemeProvider';
 import { RootNavigator } from '@/components/app/RootNavigator';
 import { SessionProvider } from '@/components/app/SessionProvider';
+import { DiagnosticsReporter } from '@/components/diagnostics/DiagnosticsReporter';
+import { AppErrorBoundary, ScreenErrorBoundary } from '@/components/diagnostics/errorBoundaries';
 import { ConfirmProvider } from '@/components/ui';
+
+export const ErrorBoundary = AppErrorBoundary;
+
+export const unstable_settings = { screenErrorBoundary: ScreenErrorBoundary };
 
 export default function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({
@@ -28,6 +34,7 @@ export default function RootLayout(): ReactNode {
               {areFontsLoaded || fontError ? <RootNavigator /> : null}
             </ConfirmProvider>
           </AppThemeProvider>
+          <DiagnosticsReporter />
         </SessionProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,27 +1,34 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { BrandMark } from '@/components/auth/BrandMark';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
-import { ActionButton, PageTitle, Screen, ScrollContent } from '@/components/ui';
+import { HouseDrawing } from '@/components/auth/HouseDrawing';
+import { SignInLinks } from '@/components/auth/SignInLinks';
+import { AppText, Screen, ScrollContent } from '@/components/ui';
 import { useAuthActions } from '@/hooks/auth/useAuthActions';
+import { spacing } from '@/theme';
 
 export default function SignInRoute(): ReactNode {
   const { signIn } = useAuthActions();
   return (
     <Screen>
       <ScrollContent>
-        <PageTitle
-          overline="Gablebid"
-          title="Welcome back."
-          help="Walk the job. Leave with the estimate."
-        />
-        <CredentialsForm submitLabel="Sign in" onSubmit={signIn} />
-        <ActionButton
-          label="Create an account"
-          variant="text"
-          onPress={() => router.push('/sign-up')}
+        <BrandMark />
+        <HouseDrawing />
+        <AppText variant="largeTitle" role="heading" style={styles.title}>
+          {'Walk the job.\nLeave with the estimate.'}
+        </AppText>
+        <CredentialsForm
+          variant="signIn"
+          onSubmit={signIn}
+          renderLinks={(email) => <SignInLinks email={email} />}
         />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginBottom: spacing.sm },
+});

@@ -1,12 +1,40 @@
+import { formatAttentionMessage, formatGreeting, isPlanActive } from '@gablebid/domain';
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
-import { PageTitle, Screen, ScrollContent } from '@/components/ui';
+import { AiAvailabilityNotice } from '@/components/ai/AiAvailabilityNotice';
+import { FirstSteps } from '@/components/home/FirstSteps';
+import { QuickCapture } from '@/components/home/QuickCapture';
+import { RecentProjects } from '@/components/home/RecentProjects';
+import { useCurrentHour } from '@/components/home/useCurrentHour';
+import { useHomeState } from '@/components/home/useHomeState';
+import { SyncButton } from '@/components/sync/SyncButton';
+import { LoadingView, PageTitle, Screen, ScrollContent } from '@/components/ui';
+import { usePlanStatus } from '@/hooks/usePlanStatus';
 
 export default function HomeRoute(): ReactNode {
+  const currentHour = useCurrentHour();
+  const homeState = useHomeState();
+  const planStatus = usePlanStatus();
+  const greeting = formatGreeting(currentHour);
   return (
-    <Screen>
+    <Screen testID="home-screen">
       <ScrollContent hasFloatingBar>
-        <PageTitle overline="Gablebid" title="Home" />
+        <PageTitle
+          overline={dayjs(currentHour).format('dddd · MMM D')}
+          title={homeState ? `${greeting}\n${formatAttentionMessage(homeState)}` : greeting}
+          actions={<SyncButton />}
+        />
+        {isPlanActive(planStatus) ? null : <AiAvailabilityNotice />}
+        <QuickCapture />
+        {homeState ? (
+          <>
+            <FirstSteps homeState={homeState} />
+            <RecentProjects projects={homeState.projects} />
+          </>
+        ) : (
+          <LoadingView label="Loading your work" />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,50 +1,66 @@
-import { emailSchema } from '@gablebid/domain';
+import { credentialsSchema, newCredentialsSchema, type Credentials } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { ActionButton, ControlledField } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { ActionButton } from '@/components/ui';
 
-const credentialsSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(8, 'Use at least 8 characters.'),
-});
+import { EmailField, PasswordField } from './accountFields';
+import { SubmissionNotice } from './SubmissionNotice';
+import { useSubmission } from './useSubmission';
+
+const VARIANTS = {
+  signIn: { schema: credentialsSchema, passwordLabel: 'Password', submitLabel: 'Sign in' },
+  signUp: {
+    schema: newCredentialsSchema,
+    passwordLabel: 'Password',
+    submitLabel: 'Create account',
+  },
+  reset: { schema: newCredentialsSchema, passwordLabel: 'New password', submitLabel: 'Send code' },
+};
 
 interface CredentialsFormProps {
-  submitLabel: string;
-  onSubmit: (email: string, password: string) => Promise<unknown>;
+  variant: keyof typeof VARIANTS;
+  initialEmail?: string;
+  onSubmit: (credentials: Credentials) => Promise<unknown>;
+  /** Receives the typed address, so that a link can carry it to the next screen. */
+  renderLinks?: (email: string) => ReactNode;
 }
 
-export function CredentialsForm({ submitLabel, onSubmit }: CredentialsFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
+export function CredentialsForm({
+  variant,
+  initialEmail = '',
+  onSubmit,
+  renderLinks,
+}: CredentialsFormProps): ReactNode {
+  const { schema, passwordLabel, submitLabel } = VARIANTS[variant];
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: initialEmail, password: '' },
   });
-  const submission = useAsyncAction(onSubmit);
+  const email = useWatch({ control, name: 'email' });
+  const submission = useSubmission(onSubmit);
+  const submitForm = handleSubmit((credentials) => submission.run(credentials));
   return (
     <>
-      <ControlledField
+      <EmailField
         control={control}
         name="email"
-        label="Email"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
       />
-      <ControlledField
+      <PasswordField
         control={control}
         name="password"
-        label="Password"
-        secureTextEntry
-        autoCapitalize="none"
+        label={passwordLabel}
+        isNew={variant !== 'signIn'}
+        returnKeyType="go"
+        onSubmitEditing={() => submitForm()}
       />
-      <ActionButton
-        label={submitLabel}
-        isLoading={submission.isRunning}
-        onPress={handleSubmit(({ email, password }) => submission.run(email, password))}
-      />
+      <SubmissionNotice errorCode={submission.errorCode} />
+      <ActionButton label={submitLabel} isLoading={submission.isRunning} onPress={submitForm} />
+      {renderLinks?.(email)}
     </>
   );
 }

@@ -1,0 +1,42 @@
+import type { NotificationSettings } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { RowGroup, Screen, ScrollContent, SectionLabel, SwitchRow, TopBar } from '@/components/ui';
+import { useMember } from '@/hooks/useSession';
+import { useWrite } from '@/hooks/useWrite';
+import { buildUpdate } from '@/store/writes';
+
+export default function NotificationsRoute(): ReactNode {
+  const member = useMember();
+  const write = useWrite();
+
+  function saveSettings(changes: Partial<NotificationSettings>): void {
+    const notifications = { ...member.notifications, ...changes };
+    write('Change your notifications', [buildUpdate('members', member, { notifications })]);
+  }
+
+  return (
+    <Screen>
+      <TopBar title="Notifications" subtitle="These apply only to you" />
+      <ScrollContent>
+        <SectionLabel title="When a new lead comes in" />
+        <RowGroup>
+          <SwitchRow
+            icon="bell"
+            title="Alert on this phone"
+            subtitle="While Gablebid is running"
+            value={member.notifications.newLeadAlert}
+            onChange={(newLeadAlert) => saveSettings({ newLeadAlert })}
+          />
+          <SwitchRow
+            icon="mail"
+            title="Send me an email"
+            subtitle={member.email}
+            value={member.notifications.newLeadEmail}
+            onChange={(newLeadEmail) => saveSettings({ newLeadEmail })}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

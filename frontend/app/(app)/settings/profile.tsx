@@ -1,0 +1,57 @@
+import { profileSchema } from '@gablebid/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { NameField } from '@/components/auth/accountFields';
+import { MemberRow } from '@/components/settings/MemberRow';
+import {
+  ActionButton,
+  BottomBar,
+  goBack,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  TopBar,
+  useDiscardGuard,
+} from '@/components/ui';
+import { useMember } from '@/hooks/useSession';
+import { useWrite } from '@/hooks/useWrite';
+import { buildUpdate } from '@/store/writes';
+
+export default function ProfileRoute(): ReactNode {
+  const member = useMember();
+  const write = useWrite();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName: member.displayName },
+  });
+  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const saveProfile = handleSubmit((profile) => {
+    write('Change your name', [buildUpdate('members', member, profile)]);
+    releaseGuard();
+    goBack();
+  });
+  return (
+    <Screen>
+      <TopBar title="Profile" />
+      <ScrollContent>
+        <RowGroup>
+          <MemberRow member={member} />
+        </RowGroup>
+        <NameField control={control} name="displayName" hint="Your teammates see this name." />
+        <RowGroup>
+          <ListRow
+            icon="lock"
+            title="Password"
+            subtitle="To set or change it, sign out and tap “Forgot password?”."
+          />
+        </RowGroup>
+      </ScrollContent>
+      <BottomBar>
+        <ActionButton label="Save" onPress={saveProfile} />
+      </BottomBar>
+    </Screen>
+  );
+}

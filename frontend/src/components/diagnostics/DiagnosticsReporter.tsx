@@ -1,0 +1,62 @@
+import { getErrorCode } from '@gablebid/domain';
+import { useSegments } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+import { useCallable } from '@/hooks/useCallable';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { useAppSelector, useIsOnline } from '@/hooks/useStore';
+
+import { APP_VERSION } from './appVersion';
+import { clearEvents, dequeueDueEvents, enqueueEvents } from './eventQueue';
+import { useRecordCrash } from './useRecordCrash';
+
+/** Records usage events and uncaught errors, and sends them in batches while diagnostics are on. */
+export function DiagnosticsReporter(): null {
+  const { keyValueStorage } = useServices();
+  const reportDiagnostics = useCallable('reportDiagnostics');
+  const isEnabled = useAppSelector((state) => state.preferences.isDiagnosticsEnabled);
+  const isSignedIn = useSession().user !== null;
+  const isOnline = useIsOnline();
+  const route = useSegments().join('/');
+  const recordCrash = useEffectEvent(useRecordCrash());
+
+  async function sendDueEvents(): Promise<void> {
+    const events = await dequeueDueEvents(keyValueStorage, Date.now());
+    if (events.length === 0) return;
+    try {
+      await reportDiagnostics({
+        events,
+        appVersion: APP_VERSION,
+        platform: Platform.OS,
+        platformVersion: String(Platform.Version),
+      });
+    } catch (error) {
+      console.info(`Sending diagnostics failed: ${String(error)}`);
+      // A refused batch is dropped, because it would be sent again on every screen.
+      if (getErrorCode(error) === 'offline') await enqueueEvents(keyValueStorage, events);
+    }
+  }
+
+  const recordUsage = useEffectEvent(async (type: 'app_opened' | 'screen_viewed') => {
+    if (!isEnabled) return clearEvents(keyValueStorage);
+    await enqueueEvents(keyValueStorage, [{ type, route, occurredAt: Date.now() }]);
+    if (isSignedIn && isOnline) await sendDueEvents();
+  });
+
+  useEffect(() => void recordUsage('app_opened'), []);
+
+  useEffect(() => void recordUsage('screen_viewed'), [route]);
+
+  useEffect(() => {
+    const defaultHandler = ErrorUtils.getGlobalHandler();
+    // The default handler ends the process, so the crash is stored first.
+    ErrorUtils.setGlobalHandler(
+      (error, isFatal) => void recordCrash(error).then(() => defaultHandler(error, isFatal)),
+    );
+    return () => ErrorUtils.setGlobalHandler(defaultHandler);
+  }, []);
+
+  return null;
+}

@@ -1,0 +1,66 @@
+import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createCompany } from '@gablebid/dev/testing/server';
+import { diagnosticsReportSchema } from '@gablebid/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { callFunction } from '@/api/callFunction';
+
+jest.mock('@/api/callFunction');
+
+// React logs every error that a boundary catches.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => console.error.mockClear()));
+
+/** An organization without `trades` makes the organization screen throw. */
+async function renderCorruptCompany() {
+  const { member } = await createCompany({ trades: null });
+  callFunction.mockClear();
+  return renderApp({ member, url: '/settings' });
+}
+
+async function crashAndGoBack() {
+  await pressControl(/Organization/);
+  await screen.findByText('Something went wrong');
+  await pressControl('Go back');
+  await screen.findByTestId('settings-screen');
+}
+
+test('goes back from a screen that crashed and reports the crash', async () => {
+  await renderCorruptCompany();
+
+  await crashAndGoBack();
+
+  await waitFor(() => expect(callFunction).toHaveBeenCalledTimes(1));
+  const { events } = diagnosticsReportSchema.parse(callFunction.mock.lastCall[2]);
+  expect(events[0]).toMatchObject({
+    type: 'crash',
+    errorName: 'TypeError',
+    route: '(app)/settings/organization',
+  });
+});
+
+test('discards the crash when diagnostics are switched off', async () => {
+  const { keyValueStorage } = await renderCorruptCompany();
+  await pressControl('Privacy');
+  await pressControl('Share usage and diagnostics', 'switch');
+  await pressControl('Back');
+
+  await crashAndGoBack();
+
+  await waitFor(async () => expect(await keyValueStorage.getItem('device:diagnostics')).toBe('[]'));
+  expect(callFunction).not.toHaveBeenCalled();
+});
+
+test('reports an uncaught error after the next launch', async () => {
+  const defaultHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(defaultHandler);
+  const services = await renderCorruptCompany();
+  await screen.findByTestId('settings-screen');
+
+  ErrorUtils.reportFatalError(new RangeError('Elena Novak'));
+  await waitFor(() => expect(defaultHandler).toHaveBeenCalled());
+  screen.unmount();
+  await renderApp({ services });
+
+  await waitFor(() => expect(callFunction).toHaveBeenCalled());
+  expect(callFunction.mock.lastCall[2].events[0]).toMatchObject({ errorName: 'RangeError' });
+});

@@ -1,0 +1,22 @@
+import type { HomeState } from '@gablebid/domain';
+
+import { useDocuments, useIsLoading } from '@/hooks/useDocuments';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectDocuments } from '@/store/documentSelectors';
+import { selectSyncCounts } from '@/store/syncSelectors';
+
+/** Null until the first download, so that an established organization is never greeted as a new one. */
+export function useHomeState(): HomeState | null {
+  const projects = useDocuments('projects');
+  const newLeadCount = useDocuments('leads').filter(({ status }) => status === 'new').length;
+  const hasPrices = useAppSelector((state) => selectDocuments(state, 'priceItems').length > 0);
+  const failedSyncCount = useAppSelector((state) => selectSyncCounts(state).failedCount);
+  const loadingStates = [
+    useIsLoading('projects'),
+    useIsLoading('leads'),
+    useIsLoading('priceItems'),
+  ];
+  return loadingStates.includes(true)
+    ? null
+    : { projects, newLeadCount, hasPrices, failedSyncCount };
+}

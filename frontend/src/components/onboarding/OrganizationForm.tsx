@@ -1,0 +1,103 @@
+import {
+  currencySchema,
+  newOrganizationSchema,
+  timeZoneSchema,
+  TRADE_LABELS,
+  TRADES,
+} from '@gablebid/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { xor } from 'es-toolkit';
+import { getCalendars, getLocales } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { NameField } from '@/components/auth/accountFields';
+import { SubmissionNotice } from '@/components/auth/SubmissionNotice';
+import { useSubmission } from '@/components/auth/useSubmission';
+import {
+  ActionButton,
+  BottomBar,
+  buildOptions,
+  ChoiceChips,
+  ControlledField,
+  RowGroup,
+  ScrollContent,
+} from '@/components/ui';
+import { useCallable } from '@/hooks/useCallable';
+
+import { OnboardingTitle } from './OnboardingTitle';
+import { RegionRow } from './RegionRow';
+
+const TRADE_OPTIONS = buildOptions(TRADES, TRADE_LABELS);
+
+const REGION_SETTINGS = ['currency', 'timeZone'] as const;
+
+/** `inviteNotice` offers the alternative of joining a team. */
+export function OrganizationForm({ inviteNotice }: { inviteNotice: ReactNode }): ReactNode {
+  const creation = useSubmission(useCallable('createOrganization'));
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(newOrganizationSchema),
+    defaultValues: {
+      name: '',
+      displayName: '',
+      trades: [],
+      currency: currencySchema.catch('USD').parse(getLocales()[0].currencyCode),
+      timeZone: timeZoneSchema.catch('UTC').parse(getCalendars()[0].timeZone),
+    },
+  });
+  return (
+    <>
+      <ScrollContent>
+        <OnboardingTitle title="Set up your business." />
+        <NameField
+          control={control}
+          name="displayName"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('name')}
+        />
+        <ControlledField
+          control={control}
+          name="name"
+          label="Business name"
+          autoCapitalize="words"
+          autoComplete="organization"
+        />
+        <Controller
+          control={control}
+          name="trades"
+          render={({ field, fieldState }) => (
+            <ChoiceChips
+              label="What work do you do? Choose all that apply."
+              options={TRADE_OPTIONS}
+              value={field.value}
+              error={fieldState.error?.message}
+              onSelect={(trade) => field.onChange(xor(field.value, [trade]))}
+            />
+          )}
+        />
+        <RowGroup>
+          {REGION_SETTINGS.map((setting) => (
+            <Controller
+              key={setting}
+              control={control}
+              name={setting}
+              render={({ field }) => (
+                <RegionRow setting={setting} value={field.value} onChange={field.onChange} />
+              )}
+            />
+          ))}
+        </RowGroup>
+        {inviteNotice}
+      </ScrollContent>
+      <BottomBar>
+        <SubmissionNotice errorCode={creation.errorCode} />
+        <ActionButton
+          label="Create organization"
+          isLoading={creation.isRunning}
+          onPress={handleSubmit((fields) => creation.run(fields))}
+        />
+      </BottomBar>
+    </>
+  );
+}

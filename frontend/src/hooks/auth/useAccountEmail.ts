@@ -1,0 +1,15 @@
+import { onIdTokenChanged } from 'firebase/auth';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+
+/** The address of the signed-in user, and whether a code has proved it. */
+export function useAccountEmail(): { email: string; isVerified: boolean } {
+  const { auth } = useServices().firebase;
+  const { user } = useSession();
+  // The SDK mutates `user` on a reload and announces that to ID token listeners.
+  const subscribe = useCallback((onChange: () => void) => onIdTokenChanged(auth, onChange), [auth]);
+  const isVerified = useSyncExternalStore(subscribe, () => user?.emailVerified ?? false);
+  return { email: user?.email ?? '', isVerified };
+}
