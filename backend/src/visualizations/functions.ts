@@ -11,8 +11,8 @@ import { generateVisualizations } from './generateVisualizations';
 import { keepLatestChoice } from './keepLatestChoice';
 import { retryVisualization } from './retryVisualization';
 
-// The decoded images of one request can take more than half of an instance's memory.
-const IMAGE_RUNTIME_OPTIONS = { concurrency: 1 };
+// Four variants of a 12 MP photo take most of 1 GiB, and a warm instance frees memory late.
+const IMAGE_RUNTIME_OPTIONS = { concurrency: 1, memory: '2GiB' } as const;
 
 export function createVisualizationFunctions(context: BackendContext): FunctionGroup {
   const authenticate = authenticateMember;

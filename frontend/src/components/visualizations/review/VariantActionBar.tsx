@@ -33,6 +33,7 @@ export function VariantActionBar({ variant }: { variant: Visualization }): React
           }
         />
         <ActionButton
+          isCompact
           label="Discard"
           variant="secondary"
           disabled={!isOnline || discard.isRunning}
@@ -40,6 +41,7 @@ export function VariantActionBar({ variant }: { variant: Visualization }): React
         />
         {variant.isSaved ? (
           <ActionButton
+            isCompact
             label={variant.isChosen ? 'Clear choice' : 'Customer’s choice'}
             variant={variant.isChosen ? 'secondary' : 'primary'}
             disabled={discard.isRunning}
@@ -48,6 +50,7 @@ export function VariantActionBar({ variant }: { variant: Visualization }): React
           />
         ) : (
           <ActionButton
+            isCompact
             label="Save to project"
             disabled={variant.state !== 'done' || discard.isRunning}
             onPress={saveVariant}
