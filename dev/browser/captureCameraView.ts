@@ -1,8 +1,16 @@
+import { retry } from 'es-toolkit';
 import { CameraView, type CameraRecordingOptions } from 'expo-camera';
 
 /** Adds recording, which expo-camera lacks in the browser. */
 export class BrowserCameraView extends CameraView {
   private recorderPromise: Promise<MediaRecorder> | null = null;
+
+  // The browser reports the camera as ready before its first frame.
+  override takePictureAsync = (() =>
+    retry(() => super.takePictureAsync(), {
+      retries: 20,
+      delay: 100,
+    })) as CameraView['takePictureAsync'];
 
   override async recordAsync({ maxDuration }: CameraRecordingOptions = {}): Promise<{
     uri: string;

@@ -1,8 +1,14 @@
+const { createPermissionHook } = require('expo');
 const { Component, createElement } = require('react');
 
 const { writeCacheFile } = require('../../captureFiles');
 
 const grantPermission = async () => ({ granted: true });
+const mockRequestPermission = jest.fn(grantPermission);
+const usePermissions = createPermissionHook({
+  getMethod: grantPermission,
+  requestMethod: mockRequestPermission,
+});
 
 class CameraView extends Component {
   componentDidMount() {
@@ -30,10 +36,7 @@ class CameraView extends Component {
 
 module.exports = {
   CameraView,
-  Camera: {
-    getCameraPermissionsAsync: jest.fn(grantPermission),
-    requestCameraPermissionsAsync: jest.fn(grantPermission),
-    getMicrophonePermissionsAsync: jest.fn(grantPermission),
-    requestMicrophonePermissionsAsync: jest.fn(grantPermission),
-  },
+  mockRequestPermission,
+  useCameraPermissions: usePermissions,
+  useMicrophonePermissions: usePermissions,
 };

@@ -1,11 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState } from 'react-native';
 
 import { createLocalObjectStore } from '../../../fakes/localObjectStore';
 import { writeCacheFile } from '../../captureFiles';
 import { buildTwoColorJpeg } from '../../capturePhotos';
 import { createCompanyWithProject, listOnServer } from '../../server';
-import { renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 export const objectStore = createLocalObjectStore('');
 
@@ -29,6 +30,11 @@ export function waitForUploads(project, expectedCount = 1) {
 
 export async function createPhotoAsset(options = {}) {
   return { type: 'image', uri: writeCacheFile('jpg', await buildTwoColorJpeg(options)) };
+}
+
+export async function addFromLibrary(assets) {
+  launchImageLibraryAsync.mockResolvedValue({ assets });
+  await pressControl('Add from library');
 }
 
 /** Returns a function that notifies the AppState listeners that are added from now on and not removed. */

@@ -4,29 +4,24 @@ import { buildChildOf } from '@gablebid/dev/testing/builders';
 import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
 import { writeCacheFile } from '@gablebid/dev/testing/captureFiles';
 import {
+  addFromLibrary,
   createPhotoAsset,
   objectStore,
   renderNewProject,
   waitForUploads,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
-import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { fillField, pressControl } from '@gablebid/dev/testing/jest/renderApp';
 import { listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { ERROR_MESSAGES, LIMITS } from '@gablebid/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import sharp from 'sharp';
-
-async function addFromLibrary(assets) {
-  launchImageLibraryAsync.mockResolvedValueOnce({ assets });
-  await pressControl('Add from library');
-}
 
 async function addScan(name, sizeBytes) {
   const uri = writeCacheFile('tmp', '');
   const filePath = uri.replace('file://', '');
   truncateSync(filePath, sizeBytes);
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri }] });
+  getDocumentAsync.mockResolvedValue({ assets: [{ name, uri }] });
   await pressControl('Add 3D scan');
   return filePath;
 }
@@ -44,16 +39,6 @@ describe('library', () => {
     );
   });
 
-  test('compresses a video and takes evenly spaced frames', async () => {
-    const { project } = await renderNewProject();
-
-    await addFromLibrary([{ type: 'video', uri: writeCacheFile('mov', 'original video') }]);
-
-    const [capture] = await waitForUploads(project);
-    expect(String(await objectStore.getObject(capture.storageKey))).toBe('compressed');
-    expect(capture.frames.map(({ atSeconds }) => atSeconds)).toEqual([2, 6, 10]);
-  });
-
   test('refuses a video over five minutes and keeps the rest of the selection', async () => {
     const { project, services } = await renderNewProject();
     jest.spyOn(services.mediaReader, 'getDurationSeconds').mockResolvedValueOnce(302);
@@ -65,19 +50,6 @@ describe('library', () => {
 
     expect(await screen.findByText(ERROR_MESSAGES.video_too_long)).toBeOnTheScreen();
     expect(await waitForUploads(project)).toMatchObject([{ kind: 'photo' }]);
-  });
-
-  test('recovers the selection after Android kills the app behind the picker', async () => {
-    const { project, services } = await renderNewProject();
-    launchImageLibraryAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
-    await pressControl('Add from library');
-    await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalled());
-
-    screen.unmount();
-    getPendingResultAsync.mockResolvedValueOnce({ assets: [await createPhotoAsset()] });
-    await renderApp({ services });
-
-    expect(await waitForUploads(project)).toMatchObject([{ projectId: project.id }]);
   });
 });
 

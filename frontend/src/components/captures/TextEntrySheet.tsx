@@ -27,7 +27,7 @@ export function TextEntrySheet({
     <Sheet title={title} isDirty={text !== initialText} onClose={onClose}>
       <FormField
         label={label}
-        defaultValue={initialText}
+        value={text}
         onChangeText={setText}
         error={error?.issues[0]?.message}
         multiline

@@ -1,5 +1,6 @@
 import { readColorAt } from '@gablebid/dev/testing/capturePhotos';
 import {
+  addFromLibrary,
   createPhotoAsset,
   objectStore,
   renderNewProject,
@@ -7,7 +8,6 @@ import {
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { pressControl } from '@gablebid/dev/testing/jest/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PixelRatio } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg, { Image } from 'react-native-svg';
@@ -15,10 +15,7 @@ import Svg, { Image } from 'react-native-svg';
 /** Opens a photo stored as 800×600 with EXIF orientation 6, shown at half size with red on top. */
 async function renderEditor() {
   const { project } = await renderNewProject();
-  launchImageLibraryAsync.mockResolvedValueOnce({
-    assets: [await createPhotoAsset({ width: 800, height: 600, orientation: 6 })],
-  });
-  await pressControl('Add from library');
+  await addFromLibrary([await createPhotoAsset({ width: 800, height: 600, orientation: 6 })]);
   await pressControl('Photo');
   await pressControl('Edit photo');
   fireEvent(await screen.findByTestId('editor-viewport'), 'layout', {

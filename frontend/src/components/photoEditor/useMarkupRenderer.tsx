@@ -47,6 +47,7 @@ export function useMarkupRenderer(): MarkupRenderer {
       {/* On iOS, toDataURL draws at the view's size whatever size it is given, so the view has the photo's pixels. */}
       <Svg
         ref={svgRef}
+        style={styles.drawing}
         width={Math.ceil(crop.width / PixelRatio.get())}
         height={Math.ceil(crop.height / PixelRatio.get())}
         viewBox={`${crop.x} ${crop.y} ${crop.width} ${crop.height}`}
@@ -68,4 +69,5 @@ export function useMarkupRenderer(): MarkupRenderer {
 const styles = StyleSheet.create({
   // Android loads the image only when the view is drawn, so one point of it stays on screen.
   surface: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, overflow: 'hidden' },
+  drawing: { flexShrink: 0 },
 });

@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 
 import { compressImage } from './images';
@@ -10,6 +11,18 @@ export interface MediaReader {
 }
 
 const FRAME_MAX_SIDE = 1280;
+const LOAD_TIMEOUT_MS = 15_000;
+
+/** On iOS, replaceAsync resolves before the player has the item, so this waits for its status. */
+function loadSource(player: VideoPlayer, uri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Error(`Loading uri ${uri} failed: ${error?.message}`));
+    });
+    player.replaceAsync(uri).catch(reject);
+  });
+}
 
 async function withLoadedPlayer<Result>(
   uri: string,
@@ -17,14 +30,7 @@ async function withLoadedPlayer<Result>(
 ): Promise<Result> {
   const player = createVideoPlayer(null);
   try {
-    // On iOS, replaceAsync resolves before the player has the item, and thumbnails would be empty.
-    await new Promise<void>((resolve, reject) => {
-      player.addListener('statusChange', ({ status, error }) => {
-        if (status === 'readyToPlay') resolve();
-        if (status === 'error') reject(new Error(`Loading uri ${uri} failed: ${error?.message}`));
-      });
-      player.replaceAsync(uri).catch(reject);
-    });
+    await withTimeout(() => loadSource(player, uri), LOAD_TIMEOUT_MS);
     return await readPlayer(player);
   } finally {
     player.release();

@@ -1,5 +1,5 @@
-import { Camera } from 'expo-camera';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCameraPermissions, useMicrophonePermissions } from 'expo-camera';
+import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { ActionButton, EmptyView, LoadingView, ScrollContent } from '@/components/ui';
@@ -10,43 +10,35 @@ import { CaptureLayout, type CaptureModeProps } from './CaptureLayout';
 import { ImportNotice } from '../importing/ImportNotice';
 import { useCaptureImport } from '../importing/useCaptureImport';
 
-const PERMISSIONS = {
+const EXPLANATIONS = {
   camera: {
-    getStatus: Camera.getCameraPermissionsAsync,
-    requestAccess: Camera.requestCameraPermissionsAsync,
-    explanation: {
-      icon: 'camera-off',
-      title: 'Camera access is off',
-      message:
-        'Gablebid needs the camera for jobsite photos and video. Allow it in settings, or add what is already on your phone.',
-    },
+    icon: 'camera-off',
+    title: 'Camera access is off',
+    message:
+      'Gablebid needs the camera for jobsite photos and video. Allow it in settings, or add what is already on your phone.',
   },
   microphone: {
-    getStatus: Camera.getMicrophonePermissionsAsync,
-    requestAccess: Camera.requestMicrophonePermissionsAsync,
-    explanation: {
-      icon: 'mic-off',
-      title: 'Microphone access is off',
-      message:
-        'Gablebid needs the microphone to record what you say about the job. Allow it in settings, or add a recording from your phone.',
-    },
+    icon: 'mic-off',
+    title: 'Microphone access is off',
+    message:
+      'Gablebid needs the microphone to record what you say about the job. Allow it in settings, or add a recording from your phone.',
   },
 } as const;
 
-type Permission = keyof typeof PERMISSIONS;
+type Permission = keyof typeof EXPLANATIONS;
 
 /** Asks for the permission, and checks it again when the user returns from the settings. Null while asking. */
 function useIsGranted(permission: Permission): boolean | null {
-  const [isGranted, setIsGranted] = useState<boolean | null>(null);
+  const camera = useCameraPermissions({ get: false, request: permission === 'camera' });
+  const microphone = useMicrophonePermissions({ get: false, request: permission === 'microphone' });
+  const [response, , refreshResponse] = { camera, microphone }[permission];
+  const isGranted = response?.granted ?? null;
   useEffect(() => {
-    const { getStatus, requestAccess } = PERMISSIONS[permission];
-    requestAccess().then(({ granted }) => setIsGranted(granted), showError);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active')
-        getStatus().then(({ granted }) => granted && setIsGranted(true), showError);
+      if (appState === 'active' && isGranted === false) refreshResponse().catch(showError);
     });
     return () => subscription.remove();
-  }, [permission]);
+  }, [isGranted, refreshResponse]);
   return isGranted;
 }
 
@@ -72,7 +64,7 @@ export function PermissionGate({
         {isGranted === null ? (
           <LoadingView label={`Starting the ${permission}`} />
         ) : (
-          <EmptyView {...PERMISSIONS[permission].explanation}>
+          <EmptyView {...EXPLANATIONS[permission]}>
             <ActionButton label="Open settings" onPress={openSystemSettings} />
             <ActionButton
               label={mode === 'voice' ? 'Choose a recording' : 'Choose from library'}

@@ -2,6 +2,7 @@ import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
 import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
 import { buildWav } from '@gablebid/dev/testing/captureFiles';
 import {
+  addFromLibrary,
   createPhotoAsset,
   objectStore,
   renderNewProject,
@@ -16,7 +17,6 @@ import {
 import { buildTranscriptFields } from '@gablebid/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { mockAudioPlayer } from 'expo-audio';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { mockVideoPlayer } from 'expo-video';
 
 const RECORDING_FIELDS = {
@@ -143,15 +143,15 @@ test('deletes a capture after confirmation', async () => {
   await pressControl('Delete capture');
   await pressControl('Delete');
 
-  await waitFor(async () => expect(await readFromServer('captures', id)).toBeUndefined());
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(await readFromServer('captures', id)).toBeUndefined();
 });
 
 test('deletes an unsent capture without a connection', async () => {
   const { services } = await renderNewProject();
   await screen.findByText('No captures yet');
   services.networkMonitor.setOnline(false);
-  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [await createPhotoAsset()] });
-  await pressControl('Add from library');
+  await addFromLibrary([await createPhotoAsset()]);
 
   await pressControl('Photo');
   await pressControl('Delete capture');

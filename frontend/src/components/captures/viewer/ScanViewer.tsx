@@ -1,7 +1,7 @@
 import { formatFileSize, type Capture } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 
-import { ActionButton, BottomBar, EmptyView, ScrollContent } from '@/components/ui';
+import { ActionButton, BottomBar, EmptyView, ScrollContent, SurfaceCard } from '@/components/ui';
 
 import { CaptureDetails } from './CaptureDetails';
 import { MediaUnavailableNotice } from './MediaUnavailableNotice';
@@ -12,11 +12,13 @@ export function ScanViewer({ capture }: { capture: Capture }): ReactNode {
   return (
     <>
       <ScrollContent>
-        <EmptyView
-          icon="box"
-          title={capture.fileName ?? '3D scan'}
-          message={`${formatFileSize(capture.sizeBytes ?? 0)} · Opens in a 3D app on your phone`}
-        />
+        <SurfaceCard>
+          <EmptyView
+            icon="box"
+            title={capture.fileName ?? '3D scan'}
+            message={`${formatFileSize(capture.sizeBytes ?? 0)} · Opens in a 3D app on your phone`}
+          />
+        </SurfaceCard>
         <MediaUnavailableNotice capture={capture} />
         <CaptureDetails capture={capture} />
       </ScrollContent>

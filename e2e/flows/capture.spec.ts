@@ -1,0 +1,43 @@
+import { buildTwoColorJpeg, readColorAt } from '@gablebid/dev/testing/capturePhotos';
+import sharp from 'sharp';
+
+import { dragOnPhoto } from '../dragOnPhoto';
+import { expect, test } from '../fixtures';
+
+test('crops and marks a photo with EXIF orientation 6 where the user saw it', async ({
+  app,
+  company,
+  page,
+}) => {
+  const projectId = `${company.member.orgId}-gutters`;
+  await app.signIn(company.member.email, `/projects/${projectId}`);
+  const buffer = await buildTwoColorJpeg({ width: 1600, height: 1200, orientation: 6 });
+  page.once('filechooser', (chooser) =>
+    chooser.setFiles({ name: 'wall.jpg', mimeType: 'image/jpeg', buffer }),
+  );
+  await app.pressControl('Add from library');
+  await app.pressControl('Photo');
+  await app.pressControl('Edit photo');
+
+  await app.pressControl('Crop and rotate', 'tab');
+  await dragOnPhoto(page, [0.5, 0.99], [0.5, 0.39]);
+  await app.pressControl('Arrow', 'tab');
+  await app.pressControl('Green', 'radio');
+  await dragOnPhoto(page, [0.2, 0.5], [0.8, 0.5]);
+  await app.pressControl('Save as new version');
+
+  const readVersion = async () => {
+    const { docs } = await company.db
+      .collection('captures')
+      .where('projectId', '==', projectId)
+      .get();
+    return docs.map((document) => document.data()).find((capture) => capture.parentCaptureId);
+  };
+  await expect.poll(async () => (await readVersion())?.uploadState).toBe('done');
+  const image = await company.objectStore.getObject((await readVersion()).storageKey);
+  const { width, height } = await sharp(image).metadata();
+  expect(width).toBe(1200);
+  expect(height).toBeCloseTo(640, -1);
+  expect(await readColorAt(image, 0.95, 0.95)).toBe('red');
+  expect(await readColorAt(image, 0.5, 0.5)).toBe('green');
+});

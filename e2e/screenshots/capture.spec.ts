@@ -1,0 +1,107 @@
+import { dragOnPhoto } from '../dragOnPhoto';
+import { expect, test } from '../fixtures';
+
+test('gallery, viewers and photo editor', async ({ app, company, page }) => {
+  await app.signIn(company.member.email, `/projects/${company.member.orgId}-roof`);
+  await expect(app.getControl(/^Photo, /)).toBeVisible();
+  await app.saveScreenshot('capture-gallery');
+
+  await app.pressControl('Add measurement');
+  await app.pressControl('Roof area');
+  await app.fillField('Value', `42'6" x 28`);
+  await app.saveScreenshot('capture-measurement-form');
+  await app.pressControl('Save measurement');
+  await app.pressControl('Measurements');
+  await app.pressControl(/1,190 sqft/);
+  await app.saveScreenshot('capture-measurement');
+  await app.pressControl('Back');
+
+  await app.pressControl('Voice notes');
+  await app.pressControl(/\d:\d\d · /);
+  await app.saveScreenshot('capture-voice-note');
+  await app.pressControl('Back');
+
+  const scan = {
+    name: 'Attic and north dormer framing, second visit.usdz',
+    mimeType: 'model/vnd.usdz+zip',
+    buffer: Buffer.alloc(2_400_000),
+  };
+  page.once('filechooser', (chooser) => chooser.setFiles(scan));
+  await app.pressControl('Add 3D scan');
+  await app.pressControl('3D scans');
+  await app.pressControl(/Attic and north dormer/);
+  await app.saveScreenshot('capture-scan');
+  await app.pressControl('Back');
+
+  await app.pressControl('Photos');
+  await app.pressControl(/^Photo, /);
+  await app.saveScreenshot('capture-photo');
+  await app.pressControl('Edit photo');
+  await dragOnPhoto(page, [0.15, 0.1], [0.42, 0.33]);
+  await app.pressControl('Yellow', 'radio');
+  await app.pressControl('Text', 'tab');
+  await app.fillField('Text on the photo', 'Replace the flashing along this edge');
+  await app.pressControl('Save');
+  await app.saveScreenshot('capture-editor-markup');
+  await app.pressControl('Crop and rotate', 'tab');
+  await app.pressControl('Rotate');
+  await dragOnPhoto(page, [0.01, 0.99], [0.2, 0.85]);
+  await app.saveScreenshot('capture-editor-crop');
+});
+
+test('capture screen', async ({ app, company, context }) => {
+  await app.signIn(company.member.email, `/projects/${company.member.orgId}-gutters`);
+  await expect(app.getText('No captures yet')).toBeVisible();
+  await app.saveScreenshot('capture-empty');
+  await app.pressControl('Camera');
+  await app.pressControl('Take photo');
+  await expect(app.getText('1 capture')).toBeVisible();
+  await app.saveScreenshot('capture-camera');
+  await app.pressControl(/^Project: /);
+  await app.saveScreenshot('capture-project-chooser');
+  await app.pressControl('Close');
+
+  await app.pressControl('Walkthrough', 'tab');
+  await app.pressControl('Start recording');
+  await app.pressControl('Mark');
+  await expect(app.getText(/^0:0[2-9]/)).toBeVisible();
+  await app.pressControl('Mark');
+  await app.saveScreenshot('capture-walkthrough-recording');
+  await app.pressControl('Stop and save');
+  await app.pressControl(/^\d+ captures?$/);
+  await app.pressControl('Walkthrough');
+  await expect(app.getText(/Sample transcript/)).toBeVisible();
+  await app.saveScreenshot('capture-walkthrough');
+  await app.pressControl('Back');
+
+  await context.setOffline(true);
+  await app.pressControl('Camera');
+  await app.pressControl('Take photo');
+  await expect(app.getText('3 captures')).toBeVisible();
+  await app.pressControl('Measure', 'tab');
+  await app.saveScreenshot('capture-measure');
+  await app.pressControl('Voice', 'tab');
+  await app.pressControl('Start recording');
+  await expect(app.getText(/^0:0[3-9]$/)).toBeVisible();
+  await app.saveScreenshot('capture-voice-recording');
+  await app.pressControl('Stop and save');
+  await app.pressControl(/^\d+ captures$/);
+  await expect(app.getText('pending')).toBeVisible();
+  await app.saveScreenshot('capture-pending');
+});
+
+test.describe('without permissions', () => {
+  test.use({ permissions: [] });
+
+  test('denied camera and location', async ({ app, company }) => {
+    await app.signIn(company.member.email, `/capture?projectId=${company.member.orgId}-roof`);
+    await expect(app.getText('Camera access is off')).toBeVisible();
+    await app.saveScreenshot('capture-camera-denied');
+
+    await app.pressControl(/^Project: /);
+    await app.pressControl('New project');
+    await app.pressControl('Use my location');
+    await expect(app.getText('Location access is off')).toBeVisible();
+    await app.saveScreenshot('capture-location-denied');
+  });
+});
