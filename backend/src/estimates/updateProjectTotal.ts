@@ -1,9 +1,12 @@
 import { sortEstimates, tryCalculateEstimateTotals, type Estimate } from '@gablebid/domain';
+import { retry } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { BackendContext } from '../context';
 import { getCollection, queryProjectChildren, readQuery } from '../database';
 import { queryLineItems } from './queryLineItems';
+
+const MAX_RETRY_COUNT = 10;
 
 async function readTotalCents(db: Firestore, estimate: Estimate): Promise<number | null> {
   if (estimate.status === 'final') return estimate.totalCents;
@@ -12,24 +15,30 @@ async function readTotalCents(db: Firestore, estimate: Estimate): Promise<number
   return tryCalculateEstimateTotals({ ...estimate, lineItems })?.totalCents ?? null;
 }
 
-/** Stores the total of the newest version in the project's summary. A deleted project is skipped. */
-export async function updateProjectTotal(
-  { db, getNow }: BackendContext,
-  projectId: string,
-): Promise<void> {
-  const reference = getCollection(db, 'projects').doc(projectId);
-  await db.runTransaction(async (transaction) => {
-    const project = (await transaction.get(reference)).data();
-    if (!project) return;
-    // The project's lock orders concurrent triggers. The other reads take no lock, so that they
-    // never delay a member's edit; that edit starts another trigger.
-    const estimates = await readQuery(queryProjectChildren(db, 'estimates', project));
-    const [newestEstimate] = sortEstimates(estimates);
-    // A phone's clock can be ahead.
-    const editedAt = Math.min(getNow(), Math.max(...estimates.map(({ updatedAt }) => updatedAt)));
-    transaction.update(reference, {
-      'summary.totalCents': newestEstimate ? await readTotalCents(db, newestEstimate) : null,
-      updatedAt: Math.max(project.updatedAt, editedAt),
-    });
-  });
+async function writeProjectTotal({ db, getNow }: BackendContext, projectId: string): Promise<void> {
+  const snapshot = await getCollection(db, 'projects').doc(projectId).get();
+  const project = snapshot.data();
+  if (!project) return;
+
+  const estimates = await readQuery(queryProjectChildren(db, 'estimates', project));
+  const [newestEstimate] = sortEstimates(estimates);
+  const totalCents = newestEstimate ? await readTotalCents(db, newestEstimate) : null;
+  // A phone's clock can be ahead.
+  const editedAt = Math.min(getNow(), Math.max(...estimates.map((estimate) => estimate.updatedAt)));
+  const updatedAt = Math.max(project.updatedAt, editedAt);
+  if (totalCents === project.summary.totalCents && updatedAt === project.updatedAt) return;
+
+  await snapshot.ref.update(
+    { 'summary.totalCents': totalCents, updatedAt },
+    { lastUpdateTime: snapshot.updateTime },
+  );
+}
+
+/**
+ * Stores the total of the newest version in the project's summary; a deleted project is skipped.
+ * A precondition keeps a slow trigger from overwriting a newer total. A transaction would do so
+ * too, but its locks would delay the member's next edit.
+ */
+export function updateProjectTotal(context: BackendContext, projectId: string): Promise<void> {
+  return retry(() => writeProjectTotal(context, projectId), MAX_RETRY_COUNT);
 }

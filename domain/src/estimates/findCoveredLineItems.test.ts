@@ -23,20 +23,20 @@ function findCoveredInRooms(rooms, isInstalled) {
     buildLineItem({ ...line, priceItemId: isInstalled(line) ? installedItem.id : null }),
   );
   return findCoveredLineItems(lineItems.find(isInstalled), { lineItems, priceItems, takeoff }).map(
-    ({ description }) => description,
+    ({ lineKey }) => lineKey,
   );
 }
 
 test('an installed task covers its material', () => {
   expect(findCoveredInRooms(['Hall'], ({ lineKey }) => lineKey === 'paintWalls')).toEqual([
-    'Wall paint',
+    'wallPaint',
   ]);
 });
 
 test('an installed material covers the task of every room that uses it', () => {
   expect(findCoveredInRooms(['Hall', 'Den'], ({ lineKey }) => lineKey === 'wallPaint')).toEqual([
-    'Paint walls',
-    'Paint walls',
+    'paintWalls',
+    'paintWalls',
   ]);
 });
 

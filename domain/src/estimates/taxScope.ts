@@ -8,7 +8,7 @@ export type TaxScope = (typeof TAX_SCOPES)[number];
 export const TAX_SCOPE_LABELS: Record<TaxScope, string> = {
   all: 'All items',
   materials: 'Materials only',
-  custom: 'Set per item',
+  custom: 'Per item',
 };
 
 type TaxedLine = Pick<LineItemFields, 'kind' | 'taxable'>;

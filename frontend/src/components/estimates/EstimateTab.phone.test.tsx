@@ -11,7 +11,10 @@ import { listAssemblyLines } from '@gablebid/domain';
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 function getRow(description) {
-  return within(screen.getByRole('button', { name: new RegExp(`^${description}`) }));
+  return screen
+    .getAllByTestId('line-row')
+    .map(within)
+    .find((row) => row.queryByText(description));
 }
 
 /** Generates a roof estimate from a price book that has every roofing line except the tear-off. */

@@ -20,7 +20,7 @@ export function buildAddActions(
   return [
     {
       title: 'Add from template',
-      subtitle: 'Quantities from your measurements',
+      subtitle: 'Calculates the quantities',
       icon: 'layers',
       onPress: () => router.push({ pathname: '/projects/[projectId]/templates', params }),
     },

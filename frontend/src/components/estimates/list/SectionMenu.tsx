@@ -73,7 +73,7 @@ export function SectionMenu({
           ? { title: 'Include in the total', icon: 'check-square', onPress: toggleOptional }
           : {
               title: 'Make optional',
-              subtitle: 'Offered as an add-on, outside the total',
+              subtitle: 'An add-on, outside the total',
               icon: 'square',
               onPress: toggleOptional,
             },

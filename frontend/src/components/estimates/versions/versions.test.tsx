@@ -1,5 +1,6 @@
 import { createEmulatorClient } from '@gablebid/dev/emulatorClient';
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
+import { LOOPBACK_HOST, PORTS } from '@gablebid/dev/stackConfig';
 import {
   expectOnServer,
   expectTotal,
@@ -12,7 +13,13 @@ import { createMemberAccount } from '@gablebid/dev/testing/server';
 import { act, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
-import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getFirestore,
+  updateDoc,
+} from 'firebase/firestore/lite';
 
 import { callFunction } from '@/api/callFunction';
 
@@ -20,14 +27,20 @@ import { callFunction } from '@/api/callFunction';
 async function editOfflineDuring(runAsTeammate) {
   const context = await renderEstimate([{}, { description: 'Drip edge' }]);
   const { email } = await createMemberAccount({ orgId: context.project.orgId, role: 'member' });
-  const teammateClient = createEmulatorClient({ persistence: inMemoryPersistence, appName: email });
-  await signInWithEmailAndPassword(teammateClient.auth, email, DEMO_PASSWORD);
+  const { auth, functions } = createEmulatorClient({
+    persistence: inMemoryPersistence,
+    appName: email,
+  });
+  await signInWithEmailAndPassword(auth, email, DEMO_PASSWORD);
+  // The lite client opens no stream; closing one can stall the emulator's other clients.
+  const firestore = getFirestore(auth.app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore);
 
   act(() => context.networkMonitor.setOnline(false));
   await openLine('Shingles');
   await saveSheet({ Quantity: '20' });
-  await runAsTeammate(teammateClient, context);
-  await deleteApp(teammateClient.auth.app);
+  await runAsTeammate({ firestore, functions }, context);
+  await deleteApp(auth.app);
   act(() => context.networkMonitor.setOnline(true));
   return context;
 }
