@@ -404,8 +404,31 @@ service cloud.firestore {
         && isValidMask(request.resource.data);
     }
 
+    // Only the server creates, numbers, finalizes and deletes a document. Members edit its draft.
     match /documents/{id} {
+      function hasValidEstimate(data) {
+        return data.estimateId == null
+          ? data.type != 'proposal'
+          : getAfter(getPath('estimates', data.estimateId)).data.projectId == data.projectId;
+      }
+
+      function isValidDraft(data) {
+        return isText(data.markdown, 0, 100000)
+          && (data.priceDetail in ['lines', 'sections', 'total']
+            || (data.priceDetail == 'none' && data.type != 'proposal'))
+          && isList(data.photoIds, 12)
+          && data.hasBeforeAfter is bool
+          && data.validDayCount in [14, 30, 60, 90]
+          && data.updatedAt is int
+          && (data.estimateId == resource.data.estimateId || hasValidEstimate(data));
+      }
+
       allow read: if isInOrganization();
+      allow update: if isInOrganization()
+        && resource.data.status == 'draft'
+        && changesOnly(['markdown', 'estimateId', 'priceDetail', 'photoIds', 'hasBeforeAfter',
+          'validDayCount', 'updatedAt'])
+        && isValidDraft(request.resource.data);
     }
 
     match /leads/{id} {

@@ -36,6 +36,9 @@ function defineNativeProject(platform, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       ...sharedConfig.moduleNameMapper,
+      // The SDK's Node build uses gRPC. The emulator never releases the listeners of a closed
+      // WebChannel, which the React Native build uses, and slows to a halt over a full run.
+      '^@firebase/firestore$': require.resolve('@firebase/firestore'),
       // renderRouter installs this mock, which lacks functions that sonner-native calls.
       '^react-native-reanimated/mock$': '<rootDir>/dev/testing/jest/realReanimated.js',
     },

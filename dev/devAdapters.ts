@@ -5,17 +5,12 @@ import { createOpenAiTranscriber } from '@gablebid/backend/src/adapters/transcri
 import type { Adapters } from '@gablebid/backend/src/context';
 import type { Settings } from '@gablebid/backend/src/settings';
 
+import { DEV_SECRETS } from './devSecrets';
 import { createFakeImageEditor } from './fakes/fakeImageEditor';
 import { createFakeTranscriber } from './fakes/fakeTranscriber';
 import { createFakeLanguageModel } from './fakes/languageModel/fakeLanguageModel';
 import { createLocalObjectStore } from './fakes/localObjectStore';
 import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from './stackConfig';
-
-export const DEV_SECRETS = {
-  SIGN_IN_CODE_SECRET: 'dev-sign-in-code-secret',
-  OPERATOR_WEBHOOK_SECRET: 'dev-operator-webhook-secret',
-  CALL_WEBHOOK_SECRET: 'dev-call-webhook-secret',
-};
 
 function getPublicUrl(port: number): string {
   return `http://${process.env.GABLEBID_HOST ?? LOOPBACK_HOST}:${port}`;

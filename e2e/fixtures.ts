@@ -5,6 +5,8 @@ import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
 import { seedDemoCompany } from '@gablebid/dev/seed/seedDemoCompany';
 import { test as base, expect } from '@playwright/test';
 
+import { releaseListeners } from './releaseListeners';
+
 // Libraries log these only in the browser, or when a test cuts the connection or provokes a refusal.
 const THIRD_PARTY_MESSAGES =
   /is deprecated\. Use|are deprecated\. Use|useNativeDriver|expo-notifications|BackHandler is not supported|Reduced motion|entering\/exiting animation|Failed to load resource|@firebase\/firestore/;
@@ -70,8 +72,12 @@ export const test = base.extend({
       localStorage['device:preferences'] ??= JSON.stringify({ appearance: JSON.stringify(value) });
     }, appearance);
 
+    const openUrl = page.goto.bind(page);
+    page.goto = (...args) => releaseListeners(page).then(() => openUrl(...args));
+
     await provide(createApp(page, appearance));
 
+    await releaseListeners(page);
     expect(problems).toEqual([]);
   },
 });

@@ -1,13 +1,5 @@
 require('react-native-gesture-handler/jestSetup');
 
-// Firestore's React Native build talks to the emulator through XMLHttpRequest.
-global.XMLHttpRequest = class extends require('xhr2') {
-  send(body) {
-    // xhr2 logs a warning for the empty body that Firestore passes with a GET request.
-    super.send(body || undefined);
-  }
-};
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
