@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
@@ -65,7 +65,7 @@ export async function renderApp({ member = undefined, url = '/', services: overr
 
 /** Waits until the control is shown and enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await waitFor(() => screen.getByRole(role, { name, disabled: false })));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function fillField(label, text) {

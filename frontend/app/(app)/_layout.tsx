@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppStack } from '@/components/app/AppStack';
 import { PendingMediaRecovery } from '@/components/captures/importing/PendingMediaRecovery';
+import { useLeadAlerts } from '@/components/leads/useLeadAlerts';
 import { useSyncAlerts } from '@/components/sync/useSyncAlerts';
 import { EmptyView, LoadingView, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
@@ -17,6 +18,7 @@ export default function MemberLayout(): ReactNode {
   const organization = useDocument('organizations', membership?.orgId);
   const isOnline = useIsOnline();
   useSyncAlerts();
+  useLeadAlerts(member, organization);
 
   if (!member || !organization) {
     return (
