@@ -1,2 +1,5 @@
 export * from './contracts';
+export * from './forms';
 export * from './invite';
+export * from './logo';
+export * from './overview';

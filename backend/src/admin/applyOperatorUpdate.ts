@@ -1,0 +1,45 @@
+import { AppError, type Organization } from '@gablebid/domain';
+import { pick } from 'es-toolkit';
+
+import { getCollection, readQuery } from '../database';
+import type { OperatorUpdate } from './operatorProtocol';
+import type { WebhookContext } from '../webhooks/defineSignedWebhook';
+
+/** The only code that changes `planStatus` and `receptionistNumber`. Returns their new values. */
+export function applyOperatorUpdate(
+  { db, signedAt }: WebhookContext,
+  { orgId, ...changes }: OperatorUpdate,
+): Promise<Pick<Organization, 'orgId' | 'planStatus' | 'receptionistNumber'>> {
+  const organizations = getCollection(db, 'organizations');
+  const lastUpdateReference = db.collection('operatorUpdates').doc(orgId);
+  return db.runTransaction(async (transaction) => {
+    const organization = (await transaction.get(organizations.doc(orgId))).data();
+    if (!organization) throw new AppError('not_found', `orgId ${orgId} does not exist.`);
+
+    // Inside the replay window, a delayed or replayed request would otherwise undo a later one.
+    const lastSignedAt: number = (await transaction.get(lastUpdateReference)).get('signedAt') ?? 0;
+    if (signedAt < lastSignedAt)
+      throw new AppError(
+        'operator_update_outdated',
+        `t=${signedAt / 1000} is before t=${lastSignedAt / 1000} of the last update of orgId ${orgId}.`,
+      );
+
+    const { receptionistNumber } = changes;
+    if (receptionistNumber) {
+      const owners = await readQuery(
+        organizations.where('receptionistNumber', '==', receptionistNumber),
+        transaction,
+      );
+      const otherOwner = owners.find(({ id }) => id !== orgId);
+      if (otherOwner)
+        throw new AppError(
+          'receptionist_number_in_use',
+          `receptionistNumber ${receptionistNumber} belongs to orgId ${otherOwner.id}.`,
+        );
+    }
+
+    transaction.update(organizations.doc(orgId), changes);
+    transaction.set(lastUpdateReference, { orgId, signedAt });
+    return pick({ ...organization, ...changes }, ['orgId', 'planStatus', 'receptionistNumber']);
+  });
+}

@@ -1,0 +1,3 @@
+import { testServerOnly } from './testOwnership';
+
+testServerOnly('operatorUpdates');
