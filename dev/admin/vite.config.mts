@@ -1,7 +1,10 @@
+import path from 'node:path';
+
 import { defineConfig } from 'vite';
 
 export default defineConfig({
-  esbuild: { jsx: 'automatic' },
+  publicDir: '../../admin/public',
+  resolve: { alias: { '@': path.resolve(import.meta.dirname, '../../frontend/src') } },
   define: {
     'process.env.EXPO_PUBLIC_STACK': JSON.stringify(process.env.EXPO_PUBLIC_STACK ?? 'dev'),
   },

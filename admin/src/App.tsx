@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+
+import { AccountMenu } from './auth/AccountMenu';
+import { SignIn } from './auth/SignIn';
+import { useUser } from './auth/useUser';
+import { OverviewLoader } from './OverviewLoader';
+import { Brand } from './ui/Brand';
+import { LoadingState } from './ui/LoadingState';
+import { Notice } from './ui/Notice';
+
+export function App(): ReactElement {
+  const user = useUser();
+  const [passwordlessUserId, setPasswordlessUserId] = useState<string | null>(null);
+  return (
+    <div className="page">
+      <header className="top-bar">
+        <Brand />
+        {user && <AccountMenu email={user.email} />}
+      </header>
+      <main className="stack">
+        {user?.uid === passwordlessUserId && (
+          <Notice tone="info">
+            Your email is confirmed. To keep your account safe, its old password no longer works.
+            Set a new one with “Forgot password?” in the app.
+          </Notice>
+        )}
+        {user === undefined && <LoadingState />}
+        {user === null && <SignIn onPasswordRemoved={setPasswordlessUserId} />}
+        {user && <OverviewLoader key={user.uid} user={user} />}
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,48 @@
+import { signInWithCustomToken } from 'firebase/auth';
+import { useState, type ReactElement } from 'react';
+
+import { CodeForm } from './CodeForm';
+import { PasswordForm } from './PasswordForm';
+import { callFunction } from '../api/callFunction';
+import { rethrowAuthError } from '../api/rethrowAuthError';
+import { useFirebase } from '../api/useFirebase';
+import { Button } from '../ui/Button';
+
+interface SignInProps {
+  /** Signing in by code removes the password of an account whose address was unverified. */
+  onPasswordRemoved: (userId: string) => void;
+}
+
+export function SignIn({ onPasswordRemoved }: SignInProps): ReactElement {
+  const { auth, functions } = useFirebase();
+  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+
+  async function signInWithCode(email: string, code: string): Promise<void> {
+    const result = await callFunction(functions, 'verifySignInCode', { email, code });
+    const { user } = await signInWithCustomToken(auth, result.customToken).catch(rethrowAuthError);
+    if (result.isPasswordRemoved) onPasswordRemoved(user.uid);
+  }
+
+  return (
+    <div className="narrow stack">
+      <div className="page-title">
+        <p className="overline">Admin</p>
+        <h1>{codeRecipient ? 'Check your email.' : 'Manage your team and business.'}</h1>
+      </div>
+      {codeRecipient ? (
+        <>
+          <CodeForm
+            email={codeRecipient}
+            submitLabel="Sign in"
+            onSubmit={(code) => signInWithCode(codeRecipient, code)}
+          />
+          <Button variant="text" onClick={() => setCodeRecipient(null)}>
+            Back to sign-in
+          </Button>
+        </>
+      ) : (
+        <PasswordForm onCodeSent={setCodeRecipient} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,16 @@
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
+
+import { renderAdminPage } from './renderAdminPage';
+
+const app = initializeApp({
+  apiKey: import.meta.env.VITE_FIREBASE_API_KEY,
+  projectId: import.meta.env.VITE_FIREBASE_PROJECT_ID,
+  appId: import.meta.env.VITE_FIREBASE_APP_ID,
+});
+
+renderAdminPage({
+  auth: initializeAuth(app, { persistence: browserLocalPersistence }),
+  functions: getFunctions(app),
+});

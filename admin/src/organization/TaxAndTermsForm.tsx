@@ -1,0 +1,38 @@
+import { formatPercent, taxAndTermsFormSchema, type Organization } from '@gablebid/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { SettingsForm } from './SettingsForm';
+import { useCallable } from '../api/useCallable';
+import { TextAreaField, TextField } from '../ui/fields';
+
+export function TaxAndTermsForm({ organization }: { organization: Organization }): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(taxAndTermsFormSchema, undefined, { raw: true }),
+    values: { taxPct: formatPercent(organization.taxPct), terms: organization.terms },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const update = useCallable('updateTaxAndTerms', (values) =>
+    form.reset(values, { keepDirtyValues: false }),
+  );
+  return (
+    <SettingsForm form={form} update={update} submitLabel="Save tax and terms">
+      <div className="field-pair">
+        <TextField
+          name="taxPct"
+          label="Default tax"
+          hint="New estimates start with this rate."
+          inputMode="decimal"
+          autoComplete="off"
+        />
+      </div>
+      <TextAreaField
+        name="terms"
+        label="Terms"
+        hint="Printed on documents that the customer signs. Each line is a paragraph."
+        rows={7}
+      />
+    </SettingsForm>
+  );
+}

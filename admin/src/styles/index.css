@@ -1,0 +1,11 @@
+@import '@fontsource/geist/400.css';
+@import '@fontsource/geist/500.css';
+@import '@fontsource/geist/600.css';
+@import './palette.css';
+@import './base.css';
+@import './layout.css';
+@import './surfaces.css';
+@import './buttons.css';
+@import './fields.css';
+@import './team.css';
+@import './organization.css';

@@ -1,0 +1,86 @@
+import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
+import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
+import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { readOrganization } from '@gablebid/dev/testing/adminContext';
+import { readMail } from '@gablebid/dev/testing/mailbox';
+
+import { chooseLogoFile, openAdminPage, simulateTabFocus, submitPassword } from '../adminPage';
+import { expect, test } from '../fixtures';
+
+test('an admin manages the team and the business on the web', async ({ app, page, company }) => {
+  const { email, userId, orgId } = company.member;
+
+  async function submitEmailedCode(submitLabel) {
+    await app.pressControl('Email me a code');
+    await expect(app.getField('Code')).toBeFocused();
+    await app.fillField('Code', await readSignInCode(email));
+    await app.pressControl(submitLabel);
+  }
+
+  await test.step('signs in by password and verifies the address', async () => {
+    await company.auth.updateUser(userId, { emailVerified: false });
+    await openAdminPage(page);
+    await submitPassword(app, email);
+    await expect(app.getText('Confirm your email to invite teammates')).toBeVisible();
+    await submitEmailedCode('Confirm email');
+  });
+
+  await test.step('sends and revokes an invite', async () => {
+    const inviteeEmail = buildEmail();
+    await app.fillField('Their email', inviteeEmail);
+    await app.pressControl('Send invite');
+    await app.pressControl(`Revoke invite to ${inviteeEmail}`);
+    await app.pressControl('Revoke');
+    await expect(page.getByText('1 pending invite')).toBeHidden();
+    expect(await readMail(inviteeEmail)).toHaveLength(1);
+  });
+
+  await test.step('promotes and removes a member', async () => {
+    await app.getField('Role of Marcus Bell').selectOption('Admin');
+    await app.pressControl('Change role');
+    await expect(app.getField('Role of Marcus Bell')).toHaveValue('admin');
+    await app.pressControl('Remove Marcus Bell');
+    await app.pressControl('Remove');
+    await expect(app.getText('1 member')).toBeVisible();
+  });
+
+  await test.step('keeps typed text through a refresh and a failed save', async () => {
+    await app.fillField('Business name', 'Peña & Sons');
+    await app.pressControl('Cleaning', 'checkbox');
+    await app.pressControl('Roofing', 'checkbox');
+    await app.pressControl('Exteriors', 'checkbox');
+    await app.fillField('Default tax', '7,5');
+    await chooseLogoFile(page, 'frontend/assets/icon.png');
+    await expect(page.getByAltText('Your logo')).toHaveJSProperty('naturalWidth', 400);
+    await sendOperatorUpdate({ orgId, planStatus: 'past_due' });
+    await company.db.doc(`organizations/${orgId}`).update({ licenseNumber: 'CO-1' });
+    await simulateTabFocus(page);
+    await expect(app.getText('A payment is past due')).toBeVisible();
+    await page.context().setOffline(true);
+    await app.pressControl('Save details');
+    await expect(app.getText('Needs connection')).toBeVisible();
+    await page.context().setOffline(false);
+    await app.pressControl('Sign out');
+    await app.pressControl('Cancel');
+  });
+
+  await test.step('saves the business details and the tax', async () => {
+    await app.pressControl('Save details');
+    await expect(app.getControl('Peña & Sons', 'heading')).toBeVisible();
+    await app.pressControl('Save tax and terms');
+    await expect(app.getField('Default tax')).toHaveValue('7.5%');
+    expect(await readOrganization(company)).toMatchObject({
+      name: 'Peña & Sons',
+      trades: ['painting', 'flooring', 'cleaning'],
+      licenseNumber: 'CO-1',
+      taxPct: 7.5,
+    });
+  });
+
+  await test.step('signs out and signs in by code', async () => {
+    await app.pressControl('Sign out');
+    await app.fillField('Email', email);
+    await submitEmailedCode('Sign in');
+    await expect(app.getField('Business name')).toHaveValue('Peña & Sons');
+  });
+});
