@@ -1,5 +1,6 @@
 import type { Capture } from '@gablebid/domain';
 
+import { storeDownscaledImages } from '../analysis/downscaledImages';
 import type { BackendContext } from '../context';
 import { needsTranscript, transcribeCapture } from './transcribeCapture';
 import { updateCaptureSummary } from './updateCaptureSummary';
@@ -15,5 +16,6 @@ export async function handleCaptureWrite(
   await Promise.all([
     updateCaptureSummary(context.db, capture),
     after && needsTranscript(after) && transcribeCapture(context, after.id),
+    after?.uploadState === 'done' && storeDownscaledImages(context, after),
   ]);
 }
