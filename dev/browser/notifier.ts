@@ -2,8 +2,22 @@ import { toast } from 'sonner-native';
 
 import type { Notifier } from '@/services/notifier';
 
+const pressListeners = new Set<(leadId: string) => void>();
+
 export const browserNotifier: Notifier = {
-  async showNotification({ title, body }) {
-    toast(title, { description: body });
+  async enableNotifications() {},
+  async showNotification({ title, body, leadId }) {
+    toast(title, {
+      description: body,
+      action: {
+        label: 'Open',
+        onClick: () => pressListeners.forEach((onPress) => onPress(leadId)),
+      },
+    });
+    return true;
+  },
+  subscribeToPresses(onPress) {
+    pressListeners.add(onPress);
+    return () => pressListeners.delete(onPress);
   },
 };

@@ -1,5 +1,53 @@
-import type { BackendContext, FunctionGroup } from '../context';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createReceptionistFunctions(_context: BackendContext): FunctionGroup {
-  return {};
+import { authenticateMember } from '../callables/authenticate';
+import { DEFAULT_RUNTIME_OPTIONS, defineCallable } from '../callables/defineCallable';
+import type { BackendContext, FunctionGroup } from '../context';
+import { defineSignedWebhook } from '../webhooks/defineSignedWebhook';
+import { finishStaleCalls } from './calls/finishCall';
+import { handleCallEvent } from './calls/handleCallEvent';
+import { callEventSchema, JAMBONZ_SIGNATURE_HEADER } from './calls/jambonzProtocol';
+import { finishedCallSchema, receiveFinishedCall } from './calls/receiveFinishedCall';
+import { convertLead } from './leads/convertLead';
+import { followUpLead } from './leads/followUpLead';
+import { FOLLOW_UP_COLLECTION } from './leads/followUpRecord';
+import { acknowledgeLeadAlert } from './leads/leadAlerts';
+import { createRecordingUrl } from './leads/recordings';
+
+const CALL_SIGNATURE = {
+  headerName: JAMBONZ_SIGNATURE_HEADER,
+  secretSetting: 'CALL_WEBHOOK_SECRET',
+};
+
+export function createReceptionistFunctions(context: BackendContext): FunctionGroup {
+  const authenticate = authenticateMember;
+  return {
+    handleCallEvent: defineSignedWebhook(context, 'handleCallEvent', {
+      ...CALL_SIGNATURE,
+      bodySchema: callEventSchema,
+      handle: handleCallEvent,
+    }),
+    receiveFinishedCall: defineSignedWebhook(context, 'receiveFinishedCall', {
+      ...CALL_SIGNATURE,
+      bodySchema: finishedCallSchema,
+      handle: receiveFinishedCall,
+    }),
+    finishStaleCalls: onSchedule({ ...DEFAULT_RUNTIME_OPTIONS, schedule: 'every 15 minutes' }, () =>
+      finishStaleCalls(context),
+    ),
+    onLeadFollowUpCreated: onDocumentCreated(
+      { ...DEFAULT_RUNTIME_OPTIONS, document: `${FOLLOW_UP_COLLECTION}/{leadId}`, retry: true },
+      ({ params }) => followUpLead(context, params.leadId),
+    ),
+    convertLead: defineCallable(context, 'convertLead', { authenticate, handle: convertLead }),
+    createRecordingUrl: defineCallable(context, 'createRecordingUrl', {
+      authenticate,
+      handle: createRecordingUrl,
+    }),
+    acknowledgeLeadAlert: defineCallable(context, 'acknowledgeLeadAlert', {
+      authenticate,
+      handle: acknowledgeLeadAlert,
+    }),
+  };
 }

@@ -1,11 +1,69 @@
-import { scheduleNotificationAsync } from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationResponse,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
 
+const CHANNEL_ID = 'leads';
+
+/** Local notifications about new leads. */
 export interface Notifier {
-  showNotification(content: { title: string; body: string }): Promise<void>;
+  /** Prepares the channel, and asks for permission if the user has not decided yet. */
+  enableNotifications(): Promise<void>;
+  /** Resolves with false when the user does not allow notifications. */
+  showNotification(content: { title: string; body: string; leadId: string }): Promise<boolean>;
+  /** Also reports the press that launched the app. Returns a function that unsubscribes. */
+  subscribeToPresses(onPress: (leadId: string) => void): () => void;
 }
 
 export const deviceNotifier: Notifier = {
-  async showNotification(content) {
-    await scheduleNotificationAsync({ content, trigger: null });
+  async enableNotifications() {
+    // Without a handler, nothing is shown while the app is in the foreground.
+    setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    // Android shows the permission prompt only after a channel exists.
+    if (Platform.OS === 'android')
+      await setNotificationChannelAsync(CHANNEL_ID, {
+        name: 'New leads',
+        importance: AndroidImportance.HIGH,
+      });
+    await requestPermissionsAsync();
+  },
+
+  async showNotification({ title, body, leadId }) {
+    const { granted } = await getPermissionsAsync();
+    if (granted)
+      await scheduleNotificationAsync({
+        identifier: leadId,
+        content: { title, body, sound: true },
+        trigger: { channelId: CHANNEL_ID },
+      });
+    return granted;
+  },
+
+  subscribeToPresses(onPress) {
+    function handleResponse(response: NotificationResponse | null): void {
+      if (!response) return;
+      clearLastNotificationResponse();
+      onPress(response.notification.request.identifier);
+    }
+
+    handleResponse(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
   },
 };

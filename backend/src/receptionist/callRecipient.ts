@@ -1,0 +1,39 @@
+import {
+  AppError,
+  buildDefaultReceptionistConfig,
+  type Organization,
+  type ReceptionistConfig,
+} from '@gablebid/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { getCollection, readQuery } from '../database';
+
+export interface CallRecipient {
+  organization: Organization;
+  config: ReceptionistConfig;
+}
+
+async function attachConfig(db: Firestore, organization: Organization): Promise<CallRecipient> {
+  const config = (await getCollection(db, 'receptionistConfigs').doc(organization.id).get()).data();
+  return { organization, config: config ?? buildDefaultReceptionistConfig(organization) };
+}
+
+/** `calledNumber` includes its country code, with or without the plus sign. */
+export async function findCallRecipient(
+  db: Firestore,
+  calledNumber: string,
+): Promise<CallRecipient> {
+  const number = `+${calledNumber.replace(/\D/g, '')}`;
+  const [organization] = await readQuery(
+    getCollection(db, 'organizations').where('receptionistNumber', '==', number).limit(1),
+  );
+  if (!organization)
+    throw new AppError('not_found', `No organization has receptionistNumber ${number}.`);
+  return attachConfig(db, organization);
+}
+
+export async function readCallRecipient(db: Firestore, orgId: string): Promise<CallRecipient> {
+  const organization = (await getCollection(db, 'organizations').doc(orgId).get()).data();
+  if (!organization) throw new AppError('not_found', `organizations/${orgId} does not exist.`);
+  return attachConfig(db, organization);
+}

@@ -1,0 +1,81 @@
+import { idSchema, type Conversation, type EpochMs } from '@gablebid/domain';
+import { z } from 'zod';
+
+import { requireSetting, type Settings } from '../../settings';
+
+export const JAMBONZ_SIGNATURE_HEADER = 'Jambonz-Signature';
+
+export const FINAL_CALL_STATUSES = ['completed', 'failed', 'busy', 'no-answer'];
+
+const SILENCE_TIMEOUT_SECONDS = 8;
+
+/** Two retries, after a connection timeout or a 5xx status. */
+const HOOK_RETRY_POLICY = '#rc=2&rp=ct,5xx';
+
+const HOOK_FAILURE_REPLY =
+  'Sorry, we’re having trouble on our end. The team will see that you called. Goodbye.';
+
+/** The fields of the call, turn and status hooks that are used. Only a turn has `reason`. */
+export const callEventSchema = z.object({
+  call_sid: idSchema,
+  call_status: z.string(),
+  from: z
+    .string()
+    .nullish()
+    .transform((from) => from ?? ''),
+  to: z.string(),
+  duration: z.number().min(0).transform(Math.round).optional(),
+  reason: z.string().optional(),
+  verb_id: z.string().optional(),
+  speech: z
+    .object({ alternatives: z.array(z.object({ transcript: z.string().nullish() })) })
+    .nullish(),
+});
+
+export type CallEvent = z.infer<typeof callEventSchema>;
+
+export type Verb =
+  | {
+      verb: 'gather';
+      id: string;
+      input: ['speech'];
+      actionHook: string;
+      timeout: number;
+      listenDuringPrompt: boolean;
+      say?: { text: string };
+    }
+  | { verb: 'say'; text: string }
+  | { verb: 'hangup' };
+
+/** A turn echoes this as `verb_id`. */
+export function getGatherId({ turnCount }: Conversation): string {
+  return `turn-${turnCount}`;
+}
+
+export function buildVerbs(settings: Settings, conversation: Conversation): Verb[] {
+  // Speech synthesis would read an organization's angle brackets as SSML.
+  const text = (conversation.reply ?? '').replace(/[<>]/g, ' ');
+  if (conversation.hasEnded) return [{ verb: 'say', text }, { verb: 'hangup' }];
+
+  const functionsUrl = requireSetting(settings, 'FUNCTIONS_URL', 'webhook_not_configured');
+  return [
+    {
+      verb: 'gather',
+      id: getGatherId(conversation),
+      input: ['speech'],
+      actionHook: `${functionsUrl.replace(/\/$/, '')}/handleCallEvent${HOOK_RETRY_POLICY}`,
+      timeout: SILENCE_TIMEOUT_SECONDS,
+      // An early "hello" must not cut off the recording notice or pass for an answer.
+      listenDuringPrompt: false,
+      ...(text && { say: { text } }),
+    },
+    // jambonz runs these only when the action hook returns no verbs.
+    { verb: 'say', text: HOOK_FAILURE_REPLY },
+    { verb: 'hangup' },
+  ];
+}
+
+/** Where jambonz uploads an MP3 recording when its clock is set to UTC. */
+export function buildRecordingKey(callId: string, startedAt: EpochMs): string {
+  return `${new Date(startedAt).toISOString().slice(0, 10).replaceAll('-', '/')}/${callId}.mp3`;
+}

@@ -1,0 +1,41 @@
+import { isReceptionistAnswering } from '@gablebid/domain';
+import { z } from 'zod';
+
+import type { BackendContext } from '../../context';
+import { findCallRecipient } from '../callRecipient';
+import { uploadedRecordingKeySchema } from '../leads/recordings';
+import { writeLead, type LeadWriteResult } from '../leads/writeLead';
+
+const MAX_TRANSCRIPT_LENGTH = 100_000;
+const MAX_DURATION_SECONDS = 24 * 60 * 60;
+
+/** A call that another system answered. docs/calls.md describes the fields. */
+export const finishedCallSchema = z.object({
+  callId: z.string().min(1).max(256),
+  from: z.string().max(256).nullish(),
+  to: z.string().min(1).max(64),
+  startedAt: z.iso.datetime({ offset: true }).nullish(),
+  durationSeconds: z.number().min(0).max(MAX_DURATION_SECONDS).transform(Math.round).nullish(),
+  transcript: z.string().max(MAX_TRANSCRIPT_LENGTH).nullish(),
+  recordingKey: uploadedRecordingKeySchema.nullish(),
+});
+
+export type FinishedCallBody = z.infer<typeof finishedCallSchema>;
+
+export async function receiveFinishedCall(
+  context: BackendContext,
+  body: FinishedCallBody,
+): Promise<LeadWriteResult> {
+  const recipient = await findCallRecipient(context.db, body.to);
+  return writeLead(context, recipient, {
+    callId: body.callId,
+    from: body.from ?? '',
+    transcript: body.transcript ?? '',
+    recordingKey: body.recordingKey ?? null,
+    durationSeconds: body.durationSeconds ?? null,
+    isVoicemail: !isReceptionistAnswering(recipient.config, recipient.organization.planStatus),
+    receivedAt: body.startedAt
+      ? Date.parse(body.startedAt)
+      : context.getNow() - (body.durationSeconds ?? 0) * 1000,
+  });
+}

@@ -1,0 +1,96 @@
+import { saveDocuments } from '@gablebid/dev/seed/seedContext';
+import { buildMember } from '@gablebid/dev/testing/builders';
+import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
+import { createReceptionistContext, listLeads } from '@gablebid/dev/testing/leadContext';
+
+import { convertLead } from './convertLead';
+import { readQuery } from '../../database';
+
+async function createLead(fields = {}) {
+  const context = await createReceptionistContext();
+  const lead = buildTestLead({ orgId: context.member.orgId, ...fields });
+  await saveDocuments(context.db, 'leads', [lead]);
+  return { context, input: { leadId: lead.id } };
+}
+
+function listProjects({ db, member }) {
+  return readQuery(db.collection('projects').where('orgId', '==', member.orgId));
+}
+
+test('creates a project with the caller’s phone, name, address and need', async () => {
+  const { context, input } = await createLead();
+
+  const { projectId } = await convertLead(context, input);
+
+  expect(await listProjects(context)).toMatchObject([
+    {
+      id: projectId,
+      title: 'Roof leak over the kitchen',
+      customerName: 'Rachel Donovan',
+      customerPhone: '(303) 555-0142',
+      address: '1180 Aspen Street',
+      createdBy: context.member.userId,
+    },
+  ]);
+  expect(await listLeads(context)).toMatchObject([{ status: 'converted', projectId }]);
+});
+
+test('creates one project when two members convert at once and again later', async () => {
+  const { context, input } = await createLead();
+  const teammateContext = { ...context, member: buildMember({ orgId: context.member.orgId }) };
+
+  const results = await Promise.all([
+    convertLead(context, input),
+    convertLead(teammateContext, input),
+  ]);
+  const repeatedResult = await convertLead(context, input);
+
+  expect(results).toEqual([repeatedResult, repeatedResult]);
+  expect(await listProjects(context)).toHaveLength(1);
+});
+
+test('fills the required fields for a silent call from a withheld number', async () => {
+  const { context, input } = await createLead({ callerNumber: '', callerName: null, need: null });
+
+  await convertLead(context, input);
+
+  expect(await listProjects(context)).toMatchObject([
+    {
+      title: 'Unknown caller',
+      customerName: 'Unknown caller',
+      customerPhone: null,
+      trade: 'roofing',
+    },
+  ]);
+});
+
+test('extracts the details first when they are still pending', async () => {
+  const { context, input } = await createLead({
+    extractionState: 'pending',
+    callerName: null,
+    transcript: 'This is Owen Park.',
+  });
+
+  await convertLead(context, input);
+
+  expect(await listProjects(context)).toMatchObject([{ customerName: 'Owen Park' }]);
+});
+
+test('creates the project again after it was deleted', async () => {
+  const { context, input } = await createLead({
+    status: 'converted',
+    projectId: 'deleted-project',
+  });
+
+  const { projectId } = await convertLead(context, input);
+
+  expect(await listProjects(context)).toMatchObject([{ id: projectId }]);
+});
+
+test('refuses another organization’s lead', async () => {
+  const { input } = await createLead();
+
+  await expect(convertLead(await createReceptionistContext(), input)).rejects.toMatchObject({
+    errorCode: 'not_found',
+  });
+});

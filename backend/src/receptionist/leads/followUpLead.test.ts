@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { saveDocuments } from '@gablebid/dev/seed/seedContext';
+import { buildMember } from '@gablebid/dev/testing/builders';
+import {
+  createReceptionistContext,
+  failingLanguageModel,
+  listLeads,
+} from '@gablebid/dev/testing/leadContext';
+
+import { followUpLead } from './followUpLead';
+import { acknowledgeLeadAlert } from './leadAlerts';
+import { createRecordingUrl } from './recordings';
+import { receiveFinishedCall } from '../calls/receiveFinishedCall';
+
+jest.mock('firebase-functions/logger');
+
+/** The lead is a minute old, so the follow-up does not wait for acknowledgements. */
+async function createLeadContext(options = {}) {
+  const context = await createReceptionistContext({ mailer: { sendMail: jest.fn() }, ...options });
+  const recordingKey = `recordings/${randomUUID()}.mp3`;
+  const { leadId } = await receiveFinishedCall(
+    { ...context, getNow: () => Date.now() - 60_000 },
+    {
+      callId: 'call-1',
+      from: '+13035550142',
+      to: context.receptionistNumber,
+      transcript: 'This is Rachel. I have a roof leak.',
+      recordingKey,
+    },
+  );
+  return { ...context, leadId, recordingKey };
+}
+
+async function addMember({ db, member: { orgId } }, fields = {}) {
+  const member = buildMember({ orgId, ...fields });
+  await saveDocuments(db, 'members', [member]);
+  return member;
+}
+
+function listRecipients({ mailer }) {
+  return mailer.sendMail.mock.calls.map(([{ to }]) => to);
+}
+
+test('e-mails the extracted details', async () => {
+  const context = await createLeadContext();
+
+  await followUpLead(context, context.leadId);
+
+  expect(context.mailer.sendMail).toHaveBeenCalledWith({
+    to: context.member.email,
+    subject: 'Urgent lead: Rachel',
+    text: expect.stringContaining('Roof leak\n\nName: Rachel\nPhone: (303) 555-0142'),
+  });
+});
+
+test('e-mails even when extraction fails', async () => {
+  const context = await createLeadContext({ languageModel: failingLanguageModel });
+
+  await followUpLead(context, context.leadId);
+
+  expect(listRecipients(context)).toEqual([context.member.email]);
+});
+
+test('does not e-mail members who were alerted by the app, opted out or were removed', async () => {
+  const context = await createLeadContext();
+  await acknowledgeLeadAlert({ ...context, member: await addMember(context) }, context);
+  await addMember(context, { notifications: { newLeadAlert: true, newLeadEmail: false } });
+  await addMember(context, { status: 'removed' });
+
+  await followUpLead(context, context.leadId);
+
+  expect(listRecipients(context)).toEqual([context.member.email]);
+});
+
+test('resends only the failed e-mail on a retry', async () => {
+  const context = await createLeadContext();
+  await addMember(context);
+  context.mailer.sendMail.mockRejectedValueOnce(new Error('SMTP 451'));
+
+  await expect(followUpLead(context, context.leadId)).rejects.toThrow('SMTP 451');
+  await followUpLead(context, context.leadId);
+
+  const [failedAddress, , ...retriedAddresses] = listRecipients(context);
+  expect(retriedAddresses).toEqual([failedAddress]);
+});
+
+test('uses no model while the plan is inactive', async () => {
+  const languageModel = { generateObject: jest.fn() };
+  const context = await createLeadContext({
+    languageModel,
+    organization: { planStatus: 'canceled' },
+  });
+
+  await followUpLead(context, context.leadId);
+
+  expect(languageModel.generateObject).not.toHaveBeenCalled();
+});
+
+test('moves the recording under the organization’s prefix and signs it there', async () => {
+  const context = await createLeadContext();
+  const { objectStore, member } = context;
+  await objectStore.putObject(context.recordingKey, Buffer.from('audio'), 'audio/mpeg');
+
+  await followUpLead(context, context.leadId);
+  await followUpLead(context, context.leadId);
+
+  const [{ recordingKey }] = await listLeads(context);
+  expect(String(await objectStore.getObject(recordingKey))).toBe('audio');
+  expect(await objectStore.hasObject(context.recordingKey)).toBe(false);
+  expect((await createRecordingUrl(context, context)).url).toContain(`/${member.orgId}/leads/`);
+});
+
+test('has no URL for a recording that was never uploaded', async () => {
+  const context = await createLeadContext();
+
+  expect(await createRecordingUrl(context, context)).toEqual({ url: null });
+});
+
+test.each([createRecordingUrl, acknowledgeLeadAlert])(
+  '%p refuses another organization’s lead',
+  async (handle) => {
+    const { leadId } = await createLeadContext();
+
+    await expect(handle(await createReceptionistContext(), { leadId })).rejects.toMatchObject({
+      errorCode: 'not_found',
+    });
+  },
+);

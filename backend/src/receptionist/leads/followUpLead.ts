@@ -1,0 +1,34 @@
+import { delay } from 'es-toolkit';
+
+import { extractLeadDetails } from './extractLeadDetails';
+import { getFollowUpReference } from './followUpRecord';
+import { listEmailRecipients, sendLeadEmail } from './leadAlerts';
+import { moveRecording } from './recordings';
+import type { BackendContext } from '../../context';
+import { getCollection } from '../../database';
+import { readCallRecipient } from '../callRecipient';
+
+/** The slow work after a lead is written. A retry repeats only the steps that did not complete. */
+export async function followUpLead(context: BackendContext, leadId: string): Promise<void> {
+  const { db, getNow } = context;
+  const storedLead = (await getCollection(db, 'leads').doc(leadId).get()).data();
+  const followUp = (await getFollowUpReference(db, leadId).get()).data();
+  if (!storedLead || !followUp) return;
+
+  const recipient = await readCallRecipient(db, storedLead.orgId);
+  const lead = await extractLeadDetails(context, recipient, storedLead);
+  // Meanwhile running apps acknowledge their alerts, and the call server finishes uploading the recording.
+  await delay(Math.max(0, followUp.emailAt - getNow()));
+
+  const members = await listEmailRecipients(db, lead);
+  const results = await Promise.allSettled([
+    moveRecording(context, lead),
+    ...members.map((member) => sendLeadEmail(context, recipient.organization, lead, member)),
+  ]);
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  if (errors.length > 0)
+    throw new AggregateError(
+      errors,
+      `The follow-up of leadId ${leadId} is incomplete: ${errors.join('; ')}`,
+    );
+}

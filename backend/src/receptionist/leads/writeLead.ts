@@ -1,0 +1,41 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import { buildLead, type FinishedCall } from './buildLead';
+import { buildFollowUpRecord, getFollowUpReference } from './followUpRecord';
+import type { BackendContext } from '../../context';
+import { getCollection } from '../../database';
+import type { CallRecipient } from '../callRecipient';
+
+export interface LeadWriteResult {
+  leadId: string;
+  isDuplicate: boolean;
+}
+
+function isAlreadyExistsError(error: unknown): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    error.code === GrpcStatus.ALREADY_EXISTS
+  );
+}
+
+/** The only writer of new leads. It uses no model, and a repeated `callId` changes nothing. */
+export async function writeLead(
+  { db, getNow }: BackendContext,
+  recipient: CallRecipient,
+  call: FinishedCall,
+): Promise<LeadWriteResult> {
+  const lead = buildLead(recipient, call);
+  try {
+    await db
+      .batch()
+      .create(getCollection(db, 'leads').doc(lead.id), lead)
+      .create(getFollowUpReference(db, lead.id), buildFollowUpRecord(lead, getNow()))
+      .commit();
+    return { leadId: lead.id, isDuplicate: false };
+  } catch (error) {
+    if (isAlreadyExistsError(error)) return { leadId: lead.id, isDuplicate: true };
+    throw error;
+  }
+}

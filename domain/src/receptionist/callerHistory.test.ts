@@ -1,0 +1,40 @@
+import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
+
+import { createCallerHistoryLookup } from './callerHistory';
+
+test.each([
+  ['(303) 555-0142', 1],
+  ['+1 303.555.0142 ext. 12', 1],
+  ['(720) 555-0142', 0],
+  [null, 0],
+])('matches a project with customerPhone %s %i times', (customerPhone, expectedCount) => {
+  const getHistory = createCallerHistoryLookup([], [buildProject({ customerPhone })]);
+
+  expect(getHistory(buildTestLead({ callerNumber: '+13035550142' })).projects).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('does not count the project that the lead became', () => {
+  const project = buildProject({ customerPhone: '(303) 555-0142' });
+
+  expect(
+    createCallerHistoryLookup([], [project])(buildTestLead({ projectId: project.id })).projects,
+  ).toEqual([]);
+});
+
+test('lists the other calls from the number, newest first', () => {
+  const leads = [1, 2, 3].map((receivedAt) => buildTestLead({ receivedAt }));
+
+  expect(createCallerHistoryLookup(leads, [])(leads[1]).otherLeads).toEqual([leads[2], leads[0]]);
+});
+
+test('does not treat withheld numbers as one caller', () => {
+  const leads = [buildTestLead({ callerNumber: '' }), buildTestLead({ callerNumber: '' })];
+
+  expect(createCallerHistoryLookup(leads, [buildProject()])(leads[0])).toEqual({
+    otherLeads: [],
+    projects: [],
+  });
+});

@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+
+import { AI_DISCLOSURE, buildCallScript, CALL_PROMPTS } from './callScript';
+import { advanceConversation, MAX_CALL_TURN_COUNT, startConversation } from './conversation';
+import { PRICE_AND_TIME_REFERRAL } from './sanitizeRemark';
+
+const GOODBYE = expect.stringMatching(/Goodbye\.$/);
+
+function startCall(situation = {}, questions = ['Do you own it?']) {
+  return startConversation(
+    buildCallScript(
+      { greeting: 'Summit Roofing', questions },
+      { businessName: 'Summit Roofing', ...situation },
+    ),
+  );
+}
+
+/** A turn is speech, or speech with the model's interpretation. */
+function listReplies(conversation, turns) {
+  return turns.map((turn) => {
+    conversation = advanceConversation(conversation, ...[turn].flat());
+    return conversation.reply;
+  });
+}
+
+test('opens with the greeting, the AI and recording notice, and the first question', () => {
+  expect(startCall().reply).toBe(`Summit Roofing. ${AI_DISCLOSURE} ${CALL_PROMPTS.name}`);
+});
+
+test('asks for the need, the address and the organization’s questions without a model', () => {
+  expect(listReplies(startCall(), ['Rachel', 'A leak', '12 Oak St', 'Yes'])).toEqual([
+    CALL_PROMPTS.need,
+    CALL_PROMPTS.address,
+    'Do you own it?',
+    GOODBYE,
+  ]);
+});
+
+test('skips what the caller already said', () => {
+  const interpretation = {
+    answeredStepIds: ['name', 'need', 'question1', 'invented'],
+    remark: 'Thanks, Rachel.',
+  };
+
+  expect(
+    listReplies(startCall(), [['Rachel, my own roof leaks', interpretation], '12 Oak St']),
+  ).toEqual([`Thanks, Rachel. ${CALL_PROMPTS.address}`, GOODBYE]);
+});
+
+test('asks an unanswered question twice, then moves on', () => {
+  const turn = ['Are you a robot?', { answeredStepIds: [], remark: null }];
+
+  expect(listReplies(startCall(), [turn, turn])).toEqual([CALL_PROMPTS.name, CALL_PROMPTS.need]);
+});
+
+test('does not speak a price from the model', () => {
+  const turn = ['How much?', { answeredStepIds: [], remark: 'About $400.' }];
+
+  expect(listReplies(startCall(), [turn])).toEqual([
+    `${PRICE_AND_TIME_REFERRAL} ${CALL_PROMPTS.name}`,
+  ]);
+});
+
+test('repeats the question after silence and ends after a second silence', () => {
+  expect(listReplies(startCall(), ['', ' '])).toEqual([
+    expect.stringContaining(CALL_PROMPTS.name),
+    GOODBYE,
+  ]);
+});
+
+test('asks for a number when the caller ID is withheld', () => {
+  expect(
+    listReplies(startCall({ isNumberWithheld: true }), ['Rachel', 'A leak', '12 Oak St']),
+  ).toContain(CALL_PROMPTS.callbackNumber);
+});
+
+test('takes a message after hours and invites the caller to say "emergency"', () => {
+  expect(startCall({ isAfterHours: true }).reply).toContain(
+    `say “emergency”. ${CALL_PROMPTS.message}`,
+  );
+});
+
+test('acknowledges an emergency once', () => {
+  const replies = listReplies(startCall(), ['Rachel, it is an emergency', 'An emergency leak']);
+
+  expect(replies).toEqual([
+    expect.stringContaining('marking this as urgent'),
+    CALL_PROMPTS.address,
+  ]);
+});
+
+test('still takes the message of a caller who says only "emergency"', () => {
+  expect(listReplies(startCall({ isAfterHours: true }), ['Emergency!'])).toEqual([
+    expect.stringContaining(CALL_PROMPTS.message),
+  ]);
+});
+
+test('listens to a voicemail across pauses until the caller is silent', () => {
+  expect(
+    listReplies(startCall({ isVoicemail: true }), ['Hi, it’s Rachel.', 'Call me.', '']),
+  ).toEqual([null, null, GOODBYE]);
+});
+
+test('ends within the turn limit whatever the caller and the model say', () => {
+  const situation = fc.record({
+    isVoicemail: fc.boolean(),
+    isAfterHours: fc.boolean(),
+    isNumberWithheld: fc.boolean(),
+  });
+  const interpretation = fc.option(
+    fc.record({ answeredStepIds: fc.subarray(['name', 'need', 'question2']), remark: fc.string() }),
+  );
+  const turns = fc.array(fc.tuple(fc.string(), interpretation), {
+    minLength: MAX_CALL_TURN_COUNT,
+    maxLength: MAX_CALL_TURN_COUNT,
+  });
+
+  fc.assert(
+    fc.property(situation, turns, (callSituation, callTurns) => {
+      const conversation = callTurns.reduce(
+        (current, turn) => (current.hasEnded ? current : advanceConversation(current, ...turn)),
+        startCall(callSituation, Array(8).fill('Why?')),
+      );
+
+      expect(conversation.hasEnded).toBe(true);
+    }),
+    { seed: 9 },
+  );
+});

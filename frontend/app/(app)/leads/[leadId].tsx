@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { LeadDetail } from '@/components/leads/detail/LeadDetail';
+import { EmptyView, LoadingView, Screen, TopBar } from '@/components/ui';
+import { useDocument } from '@/hooks/useDocuments';
+import { useAppSelector, useIsOnline } from '@/hooks/useStore';
+import { selectIsScopeLive } from '@/store/syncSelectors';
+import { ORGANIZATION_SCOPE } from '@/store/writes';
+
+function MissingLeadView(): ReactNode {
+  const isOnline = useIsOnline();
+  const isLive = useAppSelector((state) =>
+    selectIsScopeLive(state, { collection: 'leads', scopeId: ORGANIZATION_SCOPE }),
+  );
+  if (!isOnline)
+    return (
+      <EmptyView
+        icon="wifi-off"
+        title="Needs connection"
+        message="This lead opens when you have signal."
+      />
+    );
+  if (!isLive) return <LoadingView />;
+  return (
+    <EmptyView
+      icon="phone-off"
+      title="Lead not found"
+      message="It is not among your recent calls. Go back to see your leads."
+    />
+  );
+}
+
+export default function LeadRoute(): ReactNode {
+  const { leadId } = useLocalSearchParams<{ leadId: string }>();
+  const lead = useDocument('leads', leadId);
+  return (
+    <Screen testID="lead-screen">
+      {lead ? (
+        <LeadDetail lead={lead} />
+      ) : (
+        <>
+          <TopBar title="Lead" />
+          <MissingLeadView />
+        </>
+      )}
+    </Screen>
+  );
+}

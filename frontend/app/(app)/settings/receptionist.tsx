@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { ReceptionistForm } from '@/components/receptionist/ReceptionistForm';
+import { EmptyView, LoadingView, Screen, TopBar } from '@/components/ui';
+import { useAppSelector, useIsOnline } from '@/hooks/useStore';
+import { selectCachedScope } from '@/store/documentSelectors';
+import { ORGANIZATION_SCOPE } from '@/store/writes';
+
+export default function ReceptionistRoute(): ReactNode {
+  const isOnline = useIsOnline();
+  // Before the first download, the form would show the defaults as if they were the saved settings.
+  const isDownloaded = useAppSelector((state) =>
+    Boolean(
+      selectCachedScope(state, { collection: 'receptionistConfigs', scopeId: ORGANIZATION_SCOPE }),
+    ),
+  );
+  const placeholder = isOnline ? (
+    <LoadingView />
+  ) : (
+    <EmptyView
+      icon="wifi-off"
+      title="Needs connection"
+      message="These settings open when you have signal."
+    />
+  );
+  return (
+    <Screen>
+      <TopBar title="Receptionist" subtitle="Answers while you work" />
+      {isDownloaded ? <ReceptionistForm /> : placeholder}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  formatContactNumber,
+  formatLeadTitle,
+  formatRelativeTime,
+  isOpenUrgentLead,
+  type CallerHistory,
+  type Lead,
+} from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  IconCircle,
+  PressableScale,
+  StatusBadge,
+  SurfaceCard,
+  type IconName,
+} from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+import { spacing } from '@/theme';
+
+import { LeadBadges } from './LeadBadges';
+import { openLead } from './openLead';
+
+function getCallIcon({ isVoicemail, need }: Lead): IconName {
+  if (isVoicemail) return 'voicemail';
+  return need ? 'phone-incoming' : 'phone-missed';
+}
+
+export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory }): ReactNode {
+  const { receptionistNumber } = useOrganization();
+  const isNew = lead.status === 'new';
+  return (
+    <PressableScale testID="lead-card" onPress={() => openLead(lead.id)}>
+      <SurfaceCard tone={isNew ? 'ai' : undefined} style={styles.card}>
+        <IconCircle name={getCallIcon(lead)} color={isNew ? 'ai' : 'textMuted'} />
+        <View style={styles.details}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {formatLeadTitle(lead)}
+          </AppText>
+          <View style={styles.callerRow}>
+            <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.caller}>
+              {lead.callerName ?? formatContactNumber(lead, receptionistNumber)}
+            </AppText>
+            <AppText variant="small" color="textMuted">
+              {formatRelativeTime(lead.receivedAt)}
+            </AppText>
+          </View>
+          <LeadBadges lead={lead} history={history}>
+            {isOpenUrgentLead(lead) ? <StatusBadge label="Urgent" tone="danger" /> : null}
+          </LeadBadges>
+        </View>
+      </SurfaceCard>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.compact },
+  details: { flex: 1, gap: 2 },
+  callerRow: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs + 2 },
+  caller: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { filterLeads, getContactNumber } from '@gablebid/domain';
+import { useMemo, type ReactNode } from 'react';
+
+import { ActionButton, FieldRow } from '@/components/ui';
+import { useDocuments } from '@/hooks/useDocuments';
+
+import { CallBackButton } from './CallBackButton';
+import { LeadSummaryCard } from './LeadSummaryCard';
+import { openLead } from './openLead';
+
+/** The new lead to call back first. Renders nothing without one. */
+export function TopLeadCard(): ReactNode {
+  const leads = useDocuments('leads');
+  const lead = useMemo(() => filterLeads(leads, 'new')[0], [leads]);
+  if (!lead) return null;
+  return (
+    <LeadSummaryCard lead={lead}>
+      <FieldRow>
+        {getContactNumber(lead) ? <CallBackButton lead={lead} /> : null}
+        <ActionButton label="Open lead" variant="secondary" onPress={() => openLead(lead.id)} />
+      </FieldRow>
+    </LeadSummaryCard>
+  );
+}

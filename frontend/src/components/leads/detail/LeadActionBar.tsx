@@ -1,0 +1,61 @@
+import { getContactNumber, type Lead } from '@gablebid/domain';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton, BottomBar } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useDocument } from '@/hooks/useDocuments';
+import { useIsOnline } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { CallBackButton } from '../CallBackButton';
+
+export function LeadActionBar({ lead }: { lead: Lead }): ReactNode {
+  const isOnline = useIsOnline();
+  const convertLead = useCallable('convertLead');
+  const project = useDocument('projects', lead.projectId);
+  const [newProjectId, setNewProjectId] = useState<string | null>(null);
+  const conversion = useAsyncAction(async () =>
+    setNewProjectId((await convertLead({ leadId: lead.id })).projectId),
+  );
+
+  // The callable can answer before the listener delivers the project.
+  const deliveredProjectId = useDocument('projects', newProjectId)?.id;
+  useEffect(() => {
+    if (deliveredProjectId) router.push(`/projects/${deliveredProjectId}`);
+  }, [deliveredProjectId]);
+
+  const isCallBackPrimary = lead.status === 'new' && getContactNumber(lead) !== null;
+  return (
+    <BottomBar>
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <CallBackButton lead={lead} variant={isCallBackPrimary ? 'primary' : 'secondary'} />
+        </View>
+        <View style={styles.cell}>
+          {project ? (
+            <ActionButton
+              label="Open project"
+              onPress={() => router.push(`/projects/${project.id}`)}
+            />
+          ) : (
+            <ActionButton
+              label="Convert to project"
+              variant={isCallBackPrimary ? 'secondary' : 'primary'}
+              isLoading={conversion.isRunning}
+              disabled={!isOnline}
+              onPress={conversion.run}
+            />
+          )}
+        </View>
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
+  cell: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import { formatLeadTitle, type Lead } from '@gablebid/domain';
+import { useState, type ReactNode } from 'react';
+
+import { MenuSheet, RoundButton } from '@/components/ui';
+
+import { useLeadActions } from '../useLeadActions';
+
+const STATUS_ACTIONS = [
+  {
+    status: 'new',
+    icon: 'rotate-ccw',
+    title: 'Mark as new',
+    subtitle: 'It still needs a call back',
+  },
+  {
+    status: 'contacted',
+    icon: 'check',
+    title: 'Mark as contacted',
+    subtitle: 'You reached them another way',
+  },
+  { status: 'closed', icon: 'archive', title: 'Close lead', subtitle: 'Nothing more to do' },
+  { status: 'spam', icon: 'slash', title: 'Mark as spam', subtitle: 'Hide it from your leads' },
+] as const;
+
+export function LeadStatusMenu({ lead }: { lead: Lead }): ReactNode {
+  const { changeStatus } = useLeadActions(lead);
+  const [isOpen, setIsOpen] = useState(false);
+  if (lead.status === 'converted') return null;
+  const actions = STATUS_ACTIONS.filter(({ status }) => status !== lead.status).map(
+    ({ status, ...action }) => ({
+      ...action,
+      onPress: () => changeStatus(status),
+    }),
+  );
+  return (
+    <>
+      <RoundButton icon="more-horizontal" label="Change status" onPress={() => setIsOpen(true)} />
+      {isOpen ? (
+        <MenuSheet
+          title="Change status"
+          subtitle={formatLeadTitle(lead)}
+          actions={actions}
+          onClose={() => setIsOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}

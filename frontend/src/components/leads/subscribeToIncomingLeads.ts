@@ -1,0 +1,31 @@
+import type { Lead } from '@gablebid/domain';
+
+import type { AppStore, RootState } from '@/store/createStore';
+import { selectDocumentsById } from '@/store/documentSelectors';
+import { selectIsScopeLive } from '@/store/syncSelectors';
+import { ORGANIZATION_SCOPE, type DocumentsById } from '@/store/writes';
+
+function selectLiveLeads(state: RootState): DocumentsById<Lead> | null {
+  return selectIsScopeLive(state, { collection: 'leads', scopeId: ORGANIZATION_SCOPE })
+    ? selectDocumentsById(state, 'leads')
+    : null;
+}
+
+/**
+ * Reports the leads that arrive while the listener is live, and returns a function that unsubscribes.
+ * The first snapshot after a launch or an outage is not reported: those leads were e-mailed.
+ */
+export function subscribeToIncomingLeads(
+  store: AppStore,
+  onLead: (lead: Lead) => void,
+): () => void {
+  let currentLeads = selectLiveLeads(store.getState());
+  return store.subscribe(() => {
+    const previousLeads = currentLeads;
+    currentLeads = selectLiveLeads(store.getState());
+    if (!previousLeads || !currentLeads || currentLeads === previousLeads) return;
+    for (const lead of Object.values(currentLeads)) {
+      if (lead.status === 'new' && !previousLeads[lead.id]) onLead(lead);
+    }
+  });
+}

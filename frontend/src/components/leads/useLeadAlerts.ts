@@ -1,0 +1,53 @@
+import {
+  formatLeadAlertTitle,
+  formatLeadTitle,
+  type Lead,
+  type Member,
+  type Organization,
+} from '@gablebid/domain';
+import { useEffect } from 'react';
+
+import { useCallable } from '@/hooks/useCallable';
+import { useServices } from '@/hooks/useServices';
+import { useAppStore } from '@/hooks/useStore';
+
+import { openLead } from './openLead';
+import { subscribeToIncomingLeads } from './subscribeToIncomingLeads';
+
+/** The server e-mails a member whose alert is not acknowledged, so a failure needs no message. */
+function logAlertFailure(error: unknown): void {
+  console.info(`A lead alert failed: ${String(error)}`);
+}
+
+/** Shows a notification for each incoming lead, and opens the lead when it is pressed. */
+export function useLeadAlerts(member: Member | null, organization: Organization | undefined): void {
+  const { notifier } = useServices();
+  const store = useAppStore();
+  const acknowledgeLeadAlert = useCallable('acknowledgeLeadAlert');
+  const isNavigatorMounted = Boolean(member && organization);
+  const isAlertEnabled = member?.notifications.newLeadAlert;
+  const receptionistNumber = organization?.receptionistNumber ?? null;
+
+  useEffect(
+    () => (isNavigatorMounted ? notifier.subscribeToPresses(openLead) : undefined),
+    [isNavigatorMounted, notifier],
+  );
+
+  useEffect(() => {
+    // Without a number no call can arrive, so the user is not asked for permission yet.
+    if (!isAlertEnabled || !receptionistNumber) return undefined;
+
+    async function showAlert(lead: Lead): Promise<void> {
+      const title = formatLeadAlertTitle(lead, receptionistNumber);
+      const isShown = await notifier.showNotification({
+        title,
+        body: formatLeadTitle(lead),
+        leadId: lead.id,
+      });
+      if (isShown) await acknowledgeLeadAlert({ leadId: lead.id });
+    }
+
+    notifier.enableNotifications().catch(logAlertFailure);
+    return subscribeToIncomingLeads(store, (lead) => showAlert(lead).catch(logAlertFailure));
+  }, [acknowledgeLeadAlert, isAlertEnabled, notifier, receptionistNumber, store]);
+}

@@ -1,0 +1,44 @@
+import { formatPhoneNumber } from '@gablebid/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton, AppText, SurfaceCard } from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+import { useOrganization } from '@/hooks/useSession';
+import { openDialer } from '@/services/externalLinks';
+import { spacing } from '@/theme';
+
+export function ReceptionistNumberCard(): ReactNode {
+  const { receptionistNumber: number } = useOrganization();
+  const { billing } = useServices();
+  const openWeb = useAsyncAction(() => billing.openManageOnWeb());
+  const action = number
+    ? ({
+        label: 'Place a test call',
+        icon: 'phone-call',
+        onPress: () => openDialer(number),
+      } as const)
+    : ({ label: 'Manage on web', icon: 'external-link', onPress: openWeb.run } as const);
+  return (
+    <SurfaceCard tone="ai" style={styles.card}>
+      <AppText variant="overline" color="ai">
+        Your receptionist’s number
+      </AppText>
+      <AppText variant="title" selectable>
+        {number ? formatPhoneNumber(number, number) : 'No number yet'}
+      </AppText>
+      <AppText variant="small" color="textMuted">
+        {number
+          ? 'Give it to customers, or forward the calls you miss to it.'
+          : 'A number is added to your subscription. An admin can ask for one from the billing page on the web.'}
+      </AppText>
+      <ActionButton {...action} variant="secondary" isCompact style={styles.action} />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.page },
+  action: { marginTop: spacing.xs },
+});

@@ -1,0 +1,119 @@
+import {
+  buildDailyHours,
+  buildReceptionistConfig,
+  buildTestLead,
+} from '@gablebid/dev/testing/leadBuilders';
+import { LEAD_STATUSES, MINUTES_PER_DAY, RECEPTIONIST_LIMITS } from '@gablebid/domain';
+
+import { attemptCreate, attemptUpdate } from './environment';
+import { ALL_MEMBERS, testOwnership, testServerOnly } from './testOwnership';
+
+const {
+  maxGreetingLength,
+  maxServiceCount,
+  maxServiceLength,
+  maxQuestionCount,
+  maxQuestionLength,
+} = RECEPTIONIST_LIMITS;
+
+function buildTexts(count, length) {
+  return Array(count).fill('é'.repeat(length));
+}
+
+function attemptConfigUpdate(changes) {
+  return attemptUpdate(
+    'teammate',
+    'receptionistConfigs',
+    buildReceptionistConfig('org-1'),
+    changes,
+  );
+}
+
+// This runs before any test saves the document, after which a `set` is an update.
+test('allows a member to create the organization’s config', async () => {
+  expect(
+    await attemptCreate('teammate', 'receptionistConfigs', buildReceptionistConfig('org-1')),
+  ).toBe('allowed');
+});
+
+test('denies a config under another organization’s id', async () => {
+  expect(
+    await attemptCreate(
+      'admin',
+      'receptionistConfigs',
+      buildReceptionistConfig('org-1', { id: 'org-2' }),
+    ),
+  ).toBe('denied');
+});
+
+testOwnership('receptionistConfigs', {
+  buildDocument: () => buildReceptionistConfig('org-1'),
+  changes: { enabled: false },
+  creators: ALL_MEMBERS,
+  editors: ALL_MEMBERS,
+  deleters: [],
+});
+
+test('allows a config at its limits', async () => {
+  const changes = {
+    greeting: 'a'.repeat(maxGreetingLength),
+    hours: buildDailyHours({ openMinute: MINUTES_PER_DAY - 1, closeMinute: 0 }),
+    services: buildTexts(maxServiceCount, maxServiceLength),
+    questions: buildTexts(maxQuestionCount, maxQuestionLength),
+  };
+
+  expect(await attemptConfigUpdate(changes)).toBe('allowed');
+});
+
+test.each([
+  ['an empty greeting', { greeting: '' }],
+  ['a long greeting', { greeting: 'a'.repeat(maxGreetingLength + 1) }],
+  ['too many services', { services: buildTexts(maxServiceCount + 1, 1) }],
+  ['a long service', { services: buildTexts(1, maxServiceLength + 1) }],
+  ['too many questions', { questions: buildTexts(maxQuestionCount + 1, 1) }],
+  ['a long question', { questions: buildTexts(1, maxQuestionLength + 1) }],
+  ['a question that is not text', { questions: ['Why?', 7] }],
+  ['a missing weekday', { hours: { monday: null } }],
+  ['a minute outside the day', { 'hours.friday.closeMinute': MINUTES_PER_DAY }],
+  ['a receptionist number', { receptionistNumber: '+13035550100' }],
+])('denies a config with %s', async (_name, changes) => {
+  expect(await attemptConfigUpdate(changes)).toBe('denied');
+});
+
+testOwnership('leads', {
+  buildDocument: buildTestLead,
+  changes: { status: 'contacted' },
+  creators: [],
+  editors: ALL_MEMBERS,
+  deleters: [],
+});
+
+describe.each(LEAD_STATUSES.filter((status) => status !== 'converted'))(
+  'lead status %s',
+  (status) => {
+    test('can be set by a member', async () => {
+      expect(
+        await attemptUpdate('teammate', 'leads', buildTestLead({ status: 'spam' }), { status }),
+      ).toBe('allowed');
+    });
+
+    test('cannot replace converted', async () => {
+      expect(
+        await attemptUpdate('admin', 'leads', buildTestLead({ status: 'converted' }), { status }),
+      ).toBe('denied');
+    });
+  },
+);
+
+test.each([
+  { status: 'converted' },
+  { transcript: '' },
+  { recordingKey: 'org-2/a.mp3' },
+  { callerNumber: '' },
+  { urgency: 'urgent' },
+])('denies a lead update of %j', async (changes) => {
+  expect(await attemptUpdate('admin', 'leads', buildTestLead(), changes)).toBe('denied');
+});
+
+testServerOnly('callSessions');
+testServerOnly('leadFollowUps');
