@@ -1,6 +1,13 @@
 import type { PdfPrinter } from '@/services/pdfPrinter';
 
-/** A page cannot print to a file, so the result is the printable HTML. */
+import { fetchOk } from '../fetchOk';
+import { PORTS } from '../stackConfig';
+
+/** A page cannot print to a file, so the local file server does it. */
 export const browserPdfPrinter: PdfPrinter = {
-  printToFile: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })),
+  async printToFile(html) {
+    const url = `http://${location.hostname}:${PORTS.files}/print`;
+    const response = await fetchOk(url, { method: 'POST', body: html });
+    return URL.createObjectURL(await response.blob());
+  },
 };

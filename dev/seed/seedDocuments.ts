@@ -1,3 +1,54 @@
-import type { SeedContext } from './seedContext';
+import type { AiContext } from '@gablebid/backend/src/ai/runAiRequest';
+import { draftDocument } from '@gablebid/backend/src/documents/draftDocument';
+import { finalizeDocument } from '@gablebid/backend/src/documents/finalizeDocument';
+import { markDocumentSent } from '@gablebid/backend/src/documents/markDocumentSent';
+import { buildDefaultDocumentOptions, type DocumentType, type Project } from '@gablebid/domain';
+import { asyncNoop } from 'es-toolkit';
 
-export async function seedDocuments(_context: SeedContext): Promise<void> {}
+import type { PictureName } from './pictures';
+import type { SeedContext } from './seedContext';
+import { createFakeLanguageModel } from '../fakes/languageModel/fakeLanguageModel';
+
+function buildAiContext(context: SeedContext, project: Project): AiContext {
+  return {
+    ...context,
+    project,
+    // Seeding must not call a real model that dev/.env configures.
+    languageModel: createFakeLanguageModel(),
+    getNow: () => project.updatedAt,
+    deadlineAt: Infinity,
+    signal: new AbortController().signal,
+    setStage: asyncNoop,
+  };
+}
+
+/** Resolves with the id of the draft. */
+async function seedDraft(
+  context: AiContext,
+  type: DocumentType,
+  version: number,
+  pictureNames: PictureName[],
+): Promise<string> {
+  const { id: projectId, orgId } = context.project;
+  const options = {
+    ...buildDefaultDocumentOptions(type, `${projectId}-estimate-${version}`, []),
+    photoIds: pictureNames.map((name) => `${orgId}-${name}`),
+  };
+  const writeDraft = await draftDocument(context, { requestId: type, projectId, type, options });
+  return String(await context.db.runTransaction(writeDraft));
+}
+
+/** Its PDF is printed and stored by the first device that opens it. */
+async function seedSentProposal(context: AiContext): Promise<void> {
+  const documentId = await seedDraft(context, 'proposal', 1, ['exteriorHouse', 'exteriorDetail']);
+  await finalizeDocument(context, { documentId, expectedUpdatedAt: context.getNow() });
+  await markDocumentSent(context, { documentId });
+}
+
+export async function seedDocuments(context: SeedContext): Promise<void> {
+  const { exterior, roof } = context.projects;
+  await Promise.all([
+    seedSentProposal(buildAiContext(context, exterior)),
+    seedDraft(buildAiContext(context, roof), 'scope', 2, ['roofDamage', 'roofVent']),
+  ]);
+}

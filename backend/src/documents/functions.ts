@@ -1,5 +1,41 @@
+import { defineAiCallable } from '../ai/defineAiCallable';
+import { authenticateMember } from '../callables/authenticate';
+import { defineCallable } from '../callables/defineCallable';
 import type { BackendContext, FunctionGroup } from '../context';
+import { deleteDocument } from './deleteDocument';
+import { draftDocument } from './draftDocument';
+import { duplicateDocument } from './duplicateDocument';
+import { finalizeDocument } from './finalizeDocument';
+import { markDocumentSent } from './markDocumentSent';
+import { storeDocumentPdf } from './storeDocumentPdf';
 
-export function createDocumentFunctions(_context: BackendContext): FunctionGroup {
-  return {};
+/** For handlers that hold pictures or a PDF in memory. */
+const FILE_RUNTIME_OPTIONS = { memory: '1GiB', concurrency: 8 } as const;
+
+export function createDocumentFunctions(context: BackendContext): FunctionGroup {
+  return {
+    draftDocument: defineAiCallable(context, 'draftDocument', draftDocument),
+    finalizeDocument: defineCallable(context, 'finalizeDocument', {
+      authenticate: authenticateMember,
+      handle: finalizeDocument,
+      options: FILE_RUNTIME_OPTIONS,
+    }),
+    storeDocumentPdf: defineCallable(context, 'storeDocumentPdf', {
+      authenticate: authenticateMember,
+      handle: storeDocumentPdf,
+      options: FILE_RUNTIME_OPTIONS,
+    }),
+    markDocumentSent: defineCallable(context, 'markDocumentSent', {
+      authenticate: authenticateMember,
+      handle: markDocumentSent,
+    }),
+    duplicateDocument: defineCallable(context, 'duplicateDocument', {
+      authenticate: authenticateMember,
+      handle: duplicateDocument,
+    }),
+    deleteDocument: defineCallable(context, 'deleteDocument', {
+      authenticate: authenticateMember,
+      handle: deleteDocument,
+    }),
+  };
 }

@@ -1,0 +1,78 @@
+import {
+  formatMeasuredValue,
+  hasMoneyAmount,
+  listChoiceNames,
+  removeMoneyAmounts,
+  TRADE_LABELS,
+  type CustomerSection,
+  type DocumentSources,
+  type Finding,
+  type FindingFields,
+  type LineKind,
+} from '@gablebid/domain';
+import { sortBy, uniq } from 'es-toolkit';
+
+export interface WorkSection {
+  name: string;
+  tasks: string[];
+  materials: string[];
+}
+
+/** All that the model receives. It has no quantities either, so an estimate edit cannot contradict the prose. */
+export interface DraftInput {
+  project: { title: string; trade: string };
+  findings: FindingFields[];
+  measurements: string[];
+  work: WorkSection[];
+  optionalWork: WorkSection[];
+  chosenDesigns: string[];
+}
+
+const PRICING_TERMS = /\b(?:costs?|mark(?:ed)?(?: it| them)?[ -]?up|margin|profit|wholesale)\b/i;
+
+function removePricingSentences(text: string, currency: string): string {
+  return text
+    .split(/(?<=[.!?])\s+|\n+/)
+    .filter((sentence) => !PRICING_TERMS.test(sentence) && !hasMoneyAmount(sentence, currency))
+    .join(' ');
+}
+
+function describeSection({ name, lines }: CustomerSection, currency: string): WorkSection {
+  const listDescriptions = (kind: LineKind): string[] =>
+    uniq(
+      lines
+        .filter((line) => line.kind === kind)
+        .map((line) => removeMoneyAmounts(line.description, currency)),
+    );
+  return {
+    name: removeMoneyAmounts(name, currency),
+    tasks: listDescriptions('task'),
+    materials: listDescriptions('material'),
+  };
+}
+
+/** Members also type prices into findings and descriptions, so those are removed from the text. */
+export function buildDraftInput(
+  { organization, project, estimate, measurements, visualizations }: DocumentSources,
+  findings: readonly Finding[],
+): DraftInput {
+  const { currency } = organization;
+  return {
+    project: {
+      title: removeMoneyAmounts(project.title, currency),
+      trade: TRADE_LABELS[project.trade],
+    },
+    findings: sortBy(findings, ['createdAt'])
+      .map(({ category, text }) => ({ category, text: removePricingSentences(text, currency) }))
+      .filter(({ text }) => text !== ''),
+    measurements: sortBy(measurements, ['createdAt']).map(
+      (measurement) =>
+        `${removeMoneyAmounts(measurement.label, currency)}: ${formatMeasuredValue(measurement)}`,
+    ),
+    work: estimate?.sections.map((section) => describeSection(section, currency)) ?? [],
+    optionalWork: estimate?.addOns.map((section) => describeSection(section, currency)) ?? [],
+    chosenDesigns: visualizations
+      .filter(({ isChosen }) => isChosen)
+      .map((choice) => `${choice.surface}: ${listChoiceNames(choice).join(', ') || choice.label}`),
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  AppError,
+  type DocumentPicture,
+  type DocumentSnapshot,
+  type ProjectDocument,
+} from '@gablebid/domain';
+import { memoize } from 'es-toolkit';
+import sharp from 'sharp';
+
+import { storeImmutableFile } from './storeImmutableFile';
+import type { ObjectStore } from '../adapters/objectStore';
+
+// Over 300 dpi at half the width of a page, and small enough for a PDF that is sent by email.
+const MAX_SIDE_PIXELS = 1100;
+
+/** The copy is downscaled and has no metadata, which can hold a location. */
+async function copyImage(
+  objectStore: ObjectStore,
+  document: ProjectDocument,
+  sourceKey: string,
+  extension: 'jpg' | 'png',
+): Promise<string> {
+  const image = await sharp(await objectStore.getObject(sourceKey), {
+    autoOrient: true,
+    failOn: 'none',
+  })
+    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .toFormat(extension === 'jpg' ? 'jpeg' : 'png')
+    .toBuffer()
+    .catch((cause: unknown) => {
+      throw new AppError('document_picture_unreadable', `sourceKey ${sourceKey} is not an image.`, {
+        cause,
+      });
+    });
+  return storeImmutableFile(objectStore, document, image, extension);
+}
+
+/** Returns `snapshot` with keys under the document's own prefix, which outlive the originals. */
+export async function copySnapshotPictures(
+  objectStore: ObjectStore,
+  document: ProjectDocument,
+  snapshot: DocumentSnapshot,
+): Promise<DocumentSnapshot> {
+  // A site photo is often also a before picture.
+  const copyPhoto = memoize((key: string) => copyImage(objectStore, document, key, 'jpg'));
+  const copyPicture = async (picture: DocumentPicture): Promise<DocumentPicture> => ({
+    ...picture,
+    storageKey: await copyPhoto(picture.storageKey),
+  });
+  const { business } = snapshot;
+  const [logoKey, photos, comparisons] = await Promise.all([
+    business.logoKey && copyImage(objectStore, document, business.logoKey, 'png'),
+    Promise.all(snapshot.photos.map(copyPicture)),
+    Promise.all(snapshot.comparisons.map(copyPicture)),
+  ]);
+  return { ...snapshot, business: { ...business, logoKey }, photos, comparisons };
+}

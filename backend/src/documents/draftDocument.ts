@@ -1,0 +1,37 @@
+import { AppError, type CallableInput, type DraftingStage } from '@gablebid/domain';
+
+import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
+import { createProjectChild } from '../analysis/createProjectChild';
+import { queryProjectChildren, readQuery } from '../database';
+import { buildDraftInput } from './buildDraftInput';
+import { createDraft } from './createDraft';
+import { generateMarkdown } from './generateMarkdown';
+import { readDocumentSources, readProjectEstimate } from './readDocumentSources';
+
+export async function draftDocument(
+  context: AiContext,
+  { type, options }: CallableInput<'draftDocument'>,
+): Promise<AiResultWriter> {
+  const { db, project } = context;
+  const estimate = await readProjectEstimate(context, project.id, options.estimateId);
+  const [sources, findings] = await Promise.all([
+    readDocumentSources(context, estimate),
+    readQuery(queryProjectChildren(db, 'findings', project)),
+  ]);
+  const input = buildDraftInput(sources, findings);
+  if (input.work.length + input.findings.length + input.measurements.length === 0) {
+    throw new AppError(
+      'document_has_no_sources',
+      `projectId ${project.id} has no line items, findings or measurements.`,
+    );
+  }
+
+  await context.setStage('writing' satisfies DraftingStage);
+  const markdown = await generateMarkdown(context, type, input);
+
+  return async (transaction) => {
+    const base = createProjectChild(context);
+    await createDraft(db, transaction, base, { ...options, type, markdown });
+    return base.id;
+  };
+}

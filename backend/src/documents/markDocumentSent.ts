@@ -1,0 +1,43 @@
+import {
+  AppError,
+  type CallableInput,
+  type CallableOutput,
+  type ProjectStatus,
+} from '@gablebid/domain';
+
+import type { MemberContext } from '../context';
+import { getCollection, readOwnedDocument } from '../database';
+
+const STATUSES_BEFORE_PROPOSED: ProjectStatus[] = ['lead', 'estimating'];
+
+/** Repeating the call changes nothing. */
+export async function markDocumentSent(
+  context: MemberContext,
+  { documentId }: CallableInput<'markDocumentSent'>,
+): Promise<CallableOutput<'markDocumentSent'>> {
+  const { db, getNow } = context;
+  await db.runTransaction(async (transaction) => {
+    const { status, type, projectId } = await readOwnedDocument(
+      context,
+      'documents',
+      documentId,
+      transaction,
+    );
+    if (status === 'draft')
+      throw new AppError('document_not_final', `documentId ${documentId} is a draft.`);
+    if (status === 'sent') return;
+
+    const project = await readOwnedDocument(context, 'projects', projectId, transaction);
+    transaction.update(getCollection(db, 'documents').doc(documentId), {
+      status: 'sent',
+      sentAt: getNow(),
+    });
+    if (type === 'proposal' && STATUSES_BEFORE_PROPOSED.includes(project.status)) {
+      transaction.update(getCollection(db, 'projects').doc(projectId), {
+        status: 'proposed',
+        updatedAt: getNow(),
+      });
+    }
+  });
+  return {};
+}

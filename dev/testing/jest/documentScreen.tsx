@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildChildOf } from '../builders';
+import { buildDocument } from '../documentBuilders';
+import { buildEstimateWithLines } from '../estimateBuilders';
+import { pressControl, renderApp } from './renderApp';
+import { createNodeFileStorage } from '../nodeFileStorage';
+import { createCompanyWithProject, saveOnServer } from '../server';
+
+/** Writes a file that holds `html` after a PDF signature, and returns its URI. */
+export function writeFakePdf(html) {
+  return createNodeFileStorage().writeTemporaryFile('print.pdf', `%PDF-${html}`);
+}
+
+/** Opens a draft proposal of a new company, from the Documents tab. Its estimate is final by default. */
+export async function renderDocument({ lines = [{}], ...fields } = {}) {
+  const { member, project } = await createCompanyWithProject(fields);
+  const { estimate, lineItems } = buildEstimateWithLines(project, lines, {
+    status: 'final',
+    ...fields.estimate,
+  });
+  const document = buildDocument({
+    ...buildChildOf(project),
+    estimateId: estimate.id,
+    ...fields.document,
+  });
+  await Promise.all([saveOnServer('lineItems', lineItems), saveOnServer('documents', [document])]);
+  await saveOnServer('estimates', [estimate]);
+  const services = await renderApp({
+    member,
+    url: `/projects/${project.id}?tab=documents`,
+    services: { pdfPrinter: { printToFile: jest.fn(writeFakePdf) } },
+  });
+  await pressControl(/Proposal P-1001/);
+  await screen.findByTestId('document-preview');
+  return { ...services, project, document };
+}
+
+export async function finalizeOnScreen() {
+  await pressControl('Finalize');
+  await pressControl('Finalize document');
+  await screen.findByText('Final');
+}
+
+export async function chooseMenuAction(title) {
+  await pressControl('Document actions');
+  await pressControl(new RegExp(`^${title}`));
+}

@@ -1,0 +1,70 @@
+import { compact } from 'es-toolkit';
+
+import { formatMeasuredValue } from '../../captures';
+import { PREVIEW_NOTICE } from '../../visualizations';
+import { DOCUMENT_STRUCTURES } from '../documentTypes';
+import { buildPdfFileName, getPageLayout } from '../pdfFile';
+import { formatDocumentName, type ProjectDocument } from '../projectDocument';
+import type { DocumentSnapshot } from '../snapshot';
+import { buildEstimateTables } from './buildEstimateTables';
+import { buildHeaderBlock } from './buildHeaderBlock';
+import type { DocumentBlock, DocumentContent } from './documentContent';
+
+function buildMeasurementTable({ measurements }: DocumentSnapshot): DocumentBlock {
+  const rows = measurements.map((measurement) => ({
+    description: measurement.label,
+    quantity: formatMeasuredValue(measurement),
+  }));
+  return { type: 'table', title: 'Measurements', rows, totals: [], note: null };
+}
+
+function buildAgreementBlocks(
+  agreement: { title: string; statement: string },
+  { business, project }: DocumentSnapshot,
+): DocumentBlock[] {
+  const paragraphs = compact(business.terms.split('\n').map((line) => line.trim()));
+  const signers = [
+    { role: 'Customer', name: project.customerName },
+    { role: 'Contractor', name: business.name },
+  ];
+  return [
+    { type: 'terms', title: 'Terms', paragraphs },
+    { type: 'signatures', ...agreement, signers },
+  ];
+}
+
+function hasContent(block: DocumentBlock): boolean {
+  if (block.type === 'pictures') return block.pictures.length > 0;
+  if (block.type === 'table') return block.rows.length + block.totals.length > 0;
+  return block.type !== 'terms' || block.paragraphs.length > 0;
+}
+
+export function buildDocumentContent(
+  document: ProjectDocument,
+  snapshot: DocumentSnapshot,
+): DocumentContent {
+  const { hasMeasurements, agreement } = DOCUMENT_STRUCTURES[document.type];
+  const { markdown, priceDetail } = document;
+  const { estimate, comparisons, photos, project } = snapshot;
+  const { currency } = snapshot.business;
+  const blocks: DocumentBlock[] = [
+    buildHeaderBlock(document, snapshot),
+    { type: 'pictures', title: 'Before and after', pictures: comparisons, note: PREVIEW_NOTICE },
+    { type: 'prose', markdown },
+    { type: 'pictures', title: 'Site photos', pictures: photos, note: null },
+    ...(hasMeasurements ? [buildMeasurementTable(snapshot)] : []),
+    ...(estimate ? buildEstimateTables(estimate, { priceDetail, currency }) : []),
+    ...(agreement ? buildAgreementBlocks(agreement, snapshot) : []),
+  ];
+  const name = formatDocumentName(document);
+  return {
+    name,
+    fileName: buildPdfFileName(
+      document.status === 'draft' ? `DRAFT ${name}` : name,
+      project.customerName,
+    ),
+    isDraft: document.status === 'draft',
+    pageLayout: getPageLayout(currency),
+    blocks: blocks.filter(hasContent),
+  };
+}

@@ -1,0 +1,100 @@
+import { compact } from 'es-toolkit';
+
+import {
+  formatSectionTitle,
+  formatTaxLabel,
+  type CustomerEstimate,
+  type CustomerLine,
+  type CustomerSection,
+} from '../../estimates';
+import { formatMoney } from '../../money';
+import { formatNumber, formatPercent } from '../../numbers';
+import type { PriceDetail } from '../documentOptions';
+import type { TableBlock, TableRow, TotalRow } from './documentContent';
+
+const UNPRICED_LABEL = 'To be priced';
+
+interface PriceFormat {
+  priceDetail: PriceDetail;
+  currency: string;
+}
+
+export function isFullyPriced({ sections }: CustomerEstimate): boolean {
+  return sections.every(({ lines }) => lines.every((line) => line.isPriced));
+}
+
+function buildLineRow(line: CustomerLine, { priceDetail, currency }: PriceFormat): TableRow {
+  const row: TableRow = {
+    description: line.description,
+    quantity: `${formatNumber(line.qty)} ${line.unit}`,
+  };
+  if (priceDetail === 'none') return row;
+  if (priceDetail === 'lines' && line.rateCents) row.rate = formatMoney(line.rateCents, currency);
+  row.amount = line.isPriced ? formatMoney(line.totalCents, currency) : UNPRICED_LABEL;
+  return row;
+}
+
+function buildSectionRows(section: CustomerSection, format: PriceFormat): TableRow[] {
+  const { priceDetail, currency } = format;
+  if (priceDetail === 'total') return [];
+  const row: TableRow = {
+    description: formatSectionTitle({ name: section.name, isOptional: false }),
+  };
+  if (priceDetail !== 'none') {
+    const isPriced = section.lines.some((line) => line.isPriced);
+    row.amount = isPriced ? formatMoney(section.subtotalCents, currency) : UNPRICED_LABEL;
+  }
+  if (priceDetail === 'sections') return [row];
+  return [{ ...row, isHeading: true }, ...section.lines.map((line) => buildLineRow(line, format))];
+}
+
+function buildTotalRows(estimate: CustomerEstimate, currency: string): TotalRow[] {
+  const { subtotalCents, discountCents, taxCents, totalCents, depositPct, depositCents } = estimate;
+  const buildRow = (label: string, cents: number): TotalRow => ({
+    label,
+    amount: formatMoney(cents, currency),
+  });
+  return compact([
+    discountCents + taxCents > 0 && buildRow('Subtotal', subtotalCents),
+    discountCents > 0 && buildRow('Discount', -discountCents),
+    taxCents > 0 && buildRow(formatTaxLabel(estimate), taxCents),
+    { ...buildRow('Total', totalCents), isEmphasized: true },
+    depositCents > 0 && buildRow(`Deposit (${formatPercent(depositPct)})`, depositCents),
+    depositCents > 0 && buildRow('Balance after deposit', totalCents - depositCents),
+  ]);
+}
+
+function buildIncludedTable(estimate: CustomerEstimate, format: PriceFormat): TableBlock {
+  const { sections } = estimate;
+  const hasSectionNames = sections.some(({ name }) => name !== '');
+  const rows = sections
+    .flatMap((section) => buildSectionRows(section, format))
+    .filter(({ isHeading }) => hasSectionNames || !isHeading);
+  if (format.priceDetail === 'none')
+    return { type: 'table', title: 'Quantities', rows, totals: [], note: null };
+
+  return {
+    type: 'table',
+    title: 'Pricing',
+    rows,
+    totals: buildTotalRows(estimate, format.currency),
+    note: isFullyPriced(estimate) ? null : 'Items to be priced are not in this total.',
+  };
+}
+
+/** Add-ons are listed singly at every level of detail, because the customer chooses among them. */
+function buildAddOnTable({ addOns, taxPct }: CustomerEstimate, format: PriceFormat): TableBlock {
+  const rows = addOns.flatMap(({ name, lines }) =>
+    lines.map((line) => ({
+      ...buildLineRow(line, format),
+      description: compact([name, line.description]).join(': '),
+    })),
+  );
+  const priceNote = `Not included in the total.${taxPct > 0 ? ' Prices are before tax.' : ''}`;
+  const note = format.priceDetail === 'none' ? 'Included only if agreed.' : priceNote;
+  return { type: 'table', title: 'Optional add-ons', rows, totals: [], note };
+}
+
+export function buildEstimateTables(estimate: CustomerEstimate, format: PriceFormat): TableBlock[] {
+  return [buildIncludedTable(estimate, format), buildAddOnTable(estimate, format)];
+}

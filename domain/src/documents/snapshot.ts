@@ -1,0 +1,106 @@
+import { capitalize, pick, sortBy } from 'es-toolkit';
+
+import type { BusinessDetails, Organization } from '../accounts';
+import {
+  getSafeCaptureKey,
+  type Capture,
+  type Measurement,
+  type MeasurementFields,
+} from '../captures';
+import type { EpochMs } from '../core';
+import type { CustomerEstimate } from '../estimates';
+import type { Project } from '../projects';
+import { listChoiceNames, type Visualization } from '../visualizations';
+import { listPrintablePhotos, type DocumentOptions } from './documentOptions';
+
+export interface DocumentPicture {
+  storageKey: string;
+  label: 'Before' | 'After' | null;
+  caption: string;
+}
+
+/** Everything that a document prints besides its Markdown. It holds no cost or markup. */
+export interface DocumentSnapshot {
+  /** YYYY-MM-DD in the organization's time zone. */
+  issueDate: string;
+  business: BusinessDetails & Pick<Organization, 'name' | 'currency' | 'terms'>;
+  project: Pick<Project, 'title' | 'customerName' | 'customerPhone' | 'customerEmail' | 'address'>;
+  estimate: CustomerEstimate | null;
+  measurements: MeasurementFields[];
+  photos: DocumentPicture[];
+  /** Alternating before and after pictures. */
+  comparisons: DocumentPicture[];
+}
+
+export interface DocumentSources {
+  organization: Organization;
+  project: Project;
+  estimate: CustomerEstimate | null;
+  captures: readonly Capture[];
+  measurements: readonly Measurement[];
+  visualizations: readonly Visualization[];
+}
+
+function formatLocalDate(time: EpochMs, timeZone: string): string {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  })
+    .format(time)
+    .replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}
+
+function findPhotoKey(photo: Capture | undefined): string | null {
+  return photo ? getSafeCaptureKey(photo, photo.storageKey) : null;
+}
+
+function listPhotos(photoIds: string[], captures: readonly Capture[]): DocumentPicture[] {
+  return listPrintablePhotos(captures).flatMap((photo) => {
+    const storageKey = photoIds.includes(photo.id) && findPhotoKey(photo);
+    return storageKey ? { storageKey, label: null, caption: photo.caption } : [];
+  });
+}
+
+function listComparisons({ visualizations, captures }: DocumentSources): DocumentPicture[] {
+  const choices = visualizations.filter(({ isChosen }) => isChosen);
+  return sortBy(choices, ['createdAt']).flatMap((choice): DocumentPicture[] => {
+    const beforeKey = findPhotoKey(captures.find(({ id }) => id === choice.baseCaptureId));
+    if (!beforeKey || !choice.resultKey) return [];
+    const caption = [capitalize(choice.surface), ...listChoiceNames(choice)].join(' · ');
+    return [
+      { storageKey: beforeKey, label: 'Before', caption: '' },
+      { storageKey: choice.resultKey, label: 'After', caption },
+    ];
+  });
+}
+
+/** A draft derives its snapshot whenever it is shown; finalizing stores it. */
+export function buildDocumentSnapshot(
+  options: DocumentOptions,
+  sources: DocumentSources,
+  issuedAt: EpochMs,
+): DocumentSnapshot {
+  const { organization, project, estimate, captures, measurements } = sources;
+  return {
+    issueDate: formatLocalDate(issuedAt, organization.timeZone),
+    business: pick(organization, [
+      'name',
+      'phone',
+      'email',
+      'address',
+      'licenseNumber',
+      'logoKey',
+      'currency',
+      'terms',
+    ]),
+    project: pick(project, ['title', 'customerName', 'customerPhone', 'customerEmail', 'address']),
+    estimate,
+    measurements: sortBy(measurements, ['createdAt']).map((measurement) =>
+      pick(measurement, ['label', 'value', 'unit']),
+    ),
+    photos: listPhotos(options.photoIds, captures),
+    comparisons: options.hasBeforeAfter ? listComparisons(sources) : [],
+  };
+}

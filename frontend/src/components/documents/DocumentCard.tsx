@@ -1,0 +1,91 @@
+import {
+  DOCUMENT_STATUS_LABELS,
+  findNewerEstimate,
+  formatDocumentName,
+  formatMoney,
+  formatRelativeTime,
+  formatVersionName,
+  type Estimate,
+  type ProjectDocument,
+} from '@gablebid/domain';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectTotalCents } from '@/components/estimates/estimateSelectors';
+import { AppText, PressableScale, StatusBadge, SurfaceCard } from '@/components/ui';
+import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import { DOCUMENT_STATUS_TONES } from './documentDisplay';
+import { PageThumbnail } from './PageThumbnail';
+
+interface DocumentCardProps {
+  document: ProjectDocument;
+  estimates: readonly Estimate[];
+}
+
+export function DocumentCard({ document, estimates }: DocumentCardProps): ReactNode {
+  const { id, projectId, status, priceDetail, sentAt, updatedAt, snapshot } = document;
+  const organization = useOrganization();
+  const { currency } = snapshot?.business ?? organization;
+  const estimate = estimates.find((candidate) => candidate.id === document.estimateId);
+  const totalCents = useAppSelector((state) =>
+    estimate && priceDetail !== 'none' ? selectTotalCents(state, estimate) : null,
+  );
+  const activity = sentAt
+    ? `Sent ${formatRelativeTime(sentAt)}`
+    : `Edited ${formatRelativeTime(updatedAt)}`;
+
+  return (
+    <PressableScale
+      onPress={() => router.push(`/projects/${projectId}/documents/${id}`)}
+      style={styles.item}
+    >
+      <SurfaceCard style={styles.card}>
+        <PageThumbnail type={document.type} />
+        <View style={styles.details}>
+          <AppText variant="bodyStrong">{formatDocumentName(document)}</AppText>
+          <AppText variant="small" color="textMuted">
+            {compact([estimate && formatVersionName(estimate), activity]).join(' · ')}
+          </AppText>
+          <View style={styles.footer}>
+            <StatusBadge
+              label={DOCUMENT_STATUS_LABELS[status]}
+              tone={DOCUMENT_STATUS_TONES[status]}
+            />
+            {findNewerEstimate(document, estimates) ? (
+              <StatusBadge label="Newer estimate" tone="warning" />
+            ) : null}
+            {totalCents === null ? null : (
+              <AppText variant="bodyStrong" isTabular style={styles.total}>
+                {formatMoney(totalCents, currency)}
+              </AppText>
+            )}
+          </View>
+        </View>
+      </SurfaceCard>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { marginBottom: spacing.sm + 2 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.compact,
+  },
+  details: { flex: 1, gap: 2 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
+  total: { flexGrow: 1, textAlign: 'right' },
+});

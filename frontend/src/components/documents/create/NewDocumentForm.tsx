@@ -1,0 +1,88 @@
+import {
+  buildDefaultDocumentOptions,
+  DOCUMENT_STRUCTURES,
+  type DocumentOptions,
+  type DocumentType,
+} from '@gablebid/domain';
+import { omit } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import {
+  selectAreEstimatesLoading,
+  selectEstimates,
+} from '@/components/estimates/estimateSelectors';
+import { ActionButton, BottomBar, LoadingView, Notice, ScrollContent } from '@/components/ui';
+import { useAiRequest } from '@/hooks/useAiRequest';
+import { useProjectChildren } from '@/hooks/useDocuments';
+import { useIsAiAvailable } from '@/hooks/usePlanStatus';
+import { useProject } from '@/hooks/useProject';
+import { useAppSelector } from '@/hooks/useStore';
+
+import { DraftingStatus } from '../DraftingStatus';
+import { useRedirectToDocument } from '../useRedirectToDocument';
+import { DocumentOptionFields } from './DocumentOptionFields';
+import { DocumentTypePicker } from './DocumentTypePicker';
+
+export function NewDocumentForm(): ReactNode {
+  const project = useProject();
+  const [newestEstimate] = useAppSelector((state) => selectEstimates(state, project.id));
+  const isLoading = useAppSelector((state) => selectAreEstimatesLoading(state, project.id));
+  const captures = useProjectChildren('captures', project.id);
+  const isAiAvailable = useIsAiAvailable();
+  const request = useAiRequest('draftDocument', project.id);
+  const [type, setType] = useState<DocumentType>('proposal');
+  const [overrides, setOverrides] = useState<Partial<DocumentOptions>>({});
+
+  // `request` also reports the result of a draft from before this screen opened.
+  const [hasRun, setHasRun] = useState(false);
+  if (request.state === 'running' && !hasRun) setHasRun(true);
+  useRedirectToDocument(hasRun ? request.resultId : null);
+
+  const { label, isOffer } = DOCUMENT_STRUCTURES[type];
+  const options = {
+    ...buildDefaultDocumentOptions(type, newestEstimate?.id ?? null, captures),
+    ...overrides,
+  };
+  const needsEstimate = isOffer && options.estimateId === null;
+
+  function selectType(nextType: DocumentType): void {
+    if (nextType !== type) setOverrides(omit(overrides, ['priceDetail']));
+    setType(nextType);
+  }
+
+  if (isLoading) return <LoadingView />;
+  return (
+    <>
+      <ScrollContent>
+        <DocumentTypePicker value={type} onSelect={selectType} />
+        {needsEstimate ? (
+          <Notice
+            message="A proposal needs an estimate"
+            detail="Its prices come from there."
+            action={{
+              label: 'Start one',
+              onPress: () => router.dismissTo(`/projects/${project.id}?tab=estimate`),
+            }}
+          />
+        ) : null}
+        <DocumentOptionFields
+          type={type}
+          options={options}
+          onChange={(changes) => setOverrides({ ...overrides, ...changes })}
+        />
+      </ScrollContent>
+      <BottomBar>
+        <DraftingStatus request={request} />
+        <ActionButton
+          label={`Draft ${label.toLowerCase()}`}
+          icon="zap"
+          variant={request.state === 'failed' ? 'secondary' : 'primary'}
+          isLoading={request.state === 'running' || (hasRun && request.state === 'done')}
+          disabled={!isAiAvailable || needsEstimate}
+          onPress={() => request.start({ type, options })}
+        />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { DocumentContent } from '@gablebid/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PaletteContext, PALETTES, radius, spacing } from '@/theme';
+
+import { HeaderPreview } from './HeaderPreview';
+import { listPreviewRows, type PreviewRow } from './listPreviewRows';
+import { ProsePreview } from './ProsePreview';
+import { PictureRow, SectionNote, SectionTitle, SignatureLine } from './SectionPreview';
+import { TableRowPreview, TotalsPreview } from './TablePreview';
+
+function renderRow({ item }: { item: PreviewRow }): ReactElement {
+  switch (item.type) {
+    case 'header':
+      return <HeaderPreview header={item} />;
+    case 'prose':
+      return <ProsePreview markdown={item.markdown} />;
+    case 'title':
+      return <SectionTitle title={item.text} />;
+    case 'note':
+      return <SectionNote text={item.text} />;
+    case 'pictures':
+      return <PictureRow pictures={item.pictures} />;
+    case 'tableRow':
+      return <TableRowPreview row={item.row} />;
+    case 'totals':
+      return <TotalsPreview totals={item.totals} />;
+    case 'signer':
+      return <SignatureLine signer={item.signer} />;
+  }
+}
+
+/** The PDF's content at a readable size, on a white page in either appearance. */
+export function DocumentPreview({ content }: { content: DocumentContent }): ReactNode {
+  const rows = useMemo(() => listPreviewRows(content.blocks), [content]);
+  return (
+    <PaletteContext value={PALETTES.daylight}>
+      <View style={styles.page} testID="document-preview">
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          getItemType={({ type }) => type}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: spacing.compact,
+    borderTopLeftRadius: radius.sm,
+    borderTopRightRadius: radius.sm,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: PALETTES.daylight.border,
+    backgroundColor: PALETTES.daylight.card,
+  },
+  content: { padding: spacing.page },
+});

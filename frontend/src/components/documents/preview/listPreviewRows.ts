@@ -1,0 +1,60 @@
+import {
+  splitMarkdownBlocks,
+  type DocumentBlock,
+  type DocumentPicture,
+  type HeaderBlock,
+  type ProseBlock,
+  type Signer,
+  type TableRow,
+  type TotalRow,
+} from '@gablebid/domain';
+import { chunk, compact } from 'es-toolkit';
+
+export type PreviewRow =
+  | HeaderBlock
+  | ProseBlock
+  | { type: 'title' | 'note'; text: string }
+  | { type: 'pictures'; pictures: DocumentPicture[] }
+  | { type: 'tableRow'; row: TableRow }
+  | { type: 'totals'; totals: TotalRow[] }
+  | { type: 'signer'; signer: Signer };
+
+function listNoteRows(texts: (string | null)[]): PreviewRow[] {
+  return compact(texts).map((text) => ({ type: 'note', text }));
+}
+
+function listBodyRows(block: DocumentBlock): PreviewRow[] {
+  switch (block.type) {
+    case 'header':
+      return [block];
+    case 'prose':
+      return splitMarkdownBlocks(block.markdown).map((markdown) => ({ type: 'prose', markdown }));
+    case 'pictures':
+      return [
+        ...chunk(block.pictures, 2).map((pictures): PreviewRow => ({ type: 'pictures', pictures })),
+        ...listNoteRows([block.note]),
+      ];
+    case 'table':
+      return [
+        ...block.rows.map((row): PreviewRow => ({ type: 'tableRow', row })),
+        ...(block.totals.length > 0 ? [{ type: 'totals' as const, totals: block.totals }] : []),
+        ...listNoteRows([block.note]),
+      ];
+    case 'terms':
+      return listNoteRows(block.paragraphs);
+    case 'signatures':
+      return [
+        ...listNoteRows([block.statement]),
+        ...block.signers.map((signer): PreviewRow => ({ type: 'signer', signer })),
+      ];
+  }
+}
+
+/** Flattens the blocks into the rows of a virtualized list. */
+export function listPreviewRows(blocks: DocumentBlock[]): PreviewRow[] {
+  return blocks.flatMap((block): PreviewRow[] =>
+    'title' in block
+      ? [{ type: 'title', text: block.title }, ...listBodyRows(block)]
+      : listBodyRows(block),
+  );
+}

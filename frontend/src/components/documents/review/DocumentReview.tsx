@@ -1,0 +1,98 @@
+import {
+  ERROR_MESSAGES,
+  formatDocumentName,
+  PDF_CONTENT_TYPE,
+  type DocumentContent,
+  type ProjectDocument,
+} from '@gablebid/domain';
+import type { ReactNode } from 'react';
+
+import { selectAreEstimatesLoading } from '@/components/estimates/estimateSelectors';
+import {
+  ActionButton,
+  BottomBar,
+  EmptyView,
+  LoadingView,
+  TopBar,
+  useConfirm,
+} from '@/components/ui';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector, useIsOnline } from '@/hooks/useStore';
+
+import { DocumentNotice } from './DocumentNotice';
+import { DocumentTopBar } from './DocumentTopBar';
+import { DraftButtons } from './DraftButtons';
+import { useDocumentActions } from './useDocumentActions';
+import { useDocumentContent } from './useDocumentContent';
+import { useDocumentPdf } from './useDocumentPdf';
+import { DocumentPreview } from '../preview/DocumentPreview';
+
+function LoadedReview({
+  document,
+  content,
+}: {
+  document: ProjectDocument;
+  content: DocumentContent;
+}): ReactNode {
+  const { fileSharer } = useServices();
+  const isOnline = useIsOnline();
+  const confirm = useConfirm();
+  const actions = useDocumentActions(document);
+  const pdf = useDocumentPdf(document, content);
+
+  const sharing = useAsyncAction(async () => {
+    const uri = await pdf.getFileUri();
+    await fileSharer.shareFile({ uri, fileName: content.fileName, contentType: PDF_CONTENT_TYPE });
+    if (document.status !== 'final') return;
+    const isSent = await confirm({
+      title: 'Did you send it?',
+      message: `Your team will see ${content.name} as sent.`,
+      confirmLabel: 'Yes, I sent it',
+      cancelLabel: 'Not yet',
+    });
+    if (isSent) await actions.sentMarking.run();
+  });
+  const isBusy = [sharing, ...Object.values(actions)].some(({ isRunning }) => isRunning);
+
+  return (
+    <>
+      <DocumentTopBar document={document} actions={actions} onShare={sharing.run} />
+      <DocumentPreview content={content} />
+      <BottomBar>
+        <DocumentNotice document={document} pdf={pdf} onKeepText={actions.duplication.run} />
+        {document.status === 'draft' ? (
+          <DraftButtons draft={document} isBusy={isBusy} onFinalize={actions.finalization.run} />
+        ) : (
+          <ActionButton
+            label="Share PDF"
+            icon="share"
+            isLoading={isBusy}
+            disabled={!isOnline}
+            onPress={sharing.run}
+          />
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+export function DocumentReview({ document }: { document: ProjectDocument }): ReactNode {
+  const isLoading = useAppSelector((state) => selectAreEstimatesLoading(state, document.projectId));
+  const content = useDocumentContent(document);
+  if (content && !isLoading) return <LoadedReview document={document} content={content} />;
+  return (
+    <>
+      <TopBar title={formatDocumentName(document)} />
+      {isLoading ? (
+        <LoadingView />
+      ) : (
+        <EmptyView
+          icon="alert-circle"
+          title="Check the estimate"
+          message={ERROR_MESSAGES.total_too_large}
+        />
+      )}
+    </>
+  );
+}

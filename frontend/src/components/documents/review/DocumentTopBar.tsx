@@ -1,0 +1,79 @@
+import {
+  DOCUMENT_STATUS_LABELS,
+  DOCUMENT_STRUCTURES,
+  formatDocumentName,
+  type ProjectDocument,
+} from '@gablebid/domain';
+import { compact } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import { MenuSheet, RoundButton, StatusBadge, TopBar, type MenuAction } from '@/components/ui';
+import { useProject } from '@/hooks/useProject';
+import { useIsOnline } from '@/hooks/useStore';
+
+import { DOCUMENT_STATUS_TONES } from '../documentDisplay';
+import type { DocumentActions } from './useDocumentActions';
+
+interface DocumentTopBarProps {
+  document: ProjectDocument;
+  actions: DocumentActions;
+  onShare: () => void;
+}
+
+export function DocumentTopBar({ document, actions, onShare }: DocumentTopBarProps): ReactNode {
+  const { type, status } = document;
+  const project = useProject();
+  const isOnline = useIsOnline();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menuActions = compact<MenuAction | false>([
+    status === 'draft' && {
+      title: 'Share draft PDF',
+      subtitle: 'Marked as a draft',
+      icon: 'share',
+      onPress: onShare,
+    },
+    status === 'final' && { title: 'Mark as sent', icon: 'send', onPress: actions.sentMarking.run },
+    {
+      title: 'Duplicate',
+      subtitle: 'A new draft with the same text',
+      icon: 'copy',
+      onPress: actions.duplication.run,
+    },
+    status === 'draft' && {
+      title: 'Delete',
+      icon: 'trash-2',
+      isDestructive: true,
+      onPress: actions.deletion.run,
+    },
+  ]);
+
+  return (
+    <>
+      <TopBar
+        title={DOCUMENT_STRUCTURES[type].label}
+        subtitle={project.title}
+        actions={
+          <>
+            <StatusBadge
+              label={DOCUMENT_STATUS_LABELS[status]}
+              tone={DOCUMENT_STATUS_TONES[status]}
+            />
+            <RoundButton
+              icon="more-horizontal"
+              label="Document actions"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      {isMenuOpen ? (
+        <MenuSheet
+          title={formatDocumentName(document)}
+          subtitle={isOnline ? undefined : 'Needs connection'}
+          actions={menuActions.map((action) => ({ ...action, disabled: !isOnline }))}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
