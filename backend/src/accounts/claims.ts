@@ -1,13 +1,30 @@
-import type { CallableOutput } from '@gablebid/domain';
+import type { CallableOutput, Member } from '@gablebid/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { BackendContext, UserContext } from '../context';
 import { getCollection } from '../database';
 
+function buildClaims(member: Member | undefined): Pick<Member, 'orgId' | 'role'> | null {
+  return member?.status === 'active' ? { orgId: member.orgId, role: member.role } : null;
+}
+
+/**
+ * Sets the claims before `transaction` commits, because the app refreshes its token as soon as it sees
+ * the member document. Claims grant nothing without that document.
+ */
+export async function addMember(
+  { db, auth }: BackendContext,
+  transaction: Transaction,
+  member: Member,
+): Promise<void> {
+  transaction.set(getCollection(db, 'members').doc(member.id), member);
+  await auth.setCustomUserClaims(member.userId, buildClaims(member));
+}
+
 /** Copies `orgId` and `role` from the member document into the user's custom claims. */
 export async function syncClaims({ db, auth }: BackendContext, userId: string): Promise<void> {
   const member = (await getCollection(db, 'members').doc(userId).get()).data();
-  const claims = member?.status === 'active' ? { orgId: member.orgId, role: member.role } : null;
-  await auth.setCustomUserClaims(userId, claims);
+  await auth.setCustomUserClaims(userId, buildClaims(member));
 }
 
 /** Repairs claims that lag the member document; Auth and Firestore share no transaction. */

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildActiveMember, type CallableInput, type CallableOutput } from '@gablebid/domain';
+import {
+  buildActiveMember,
+  ORGANIZATION_DEFAULTS,
+  type CallableInput,
+  type CallableOutput,
+} from '@gablebid/domain';
 import { uniq } from 'es-toolkit';
 
 import type { UserContext } from '../context';
 import { getCollection } from '../database';
-import { syncClaims } from './claims';
+import { addMember } from './claims';
 import { readAccount } from './readAccount';
 
 /** Creates a trial organization with the caller as admin. A repeated call returns the same one. */
@@ -16,32 +21,25 @@ export async function createOrganization(
   const { db, getNow } = context;
   const { userId, email, minAuthTime } = await readAccount(context);
   const memberReference = getCollection(db, 'members').doc(userId);
-  const result = await db.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const existingMember = (await transaction.get(memberReference)).data();
     if (existingMember?.status === 'active') return { orgId: existingMember.orgId };
 
     const orgId = randomUUID();
     const createdAt = getNow();
     transaction.create(getCollection(db, 'organizations').doc(orgId), {
+      ...ORGANIZATION_DEFAULTS,
       id: orgId,
       orgId,
       name,
       trades: uniq(trades),
-      planStatus: 'trial',
-      receptionistNumber: null,
       currency,
       timeZone,
-      phone: null,
-      email: null,
-      address: null,
-      licenseNumber: null,
-      logoKey: null,
-      taxPct: 0,
-      terms: '',
       createdAt,
     });
-    transaction.set(
-      memberReference,
+    await addMember(
+      context,
+      transaction,
       buildActiveMember({
         orgId,
         userId,
@@ -54,6 +52,4 @@ export async function createOrganization(
     );
     return { orgId };
   });
-  await syncClaims(context, userId);
-  return result;
 }

@@ -11,7 +11,7 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { getCollection, readQuery } from '../database';
-import { syncClaims } from './claims';
+import { addMember } from './claims';
 import { readAccount } from './readAccount';
 
 export function getInviteCollection(db: Firestore): CollectionReference<Invite> {
@@ -52,7 +52,7 @@ export async function acceptInvite(
 
   const inviteReference = getInviteCollection(db).doc(inviteId);
   const memberReference = getCollection(db, 'members').doc(userId);
-  const result = await db.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const invite = (await transaction.get(inviteReference)).data();
     const member = (await transaction.get(memberReference)).data();
     if (member?.status === 'active') {
@@ -71,12 +71,11 @@ export async function acceptInvite(
       );
 
     transaction.delete(inviteReference);
-    transaction.set(
-      memberReference,
+    await addMember(
+      context,
+      transaction,
       buildActiveMember({ ...account, orgId, role, displayName, createdAt: getNow() }),
     );
     return { orgId };
   });
-  await syncClaims(context, userId);
-  return result;
 }

@@ -37,3 +37,9 @@ export function buildActiveMember(
     notifications: { newLeadAlert: true, newLeadEmail: true },
   };
 }
+
+export function getInitials(displayName: string): string {
+  // Destructuring takes a whole code point, where an index would split a surrogate pair.
+  const initials = displayName.split(/\s+/).map(([initial]) => initial);
+  return initials.slice(0, 2).join('').toUpperCase();
+}

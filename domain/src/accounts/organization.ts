@@ -36,6 +36,18 @@ export interface Organization extends OrganizationChild, BusinessDetails {
   createdAt: EpochMs;
 }
 
+export const ORGANIZATION_DEFAULTS = {
+  planStatus: 'trial',
+  receptionistNumber: null,
+  phone: null,
+  email: null,
+  address: null,
+  licenseNumber: null,
+  logoKey: null,
+  taxPct: 0,
+  terms: '',
+} satisfies Partial<Organization>;
+
 export function isPlanActive(planStatus: PlanStatus): planStatus is 'trial' | 'active' {
   return planStatus === 'trial' || planStatus === 'active';
 }
