@@ -84,7 +84,7 @@ test('invite screens', async ({ app, page, company }) => {
 
 test('Home and Settings screens', async ({ app, company }) => {
   await app.signIn(company.member.email);
-  await expect(app.getText('Recent projects')).toBeVisible();
+  await expect(app.getText(/2 new leads are waiting/)).toBeVisible();
   await app.pressControl('Settings', 'tab');
   await app.saveScreenshot('accounts-settings');
   await saveSettingsScreen(app, /^Profile/, 'profile');

@@ -8,6 +8,7 @@ import { QuickCapture } from '@/components/home/QuickCapture';
 import { RecentProjects } from '@/components/home/RecentProjects';
 import { useCurrentHour } from '@/components/home/useCurrentHour';
 import { useHomeState } from '@/components/home/useHomeState';
+import { TopLeadCard } from '@/components/leads/TopLeadCard';
 import { SyncButton } from '@/components/sync/SyncButton';
 import { LoadingView, PageTitle, Screen, ScrollContent } from '@/components/ui';
 import { usePlanStatus } from '@/hooks/usePlanStatus';
@@ -26,6 +27,7 @@ export default function HomeRoute(): ReactNode {
           actions={<SyncButton />}
         />
         {isPlanActive(planStatus) ? null : <AiAvailabilityNotice />}
+        <TopLeadCard />
         <QuickCapture />
         {homeState ? (
           <>

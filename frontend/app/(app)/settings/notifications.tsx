@@ -31,7 +31,7 @@ export default function NotificationsRoute(): ReactNode {
           <SwitchRow
             icon="mail"
             title="Send me an email"
-            subtitle={member.email}
+            subtitle="When no alert reaches you"
             value={member.notifications.newLeadEmail}
             onChange={(newLeadEmail) => saveSettings({ newLeadEmail })}
           />

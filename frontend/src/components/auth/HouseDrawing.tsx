@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { fonts, useColors } from '@/theme';
 
-/** On a shorter screen the form needs all of the height. */
-const MIN_WINDOW_HEIGHT = 760;
+/** In less height the labels would be too small to read. */
+const MIN_HEIGHT = 140;
 
 const WALLS_PATH = 'M78 82 146 30l68 52v72H78zM214 108h78v46h-78';
 const GARAGE_ROOF_PATH = 'M214 80h64l22 28h-86';
@@ -19,10 +19,14 @@ const DIMENSIONS_PATH =
 /** A measured elevation of a house. It takes the height that its siblings leave free. */
 export function HouseDrawing(): ReactNode {
   const colors = useColors();
-  const { height } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   return (
-    <View style={styles.container} aria-hidden>
-      {height < MIN_WINDOW_HEIGHT ? null : (
+    <View
+      style={styles.container}
+      aria-hidden
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {height < MIN_HEIGHT ? null : (
         <Svg width="100%" height="100%" viewBox="0 10 340 176" style={StyleSheet.absoluteFill}>
           <G fill="none" strokeWidth={1.25} strokeLinecap="round" strokeLinejoin="round">
             <Path d="M4 154h332" stroke={colors.borderStrong} />

@@ -1,4 +1,5 @@
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
 import { createCompany } from '@gablebid/dev/testing/server';
 import { diagnosticsReportSchema } from '@gablebid/domain';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -48,6 +49,18 @@ test('discards the crash when diagnostics are switched off', async () => {
 
   await waitFor(async () => expect(await keyValueStorage.getItem('device:diagnostics')).toBe('[]'));
   expect(callFunction).not.toHaveBeenCalled();
+});
+
+test('recovers on "Try again" from a crash in the root layout', async () => {
+  const keyValueStorage = createMemoryStorage();
+  await keyValueStorage.setItem('device:preferences', JSON.stringify({ appearance: '"unknown"' }));
+  await renderApp({ services: { keyValueStorage } });
+  await screen.findByRole('button', { name: 'Restart Gablebid' });
+  await keyValueStorage.removeItem('device:preferences');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('reports an uncaught error after the next launch', async () => {

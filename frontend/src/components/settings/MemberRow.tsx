@@ -1,16 +1,10 @@
-import { ROLE_LABELS, type Member } from '@gablebid/domain';
+import { getInitials, ROLE_LABELS, type Member } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from 'react-native-paper';
 
 import { AppText, StatusBadge } from '@/components/ui';
 import { fonts, getToneColors, spacing, useColors } from '@/theme';
-
-function getInitials(displayName: string): string {
-  // Destructuring takes a whole code point, where an index would split a surrogate pair.
-  const initials = displayName.split(/\s+/).map(([initial]) => initial);
-  return initials.slice(0, 2).join('').toUpperCase();
-}
 
 /** `trailing` defaults to the member's role. */
 export function MemberRow({

@@ -1,15 +1,16 @@
+import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
 import { buildPriceItem } from '@gablebid/dev/testing/builders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, saveOnServer } from '@gablebid/dev/testing/server';
 import { screen } from '@testing-library/react-native';
 
 test('acceptance check 11: past_due disables AI buttons with "Manage on web", and existing data opens', async () => {
-  const { organization, member, project } = await createCompanyWithProject();
+  const { member, project } = await createCompanyWithProject();
   await saveOnServer('priceItems', [buildPriceItem({ orgId: member.orgId })]);
   const { billing } = await renderApp({ member, url: `/projects/${project.id}?tab=estimate` });
   await screen.findByRole('button', { name: 'Generate from captures', disabled: false });
 
-  await saveOnServer('organizations', [{ ...organization, planStatus: 'past_due' }]);
+  await sendOperatorUpdate({ orgId: member.orgId, planStatus: 'past_due' });
 
   await pressControl('Manage on web');
   expect(billing.openManageOnWeb).toHaveBeenCalledTimes(1);
