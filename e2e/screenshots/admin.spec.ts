@@ -55,7 +55,7 @@ test('admin overview', async ({ app, page, company, appearance }) => {
   await app.fillField('Their email', buildEmail());
   await app.pressControl('Send invite');
   await chooseLogoFile(page, 'frontend/assets/icon.png');
-  await expect(app.getText('1 pending invite')).toBeVisible();
+  await expect(page.getByText('Invite sent to')).toBeVisible();
   await expect(page.getByAltText('Your logo')).toHaveJSProperty('complete', true);
   await saveBothSizes(page, appearance, 'overview');
 

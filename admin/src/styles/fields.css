@@ -32,6 +32,10 @@
 }
 
 .field textarea {
+  min-height: 12rem;
+  max-height: 70dvh;
+  padding-top: 1.75rem;
+  field-sizing: content;
   resize: vertical;
 }
 

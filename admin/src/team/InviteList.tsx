@@ -2,6 +2,7 @@ import { formatCount, type Invite } from '@gablebid/domain';
 import { useState, type ReactElement } from 'react';
 
 import { InviteRow } from './InviteRow';
+import { TitledList } from './TitledList';
 import { useCallable } from '../api/useCallable';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -12,18 +13,11 @@ export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
   return (
     <>
       {invites.length > 0 && (
-        <>
-          <h3 className="overline list-title">{formatCount(invites.length, 'pending invite')}</h3>
-          <ul aria-label="Pending invites" className="list">
-            {invites.map((invite) => (
-              <InviteRow
-                key={invite.id}
-                invite={invite}
-                onRevoke={() => setSelectedInvite(invite)}
-              />
-            ))}
-          </ul>
-        </>
+        <TitledList title={formatCount(invites.length, 'pending invite')}>
+          {invites.map((invite) => (
+            <InviteRow key={invite.id} invite={invite} onRevoke={() => setSelectedInvite(invite)} />
+          ))}
+        </TitledList>
       )}
       {selectedInvite && (
         <ConfirmDialog
