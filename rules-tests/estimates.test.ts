@@ -28,6 +28,13 @@ describe.each([{ version: 7 }, { status: 'final' }, { subtotalCents: 1 }, { tota
   },
 );
 
+test('generatedWork can be copied into a new draft but not changed', async () => {
+  const fields = { generatedWork: { scopeItems: [], customLines: [] } };
+
+  expect(await attemptCreate('owner', 'estimates', buildDraft(fields))).toBe('allowed');
+  expect(await attemptUpdate('owner', 'estimates', buildEstimate(), fields)).toBe('denied');
+});
+
 test.each([
   [{ taxPct: 100, depositPct: 100, discountCents: 5000 }, 'allowed'],
   [{ taxPct: 100.001 }, 'denied'],

@@ -4,9 +4,9 @@ import { partition } from 'es-toolkit';
 import { detectFindings } from './detectFindings';
 import { isReplaceable, mergeFindings } from './mergeFindings';
 import { readJobsite, requireSources } from './readJobsite';
+import { createProjectChild } from '../ai/createProjectChild';
 import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
 import { getCollection, queryProjectChildren, readQuery } from '../database';
-import { createProjectChild } from './createProjectChild';
 
 export async function analyzeCaptures(
   context: AiContext,

@@ -2,8 +2,9 @@ import { LIMITS } from '@gablebid/domain';
 import { chunk } from 'es-toolkit';
 
 import { ANALYSIS_INSTRUCTIONS, analysisAnswerSchema } from './analysisPrompt';
+import { loadImages } from './downscaledImages';
 import type { DetectedFinding } from './mergeFindings';
-import { listImageReferences, loadImages, type ImageReference } from './modelImages';
+import { listImageReferences, type ImageReference } from './modelImages';
 import {
   buildModelSources,
   buildSourceId,

@@ -1,18 +1,14 @@
 import {
-  AppError,
   formatTimestamp,
   getSafeCaptureKey,
   type Capture,
   type VideoFrame,
 } from '@gablebid/domain';
 import { compact, minBy, range, sortBy, uniq } from 'es-toolkit';
-import sharp from 'sharp';
 
 import { buildSourceId } from './modelSources';
 import type { ModelImage } from '../adapters/languageModel';
-import type { ObjectStore } from '../adapters/objectStore';
 
-const MAX_IMAGE_PIXEL_SIZE = 1024;
 const MAX_FRAME_COUNT_PER_VIDEO = 4;
 
 export interface ImageReference {
@@ -65,34 +61,4 @@ export function listImageReferences(media: readonly Capture[]): ImageReference[]
     ),
   );
   return sortBy(entries.reverse(), ['rank']).map(({ reference }) => reference);
-}
-
-async function loadImage(
-  objectStore: ObjectStore,
-  { sourceId, label, storageKey }: ImageReference,
-): Promise<CaptureImage> {
-  const original = await objectStore.getObject(storageKey);
-  try {
-    const jpeg = await sharp(original, { autoOrient: true, failOn: 'none' })
-      .resize(MAX_IMAGE_PIXEL_SIZE, MAX_IMAGE_PIXEL_SIZE, {
-        fit: 'inside',
-        withoutEnlargement: true,
-        kernel: 'linear',
-      })
-      .jpeg({ optimizeCoding: false })
-      .toBuffer();
-    return { sourceId, label, jpeg };
-  } catch (cause) {
-    throw new AppError('analysis_image_unreadable', `storageKey ${storageKey} is not an image.`, {
-      cause,
-    });
-  }
-}
-
-/** Downscales the images and removes their metadata, which can hold a location. */
-export function loadImages(
-  objectStore: ObjectStore,
-  references: readonly ImageReference[],
-): Promise<CaptureImage[]> {
-  return Promise.all(references.map((reference) => loadImage(objectStore, reference)));
 }

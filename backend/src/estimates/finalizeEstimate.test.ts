@@ -1,5 +1,6 @@
 import { createProjectContext } from '@gablebid/dev/testing/backendContext';
 import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+import { LIMITS } from '@gablebid/domain';
 
 import { finalizeEstimate } from './finalizeEstimate';
 
@@ -53,6 +54,7 @@ test.each([
     'estimate_needs_price',
   ],
   ['a total that the member did not see', [{ qty: 11 }], 'estimate_total_changed'],
+  ['too many lines', Array(LIMITS.maxLineItemCount + 1).fill({}), 'estimate_line_limit'],
   ['an estimate without lines', [], 'estimate_empty'],
   ['a markup beyond the limit', [{ markupPct: 501 }], 'estimate_line_invalid'],
   ['a total beyond the safe integer range', [{ unitPriceCents: 2 ** 52 }], 'total_too_large'],

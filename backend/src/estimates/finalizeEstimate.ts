@@ -10,6 +10,7 @@ import {
 
 import type { MemberContext } from '../context';
 import { getCollection, readOwnedDocument, readQuery } from '../database';
+import { mergeConcurrentEdits } from './mergeConcurrentEdits';
 import { queryLineItems } from './queryLineItems';
 import { readNextVersion } from './readNextVersion';
 
@@ -43,6 +44,8 @@ export async function finalizeEstimate(
   { estimateId, expectedTotalCents }: CallableInput<'finalizeEstimate'>,
 ): Promise<CallableOutput<'finalizeEstimate'>> {
   const { db, getNow } = context;
+  // The trigger may not have reached the last edit yet.
+  await mergeConcurrentEdits(db, await readOwnedDocument(context, 'estimates', estimateId));
   await db.runTransaction(async (transaction) => {
     const estimate = await readOwnedDocument(context, 'estimates', estimateId, transaction);
     const lineItems = await readQuery(queryLineItems(db, estimate), transaction);

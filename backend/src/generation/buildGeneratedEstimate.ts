@@ -9,8 +9,8 @@ import {
 import { pick } from 'es-toolkit';
 
 import type { PricedScope } from './priceScope';
+import { createProjectChild } from '../ai/createProjectChild';
 import type { AiContext } from '../ai/runAiRequest';
-import { createProjectChild } from '../analysis/createProjectChild';
 
 /** The Admin SDK bypasses firestore.rules, so the limits are checked here. */
 function validateLimits({ scopeItems, lines }: PricedScope): void {
@@ -40,7 +40,7 @@ export function buildGeneratedEstimate(
   const estimate = {
     ...buildDraftEstimate(createProjectChild(context), context.organization.taxPct),
     ...(carriedEstimate && pick(carriedEstimate, ['taxPct', 'discountCents', 'depositPct'])),
-    scopeItems: pricedScope.scopeItems,
+    ...pick(pricedScope, ['scopeItems', 'generatedWork']),
   };
   const lineItems = pricedScope.lines.map((line, sort) => ({
     ...line,

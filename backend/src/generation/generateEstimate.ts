@@ -10,7 +10,8 @@ import { identifyScope, type Scope } from './identifyScope';
 import { priceScope } from './priceScope';
 import { readMaxImageCount } from '../adapters/languageModel';
 import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
-import { listImageReferences, loadImages } from '../analysis/modelImages';
+import { loadImages } from '../analysis/downscaledImages';
+import { listImageReferences } from '../analysis/modelImages';
 import { readJobsite, requireSources, type Jobsite } from '../analysis/readJobsite';
 import { getCollection, readOwnedDocument, readQuery } from '../database';
 import { queryLineItems } from '../estimates/queryLineItems';
@@ -38,11 +39,12 @@ async function runModelStage(
     0,
     readMaxImageCount(context.settings),
   );
-  const [images] = await Promise.all([
-    loadImages(context.objectStore, references),
+  const [scope] = await Promise.all([
+    loadImages(context.objectStore, references).then((images) =>
+      identifyScope(context, { jobsite, images, previous }),
+    ),
     context.setStage('identifying' satisfies GenerationStage),
   ]);
-  const scope = await identifyScope(context, { jobsite, images, previous });
   await context.setStage('pricing' satisfies GenerationStage);
   return scope;
 }

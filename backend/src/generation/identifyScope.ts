@@ -8,6 +8,7 @@ import {
 import { lowerCase, pick, uniqBy } from 'es-toolkit';
 
 import { assignScopeItemIds, type ScopeItemCandidate } from './assignScopeItemIds';
+import { listDeletedWork } from './deletedWork';
 import { listCitedIds } from './quantityTerms';
 import { resolveCustomLine, type CustomLine } from './resolveCustomLine';
 import { resolveScopeItem } from './resolveScopeItem';
@@ -53,15 +54,22 @@ export async function identifyScope(
   { jobsite, images, previous }: ScopeSources,
 ): Promise<Scope> {
   const { input: jobsiteInput, sourcesById } = buildModelSources(jobsite);
-  const previousItems = Object.values(previous?.estimate.scopeItems ?? {});
+  // Deleted work is listed too, so that it keeps the id or wording by which it is recognized.
+  const deletedWork = listDeletedWork(previous);
+  const previousItems = [
+    ...Object.values(previous?.estimate.scopeItems ?? {}),
+    ...deletedWork.scopeItems,
+  ];
+  const previousLines = [
+    ...(previous?.lineItems ?? []).filter(({ scopeItemId }) => !scopeItemId),
+    ...deletedWork.customLines,
+  ];
   const input: ScopeInput = {
     ...jobsiteInput,
     previousScopeItems: previousItems.map((item) =>
       pick(item, ['id', 'assemblyId', 'section', 'product']),
     ),
-    previousCustomLines: (previous?.lineItems ?? [])
-      .filter(({ scopeItemId }) => !scopeItemId)
-      .map(({ description }) => description),
+    previousCustomLines: previousLines.map(({ description }) => description),
   };
   const answer = await languageModel.generateObject({
     taskName: 'estimate_scope',

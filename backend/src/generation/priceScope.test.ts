@@ -13,8 +13,15 @@ const GUTTER_TEMPLATE = {
   inputs: { gutterLength: 160 },
 };
 
-function buildRoof(inputs) {
-  return markAsGenerated({ id: 'roof', assemblyId: 'roof_replacement', inputs });
+function buildRoof(inputs, fields = {}) {
+  return markAsGenerated({ id: 'roof', assemblyId: 'roof_replacement', inputs, ...fields });
+}
+
+function buildVersion({ lines, ...estimateFields }, editLine = () => ({})) {
+  return {
+    estimate: buildEstimate(estimateFields),
+    lineItems: lines.map((line, sort) => buildLineItem({ ...line, sort, ...editLine(line) })),
+  };
 }
 
 /** A generated first version; `editLine` returns the changes that a member made to a line. */
@@ -23,13 +30,7 @@ function buildFirstVersion({
   customLines = [],
   editLine = () => ({}),
 } = {}) {
-  const priced = priceScope({ scopeItems, customLines }, [SHINGLE_PRICE], null);
-  return {
-    estimate: buildEstimate({ scopeItems: priced.scopeItems }),
-    lineItems: priced.lines.map((line, sort) =>
-      buildLineItem({ ...line, sort, ...editLine(line) }),
-    ),
-  };
+  return buildVersion(priceScope({ scopeItems, customLines }, [SHINGLE_PRICE], null), editLine);
 }
 
 function regenerateLines(
@@ -162,6 +163,61 @@ test('does not restore a deleted line', () => {
   carried.lineItems = carried.lineItems.filter(({ description }) => description !== 'Permit');
 
   expect(findLines(regenerateLines(carried), /permit/i)).toEqual([]);
+});
+
+describe('a deleted custom line', () => {
+  const garageLine = { ...FASCIA_LINE, section: 'Garage' };
+
+  function deleteFascia(customLines) {
+    const { estimate, lineItems } = buildFirstVersion({ customLines });
+    return { estimate, lineItems: lineItems.filter(({ section }) => section !== 'Other work') };
+  }
+
+  test.each(['Replace fascia', 'Fascia replacement'])('is not restored as "%s"', (description) => {
+    const customLines = [description, 'Remove satellite dish'].map((text) =>
+      resolveCustomLine(buildCustomLineAnswer({ description: text }), buildEvidence({})),
+    );
+
+    expect(
+      findLines(regenerateLines(deleteFascia([FASCIA_LINE]), { customLines }), /fascia|dish/i),
+    ).toMatchObject([{ description: 'Remove satellite dish' }]);
+  });
+
+  test('stays deleted after a version in which the model omitted it', () => {
+    const scope = { scopeItems: [buildRoof({ roofArea: 2400 })], customLines: [] };
+    const carried = buildVersion(priceScope(scope, [], deleteFascia([FASCIA_LINE])));
+
+    expect(findLines(regenerateLines(carried, { customLines: [FASCIA_LINE] }), /fascia/)).toEqual(
+      [],
+    );
+  });
+
+  test('does not remove the same work in another section', () => {
+    const carried = deleteFascia([FASCIA_LINE, garageLine]);
+
+    expect(
+      findLines(regenerateLines(carried, { customLines: [garageLine] }), /fascia/),
+    ).toMatchObject([{ section: 'Garage' }]);
+  });
+});
+
+test.each([
+  ['an earlier value', buildRoof({ roofArea: 2400, layerCount: 2 }), 48],
+  [
+    'an accepted default',
+    {
+      ...buildRoof({ roofArea: 2400 }, { unverifiedInputNames: ['layerCount'] }),
+      unverifiedInputNames: [],
+    },
+    24,
+  ],
+])('keeps %s for an input that the model cannot support', (_name, previousRoof, qty) => {
+  const roof = buildRoof({ roofArea: 2400 }, { unverifiedInputNames: ['layerCount'] });
+  const carried = buildFirstVersion({ scopeItems: [previousRoof] });
+
+  const { lines } = priceScope({ scopeItems: [roof], customLines: [] }, [], carried);
+
+  expect(findLines(lines, /^Tear off/)).toMatchObject([{ qty }]);
 });
 
 test('gives an unedited line the current cost and its carried markup', () => {

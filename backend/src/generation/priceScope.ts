@@ -1,4 +1,5 @@
 import {
+  applyPriceItem,
   applyScopeItemEdits,
   getTaxScope,
   isMemberAuthored,
@@ -8,24 +9,27 @@ import {
   sortLineItems,
   type Estimate,
   type EstimateContent,
+  type GeneratedWork,
   type LineItemFields,
   type PriceItem,
   type ScopeChanges,
+  type StoredScopeItem,
 } from '@gablebid/domain';
-import { compact, difference, keyBy, mapValues, pickBy, zipWith } from 'es-toolkit';
+import { compact, difference, differenceBy, keyBy, mapValues, pickBy, zipWith } from 'es-toolkit';
 
+import { buildGeneratedWork, listDeletedWork, omitDeletedLines } from './deletedWork';
 import type { Scope } from './identifyScope';
 import { omitReplacedLines } from './omitReplacedLines';
-import { refreshCarriedLines } from './refreshCarriedLines';
 
 export interface PricedScope {
   scopeItems: Estimate['scopeItems'];
   lines: LineItemFields[];
+  generatedWork: GeneratedWork;
 }
 
 /** Replaces the carried AI scope items. A member's template stays, and stands in for its AI counterpart. */
 function buildScopeChanges(
-  { scopeItems }: Scope,
+  scopeItems: readonly StoredScopeItem[],
   carriedItems: Estimate['scopeItems'],
 ): ScopeChanges {
   const generatedItems = pickBy(
@@ -53,6 +57,13 @@ function priceCustomLines(
   }));
 }
 
+/** The markup stays, because setting one markup for all items does not mark them as edited. */
+function refreshCost(line: LineItemFields, priceItems: readonly PriceItem[]): LineItemFields {
+  const priceItem = priceItems.find(({ id }) => id === line.priceItemId);
+  if (!priceItem || isMemberAuthored(line)) return line;
+  return { ...line, ...applyPriceItem(line, priceItem), markupPct: line.markupPct };
+}
+
 /** Calculates and prices `scope`, as a change to `carried` when a previous version is carried over. */
 export function priceScope(
   scope: Scope,
@@ -63,8 +74,13 @@ export function priceScope(
   const lineItems = sortLineItems(carried?.lineItems ?? []).filter(
     (line) => isMemberAuthored(line) || carriedItems[line.scopeItemId ?? ''],
   );
+  const deletedWork = listDeletedWork(carried);
+  const requestedChanges = buildScopeChanges(
+    differenceBy(scope.scopeItems, deletedWork.scopeItems, ({ id }) => id),
+    carriedItems,
+  );
   const { scopeChanges, createdLines, updates, deletedLines } = recalculateLines(
-    { scopeItems: carriedItems, scopeChanges: buildScopeChanges(scope, carriedItems), lineItems },
+    { scopeItems: carriedItems, scopeChanges: requestedChanges, lineItems },
     priceItems,
   );
   const scopeItems = keyBy(
@@ -78,15 +94,14 @@ export function priceScope(
     ...nextLinesById.get(line.id),
   }));
   const newLines = omitReplacedLines(
-    [...createdLines, ...priceCustomLines(scope, priceItems)],
+    [...createdLines, ...omitDeletedLines(priceCustomLines(scope, priceItems), carried)],
     keptLines.filter(({ scopeItemId }) => !scopeItems[scopeItemId ?? '']),
   );
   const taxScope = getTaxScope(lineItems);
-  return {
-    scopeItems,
-    lines: [
-      ...refreshCarriedLines(keptLines, Object.values(scopeItems), priceItems),
-      ...newLines.map((line) => ({ ...line, taxable: isTaxableInScope(line, taxScope) })),
-    ],
-  };
+  const lines = [
+    ...keptLines.map((line) => refreshCost(line, priceItems)),
+    ...newLines.map((line) => ({ ...line, taxable: isTaxableInScope(line, taxScope) })),
+  ];
+  const generatedWork = buildGeneratedWork(Object.values(scopeItems), lines, deletedWork);
+  return { scopeItems, lines, generatedWork };
 }

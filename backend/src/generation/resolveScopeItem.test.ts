@@ -6,7 +6,7 @@ import {
   citeQuote,
 } from '@gablebid/dev/testing/analysisAnswers';
 import { buildCapture, buildFinding, buildMeasurement } from '@gablebid/dev/testing/builders';
-import { findAssembly } from '@gablebid/domain';
+import { calculateTakeoff, findAssembly } from '@gablebid/domain';
 
 import { resolveScopeItem } from './resolveScopeItem';
 
@@ -141,4 +141,29 @@ test('keeps only the options and values that the assembly defines', () => {
   ];
 
   expect(resolveAnswer({}, { options }).inputs).toEqual({ roofShape: 'hip', hasIceBarrier: false });
+});
+
+test.each([
+  ['layerCount', { layerCount: [buildTerm([citeQuote('two layers', 2, 'count')])] }, []],
+  ['layerCount', {}, [{ name: 'layerCount', value: '2' }]],
+  ['wastePct', { wastePct: [buildTerm([citeMeasurement('m9')])] }, []],
+  ['roofShape', {}, [{ name: 'roofShape', value: 'mansard' }]],
+])('asks for an unsupported %s instead of using its default', (inputName, quantities, options) => {
+  const roofArea = [buildTerm([ROOF_CITATION])];
+
+  expect(calculateTakeoff([resolveAnswer({ roofArea, ...quantities }, { options })])).toMatchObject(
+    {
+      lines: [],
+      missingInputs: [{ inputName }],
+    },
+  );
+});
+
+test('uses the default of an input that the model left empty', () => {
+  const scopeItem = resolveAnswer(
+    { roofArea: [buildTerm([ROOF_CITATION])], layerCount: [] },
+    { options: [{ name: 'roofShape', value: '' }] },
+  );
+
+  expect(calculateTakeoff([scopeItem]).missingInputs).toEqual([]);
 });

@@ -8,7 +8,7 @@ import {
   type InputValue,
   type ScopeItem,
 } from '@gablebid/domain';
-import { isEqual, partition, round, sum, uniqWith } from 'es-toolkit';
+import { intersection, isEqual, partition, round, sum, uniqWith } from 'es-toolkit';
 
 import { evaluateTerms } from './evaluateTerms';
 import type { ScopeItemAnswer } from './scopeAnswer';
@@ -64,7 +64,14 @@ function resolveQuantity(
   };
 }
 
-/** Keeps only the inputs that the evidence supports. The takeoff asks for a required one that is left out. */
+function listAnsweredNames({ quantities, options }: ScopeItemAnswer): string[] {
+  return [
+    ...quantities.filter(({ terms }) => terms.length > 0),
+    ...options.filter(({ value }) => value.trim()),
+  ].map(({ name }) => name);
+}
+
+/** Keeps only the inputs that the evidence supports. The takeoff asks for the others in `answer`. */
 export function resolveScopeItem(
   assembly: Assembly,
   answer: ScopeItemAnswer,
@@ -84,6 +91,10 @@ export function resolveScopeItem(
     inputSources[definition.name] = quantity.source;
   }
   const waste = resolveQuantity({ name: 'wastePct', dimension: 'percent' }, answer, evidence);
+  const unresolvedNames = [
+    ...assembly.inputs.map(({ name }) => name).filter((name) => !(name in inputs)),
+    ...(waste ? [] : ['wastePct']),
+  ];
   return {
     assemblyId: assembly.id,
     section: fitText(answer.section, LIMITS.maxNameLength) || null,
@@ -92,5 +103,6 @@ export function resolveScopeItem(
     wastePct: waste && Number(waste.value),
     inputs,
     inputSources,
+    unverifiedInputNames: intersection(unresolvedNames, listAnsweredNames(answer)),
   };
 }

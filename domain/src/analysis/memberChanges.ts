@@ -1,4 +1,4 @@
-import { isEqual, omit, pick, union } from 'es-toolkit';
+import { difference, isEqual, omit, partition, pick, union } from 'es-toolkit';
 
 import type { EstimateContent } from '../estimates';
 import type { StoredScopeItem } from '../takeoff';
@@ -9,7 +9,7 @@ type GeneratedField = (typeof GENERATED_FIELDS)[number];
 
 interface GeneratedScopeItem extends StoredScopeItem {
   /** Like `generatedInputs`, for the other fields that the model sets. */
-  generatedFields?: Pick<StoredScopeItem, GeneratedField>;
+  generatedFields?: Pick<StoredScopeItem, GeneratedField | 'unverifiedInputNames'>;
 }
 
 /** True for a finding or line item that a member added or edited. */
@@ -22,7 +22,7 @@ export function markAsGenerated(scopeItem: StoredScopeItem): GeneratedScopeItem 
   return {
     ...scopeItem,
     generatedInputs: scopeItem.inputs,
-    generatedFields: pick(scopeItem, GENERATED_FIELDS),
+    generatedFields: pick(scopeItem, [...GENERATED_FIELDS, 'unverifiedInputNames']),
   };
 }
 
@@ -31,12 +31,23 @@ function listEditedInputNames({ inputs, generatedInputs = {} }: StoredScopeItem)
   return names.filter((name) => !isEqual(inputs[name], generatedInputs[name]));
 }
 
+/** The inputs that have a value, and those whose question a member answered or left empty. */
+function listSettledInputNames(scopeItem: GeneratedScopeItem): string[] {
+  const { inputs, generatedFields, unverifiedInputNames = [] } = scopeItem;
+  const askedNames = generatedFields?.unverifiedInputNames ?? [];
+  return union(Object.keys(inputs), difference(askedNames, unverifiedInputNames));
+}
+
 /** Applies a member's answers and edits in `previous` to its regenerated counterpart. */
 export function applyScopeItemEdits(
   regenerated: StoredScopeItem,
   previous: GeneratedScopeItem,
 ): StoredScopeItem {
-  const inputNames = listEditedInputNames(previous);
+  const [settledNames, unverifiedInputNames] = partition(
+    regenerated.unverifiedInputNames ?? [],
+    (name) => listSettledInputNames(previous).includes(name),
+  );
+  const inputNames = union(listEditedInputNames(previous), settledNames);
   const editedFields = GENERATED_FIELDS.filter(
     (field) => (previous[field] ?? null) !== (previous.generatedFields?.[field] ?? null),
   );
@@ -44,6 +55,7 @@ export function applyScopeItemEdits(
     ...previous,
     ...regenerated,
     ...pick(previous, editedFields),
+    unverifiedInputNames,
     inputs: { ...omit(regenerated.inputs, inputNames), ...pick(previous.inputs, inputNames) },
     inputSources: {
       ...omit(regenerated.inputSources ?? {}, inputNames),

@@ -1,6 +1,11 @@
 import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
 
-import { buildPriceItemLine, choosePriceItem } from './choosePriceItem';
+import {
+  buildPriceItemLine,
+  choosePriceItem,
+  hasBookPrice,
+  mayHaveWrongUnit,
+} from './choosePriceItem';
 
 const unpricedLine = buildLineItem({
   kind: 'task',
@@ -38,4 +43,23 @@ test('replacing a price is an edit', () => {
 
 test('an item without a cost gives a line that needs a price', () => {
   expect(buildPriceItemLine(buildPriceItem({ unitCostCents: 0 })).needsPrice).toBe(true);
+});
+
+test.each([
+  ['Underlayment 4 SQ', { unit: 'roll', coverage: { qty: 1000, unit: 'sqft' } }],
+  ['Boulder', { unit: 'widget' }],
+])('a line priced from "%s" has the book price', (name, lineFields) => {
+  const priceItem = buildPriceItem({ name, unit: lineFields.unit });
+
+  const { line } = choosePriceItem(buildLineItem(lineFields), priceItem);
+
+  expect(hasBookPrice(line, priceItem)).toBe(true);
+});
+
+test.each([
+  ['Prep', 'each', true],
+  ['Prep (per sqft)', 'each', false],
+  ['Prep', 'hour', false],
+])('"%s" sold by %s may have the wrong unit for an area: %s', (name, unit, expected) => {
+  expect(mayHaveWrongUnit(unpricedLine, buildPriceItem({ name, unit }))).toBe(expected);
 });

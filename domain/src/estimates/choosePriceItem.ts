@@ -1,6 +1,6 @@
 import { applyPriceItem, inferItemKind, resolveItemUnit } from '../matching';
 import type { PriceItem } from '../priceBook';
-import { normalizeUnit } from '../units';
+import { getUnitFactor } from '../units';
 import { applyLineEdit } from './applyLineEdit';
 import { LINE_ITEM_DEFAULTS, listChangedFields, type LineItemFields } from './lineItem';
 
@@ -45,8 +45,13 @@ export function choosePriceItem(line: LineItemFields, priceItem: PriceItem): Pri
   return { line: { ...pricedLine, edited: line.edited || isEdit }, needsQty: false };
 }
 
+/** True for an "each" item that `line` cannot convert to. An import without units makes every item one. */
+export function mayHaveWrongUnit(line: LineItemFields, priceItem: PriceItem): boolean {
+  return resolveItemUnit(priceItem) === 'each' && choosePriceItem(line, priceItem).needsQty;
+}
+
 export function hasBookUnit(line: LineItemFields, priceItem: PriceItem): boolean {
-  return normalizeUnit(line.unit) === normalizeUnit(resolveItemUnit(priceItem));
+  return getUnitFactor(line.unit, resolveItemUnit(priceItem)) === 1;
 }
 
 export function hasBookPrice(line: LineItemFields, priceItem: PriceItem): boolean {

@@ -10,7 +10,7 @@ export function copyEstimate(
 ): EstimateContent {
   const draft = {
     ...buildDraftEstimate(createChild(), estimate.taxPct),
-    ...pick(estimate, ['discountCents', 'depositPct', 'scopeItems']),
+    ...pick(estimate, ['discountCents', 'depositPct', 'scopeItems', 'generatedWork']),
   };
   return {
     estimate: draft,

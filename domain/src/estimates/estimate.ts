@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
+import type { GeneratedWork } from '../analysis';
 import type { EpochMs, ProjectChild } from '../core';
 import type { StoredScopeItem } from '../takeoff';
 import type { LineItem } from './lineItem';
@@ -13,6 +14,8 @@ export interface Estimate extends ProjectChild {
   depositPct: number;
   /** A map by id, so that concurrent edits of different scope items merge. */
   scopeItems: Record<string, StoredScopeItem>;
+  /** Absent on an estimate made by hand. It never changes after the estimate is created. */
+  generatedWork?: GeneratedWork;
   /** Stored by the server on generation and finalization. A draft's totals come from its lines. */
   subtotalCents: number;
   totalCents: number;

@@ -20,6 +20,8 @@ export function findFinalizeError(
   lineItems: readonly LineItem[],
 ): keyof typeof estimateErrorMessages | null {
   if (lineItems.every((lineItem) => lineItem.optional)) return 'estimate_empty';
+  // Members who add lines offline can pass the limit together.
+  if (lineItems.length > LIMITS.maxLineItemCount) return 'estimate_line_limit';
   if (lineItems.some((lineItem) => lineItem.needsPrice)) return 'estimate_needs_price';
   return lineItems.every(isWithinLimits) ? null : 'estimate_line_invalid';
 }

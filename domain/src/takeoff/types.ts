@@ -17,6 +17,8 @@ export interface ScopeItem {
   inputs: Record<string, InputValue>;
   /** The inputs as the AI produced them; absent on a template. A difference from `inputs` is a member's edit. */
   generatedInputs?: Record<string, InputValue>;
+  /** Inputs that the AI reported without usable evidence. They are asked for instead of defaulted. */
+  unverifiedInputNames?: string[];
   inputSources?: Record<string, InputSource>;
   section?: string | null;
   /** The main material as named on site, such as "Architectural shingles". */
@@ -61,7 +63,7 @@ export interface MissingInput {
   assemblyId: string;
   inputName: string;
   question: string;
-  /** Why the given value cannot be used; absent when no value was given. */
+  /** Why the given value or the default cannot be used; absent for an omitted required input. */
   reason?: string;
 }
 

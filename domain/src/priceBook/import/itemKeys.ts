@@ -7,7 +7,11 @@ export function buildNameKey({
   unit,
   trade,
 }: Pick<PriceItemFields, 'name' | 'unit' | 'trade'>): string {
-  return `${cleanCell(name).toLowerCase()}\n${normalizeUnit(unit)}\n${trade}`;
+  return `${cleanCell(name).toLowerCase()}\n${trade}\n${normalizeUnit(unit)}`;
+}
+
+export function omitUnitFromNameKey(nameKey: string): string {
+  return nameKey.slice(0, nameKey.lastIndexOf('\n'));
 }
 
 /** Empty without a SKU. Leading zeros are ignored, because a spreadsheet drops them on saving. */

@@ -1,10 +1,12 @@
 import type { PriceItem } from '../priceItem';
-import { buildNameKey, buildSkuKey } from './itemKeys';
+import { buildNameKey, buildSkuKey, omitUnitFromNameKey } from './itemKeys';
 import type { ImportedItem } from './types';
 
 interface Keys {
   sku: string;
   name: string;
+  /** `name` without the unit. Empty for a row that states its unit. */
+  unitlessName: string;
   cost: number;
 }
 
@@ -19,19 +21,24 @@ const buildNameKeyWithoutSku: BuildKey = ({ sku, name }) => (sku ? '' : name);
  */
 const PASSES: [imported: BuildKey, existing?: BuildKey][] = [
   [({ sku, name, cost }) => `${sku}\n${name}\n${cost}`],
+  // A member may have corrected the unit of an item from a file without units.
+  [({ sku, unitlessName, cost }) => unitlessName && `${sku}\n${unitlessName}\n${cost}`],
   [({ sku, name }) => `${sku}\n${name}`],
   [({ sku }) => sku],
   [({ name }) => name, buildNameKeyWithoutSku],
   [buildNameKeyWithoutSku, ({ name }) => name],
+  [({ sku, unitlessName }) => unitlessName && `${sku}\n${unitlessName}`],
 ];
 
+function buildKeys(item: ImportedItem | PriceItem): Keys {
+  const statesUnit = 'defaultedFields' in item && !item.defaultedFields.includes('unit');
+  const name = buildNameKey(item);
+  const unitlessName = statesUnit ? '' : omitUnitFromNameKey(name);
+  return { sku: buildSkuKey(item), name, unitlessName, cost: item.unitCostCents };
+}
+
 function mapToKeys<Item extends ImportedItem | PriceItem>(items: readonly Item[]): Map<Item, Keys> {
-  return new Map(
-    items.map((item) => [
-      item,
-      { sku: buildSkuKey(item), name: buildNameKey(item), cost: item.unitCostCents },
-    ]),
-  );
+  return new Map(items.map((item) => [item, buildKeys(item)]));
 }
 
 /** Pairs rows with price items one to one: by SKU, else by name, unit and trade. */

@@ -57,6 +57,14 @@ test('pairs one name at two prices with its own items in any order', () => {
   expect(counts).toEqual({ create: 0, update: 0, keep: 2, reject: 0 });
 });
 
+test('a file without units updates an item whose unit was corrected', () => {
+  const existing = buildPriceItem({ name: 'Drip edge', unit: 'lf' });
+
+  expect(planCsv('Name,Unit Price\nDrip edge,2.50', [existing]).plannedItems).toMatchObject([
+    { action: 'update', fields: { unit: 'lf', unitCostCents: 250 } },
+  ]);
+});
+
 test('applies the default markup only to rows without a selling price', () => {
   const { plannedItems } = planCsv('Name,Cost,Price\nFelt,30,\nNails,,48', [], 25);
 

@@ -202,7 +202,7 @@ const paverPatio = defineAssembly({
     },
     {
       key: 'jointSand',
-      description: 'Polymeric joint sand',
+      description: 'Polymeric joint sand, 50 lb',
       unit: 'bag',
       demand: 'patioArea',
       coverage: 75,
@@ -265,7 +265,7 @@ const woodFence = defineAssembly({
     },
     {
       key: 'concrete',
-      description: 'Concrete mix',
+      description: 'Concrete mix, 60 lb',
       unit: 'bag',
       demand: (inputs) => scaleTerm(inputs.addStep('Posts', getFencePosts(inputs)), 2, 'bags'),
     },

@@ -89,7 +89,7 @@ const roofReplacement = defineAssembly({
       description: 'Tear off shingles',
       // The quantity already counts every layer, so a two-layer price would charge them twice.
       describe: (inputs) =>
-        `Tear off shingles${inputs.getNumber('layerCount') > 1 ? ', per layer' : ''}`,
+        `Tear off shingles, ${inputs.getNumber('layerCount') > 1 ? 'per layer' : '1 layer'}`,
       unit: 'square',
       when: 'includesRemoval',
       demand: (inputs) =>

@@ -20,8 +20,8 @@ export function defineTileMaterials<Name extends string>(
       wastePct: (inputs) => (inputs.getFlag('isDiagonal') ? 15 : 10),
       main: { noun: description.toLowerCase(), nounPattern: /\btile/i, packageUnit: 'box' },
     },
-    { ...byArea, key: 'thinset', description: 'Thinset', unit: 'bag', coverage: 65 },
-    { ...byArea, key: 'grout', description: 'Grout', unit: 'bag', coverage: 150 },
+    { ...byArea, key: 'thinset', description: 'Thinset, 50 lb', unit: 'bag', coverage: 65 },
+    { ...byArea, key: 'grout', description: 'Grout, 25 lb', unit: 'bag', coverage: 150 },
     {
       ...byArea,
       key: 'backerBoard',

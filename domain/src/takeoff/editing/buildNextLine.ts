@@ -1,18 +1,16 @@
-import { pick } from 'es-toolkit';
+import { isSubset, pick } from 'es-toolkit';
 
 import type { LinePair } from './pairLines';
+import {
+  hasTypedQty,
+  QUANTITY_FIELDS,
+  reduceTypedQty,
+  requantifyLine,
+  splitTypedQty,
+} from './requantifyLine';
 import type { LineItem, LineItemFields } from '../../estimates';
-import { applyPriceItem } from '../../matching';
 import type { CalculatedLine } from '../lines/buildLine';
 
-const QUANTITY_FIELDS = [
-  'qty',
-  'unroundedQty',
-  'unit',
-  'formula',
-  'isEstimated',
-  'sourceCaptureIds',
-] as const;
 const PRICE_FIELDS = [
   'unitPriceCents',
   'markupPct',
@@ -20,20 +18,7 @@ const PRICE_FIELDS = [
   'priceItemId',
   'suggestedPriceItemIds',
 ] as const;
-
-/** Returns the new quantity in the unit that `lineItem` is priced in, or null when inconvertible. */
-export function requantifyLine(
-  lineItem: LineItem,
-  line: CalculatedLine,
-): Partial<LineItemFields> | null {
-  const quantity = { ...pick(line, QUANTITY_FIELDS), coverage: line.coverage ?? null };
-  if (lineItem.unit === line.unit) return quantity;
-  const conversion = applyPriceItem(
-    { ...lineItem, ...quantity },
-    { ...pick(lineItem, ['id', 'trade', 'unit']), name: lineItem.description },
-  );
-  return conversion && { ...quantity, ...conversion };
-}
+const CONTENT_FIELDS = ['description', ...QUANTITY_FIELDS, ...PRICE_FIELDS] as const;
 
 /**
  * Recalculates an unedited line at its chosen price. It takes the price book's match in `pricedLine`
@@ -48,24 +33,48 @@ function refreshLine(
   const quantity = keepsPrice && requantifyLine(lineItem, line);
   return quantity
     ? { ...quantity, ...pick(lineItem, PRICE_FIELDS) }
-    : pick(pricedLine, ['description', 'coverage', ...QUANTITY_FIELDS, ...PRICE_FIELDS]);
+    : pick(pricedLine, CONTENT_FIELDS);
+}
+
+/** Keeps what a member typed, except the share of a typed quantity that belongs to a departed scope item. */
+function refreshEditedLine(
+  lineItem: LineItem,
+  { before, after }: LinePair,
+): Partial<LineItemFields> | null {
+  if (!hasTypedQty(lineItem)) return requantifyLine(lineItem, after);
+  if (!before || isSubset(after.contributorIds, before.contributorIds)) return null;
+  return { qty: reduceTypedQty(lineItem, after.unroundedQty / before.unroundedQty) };
+}
+
+/** Builds a scope item's own line from the summed line that it leaves. */
+function splitLine(
+  parent: LineItem,
+  { before, after }: LinePair,
+  pricedLine: LineItemFields,
+): Partial<LineItemFields> | null {
+  if (before?.description !== after.description) return null;
+  if (!hasTypedQty(parent))
+    return refreshLine({ ...parent, description: after.description }, after, pricedLine);
+  const qty = splitTypedQty(parent, after.unroundedQty / before.unroundedQty);
+  const isSameMaterial = before.unit === after.unit && before.coverage?.qty === after.coverage?.qty;
+  return isSameMaterial && qty > 0 ? { ...pick(parent, CONTENT_FIELDS), qty, edited: true } : null;
 }
 
 /** Returns the estimate's line as it should be after the change. */
-export function buildNextLine(
-  { before, after, lineItem, parentLineItem }: LinePair,
-  pricedLine: LineItemFields,
-): LineItemFields {
+export function buildNextLine(pair: LinePair, pricedLine: LineItemFields): LineItemFields {
+  const { before, after, lineItem, parentLineItem } = pair;
   if (!lineItem) {
     const inheritedFields = parentLineItem && {
-      ...refreshLine(parentLineItem, after, pricedLine),
+      ...splitLine(parentLineItem, pair, pricedLine),
       taxable: parentLineItem.taxable,
     };
     return { ...pricedLine, ...inheritedFields, optional: after.isOptional };
   }
   return {
     ...lineItem,
-    ...(!lineItem.edited && refreshLine(lineItem, after, pricedLine)),
+    ...(lineItem.edited
+      ? refreshEditedLine(lineItem, pair)
+      : refreshLine(lineItem, after, pricedLine)),
     scopeItemId: after.scopeItemId,
     // These follow the scope only when it changed them, so that a member's own choice stays.
     ...(before && before.section !== after.section && { section: after.section }),

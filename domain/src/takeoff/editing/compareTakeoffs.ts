@@ -4,6 +4,7 @@ import type { LineItem } from '../../estimates';
 import { calculateTakeoff } from '../calculateTakeoff';
 import type { StoredScopeItem } from '../types';
 import { pairLines, type LinePair, type LinePairing } from './pairLines';
+import { hasTypedQty } from './requantifyLine';
 
 /** New or changed scope items by id; null removes one. */
 export type ScopeChanges = Record<string, StoredScopeItem | null>;
@@ -14,28 +15,31 @@ export interface ScopeEdit {
   lineItems: readonly LineItem[];
 }
 
-/** An edited or deleted line cannot take part in a sum, so `scopeItem` keeps that material apart. */
+export function separateMaterials(scopeItem: StoredScopeItem, lineKeys: string[]): StoredScopeItem {
+  if (lineKeys.length === 0) return scopeItem;
+  return { ...scopeItem, separateLineKeys: union(scopeItem.separateLineKeys ?? [], lineKeys) };
+}
+
+/** A typed quantity or a deleted line cannot take part in a sum, so `scopeItem` keeps that material apart. */
 function separateFromFixedLines(
   scopeItem: StoredScopeItem,
   { pairs, obsoleteLines }: LinePairing,
 ): StoredScopeItem {
-  const { id, separateLineKeys = [] } = scopeItem;
+  const { id } = scopeItem;
   const isJoining = ({ before, after }: LinePair): boolean =>
     after.kind === 'material' &&
     after.contributorIds.includes(id) &&
     before?.contributorIds.includes(id) === false;
   const isFixed = ({ after, lineItem }: LinePair): boolean =>
     !lineItem ||
-    lineItem.edited ||
+    hasTypedQty(lineItem) ||
     obsoleteLines.some(
       (line) => line.edited && line.scopeItemId === id && line.lineKey === after.lineKey,
     );
   const lineKeys = pairs
     .filter((pair) => isJoining(pair) && isFixed(pair))
     .map(({ after }) => after.lineKey);
-  return lineKeys.length > 0
-    ? { ...scopeItem, separateLineKeys: union(separateLineKeys, lineKeys) }
-    : scopeItem;
+  return separateMaterials(scopeItem, lineKeys);
 }
 
 /** Calculates the takeoff before and after an edit, and pairs their lines with the estimate's. */

@@ -23,6 +23,11 @@ export function getLineIdentity({
   return `${scopeItemId}/${lineKey}`;
 }
 
+/** True for a line that a member deleted, or that an installed price made unnecessary. */
+export function isAbsentFromEstimate({ before, lineItem, parentLineItem }: LinePair): boolean {
+  return Boolean(before && !lineItem && !parentLineItem);
+}
+
 export function pairLines(
   beforeLines: CalculatedLine[],
   afterLines: CalculatedLine[],

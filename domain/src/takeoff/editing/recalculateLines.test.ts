@@ -1,9 +1,9 @@
 import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
 import { pickBy } from 'es-toolkit';
 
-import { listOptionalChanges } from './listOptionalChanges';
+import { deriveScopeChanges } from './deriveScopeChanges';
 import { recalculateLines } from './recalculateLines';
-import { applyPriceItem } from '../../matching';
+import { addAlias, applyPriceItem } from '../../matching';
 
 const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
 const CHOSEN_PRICE = {
@@ -12,6 +12,7 @@ const CHOSEN_PRICE = {
   needsPrice: false,
   priceItemId: 'chosen',
 };
+const TYPED_QTY = { edited: true, formula: null, unroundedQty: null };
 
 const buildRoof = (inputs, fields = {}) => ({
   roof: { id: 'roof', assemblyId: 'roof_replacement', inputs, ...fields },
@@ -46,7 +47,7 @@ function setSectionOptional({ scopeItems, lineItems }, section, optional) {
   );
   return changeScope(
     { scopeItems, lineItems: changedLines },
-    listOptionalChanges(scopeItems, changedLines),
+    deriveScopeChanges(scopeItems, changedLines),
   );
 }
 
@@ -73,6 +74,17 @@ describe('one scope item', () => {
     ).toMatchObject([{ qty: 33, unit: 'square', unitPriceCents: 12_000, needsPrice: false }]);
   });
 
+  test('keeps the package size that a line is priced in', () => {
+    const smallRolls = applyPriceItem(
+      listLines(draft, 'underlayment')[0],
+      buildPriceItem({ name: 'Underlayment 4 SQ', unit: 'roll' }),
+    );
+
+    const result = changeScope(changeLine(draft, 'underlayment', smallRolls), largerRoof);
+
+    expect(listLines(result, 'underlayment')).toMatchObject([{ qty: 9, needsPrice: false }]);
+  });
+
   test('does not carry a price over to another product', () => {
     const result = changeScope(
       changeLine(draft, 'shingles', CHOSEN_PRICE),
@@ -84,13 +96,21 @@ describe('one scope item', () => {
     ]);
   });
 
-  test('keeps an edited line', () => {
+  test('keeps a typed quantity', () => {
     expect(
       listLines(
-        changeScope(changeLine(draft, 'shingles', { qty: 85, edited: true }), largerRoof),
+        changeScope(changeLine(draft, 'shingles', { ...TYPED_QTY, qty: 85 }), largerRoof),
         'shingles',
       ),
     ).toMatchObject([{ qty: 85 }]);
+  });
+
+  test('keeps a typed price and description while the quantity follows', () => {
+    const edit = { ...CHOSEN_PRICE, description: 'Timberline', edited: true };
+
+    expect(
+      listLines(changeScope(changeLine(draft, 'shingles', edit), largerRoof), 'shingles'),
+    ).toMatchObject([{ ...edit, qty: 99 }]);
   });
 
   test('does not restore a deleted line', () => {
@@ -104,7 +124,7 @@ describe('one scope item', () => {
   });
 
   test('does not duplicate an edited line whose input returns', () => {
-    const withoutPipes = changeScope(changeLine(draft, 'pipeBoots', { edited: true }), largerRoof);
+    const withoutPipes = changeScope(changeLine(draft, 'pipeBoots', TYPED_QTY), largerRoof);
 
     expect(
       listLines(
@@ -173,9 +193,76 @@ describe('rooms that share paint', () => {
     expect(listLines(result, 'wallPaint')).toMatchObject([{ qty: 7, optional: false }]);
   });
 
-  test('gives a new room its own paint beside an edited line', () => {
+  test.each(['Den', 'Loft'])('removes %s once its own lines are all deleted', (id) => {
+    const lineItems = threeRooms.lineItems.filter(({ section }) => section !== id);
+
+    expect(deriveScopeChanges(threeRooms.scopeItems, lineItems)).toEqual({ [id]: null });
+  });
+
+  test('keeps a room that still has a line of its own', () => {
+    const { scopeItems, lineItems } = changeLine(threeRooms, 'preparation', null);
+
+    expect(deriveScopeChanges(scopeItems, lineItems)).toEqual({});
+  });
+
+  test('reduces a typed quantity by the share of a removed room', () => {
+    const draft = changeLine(threeRooms, 'wallPaint', { ...TYPED_QTY, qty: 9 });
+
+    expect(listLines(changeScope(draft, { Den: null }), 'wallPaint')).toMatchObject([{ qty: 6 }]);
+  });
+
+  test.each([
+    [8, 'gallon', [6, 2]],
+    [1, 'lot', [0.67, 0.33]],
+  ])('divides a typed %d %s between the job and an optional room', (qty, unit, expected) => {
+    const draft = changeLine(threeRooms, 'wallPaint', { ...TYPED_QTY, qty, unit });
+
+    expect(listLines(setSectionOptional(draft, 'Den', true), 'wallPaint')).toMatchObject([
+      { ...CHOSEN_PRICE, qty: expected[0], unit, optional: false },
+      { ...CHOSEN_PRICE, qty: expected[1], unit, optional: true },
+    ]);
+  });
+
+  test.each([
+    ['price', { edited: true }, [7]],
+    ['quantity', { ...TYPED_QTY, qty: 8 }, [6, 2]],
+  ])('bills paint with a typed %s once after a room was optional', (_name, edit, expected) => {
+    const draft = setSectionOptional(changeLine(threeRooms, 'wallPaint', edit), 'Den', true);
+
+    expect(listLines(setSectionOptional(draft, 'Den', false), 'wallPaint')).toMatchObject(
+      expected.map((qty) => ({ qty, optional: false })),
+    );
+  });
+
+  test('adds no paint for a new room that gets an installed price', () => {
+    const priceItems = [
+      buildPriceItem({
+        name: 'Walls, labor and materials included',
+        trade: 'painting',
+        unit: 'sqft',
+        kind: null,
+      }),
+    ];
+    priceItems[0].aliases = addAlias(priceItems[0], listLines(oneRoom, 'paintWalls')[0]);
+
+    const result = changeScope(oneRoom, buildRoom('Den'), priceItems);
+
+    expect(listLines(result, 'paintWalls')[1].priceItemId).toBe(priceItems[0].id);
+    expect(listLines(result, 'wallPaint')).toMatchObject([{ section: 'Hall', qty: 3 }]);
+  });
+
+  test('splits a renamed line at its typed price', () => {
+    const draft = changeLine(threeRooms, 'wallPaint', { description: 'Duration', edited: true });
+
+    expect(listLines(setSectionOptional(draft, 'Loft', true), 'wallPaint')).toMatchObject([
+      { ...CHOSEN_PRICE, qty: 5 },
+      { ...CHOSEN_PRICE, qty: 3 },
+    ]);
+  });
+
+  test('gives a new room its own paint beside a typed quantity', () => {
     const result = changeScope(
-      changeLine(oneRoom, 'wallPaint', { qty: 4, edited: true }),
+      changeLine(oneRoom, 'wallPaint', { ...TYPED_QTY, qty: 4 }),
       buildRoom('Den'),
     );
 

@@ -2,9 +2,10 @@ import { isEqual, partition, zip } from 'es-toolkit';
 
 import { buildNextLine } from './buildNextLine';
 import { compareTakeoffs, type ScopeChanges, type ScopeEdit } from './compareTakeoffs';
-import { getLineIdentity, type LinePair } from './pairLines';
+import { findInclusions, separateIncludedShares, type LineOutcome } from './includedMaterials';
+import { isAbsentFromEstimate, type LinePair } from './pairLines';
 import { getTaxScope, isTaxableInScope, type LineItem, type LineItemFields } from '../../estimates';
-import { isInstalledPrice, priceTakeoffLines } from '../../matching';
+import { priceTakeoffLines } from '../../matching';
 import type { PriceItem } from '../../priceBook';
 
 export interface Recalculation {
@@ -17,32 +18,6 @@ export interface Recalculation {
   deletedLines: LineItem[];
   /** Edited lines that stay as they are although their calculated quantity changed. */
   keptLines: LineItem[];
-}
-
-interface LineOutcome extends LinePair {
-  nextLine: LineItemFields;
-}
-
-/** True for a line that a member deleted, or that an installed price made unnecessary. */
-function isAbsentFromEstimate({ before, lineItem, parentLineItem }: LinePair): boolean {
-  return Boolean(before && !lineItem && !parentLineItem);
-}
-
-/** Returns the identities of the materials that an installed price on `version` of their task includes. */
-function listIncludedMaterials(
-  outcomes: LineOutcome[],
-  priceItems: readonly PriceItem[],
-  version: 'lineItem' | 'nextLine',
-): Set<string> {
-  return new Set(
-    outcomes.flatMap((outcome) => {
-      const { scopeItemId, includedLineKeys } = outcome.after;
-      if (isAbsentFromEstimate(outcome) || includedLineKeys.length === 0) return [];
-      const priceItem = priceItems.find(({ id }) => id === outcome[version]?.priceItemId);
-      if (!priceItem || !isInstalledPrice(priceItem)) return [];
-      return includedLineKeys.map((lineKey) => getLineIdentity({ scopeItemId, lineKey }));
-    }),
-  );
 }
 
 /** Prices and recalculates the lines that are new or that a changed scope item contributes to. */
@@ -76,6 +51,15 @@ function buildOutcomes(
 /** Works out which lines to create, update and delete when scope items are added, changed or removed. */
 export function recalculateLines(edit: ScopeEdit, priceItems: readonly PriceItem[]): Recalculation {
   const { pairs, obsoleteLines, scopeChanges } = compareTakeoffs(edit);
+  const outcomes = buildOutcomes(pairs, edit, priceItems);
+  const inclusions = findInclusions(outcomes, priceItems);
+  const nextScopeItems = { ...edit.scopeItems, ...scopeChanges };
+  const separations = separateIncludedShares(outcomes, inclusions, nextScopeItems);
+  if (Object.keys(separations).length > 0) {
+    const separatedEdit = { ...edit, scopeChanges: { ...scopeChanges, ...separations } };
+    return recalculateLines(separatedEdit, priceItems);
+  }
+
   const [keptLines, deletedLines] = partition(obsoleteLines, ({ edited }) => edited);
   const result: Recalculation = {
     scopeChanges,
@@ -85,26 +69,21 @@ export function recalculateLines(edit: ScopeEdit, priceItems: readonly PriceItem
     deletedLines,
     keptLines,
   };
-  const outcomes = buildOutcomes(pairs, edit, priceItems);
-  const previouslyIncluded = listIncludedMaterials(outcomes, priceItems, 'lineItem');
-  const included = listIncludedMaterials(outcomes, priceItems, 'nextLine');
 
   for (const outcome of outcomes) {
     const { before, after, lineItem, nextLine } = outcome;
-    const identities = after.contributorIds.map((scopeItemId) =>
-      getLineIdentity({ scopeItemId, lineKey: after.lineKey }),
-    );
-    const wasIncluded = identities.some((identity) => previouslyIncluded.has(identity));
-    const isIncluded = identities.some((identity) => included.has(identity));
+    const wasIncluded = inclusions.listPreviousIds(outcome).length > 0;
+    const isIncluded = inclusions.listNextIds(outcome).length > 0;
     if (!lineItem) {
       if (isIncluded || (isAbsentFromEstimate(outcome) && !wasIncluded)) continue;
       result.createdLines.push(nextLine);
-    } else if (isIncluded && !wasIncluded && !lineItem.edited && identities.length === 1) {
+    } else if (isIncluded && !wasIncluded && !lineItem.edited) {
       deletedLines.push(lineItem);
       continue;
     } else {
       if (!isEqual(nextLine, lineItem)) result.updates.push({ lineItem, nextLine });
-      if (lineItem.edited && before?.qty !== after.qty) keptLines.push(lineItem);
+      const isQuantityKept = nextLine.qty === lineItem.qty && nextLine.formula === lineItem.formula;
+      if (lineItem.edited && isQuantityKept && before?.qty !== after.qty) keptLines.push(lineItem);
     }
     result.nextLines.push(nextLine);
   }

@@ -1,4 +1,4 @@
-import { pick, zipObject } from 'es-toolkit';
+import { omit, pick, zipObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Measurement } from '../../captures';
@@ -108,7 +108,9 @@ export function buildScopeFormSchema(
         values,
         assembly.inputs.map(({ name }) => name),
       );
-      return { ...scopeItem, ...settingsSchema.parse(values), inputs, inputSources };
+      // The form shows every unverified input, so leaving one empty accepts its default.
+      const reviewedItem = omit(scopeItem, ['unverifiedInputNames']);
+      return { ...reviewedItem, ...settingsSchema.parse(values), inputs, inputSources };
     })
     .transform((parsedItem, context) => {
       const { missingInputs } = calculateTakeoff(

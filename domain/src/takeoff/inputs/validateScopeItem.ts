@@ -16,6 +16,8 @@ export const COVERAGE_OVERRIDE = defineInput('coverage', 'Coverage', 'rate', {
 
 export const OVERRIDE_DEFINITIONS = [WASTE_OVERRIDE, COVERAGE_OVERRIDE];
 
+const UNVERIFIED_REASON = 'The captures were not clear about this.';
+
 /** Returns the scope item with canonical inputs. It can be calculated when `problems` is empty. */
 export function validateScopeItem(
   assembly: Assembly,
@@ -41,6 +43,10 @@ export function validateScopeItem(
     const result = value === null ? null : validateInput(value, definition);
     if (result && 'error' in result)
       problems.push({ inputName: definition.name, reason: result.error });
+  }
+  for (const inputName of scopeItem.unverifiedInputNames ?? []) {
+    if (!problems.some((problem) => problem.inputName === inputName))
+      problems.push({ inputName, reason: UNVERIFIED_REASON });
   }
 
   const conflict = problems.length === 0 ? assembly.findProblem?.(reader) : null;

@@ -26,7 +26,7 @@ async function generateRoofEstimate() {
   });
   const measurementCapture = buildCapture({ ...buildChildOf(project), kind: 'measurement' });
   const priceItems = listAssemblyLines(['roofing'])
-    .filter(({ description }) => description !== 'Tear off shingles')
+    .filter(({ description }) => !description.startsWith('Tear off'))
     .map(({ description, unit, kind }) =>
       buildPriceItem({ orgId: project.orgId, name: description, unit, kind }),
     );
@@ -69,7 +69,7 @@ test('acceptance check 5: a generated estimate cannot be finalized until every i
   await generateRoofEstimate();
 
   expect(getRow('Install shingles').getByText('AI')).toBeOnTheScreen();
-  expect(getRow('Tear off shingles').getByText('needs price')).toBeOnTheScreen();
+  expect(getRow('Tear off shingles, 1 layer').getByText('needs price')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Finalize' })).toBeDisabled();
 
   await pressControl('Review');

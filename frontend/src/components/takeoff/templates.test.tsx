@@ -9,7 +9,6 @@ import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/r
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { LIMITS, recalculateLines } from '@gablebid/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { sortBy } from 'es-toolkit';
 
 async function createRoofingProject() {
   const { member, project } = await createCompanyWithProject({ project: { trade: 'roofing' } });
@@ -37,10 +36,16 @@ async function saveDraft(project, scopeItems, lines) {
   return estimate;
 }
 
-async function openRoofDraft(inputs) {
+async function openRoofDraft(inputs, unverifiedInputNames = []) {
   const { member, project, priceItem, projectUrl } = await createRoofingProject();
   const scopeChanges = {
-    roof: { id: 'roof', assemblyId: 'roof_replacement', inputs, generatedInputs: inputs },
+    roof: {
+      id: 'roof',
+      assemblyId: 'roof_replacement',
+      inputs,
+      generatedInputs: inputs,
+      unverifiedInputNames,
+    },
   };
   const { createdLines } = recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [
     priceItem,
@@ -126,6 +131,23 @@ test('adds the lines once a missing input is answered, with no AI request', asyn
   expect(await listOnServer('aiRequests', member.orgId)).toEqual([]);
 });
 
+test.each([
+  ['2', '48 square'],
+  ['', '24 square'],
+])('asks for an unverified layer count, and the answer "%s" tears off %s', async (text, qty) => {
+  await openRoofDraft({ roofArea: 2400 }, ['layerCount']);
+  await screen.findByText('How many old layers?');
+
+  await pressControl('Answer');
+  await fillField('Old layers', text);
+  await pressControl('Add to estimate');
+
+  expect(await screen.findByRole('button', { name: /^Tear off/ })).toHaveTextContent(qty, {
+    exact: false,
+  });
+  expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull();
+});
+
 test('recalculates the lines when a measurement changes', async () => {
   const member = await openRoofDraft({ roofArea: 2400 });
 
@@ -146,36 +168,4 @@ test('removes a scope item with its lines after a confirmation', async () => {
   await pressControl('Remove');
 
   await waitForShingles(member, []);
-});
-
-test('takes a room’s paint out of the total when its section becomes optional', async () => {
-  const { member, project, projectUrl } = await createRoofingProject();
-  const scopeChanges = Object.fromEntries(
-    ['Den', 'Hall'].map((id) => [
-      id,
-      { id, section: id, assemblyId: 'interior_painting', inputs: { wallArea: 400 } },
-    ]),
-  );
-  await saveDraft(
-    project,
-    scopeChanges,
-    recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, []).createdLines,
-  );
-  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
-
-  await pressControl(/Den/);
-  await pressControl(/^Make optional/);
-
-  await waitFor(async () => {
-    const lineItems = await listOnServer('lineItems', member.orgId);
-    expect(
-      sortBy(
-        lineItems.filter(({ lineKey }) => lineKey === 'wallPaint'),
-        ['section'],
-      ),
-    ).toMatchObject([
-      { section: 'Den', qty: 3, optional: true },
-      { section: 'Hall', qty: 3, optional: false },
-    ]);
-  });
 });

@@ -11,7 +11,7 @@ import {
 import { fillField, pressControl } from '@gablebid/dev/testing/jest/renderApp';
 import { listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { createPriceMatcher } from '@gablebid/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const generatedLine = { aiGenerated: true, formula: '3 squares × 3 bundles' };
 
@@ -93,7 +93,7 @@ describe('editing', () => {
     await pressControl('Delete item');
     await expectTotal('$0.00');
 
-    fireEvent.press(await screen.findByText('Undo'));
+    await pressControl('Undo');
 
     await expectOnServer('lineItems', lineItems[0], { ...generatedLine, createdBy: member.userId });
   });
@@ -182,6 +182,18 @@ describe('reviewing the lines that need a price', () => {
     await saveSheet({ Quantity: '2' });
 
     await expectTotal('$10.00');
+  });
+
+  test('gives an item that was imported without a unit the unit of the line', async () => {
+    const { project } = await startReview({ name: 'Cobra 3', unit: 'each' });
+
+    await pressControl(/Cobra 3/);
+    await pressControl('Yes, per lf');
+
+    await expectTotal('$200.00');
+    await waitFor(async () =>
+      expect(await matchVentLine(project)).toMatchObject({ name: 'Cobra 3', unit: 'lf' }),
+    );
   });
 
   test('offers to remove the material that an installed price includes', async () => {

@@ -23,7 +23,7 @@ export function EditLineSheet({
   onClose,
 }: EditLineSheetProps): ReactNode {
   const saveLineItem = useSaveLineItem(estimate, lineItem);
-  const { duplicateLineItem, deleteLineItems } = useLineActions(estimate);
+  const { duplicateLineItem, deleteLineItem } = useLineActions(estimate);
   const { scopeItemId } = lineItem;
   const leaveSheet = step?.onNext ?? onClose;
 
@@ -55,7 +55,7 @@ export function EditLineSheet({
             icon="trash-2"
             iconColor="danger"
             label="Delete item"
-            onPress={() => runAndLeave(() => deleteLineItems([lineItem]))}
+            onPress={() => runAndLeave(() => deleteLineItem(lineItem))}
           />
         </>
       }

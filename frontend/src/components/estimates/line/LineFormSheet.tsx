@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PriceItemPicker } from '@/components/priceBook/PriceItemPicker';
+import { useUnitCorrection } from '@/components/priceBook/useUnitCorrection';
 import { ActionButton, ControlledField, PillChip, Sheet } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrganization } from '@/hooks/useSession';
@@ -54,6 +55,7 @@ export function LineFormSheet({
 }: LineFormSheetProps): ReactNode {
   const { currency } = useOrganization();
   const { saveLinePrice } = usePriceBookUpdate();
+  const offerUnitCorrection = useUnitCorrection();
   const lineForm = useLineForm(initialLine);
   const { baseLine, typedLine, fillFromPriceItem } = lineForm;
   const {
@@ -71,8 +73,11 @@ export function LineFormSheet({
   }
 
   const acceptSuggestion = useAsyncAction(async (priceItem: PriceItem) => {
-    const completeLine = fillFromPriceItem(priceItem);
+    const completeLine = fillFromPriceItem(await offerUnitCorrection(typedLine, priceItem));
     if (completeLine) await saveLine(completeLine);
+  });
+  const acceptPickedItem = useAsyncAction(async ([priceItem]: PriceItem[]) => {
+    if (priceItem) fillFromPriceItem(await offerUnitCorrection(typedLine, priceItem));
   });
   const submitForm = useAsyncAction(
     handleSubmit((values) => saveLine(applyLineEdit(baseLine, values))),
@@ -132,7 +137,7 @@ export function LineFormSheet({
       {isPickerOpen ? (
         <PriceItemPicker
           initialTrade={typedLine.trade}
-          onSelect={([priceItem]) => priceItem && fillFromPriceItem(priceItem)}
+          onSelect={acceptPickedItem.run}
           onClose={() => setIsPickerOpen(false)}
         />
       ) : null}

@@ -4,6 +4,7 @@ import {
   formatLinePrice,
   formatLineTotal,
   formatMoney,
+  formatPriceUnit,
   type LineItemFields,
   type PriceItem,
 } from '@gablebid/domain';
@@ -62,7 +63,7 @@ export function PriceSuggestions({ line, onSelect }: PriceSuggestionsProps): Rea
               {choice.needsQty ? (
                 <LineSummary
                   title={priceItem.name}
-                  detail={`${formatMoney(priceItem.unitCostCents, currency)} per ${choice.line.unit} · you enter the quantity`}
+                  detail={`${formatMoney(priceItem.unitCostCents, currency)} ${formatPriceUnit(choice.line.unit)} · you confirm the quantity`}
                 />
               ) : (
                 <LineSummary

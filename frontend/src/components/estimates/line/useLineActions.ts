@@ -1,22 +1,25 @@
-import { formatCount, getSortAfter, type Estimate, type LineItem } from '@gablebid/domain';
+import { getSortAfter, type Estimate, type LineItem } from '@gablebid/domain';
 
+import { useScopeSync } from '@/components/takeoff/useScopeSync';
 import { useAppStore } from '@/hooks/useStore';
 import { useCreateProjectChild } from '@/hooks/useWrite';
 import { buildCreate, buildDelete } from '@/store/writes';
 
-import { showUndoToast } from '../showUndoToast';
 import { useEstimateWrite } from '../useEstimateWrite';
 import { selectLineItems } from '../useLineItems';
+import { useUndoableEdit } from '../useUndoableEdit';
 
 interface LineActions {
   duplicateLineItem: (lineItem: LineItem) => void;
-  deleteLineItems: (lineItems: LineItem[]) => void;
+  deleteLineItem: (lineItem: LineItem) => void;
 }
 
 export function useLineActions(estimate: Estimate): LineActions {
   const store = useAppStore();
   const writeEstimate = useEstimateWrite();
   const createChild = useCreateProjectChild();
+  const syncScope = useScopeSync(estimate);
+  const runUndoableEdit = useUndoableEdit(estimate);
 
   function duplicateLineItem(lineItem: LineItem): void {
     // The copy is the member's own line: recalculation and regeneration must not replace it.
@@ -32,25 +35,14 @@ export function useLineActions(estimate: Estimate): LineActions {
     writeEstimate(`Duplicate ${lineItem.description}`, estimate, [buildCreate('lineItems', copy)]);
   }
 
-  function deleteLineItems(lineItems: LineItem[]): void {
-    const names = lineItems.map(({ description }) => description).join(', ');
-    writeEstimate(
-      `Delete ${names}`,
-      estimate,
-      lineItems.map((lineItem) => buildDelete('lineItems', lineItem)),
-    );
-    showUndoToast(`${formatCount(lineItems.length, 'item')} deleted`, () => {
-      // The rules accept a create only in the name of the member who sends it.
-      const writes = lineItems.map((lineItem) =>
-        buildCreate('lineItems', {
-          ...lineItem,
-          ...createChild(estimate.projectId),
-          id: lineItem.id,
-        }),
-      );
-      writeEstimate(`Restore ${names}`, estimate, writes);
+  function deleteLineItem(lineItem: LineItem): void {
+    runUndoableEdit(`Deleted ${lineItem.description}`, () => {
+      writeEstimate(`Delete ${lineItem.description}`, estimate, [
+        buildDelete('lineItems', lineItem),
+      ]);
+      syncScope([lineItem]);
     });
   }
 
-  return { duplicateLineItem, deleteLineItems };
+  return { duplicateLineItem, deleteLineItem };
 }

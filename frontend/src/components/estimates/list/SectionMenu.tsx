@@ -8,7 +8,7 @@ import {
 } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 
-import { useOptionalScopeSync } from '@/components/takeoff/useOptionalScopeSync';
+import { useScopeSync } from '@/components/takeoff/useScopeSync';
 import { MenuSheet, type MenuAction } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useStore';
 import { buildUpdate } from '@/store/writes';
@@ -37,7 +37,7 @@ export function SectionMenu({
 }: SectionMenuProps): ReactNode {
   const writeEstimate = useEstimateWrite();
   const reorderLines = useReorder(estimate);
-  const syncOptionalScope = useOptionalScopeSync(estimate);
+  const syncScope = useScopeSync(estimate);
   const sections = useAppSelector((state) => selectSections(state, estimate));
   const lineItems = listSectionLineItems(sections, section);
   const title = formatSectionTitle(section);
@@ -50,7 +50,7 @@ export function SectionMenu({
       buildUpdate('lineItems', lineItem, { optional: !section.isOptional }),
     );
     writeEstimate(`Edit section ${title}`, estimate, writes);
-    syncOptionalScope();
+    syncScope(lineItems);
   }
 
   return (

@@ -12,11 +12,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, ControlledField, FieldRow, Sheet } from '@/components/ui';
+import { showUndoToast } from '@/components/ui/showUndoToast';
 import { buildUpdate } from '@/store/writes';
 
 import { DECIMAL_FIELD_PROPS } from '../decimalFieldProps';
 import type { EstimateSheetProps } from '../sheetRequest';
-import { showUndoToast } from '../showUndoToast';
 import { useEstimateWrite } from '../useEstimateWrite';
 import { useLineItems } from '../useLineItems';
 

@@ -31,7 +31,7 @@ export function ImportProgress({ counts, startedAt, onNextSheet }: ImportProgres
         icon: 'alert-circle',
         iconColor: 'danger',
         title: 'Some prices failed to save',
-        message: `${formatNumber(failedCount)} of ${formatNumber(writeCount)} were refused. They are kept on this phone, so you can retry.`,
+        message: `${formatNumber(failedCount)} of ${formatNumber(writeCount)} could not be saved. Nothing is lost, and you can retry.`,
         children: (
           <ActionButton label="Review" variant="secondary" onPress={() => router.push('/sync')} />
         ),

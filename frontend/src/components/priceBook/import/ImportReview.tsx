@@ -81,6 +81,12 @@ export function ImportReview({ worksheet: { name, rows }, onStart }: ImportRevie
                 />
               </>
             ) : null}
+            {defaultedCounts.unit ? (
+              <AppText variant="small" color="textMuted">
+                {formatCount(defaultedCounts.unit, 'row has', 'rows have')} no unit. New items start
+                as “each”, and you can correct that when you choose one for an estimate.
+              </AppText>
+            ) : null}
             {defaultedCounts.markupPct || markupError ? (
               <FormField
                 label="Markup for new items"

@@ -1,7 +1,7 @@
 import { buildPriceItem } from '@gablebid/dev/testing/builders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompany, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { sortBy } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 
@@ -56,6 +56,34 @@ test('imports with a corrected column and default trade', async () => {
     trade: 'painting',
     unitCostCents: 2900,
   });
+});
+
+test('keeps an offline import on the phone, then shows its progress', async () => {
+  const { fileStorage, networkMonitor, listPrices } = await openWithShingles('/price-book/import');
+  await chooseFile(fileStorage, 'Name,Price\nFelt,30\nNails,48');
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Import/ })).toBeEnabled());
+
+  act(() => networkMonitor.setOnline(false));
+  await pressControl('Import 2 prices');
+  await screen.findByText('Saved on this phone');
+  act(() => networkMonitor.setOnline(true));
+
+  expect(screen.getByText('Saved 0 of 2')).toBeOnTheScreen();
+  await screen.findByText('Prices imported');
+  expect(await listPrices()).toHaveLength(3);
+});
+
+test('says how many prices the server refused and offers to retry them', async () => {
+  const { fileStorage, listPrices } = await openWithShingles('/price-book/import');
+  // The rules refuse every update of an item with an invalid kind.
+  await saveOnServer('priceItems', [{ ...(await listPrices())[0], kind: 'invalid' }]);
+
+  await chooseFile(fileStorage, 'Name,Unit,Cost\nShingle bundle,bundle,44\nFelt,roll,30');
+  await pressControl('Import 2 prices');
+
+  expect(await screen.findByText(/^2 of 2 could not be saved/)).toBeOnTheScreen();
+  await pressControl('Review');
+  expect(await screen.findByRole('button', { name: /^Retry/ })).toBeOnTheScreen();
 });
 
 test('shares the price book as a CSV file', async () => {

@@ -1,6 +1,7 @@
 import { Worker } from 'node:worker_threads';
 
-import { LIMITS } from '@gablebid/domain';
+import { detectLayout, LIMITS, parsePriceRows } from '@gablebid/domain';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeXlsxFile from 'write-excel-file/universal';
 
 import { readSpreadsheet } from './readSpreadsheet';
@@ -34,6 +35,25 @@ test('reads every non-empty sheet and keeps row positions', async () => {
     },
     { name: 'Painting', rows: [['Primer', '1.1250']] },
   ]);
+});
+
+test.each(['#REF!', '#N/A'])('rejects a row whose selling price is the error %s', async (error) => {
+  const data = [
+    ['Name', 'Cost', 'Price'],
+    ['Felt', 30, 999],
+    ['Nails', 40, 48],
+  ];
+  const entries = unzipSync(await buildWorkbook({ sheet: 'Prices', data }));
+  const path = 'xl/worksheets/sheet1.xml';
+  const errorCell = `<c r="C2" t="e"><f>Old!A1</f><v>${error}</v></c>`;
+  entries[path] = strToU8(strFromU8(entries[path]).replace(/<c r="C2".*?<\/c>/, errorCell));
+
+  const [{ rows }] = await readBytes(zipSync(entries));
+
+  expect(parsePriceRows(rows, detectLayout(rows), { defaultTrade: 'roofing' })).toMatchObject({
+    items: [{ name: 'Nails', markupPct: 20 }],
+    rejectedRows: [{ rowNumber: 2, reason: `“${error}” is not a price.` }],
+  });
 });
 
 test('reads a workbook of 10,000 rows without a Worker, which Hermes lacks', async () => {

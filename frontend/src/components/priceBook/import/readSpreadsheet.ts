@@ -5,7 +5,8 @@ import {
   parseCsvRows,
   type SheetRow,
 } from '@gablebid/domain';
-import { unzipSync, zipSync } from 'fflate';
+import { mapValues } from 'es-toolkit';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import type { FileStorage } from '@/services/fileStorage';
@@ -37,6 +38,16 @@ export class SpreadsheetError extends Error {
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const MAX_WORKBOOK_XML_BYTES = 60 * BYTES_PER_MEGABYTE;
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\b[^>]*\s)t=["']e["']/g;
+
+/**
+ * read-excel-file reads an error cell such as #REF! as empty, which would import the row without
+ * that price. As text, the error rejects the row.
+ */
+function convertErrorCellsToText(sheetXml: Uint8Array): Uint8Array {
+  if (!sheetXml.includes('#'.charCodeAt(0))) return sheetXml;
+  return strToU8(strFromU8(sheetXml).replace(ERROR_CELL_TYPE, '$1t="str"'));
+}
 
 /**
  * read-excel-file inflates every entry above 512 KB in a Worker, which Hermes lacks. It reads stored
@@ -52,7 +63,10 @@ function decompressWorkbook(bytes: Uint8Array): Uint8Array {
       return true;
     },
   });
-  return zipSync(entries, { level: 0 });
+  const readableEntries = mapValues(entries, (xml, name) =>
+    String(name).includes('worksheets/') ? convertErrorCellsToText(xml) : xml,
+  );
+  return zipSync(readableEntries, { level: 0 });
 }
 
 function formatCell(value: unknown): string {

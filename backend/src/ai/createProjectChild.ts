@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ProjectChild } from '@gablebid/domain';
 
-import type { AiContext } from '../ai/runAiRequest';
+import type { AiContext } from './runAiRequest';
 
 /** Creates the id and ownership fields of a document that an AI request adds to its project. */
 export function createProjectChild({ project, member, getNow }: AiContext): ProjectChild {

@@ -1,0 +1,49 @@
+import { pick, round } from 'es-toolkit';
+
+import { LIMITS } from '../../core';
+import type { LineItem, LineItemFields } from '../../estimates';
+import { applyPriceItem } from '../../matching';
+import { roundQuantity } from '../../units';
+import type { CalculatedLine } from '../lines/buildLine';
+
+export const QUANTITY_FIELDS = [
+  'qty',
+  'unroundedQty',
+  'unit',
+  'coverage',
+  'formula',
+  'isEstimated',
+  'sourceCaptureIds',
+] as const;
+
+/** Typing a quantity or a unit removes the formula. Any other edit leaves the quantity calculated. */
+export function hasTypedQty({ formula }: LineItemFields): boolean {
+  return formula === null;
+}
+
+/** Returns the quantity of `line` in the unit of `lineItem`; null when that is typed or inconvertible. */
+export function requantifyLine(
+  lineItem: LineItem,
+  line: CalculatedLine,
+): Partial<LineItemFields> | null {
+  if (hasTypedQty(lineItem)) return null;
+  const quantity = { ...pick(line, QUANTITY_FIELDS), coverage: line.coverage ?? null };
+  if (lineItem.unit === line.unit) return quantity;
+  const conversion = applyPriceItem(
+    { ...lineItem, ...quantity },
+    { ...pick(lineItem, ['id', 'trade', 'unit']), name: lineItem.description },
+  );
+  return conversion && pick({ ...quantity, ...conversion }, QUANTITY_FIELDS);
+}
+
+/** Reduces a typed quantity to `fraction` of it: to whole units, unless that would not reduce it. */
+export function reduceTypedQty({ qty, unit }: LineItem, fraction: number): number {
+  const share = { qty: qty * fraction, unit };
+  const candidates = [roundQuantity(share, 'material'), roundQuantity(share, 'task')];
+  return candidates.find((candidate) => candidate < qty) ?? qty;
+}
+
+/** The part of a typed quantity that `reduceTypedQty` removes when `fraction` of the demand leaves. */
+export function splitTypedQty(lineItem: LineItem, fraction: number): number {
+  return round(lineItem.qty - reduceTypedQty(lineItem, 1 - fraction), LIMITS.qtyDecimalCount);
+}
