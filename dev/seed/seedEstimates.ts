@@ -93,6 +93,7 @@ function buildEstimateContent(
     ...buildDraftEstimate(base, organization.taxPct),
     ...demoEstimate.fields,
     scopeItems: keyBy(scopeItems, (scopeItem) => scopeItem.id),
+    generatedWork: { scopeItems, customLines: [] },
   };
   const { subtotalCents, totalCents } = calculateEstimateTotals({ ...estimate, lineItems });
   return { estimate: { ...estimate, subtotalCents, totalCents }, lineItems };

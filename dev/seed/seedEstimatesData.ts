@@ -30,7 +30,7 @@ const ROOF: DemoScopeItem = {
     rakeLength: 'Rake length',
     ridgeLength: 'Ridge length',
   },
-  statedInputs: { pitch: 6, layerCount: 1, pipeCount: 3 },
+  statedInputs: { pitch: 9, layerCount: 1, pipeCount: 3 },
 };
 
 export const DEMO_ESTIMATES: DemoEstimate[] = [

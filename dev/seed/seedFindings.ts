@@ -13,7 +13,7 @@ const DEMO_FINDINGS: [DemoProjectName, FindingCategory, text: string, sourceName
   ],
   ['roof', 'issue', 'All 3 pipe boots are dried out.', ['roofVent', 'roof-voice']],
   ['roof', 'issue', 'Narrow driveway: the dumpster goes on the street.', []],
-  ['roof', 'area', 'The roof is 2,400 sqft at a 6/12 pitch.', ['roof-roof-area', 'roof-voice']],
+  ['roof', 'area', 'The roof is 2,400 sqft at a 9/12 pitch.', ['roof-roof-area', 'roof-voice']],
   [
     'roof',
     'material',

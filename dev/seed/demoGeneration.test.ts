@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { calculateLineTotal, calculateTakeoff } from '@gablebid/domain';
+
+import { seedDemoCompany } from './seedDemoCompany';
+import { generateAndRead } from '../testing/analysisRequests';
+import { createBackendContext } from '../testing/backendContext';
+
+let company;
+
+beforeAll(async () => {
+  company = await seedDemoCompany(createBackendContext(), `demo-${randomUUID().slice(0, 6)}`);
+});
+
+function generateProject(name) {
+  return generateAndRead({ ...company, project: company.projects[name] });
+}
+
+test.each([
+  ['roof', ['Ridge vent']],
+  ['exterior', []],
+  ['painting', []],
+  ['flooring', []],
+  ['fence', []],
+])('the %s project generates with no question and unpriced lines %j', async (name, expected) => {
+  const { estimate, lineItems } = await generateProject(name);
+
+  expect(calculateTakeoff(Object.values(estimate.scopeItems)).missingInputs).toEqual([]);
+  expect(lineItems.filter(({ formula }) => !formula)).toEqual([]);
+  expect(estimate.totalCents).toBeGreaterThan(0);
+  expect(lineItems.filter((line) => line.needsPrice).map((line) => line.description)).toEqual(
+    expected,
+  );
+});
+
+test('the roof project is a steep roof with 80 bundles at $3,840.00', async () => {
+  const { lineItems } = await generateProject('roof');
+  const shingles = lineItems.find(({ lineKey }) => lineKey === 'shingles');
+
+  expect([shingles.qty, calculateLineTotal(shingles)]).toEqual([80, 384_000]);
+  expect(lineItems.map(({ lineKey }) => lineKey)).toContain('steepSurcharge');
+});
