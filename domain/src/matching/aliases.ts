@@ -44,8 +44,11 @@ export function createAliasLookup(
   const findItems = (alias: string): MatchablePriceItem[] => [
     ...(itemsByAlias.get(normalizeAlias(alias)) ?? []),
   ];
-  return (line) => [
-    ...findItems(line.description).filter((item) => item.trade === line.trade),
-    ...findItems(buildCrossTradeAlias(line)),
-  ];
+  return (line) =>
+    itemsByAlias.size === 0
+      ? []
+      : [
+          ...findItems(line.description).filter((item) => item.trade === line.trade),
+          ...findItems(buildCrossTradeAlias(line)),
+        ];
 }

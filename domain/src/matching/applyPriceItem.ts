@@ -5,7 +5,7 @@ import type { LineItemFields } from '../estimates';
 import { formatNumber } from '../numbers';
 import { roundQuantity } from '../units';
 import { convertLine } from './lineConversion';
-import { resolveItemUnit } from './resolveItemUnit';
+import { resolvePackageUnit } from './resolvePackageUnit';
 import type { MatchablePriceItem } from './types';
 
 const CONVERSION_NOTE_PREFIX = '\nPriced per ';
@@ -48,7 +48,7 @@ export function applyPriceItem(
   line: LineItemFields,
   priceItem: MatchablePriceItem,
 ): Partial<LineItemFields> | null {
-  const quantityFields = convertLineQuantity(line, resolveItemUnit(priceItem));
+  const quantityFields = convertLineQuantity(line, resolvePackageUnit(line, priceItem));
   const { unitCostCents = 0, markupPct = 0 } = priceItem;
   return (
     quantityFields && {

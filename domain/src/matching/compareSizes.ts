@@ -4,8 +4,8 @@ import { DEFAULT_SIZES } from './vocabulary/sizeUnits';
 export interface SizeComparison {
   matchCount: number;
   /** Sizes of the item that the line does not state. */
-  extraCount: number;
-  /** True when the item is one tier of a price ("up to 30 ft") and the line states no tier. */
+  extraSizes: Size[];
+  /** True when only one of the names states a tier of the price: "up to 30 ft", "2 layers". */
   hasUnconfirmedTier: boolean;
 }
 
@@ -32,6 +32,18 @@ function isTier({ min, max, dimension }: Size): boolean {
   return min !== max || min !== (DEFAULT_SIZES[dimension ?? ''] ?? min);
 }
 
+/** A plain price does not cover a second layer or a third coat. */
+function repeatsWork({ min, dimension }: Size): boolean {
+  return (
+    (dimension === 'layers' || dimension === 'coats') && min > (DEFAULT_SIZES[dimension] ?? min)
+  );
+}
+
+/** The takeoff counts every layer, which a price for "up to 2 layers" would charge twice. */
+function spansLayers({ min, max, dimension }: Size): boolean {
+  return dimension === 'layers' && min <= 1 && max > 1;
+}
+
 /** Returns null when both names are left with different sizes of one dimension. */
 export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparison | null {
   const extraSizes = [...itemSizes];
@@ -53,7 +65,8 @@ export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparis
     return null;
   return {
     matchCount: itemSizes.length - extraSizes.length,
-    extraCount: extraSizes.length,
-    hasUnconfirmedTier: extraSizes.some(isTier),
+    extraSizes,
+    hasUnconfirmedTier:
+      extraSizes.some(isTier) || missingSizes.some(repeatsWork) || itemSizes.some(spansLayers),
   };
 }

@@ -1,19 +1,21 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import type { Trade } from '../core';
 import { createAliasLookup } from './aliases';
-import { compareFeatures } from './compareFeatures';
-import { extractFeatures } from './features';
+import { compareItem } from './compareFeatures';
 import { buildIndexedItem } from './indexedItem';
 import { convertLine } from './lineConversion';
+import { extractLineFeatures } from './lineFeatures';
 import { createNameParser } from './parsing/parseName';
-import { inferLineScope } from './priceScope';
 import { type Candidate, findSoleItem, selectMatch } from './selectMatch';
-import { findBySharedWords, rankSearchHits, sortByScore } from './suggestItems';
+import { type Search, suggestItems } from './suggestItems';
 import { createTradeIndex } from './tradeIndex';
 import type { MatchableLine, MatchablePriceItem, PriceMatch, PriceMatcher } from './types';
+import { LEADING_VERBS } from './vocabulary/actions';
 
-const SUGGESTION_COUNT = 3;
+function replaceLeadingVerb(description: string): string {
+  return description.replace(/^\w+/, (word) => LEADING_VERBS.get(word.toLowerCase()) ?? word);
+}
 
 function findEqualNames(
   line: MatchableLine,
@@ -34,58 +36,52 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
   const findAliasedItems = createAliasLookup(priceItems);
   const getTradeIndex = memoize((trade: Trade) =>
     createTradeIndex(
-      priceItems
-        .filter((item) => item.trade === trade)
-        .map((item) => buildIndexedItem(item, parseName)),
+      priceItems.filter((item) => item.trade === trade),
+      parseName,
     ),
   );
 
-  function matchLine(line: MatchableLine): PriceMatch {
-    const name = parseName(line.description, line.trade);
-    const features = extractFeatures(name, { ...line, scope: inferLineScope(name, line.kind) });
-    const hits = getTradeIndex(line.trade)(features);
+  function searchItems(line: MatchableLine): Search {
+    const features = extractLineFeatures(parseName(line.description, line.trade), line);
+    const hits = getTradeIndex(line.trade)(line.description, features);
     const candidates: Candidate[] = [];
     for (const indexedItem of hits.keys()) {
-      const comparison = compareFeatures(features, indexedItem.features);
+      const comparison = compareItem(features, indexedItem);
       if (comparison) candidates.push({ comparison, ...indexedItem });
     }
+    return { features, hits, candidates };
+  }
 
-    // A name such as "Misc. materials" has no terms to compare, so it acts as its own alias.
-    const hasSubject = features.requiredIds.length + features.objectIds.length > 0;
+  /** "Clear gutters" is read with "clear" as a verb only when no item fits it as a qualifier. */
+  function searchReadings(line: MatchableLine): Search {
+    const search = searchItems(line);
+    if (search.candidates.length > 0 || line.kind !== 'task') return search;
+    const description = replaceLeadingVerb(line.description);
+    if (description === line.description) return search;
+    return { ...search, candidates: searchItems({ ...line, description }).candidates };
+  }
+
+  /** A name such as "Misc. materials" has no terms to compare, so it acts as its own alias. */
+  function findNamedItems(line: MatchableLine, { features }: Search): MatchablePriceItem[] {
     const aliasedItems = findAliasedItems(line);
-    if (!hasSubject && aliasedItems.length === 0)
-      aliasedItems.push(...findEqualNames(line, priceItems));
+    const hasSubject = features.requiredTerms.length + features.objectIds.length > 0;
+    return hasSubject || aliasedItems.length > 0 ? aliasedItems : findEqualNames(line, priceItems);
+  }
+
+  function matchLine(line: MatchableLine): PriceMatch {
+    const search = searchReadings(line);
+    const namedItems = findNamedItems(line, search);
+    const convertibleItems = namedItems
+      .map((item) => buildIndexedItem(item, parseName))
+      .filter(({ unit }) => convertLine(line, unit));
     const match =
-      aliasedItems.length > 0
-        ? findSoleItem(
-            aliasedItems
-              .map((item) => buildIndexedItem(item, parseName))
-              .filter(({ unit }) => convertLine(line, unit)),
-          )
-        : selectMatch(line, candidates);
+      namedItems.length > 0 ? findSoleItem(convertibleItems) : selectMatch(line, search.candidates);
     if (match && match.item.unitCostCents !== 0)
       return { priceItemId: match.item.id, suggestedPriceItemIds: [] };
 
-    const suggestions = uniq([
-      ...aliasedItems,
-      ...(match ? [match.item] : []),
-      ...sortByScore(
-        candidates.map(({ item, comparison }) => ({
-          item,
-          score: comparison.sharedCount - Number(comparison.needsConfirmation),
-        })),
-      ),
-      ...rankSearchHits(line, features, hits),
-    ]);
-    if (suggestions.length < SUGGESTION_COUNT) {
-      suggestions.push(...findBySharedWords(line, priceItems).slice(0, SUGGESTION_COUNT));
-    }
-    return {
-      priceItemId: null,
-      suggestedPriceItemIds: uniq(suggestions)
-        .slice(0, SUGGESTION_COUNT)
-        .map(({ id }) => id),
-    };
+    const preferredItems = match ? [match.item, ...namedItems] : namedItems;
+    const suggestions = suggestItems(line, search, preferredItems, priceItems);
+    return { priceItemId: null, suggestedPriceItemIds: suggestions.map(({ id }) => id) };
   }
 
   return { matchLine };

@@ -1,42 +1,55 @@
 import type { Trade } from '../core';
 import { parseUnit } from '../units';
 import type { Size } from './parsing/extractSizes';
-import type { Term } from './parsing/lexicon';
+import { isVerb, type Term } from './parsing/lexicon';
 import type { ParsedName } from './parsing/parseName';
 import { isWorkScope, type PriceScope } from './priceScope';
-import { findHeadTerm, isVerb, listRequiredTerms } from './requiredTerms';
-import { PAINTED_SURFACES, SURROUNDINGS_GROUPS } from './vocabulary/termRoles';
+import { listRequiredTerms } from './requiredTerms';
+import { COMMON_VERBS, PAINTED_SURFACES } from './vocabulary/termRoles';
 import { TRADE_PROFILES } from './vocabulary/tradeProfiles';
 
 /** What is compared between a line and a price item. */
 export interface Features {
   scope: PriceScope;
-  /** The terms that say what the name is, without those that the trade implies. */
+  /** The terms that say what the name is. */
+  statedTerms: Term[];
+  /** `statedTerms` without those that the trade implies. */
   coreTerms: Term[];
-  /** Qualifiers after a preposition that still describe the work: "by the glue-down method". */
-  contextQualifiers: Term[];
   objectIds: string[];
-  /** Objects that only modify the head noun: the "drain" of "drain pipe". */
-  modifierIds: string[];
-  /** Ids that the other name must provide. */
-  requiredIds: string[];
-  alternativeIds: string[];
+
+  /** Terms that the other name must provide. */
+  requiredTerms: Term[];
   /** Ids that this name states or implies. */
   providedIds: Set<string>;
-  /** Ids that make one compatible item a better match than another. */
-  rankedIds: string[];
+  /** Terms that make one compatible item a better match than another. */
+  rankedTerms: Term[];
   negatedIds: string[];
   sizes: Size[];
 }
 
-const PAINT: Term = { id: 'paint', type: 'process' };
+const PAINT: Term = { id: 'paint', words: ['paint'], type: 'process' };
 
 function getId({ id }: Term): string {
   return id;
 }
 
+function collectIds(terms: Term[]): Set<string> {
+  const ids = new Set<string>();
+  for (const { id, parentIds } of terms) {
+    ids.add(id);
+    parentIds?.forEach((parentId) => ids.add(parentId));
+  }
+  return ids;
+}
+
 function listObjectIds(terms: Term[]): string[] {
   return terms.filter(({ type }) => type === 'object').map(getId);
+}
+
+/** "Removal:Carpet" takes its verb from the category, but "Repairs & Maintenance:Gutters" does not. */
+function listCategoryVerbs(categoryTerms: Term[]): Term[] {
+  const verbs = categoryTerms.filter(isVerb);
+  return verbs.length > 1 ? [] : verbs.filter(({ id }) => id !== 'install' && COMMON_VERBS.has(id));
 }
 
 /** Adds the verb or noun that the name leaves to its category or its trade. */
@@ -49,14 +62,24 @@ function listStatedTerms(
   const { defaultObject } = TRADE_PROFILES[trade];
   if (terms.some(isVerb)) {
     const needsObject = isWork && defaultObject && listObjectIds(terms).length === 0;
-    return needsObject ? [...terms, { id: defaultObject, type: 'object' }] : terms;
+    return needsObject
+      ? [...terms, { id: defaultObject, words: [defaultObject], type: 'object' }]
+      : terms;
   }
-  if (isWork) return [...terms, ...categoryTerms.filter(isVerb)];
+  if (isWork) return [...terms, ...listCategoryVerbs(categoryTerms)];
   const isPaint =
     trade === 'painting' &&
     'liquid' in parseUnit(unit).sizes &&
     listObjectIds(terms).every((id) => PAINTED_SURFACES.includes(id));
   return isPaint ? [...terms, PAINT] : terms;
+}
+
+/** "Clean oven to remove grease" removes no oven, and "by the exterior door" is not outdoors. */
+function listRelevantContext({ contextTerms }: ParsedName, hasVerb: boolean): Term[] {
+  return contextTerms.filter(({ type, group }, index) => {
+    const locatesOtherObject = group === 'side' && contextTerms[index + 1]?.type === 'object';
+    return !locatesOtherObject && !(hasVerb && type === 'action');
+  });
 }
 
 export function extractFeatures(
@@ -68,37 +91,22 @@ export function extractFeatures(
   const statedTerms = listStatedTerms(name, trade, unit, isWork);
   const hasVerb = statedTerms.some(isVerb);
   const coreTerms = statedTerms.filter(({ id }) => !impliedTerms.includes(id));
-  // "Clean oven to remove grease" removes no oven.
-  const contextTerms = name.contextTerms.filter(({ type }) => type !== 'action' || !hasVerb);
+  const contextTerms = listRelevantContext(name, hasVerb);
   const categoryTerms = name.categoryTerms.filter((term) => !isVerb(term));
 
-  const providedIds = new Set<string>();
-  for (const { id, parentIds } of [...statedTerms, ...contextTerms, ...categoryTerms]) {
-    providedIds.add(id);
-    parentIds?.forEach((parentId) => providedIds.add(parentId));
-  }
+  const providedIds = collectIds(statedTerms.concat(contextTerms, categoryTerms));
   if (!hasVerb && scope !== 'material' && defaultAction) providedIds.add(defaultAction);
   if (!hasVerb && isWork) providedIds.add('install');
 
-  const objectIds = listObjectIds(statedTerms);
-  const hasModifiers = listObjectIds(coreTerms).length > 1 && !name.hasObjectList;
-  const headId = hasModifiers ? findHeadTerm(name, isWork)?.id : undefined;
-
   return {
     scope,
+    statedTerms,
     coreTerms,
-    contextQualifiers: contextTerms.filter(
-      ({ group }) => group && !SURROUNDINGS_GROUPS.includes(group),
-    ),
-    objectIds,
-    modifierIds:
-      headId && !impliedTerms.includes(headId) ? objectIds.filter((id) => id !== headId) : [],
-    requiredIds: listRequiredTerms(name, statedTerms, trade, scope).map(getId),
-    alternativeIds: name.alternativeIds,
+    objectIds: listObjectIds(statedTerms),
+
+    requiredTerms: listRequiredTerms(name, statedTerms, trade, scope),
     providedIds,
-    rankedIds: [...coreTerms, ...contextTerms]
-      .filter(({ type }) => type !== 'genericNoun')
-      .map(getId),
+    rankedTerms: coreTerms.concat(contextTerms).filter(({ type }) => type !== 'genericNoun'),
     negatedIds: name.negatedTerms.map(getId),
     sizes: name.sizes,
   };

@@ -1,7 +1,7 @@
 import type { LineKind } from '../estimates';
 import { parseUnit } from '../units';
 import { extractFeatures, type Features } from './features';
-import { createNameParser, type NameParser } from './parsing/parseName';
+import { createNameParser, type NameParser, type ParsedName } from './parsing/parseName';
 import { inferItemScope, isWorkScope, type PriceScope } from './priceScope';
 import { resolveItemUnit } from './resolveItemUnit';
 import type { MatchablePriceItem } from './types';
@@ -10,6 +10,16 @@ export interface IndexedItem {
   item: MatchablePriceItem;
   unit: string;
   features: Features;
+  /** One for each of `ParsedName.alternatives`. */
+  alternatives: Features[];
+}
+
+function extractItemFeatures(name: ParsedName, item: MatchablePriceItem, unit: string): Features {
+  return extractFeatures(name, {
+    trade: item.trade,
+    unit,
+    scope: inferItemScope(name, unit, item.kind),
+  });
 }
 
 export function buildIndexedItem(item: MatchablePriceItem, parseName: NameParser): IndexedItem {
@@ -18,8 +28,14 @@ export function buildIndexedItem(item: MatchablePriceItem, parseName: NameParser
   const text =
     parseUnit(unit).category === 'package' && /\d/.test(unit) ? `${item.name}, ${unit}` : item.name;
   const name = parseName(text, item.trade);
-  const scope = inferItemScope(name, unit, item.kind);
-  return { item, unit, features: extractFeatures(name, { trade: item.trade, unit, scope }) };
+  return {
+    item,
+    unit,
+    features: extractItemFeatures(name, item, unit),
+    alternatives: name.alternatives.map((alternative) =>
+      extractItemFeatures(alternative, item, unit),
+    ),
+  };
 }
 
 export function getPriceScope(priceItem: MatchablePriceItem): PriceScope {

@@ -34,7 +34,11 @@ function findStatedScope({ terms, scopeMarkers }: ParsedName): PriceScope | unde
   const hasMaterial = scopeMarkers.includes('material');
   if (scopeMarkers.includes('installed')) return hasLabor ? 'laborOnly' : 'installed';
   if (hasMaterial && (hasLabor || ids.includes('install'))) return 'installed';
-  if (ids.some((id) => FLAT_CHARGES.includes(id)) && !ids.includes('install')) return 'flatCharge';
+  // "Deliver and install mulch" is work on another object, whereas "Dumpster setup" is the charge.
+  const installsObject =
+    ids.includes('install') &&
+    terms.some(({ id, type }) => type !== 'action' && !FLAT_CHARGES.includes(id));
+  if (ids.some((id) => FLAT_CHARGES.includes(id)) && !installsObject) return 'flatCharge';
   if (hasLabor) return 'laborOnly';
   return hasMaterial ? 'material' : undefined;
 }

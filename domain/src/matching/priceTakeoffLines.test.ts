@@ -36,6 +36,27 @@ test('material per square includes waste and is rounded up once', () => {
   expect(calculateLineTotal(shingles)).toBe(324_000);
 });
 
+test('a one-layer roof takes the one-layer tear-off price', () => {
+  const lines = priceRoof(
+    buildItem('Tear-off, 2 layers', 'SQ'),
+    buildItem('Tear-off, 1 layer', 'SQ'),
+  );
+  expect(lines.tearOff).toMatchObject({ priceItemId: 'Tear-off, 1 layer', qty: 24 });
+});
+
+test('rolls are recounted in the size that the item states', () => {
+  const { underlayment } = priceRoof(buildItem('Synthetic underlayment 4 SQ', 'roll'));
+  expect(underlayment).toMatchObject({ qty: 7, unit: '400 sqft roll' });
+});
+
+test.each(['Underlayment', 'Underlayment 10 SQ'])(
+  'choosing "%s" after a smaller roll restores the count',
+  (name) => {
+    const { underlayment } = priceRoof(buildItem('Synthetic underlayment 4 SQ', 'roll'));
+    expect(applyPriceItem(underlayment, buildItem(name, 'roll')).qty).toBe(3);
+  },
+);
+
 test('a bare noun is not charged for both the task and the material', () => {
   expect(priceRoof(buildItem('Shingles', 'SQ')).install).toMatchObject({
     needsPrice: true,

@@ -1,29 +1,27 @@
 import type { Trade } from '../core';
-import type { Term } from './parsing/lexicon';
+import { isNoun, isVerb, type Term } from './parsing/lexicon';
 import type { ParsedName } from './parsing/parseName';
 import { isWorkScope, type PriceScope } from './priceScope';
 import { ACCESSORIES, HOST_OBJECTS, INCIDENTAL_STEPS } from './vocabulary/termRelations';
+import { PARTS } from './vocabulary/termRoles';
 import { TRADE_PROFILES } from './vocabulary/tradeProfiles';
 
 /** A shorter unknown word is a model or color code, not a noun. */
 const MIN_NOUN_LENGTH = 4;
 
-export function isVerb({ type }: Term): boolean {
-  return type === 'action' || type === 'process';
-}
-
-function isNoun({ type }: Term, isWork: boolean): boolean {
-  return type === 'object' || (type === 'process' && !isWork);
+/** Participles and adverbs ("warped", "evenly") describe a noun. */
+function isUnknownNoun({ type, words }: Term): boolean {
+  return (
+    type === 'unknown' &&
+    words.some((word) => word.length >= MIN_NOUN_LENGTH && !/(ed|ly|less|able|ous)$/.test(word))
+  );
 }
 
 /** The last noun of a compound is its head: a "gutter wedge" is a wedge, an "Acme gutter" a gutter. */
 export function findHeadTerm({ segments }: ParsedName, isWork: boolean): Term | undefined {
   return segments
     .find((segment) => segment.some((term) => isNoun(term, isWork)))
-    ?.filter(
-      (term) =>
-        isNoun(term, isWork) || (term.type === 'unknown' && term.id.length >= MIN_NOUN_LENGTH),
-    )
+    ?.filter((term) => isNoun(term, isWork) || isUnknownNoun(term))
     .at(-1);
 }
 
@@ -34,20 +32,44 @@ function listSubjectTerms(name: ParsedName, terms: Term[], isWork: boolean): Ter
     return terms.filter((term) => isNoun(term, isWork) || term === head);
   }
   const hasMaterial = terms.some(({ group }) => group === 'material');
+  const unknownHead =
+    name.segments
+      .find((segment) => segment.some(isUnknownNoun))
+      ?.filter(isUnknownNoun)
+      .at(-1) ?? terms.find(({ type }) => type === 'unknown');
   return terms.filter(
-    ({ type, group }) =>
-      type === 'unknown' ||
-      (hasMaterial ? group === 'material' : type === 'genericNoun' || group === 'room'),
+    (term) =>
+      term === unknownHead ||
+      (hasMaterial
+        ? term.group === 'material'
+        : term.type === 'genericNoun' || term.group === 'room'),
   );
 }
 
-/** Whether the term `mainId` makes the term `id` of the same name optional. */
+/** Work without a listed verb is taken to start with its verb: "Renail deck" does not install one. */
+function findUnknownVerb(terms: Term[], scope: PriceScope): Term | undefined {
+  const lacksVerb = (scope === 'work' || scope === 'laborOnly') && !terms.some(isVerb);
+  return lacksVerb && terms[0]?.type === 'unknown' ? terms[0] : undefined;
+}
+
+/** Whether `term` only says what `main` belongs to or is a kind of. */
+function isHost(term: Term, main: Term, { hasObjectList }: ParsedName): boolean {
+  if (main.parentIds?.includes(term.id) && term.type === 'object') return true;
+  if (term.type === 'object' && main.type === 'object' && hasObjectList) return false;
+  if (term.type === 'object' && PARTS.has(main.id)) return !PARTS.has(term.id);
+  return Boolean(HOST_OBJECTS.get(main.id)?.includes(term.id));
+}
+
+/** Whether the price of the work `mainId` is taken to include `id`. */
 function isIncidental(id: string, mainId: string, scope: PriceScope): boolean {
-  if (HOST_OBJECTS.get(mainId)?.includes(id)) return true;
   if (!isWorkScope(scope)) return false;
   if (INCIDENTAL_STEPS.get(mainId)?.includes(id)) return true;
   // An installed "Carpet and pad" must not price "Install carpet", or the pad is charged twice.
   return scope !== 'installed' && Boolean(ACCESSORIES.get(mainId)?.includes(id));
+}
+
+export function isDistinctive(term: Term, trade: Trade): boolean {
+  return Boolean(term.isDistinctive || TRADE_PROFILES[trade].distinctiveTerms?.includes(term.id));
 }
 
 /** Those of `terms` that a name with the same meaning must also have. */
@@ -57,16 +79,21 @@ export function listRequiredTerms(
   trade: Trade,
   scope: PriceScope,
 ): Term[] {
-  const { impliedTerms = [], distinctiveTerms = [] } = TRADE_PROFILES[trade];
+  const { impliedTerms = [] } = TRADE_PROFILES[trade];
   const subjectTerms = listSubjectTerms(name, terms, isWorkScope(scope));
+  const unknownVerb = findUnknownVerb(terms, scope);
   return terms
     .filter((term) =>
       isVerb(term)
         ? term.id !== 'install'
-        : subjectTerms.includes(term) || term.isDistinctive || distinctiveTerms.includes(term.id),
+        : term === unknownVerb || subjectTerms.includes(term) || isDistinctive(term, trade),
     )
     .filter(
-      ({ id }) =>
-        !impliedTerms.includes(id) && !terms.some((main) => isIncidental(id, main.id, scope)),
+      (term) =>
+        !impliedTerms.includes(term.id) &&
+        !terms.some(
+          (main) =>
+            main !== term && (isHost(term, main, name) || isIncidental(term.id, main.id, scope)),
+        ),
     );
 }

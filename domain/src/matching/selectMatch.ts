@@ -35,6 +35,11 @@ export function findSoleItem<Item extends IndexedItem>(items: Item[]): Item | un
   return first && others.every((other) => areDuplicates(first, other)) ? first : undefined;
 }
 
+/** "Vinyl window, white, premium" is a variant of "Vinyl window, white". */
+function isVariantOf(variant: Candidate, base: Candidate): boolean {
+  return base.comparison.extraKeys.every((key) => variant.comparison.extraKeys.includes(key));
+}
+
 /** Chooses among compatible items. Undefined when the choice needs a member. */
 export function selectMatch(line: MatchableLine, candidates: Candidate[]): Candidate | undefined {
   const maxSharedCount = Math.max(...candidates.map(({ comparison }) => comparison.sharedCount));
@@ -43,11 +48,14 @@ export function selectMatch(line: MatchableLine, candidates: Candidate[]): Candi
     (candidate) =>
       candidate.comparison.sharedCount === maxSharedCount && canPriceQuantity(line, candidate),
   );
-  const unqualified = preferWhere(closest, ({ comparison }) => !comparison.isMoreSpecific);
+  const plainest = closest.filter((candidate) =>
+    closest.every((other) => isVariantOf(other, candidate)),
+  );
   const match = findSoleItem(
     preferWhere(
-      unqualified,
-      ({ comparison, unit }) => !comparison.isMoreSpecific && getUnitFactor(line.unit, unit) === 1,
+      plainest,
+      ({ comparison, unit }) =>
+        comparison.extraKeys.length === 0 && getUnitFactor(line.unit, unit) === 1,
     ),
   );
   return match?.comparison.needsConfirmation ? undefined : match;

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, union } from 'es-toolkit';
 
 import { compareSizes } from './compareSizes';
 import type { Features } from './features';
@@ -6,21 +6,32 @@ import { convertLine } from './lineConversion';
 import { findTerm } from './parsing/lexicon';
 import { splitWords } from './parsing/splitWords';
 import { COMPATIBLE_SCOPES } from './priceScope';
+import type { Candidate } from './selectMatch';
+import { providesTerm } from './termLookup';
 import type { SearchHits } from './tradeIndex';
 import type { MatchableLine, MatchablePriceItem } from './types';
+
+export interface Search {
+  features: Features;
+  hits: SearchHits;
+  /** The hits that mean the same as the line. */
+  candidates: Candidate[];
+}
+
+const SUGGESTION_COUNT = 3;
 
 /** Multiplies the relevance once for each of unit, subject, scope and size that conflicts. */
 const CONFLICT_PENALTY = 0.6;
 
 const MIN_SHARED_WORD_LENGTH = 4;
 
-function isActionOrPreposition(word: string): boolean {
+function isCommonWord(word: string): boolean {
   const type = findTerm(word)?.type;
-  return type === 'action' || type === 'preposition';
+  return type === 'action' || type === 'preposition' || type === 'stopWord';
 }
 
 /** Sorts by descending score. The id breaks ties, so that the order of the book never matters. */
-export function sortByScore(
+function sortByScore(
   scoredItems: { item: MatchablePriceItem; score: number }[],
 ): MatchablePriceItem[] {
   return scoredItems
@@ -30,7 +41,7 @@ export function sortByScore(
     .map(({ item }) => item);
 }
 
-export function rankSearchHits(
+function rankSearchHits(
   line: MatchableLine,
   lineFeatures: Features,
   hits: SearchHits,
@@ -40,7 +51,7 @@ export function rankSearchHits(
     [...hits].map(([{ item, unit, features }, relevance]) => {
       const conflictCount =
         Number(!isConvertible(unit)) +
-        Number(!features.requiredIds.every((id) => lineFeatures.providedIds.has(id))) +
+        Number(!features.requiredTerms.every((term) => providesTerm(lineFeatures, term))) +
         Number(!COMPATIBLE_SCOPES[lineFeatures.scope].includes(features.scope)) +
         Number(!compareSizes(lineFeatures.sizes, features.sizes));
       return { item, score: relevance * CONFLICT_PENALTY ** conflictCount };
@@ -52,21 +63,41 @@ export function rankSearchHits(
  * Items of any trade whose name contains a word of the line. Scans the
  * raw names, which leaves the other trades unindexed.
  */
-export function findBySharedWords(
+function findBySharedWords(
   line: MatchableLine,
   priceItems: readonly MatchablePriceItem[],
 ): MatchablePriceItem[] {
   const words = splitWords(line.description.toLowerCase()).filter(
-    (word) => word.length >= MIN_SHARED_WORD_LENGTH && !isActionOrPreposition(word),
+    (word) => word.length >= MIN_SHARED_WORD_LENGTH && !isCommonWord(word),
   );
   if (words.length === 0) return [];
-  const wordPattern = new RegExp(words.join('|'), 'gi');
+  const wordPattern = new RegExp(words.join('|'), 'i');
   return sortByScore(
     priceItems
-      .filter(({ name }) => name.search(wordPattern) >= 0)
+      .filter(({ name }) => wordPattern.test(name))
       .map((item) => ({
         item,
-        score: (item.name.match(wordPattern)?.length ?? 0) + Number(item.trade === line.trade),
+        score: item.name.split(wordPattern).length + Number(item.trade === line.trade),
       })),
   );
+}
+
+/** The best items for a line that none prices automatically, starting with `preferredItems`. */
+export function suggestItems(
+  line: MatchableLine,
+  { features, hits, candidates }: Search,
+  preferredItems: MatchablePriceItem[],
+  priceItems: readonly MatchablePriceItem[],
+): MatchablePriceItem[] {
+  const rankedCandidates = sortByScore(
+    candidates.map(({ item, comparison }) => ({
+      item,
+      score: comparison.sharedCount - Number(comparison.needsConfirmation),
+    })),
+  );
+  let items = union(preferredItems, rankedCandidates);
+  if (items.length < SUGGESTION_COUNT) items = union(items, rankSearchHits(line, features, hits));
+  if (items.length < SUGGESTION_COUNT && candidates.length === 0)
+    items = union(items, findBySharedWords(line, priceItems));
+  return items.slice(0, SUGGESTION_COUNT);
 }

@@ -1,41 +1,77 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import { groupBy, without } from 'es-toolkit';
 
 import type { Features } from './features';
-import type { IndexedItem } from './indexedItem';
+import { buildIndexedItem, type IndexedItem } from './indexedItem';
+import { findRespellings } from './parsing/findRespellings';
+import type { NameParser } from './parsing/parseName';
+import { singularize } from './parsing/splitWords';
+import type { MatchablePriceItem } from './types';
 
 /** The relevance of each item that shares a term with the line. Rare terms weigh more. */
 export type SearchHits = Map<IndexedItem, number>;
 
-/** Edits allowed per letter of an unknown word. */
-const FUZZINESS = 0.2;
-
-/** Builds an inverted index from term id to items, and returns its search function. */
-export function createTradeIndex(indexedItems: IndexedItem[]): (line: Features) => SearchHits {
-  const itemsByTermId = new Map<string, IndexedItem[]>();
+function indexByKeys(
+  indexedItems: IndexedItem[],
+  listKeys: (features: Features) => Iterable<string>,
+): Map<string, IndexedItem[]> {
+  const itemsByKey = new Map<string, IndexedItem[]>();
   for (const indexedItem of indexedItems) {
-    for (const id of indexedItem.features.providedIds) {
-      const items = itemsByTermId.get(id);
+    for (const key of listKeys(indexedItem.features)) {
+      const items = itemsByKey.get(key);
       if (items) items.push(indexedItem);
-      else itemsByTermId.set(id, [indexedItem]);
+      else itemsByKey.set(key, [indexedItem]);
     }
   }
-  const fuzzyIndex: SearchableMap<IndexedItem[]> = SearchableMap.from(itemsByTermId);
+  return itemsByKey;
+}
 
-  function findItems(termId: string, { coreTerms }: Features): IndexedItem[] {
-    const isUnknown = coreTerms.some(({ id, type }) => id === termId && type === 'unknown');
-    if (!isUnknown) return itemsByTermId.get(termId) ?? [];
-    const maxEditDistance = Math.floor(termId.length * FUZZINESS);
-    return [...fuzzyIndex.fuzzyGet(termId, maxEditDistance).values()].flatMap(([items]) => items);
+/** The ids of a name's terms, and the words of its compound nouns, which may come in any order. */
+function listSearchKeys({ providedIds, coreTerms }: Features): Set<string> {
+  const compounds = coreTerms.filter(({ type, words }) => type === 'object' && words.length > 1);
+  if (compounds.length === 0) return providedIds;
+  return new Set([...providedIds, ...compounds.flatMap(({ words }) => without(words, 'and'))]);
+}
+
+function listUnknownWords({ coreTerms }: Features): string[] {
+  return coreTerms.filter(({ type }) => type === 'unknown').map(({ words }) => words.join(' '));
+}
+
+/** Builds an inverted index of one trade's items, and returns its search function. */
+export function createTradeIndex(
+  priceItems: MatchablePriceItem[],
+  parseName: NameParser,
+): (description: string, line: Features) => SearchHits {
+  const indexedItems = priceItems.map((item) => buildIndexedItem(item, parseName));
+  const itemsBySearchKey = indexByKeys(indexedItems, listSearchKeys);
+  const itemsByUnknownWord = indexByKeys(indexedItems, listUnknownWords);
+  const unknownWordsByInitial = groupBy([...itemsByUnknownWord.keys()], (word) => word.charAt(0));
+
+  function addHits(hits: SearchHits, items: IndexedItem[] = []): void {
+    const weight = Math.log(1 + indexedItems.length / items.length);
+    for (const item of items) hits.set(item, (hits.get(item) ?? 0) + weight);
   }
 
-  return (line) => {
+  function respellItem({ item }: IndexedItem, respellings: Map<string, string>): IndexedItem {
+    const name = item.name
+      .toLowerCase()
+      .replace(/[a-z]+/g, (word) => respellings.get(singularize(word)) ?? word);
+    return { ...buildIndexedItem({ ...item, name }, parseName), item };
+  }
+
+  return (description, line) => {
     const hits: SearchHits = new Map();
-    for (const termId of line.providedIds) {
+    for (const key of listSearchKeys(line)) {
       // Half of a price book says "install", so that term retrieves only when nothing else can.
-      if (termId === 'install' && line.requiredIds.length > 0) continue;
-      const items = findItems(termId, line);
-      const weight = Math.log(1 + indexedItems.length / items.length);
-      for (const item of items) hits.set(item, (hits.get(item) ?? 0) + weight);
+      if (key !== 'install' || line.requiredTerms.length === 0)
+        addHits(hits, itemsBySearchKey.get(key));
+    }
+
+    const respellings = findRespellings(description, unknownWordsByInitial);
+    const itemLists = [...respellings.keys()].map((word) => itemsByUnknownWord.get(word) ?? []);
+    for (const items of itemLists) addHits(hits, items);
+    for (const item of new Set(itemLists.flat())) {
+      hits.set(respellItem(item, respellings), hits.get(item) ?? 0);
+      hits.delete(item);
     }
     return hits;
   };

@@ -22,6 +22,10 @@ export function getUnitFactor(sourceUnit: string, targetUnit: string): number | 
   return null;
 }
 
+export function hasStatedSize(unit: string): boolean {
+  return /^\d/.test(parseUnit(unit).name);
+}
+
 /** Converts directly (sqft to square) or through `source.coverage` (bundle to square). */
 export function convertUnit(
   source: { unit: string; coverage?: Quantity | null },
@@ -35,8 +39,8 @@ export function convertUnit(
   const isPackageCount = parseUnit(unit).category === 'package' && coverage.unit === 'each';
   const coverageFactor = isPackageCount ? null : getUnitFactor(coverage.unit, targetUnit);
   // A "400 sqft roll" is a roll, but its stated size outranks the roll that the takeoff assumed.
-  const hasStatedSize = /^\d/.test(parseUnit(targetUnit).name);
-  if (coverageFactor !== null && (directFactor === null || hasStatedSize)) {
+  const isSizeAssumed = hasStatedSize(unit) !== hasStatedSize(targetUnit);
+  if (coverageFactor !== null && (directFactor === null || isSizeAssumed)) {
     const factor = coverage.qty * coverageFactor;
     return { factor, coverage: { qty: 1 / factor, unit } };
   }

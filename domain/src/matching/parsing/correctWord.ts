@@ -1,7 +1,7 @@
-import { memoize } from 'es-toolkit';
+import { memoize, orderBy } from 'es-toolkit';
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { getKnownWords, listSimpleWords } from './lexicon';
+import { findTerm, getKnownWords, isVerb, listSimpleWords } from './lexicon';
 
 const MIN_SHORTHAND_LENGTH = 4;
 const MIN_CORRECTED_LENGTH = 5;
@@ -9,12 +9,21 @@ const MIN_CORRECTED_LENGTH = 5;
 /** Shorter words that differ by one consonant are usually both real: "batten" and "batter". */
 const MIN_SUBSTITUTION_LENGTH = 8;
 
-/** A typo rarely changes the first letter, so each initial has its own small index. */
-const getWordIndex = memoize((initial: string) =>
+/** Longer words rarely differ from another real word by two letters. */
+const MIN_DOUBLE_TYPO_LENGTH = 10;
+
+/** A verb is also spelled as its gerund, so that "moiwng" finds "mow". */
+function listSpellings(word: string): string[] {
+  const term = findTerm(word);
+  return term && isVerb(term) ? [word, `${word.replace(/e$/, '')}ing`] : [word];
+}
+
+/** Maps spellings to words. A typo rarely changes the first letter, so each has its own small index. */
+const getWordIndex = memoize((initial: string): SearchableMap<string> =>
   SearchableMap.from(
     listSimpleWords()
       .filter((word) => word.startsWith(initial))
-      .map((word) => [word, true]),
+      .flatMap((word) => listSpellings(word).map((spelling): [string, string] => [spelling, word])),
   ),
 );
 
@@ -29,33 +38,46 @@ function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
-function extractConsonants(word: string): string {
-  return word.replace(/(.)\1/g, '$1').replace(/[aeiouy]/g, '');
+function collapseDoubledLetters(word: string): string {
+  return word.replace(/(.)\1+/g, '$1');
+}
+
+/** True for words that differ only by swapped or doubled letters. */
+export function haveSameLetters(first: string, second: string): boolean {
+  return (
+    sortLetters(first) === sortLetters(second) ||
+    collapseDoubledLetters(first) === collapseDoubledLetters(second)
+  );
+}
+
+export function extractConsonants(word: string): string {
+  return collapseDoubledLetters(word).replace(/[aeiouy]/g, '');
 }
 
 /** Accepts a dropped or added letter, swapped letters and wrong vowels. */
 function isLikelyTypo(word: string, knownWord: string, editDistance: number): boolean {
   if (Math.min(word.length, knownWord.length) < MIN_CORRECTED_LENGTH) return false;
+  if (haveSameLetters(word, knownWord)) return true;
   // A final letter makes another word: a "shaker" is not a "shake".
   if (word.startsWith(knownWord)) return false;
-  if (sortLetters(word) === sortLetters(knownWord)) return true;
   const isLong = word.length >= MIN_SUBSTITUTION_LENGTH;
   const hasSameConsonants = extractConsonants(word) === extractConsonants(knownWord);
-  if (editDistance > 1) return isLong && hasSameConsonants;
+  if (editDistance > 1)
+    return (
+      (isLong && hasSameConsonants) ||
+      (knownWord.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === knownWord.at(-1))
+    );
   const hasOtherLength = word.length !== knownWord.length && word.length > MIN_CORRECTED_LENGTH;
   return hasOtherLength || hasSameConsonants || isLong;
 }
 
-/** Expands shorthand that fits one vocabulary word only: "dishw" by truncation, "brckt" by vowel dropping. */
+/** Expands shorthand without vowels ("brckt") that fits one vocabulary word only. */
 function expandShorthand(word: string): string | undefined {
-  const isTruncation = /[aeiouy]/.test(word.slice(1));
-  const expansions = isTruncation
-    ? [...getWordIndex(word.charAt(0)).atPrefix(word).keys()].filter(
-        (known) => known.length > word.length + 2,
-      )
-    : [...getWordIndex(word.charAt(0)).keys()].filter(
-        (known) => extractConsonants(known) === extractConsonants(word),
-      );
+  if (/.[aeiouy]/.test(word)) return undefined;
+  const consonants = extractConsonants(word);
+  const expansions = [...getWordIndex(word.charAt(0)).keys()].filter(
+    (knownWord) => extractConsonants(knownWord) === consonants,
+  );
   return expansions.length === 1 ? expansions[0] : undefined;
 }
 
@@ -67,12 +89,16 @@ export function correctWord(word: string): string {
   const knownStem = forms.find((form) => knownWords.has(form));
   if (knownStem) return knownStem;
 
-  const [correction] = forms.flatMap((form) =>
+  const corrections = forms.flatMap((form) =>
     [...getWordIndex(word.charAt(0)).fuzzyGet(form, 2)]
-      .filter(([knownWord, [, editDistance]]) => isLikelyTypo(form, knownWord, editDistance))
-      .map(([knownWord]) => knownWord)
-      // A dropped letter is the most common typo, so the longest candidate is the most likely.
-      .sort((first, second) => second.length - first.length),
+      .filter(([spelling, [, editDistance]]) => isLikelyTypo(form, spelling, editDistance))
+      .map(([spelling, [knownWord]]) => ({
+        knownWord,
+        hasSameLetters: haveSameLetters(spelling, form),
+        length: spelling.length,
+      })),
   );
-  return correction ?? expandShorthand(word) ?? word;
+  // After swapped or doubled letters, a dropped letter is the most likely typo.
+  const [correction] = orderBy(corrections, ['hasSameLetters', 'length'], ['desc', 'desc']);
+  return correction?.knownWord ?? expandShorthand(word) ?? word;
 }

@@ -21,21 +21,28 @@ const UNIT = [...UNITS_BY_SPELLING.keys()]
   .sort((first, second) => second.length - first.length)
   .join('|');
 const VALUE = String.raw`(${NUMBER})(?:st|nd|rd|th)?(\+)?(?:[- ]?(${UNIT})(?:e?s)?(?![a-wyz])\.?)?`;
-const UPPER_BOUND = 'up to|under|less than|below|max|<=?|≤';
-const LOWER_BOUND = 'over|above|more than|greater than|>=?|≥';
+const UPPER_BOUND = String.raw`\b(?:up to|under|less than|below|max)|<=?|≤`;
+const LOWER_BOUND = String.raw`\b(?:over|above|more than|greater than)|>=?|≥`;
 const OPEN_END = String.raw`\+| (?:and|or|&) (?:up|over|above|more|greater|larger|steeper)\b`;
 const PREFIX = Object.keys(DIMENSION_PREFIXES).join('|');
 
+/**
+ * An optional bound or prefix, a value, an optional second value that ends a range, and an optional
+ * open end: "up to 30 ft", "R-19", `19-36"`, "2 stories or greater". `parseSize` names the groups.
+ */
 const SIZE_PATTERN = new RegExp(
   String.raw`(?:(${UPPER_BOUND})|(${LOWER_BOUND})|(?:\b|(?=#))(${PREFIX})-?)? ?${VALUE}(?:(?:[-–]| to | - )${VALUE})?(${OPEN_END})?`,
   'g',
 );
+const COUNTED_WORD_PATTERN =
+  /coat|layer|stor|car\b|man\b|inch|foot|panel|bedroom|bath|person|way\b|gallon|zone/;
 const NUMBER_WORD_PATTERN = new RegExp(
-  String.raw`\b(${Object.keys(NUMBER_WORDS).join('|')})(?=[- ](coat|layer|stor|car\b|man\b|inch|foot))`,
+  String.raw`\b(${Object.keys(NUMBER_WORDS).join('|')})(?=[- ](${COUNTED_WORD_PATTERN.source}))`,
   'g',
 );
 
 function parseNumber(text: string): number {
+  if (!text.includes('/')) return Number(text);
   const [first = 0, second = 1, third] = text.split(/[-/ ]/).map(Number);
   return third === undefined ? first / second : first + second / third;
 }
@@ -66,21 +73,40 @@ function parseSize(groups: (string | undefined)[]): Size {
   };
 }
 
+/** "Two coats" becomes "2 coats". A "second coat" is one more coat and not two. */
+function convertNumberWords(text: string): string {
+  if (!COUNTED_WORD_PATTERN.test(text)) return text;
+  return text
+    .replace(/\bper (?=layer|coat)/, '1 ')
+    .replace(/\b(second|2nd|third|3rd) (?=layer|coat)/, 'additional 1 ')
+    .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS[word]));
+}
+
+/** Spells out the numbers that are no size, and standardizes the notation of the others. */
+function normalizeNumbers(text: string): string {
+  return text
+    .replace(/\b3[- ]?tab/, 'three tab')
+    .replace(/\b1\/4 (round|rnd|rd)\b/, 'quarter round')
+    .replace(/\bno\.? ?(?=\d)/, '#')
+    .replace(/\b([1-3]) ?cts?\b/, '$1 coat')
+    .replace(/~|(\d),(?=\d{3})/g, '$1')
+    .replace(
+      /\b(?:box|bag|case|pack|set) of (\d+)|(\d+) ?(?:\/|per) ?(?:box|bx|bag|case|pack|pk)\b/,
+      '$1$2 pack',
+    );
+}
+
 /** Separates the sizes in lower-case `text` from its words. */
 export function extractSizes(text: string): { sizes: Size[]; remainingText: string } {
   const sizes: Size[] = [];
-  const numericText = text
-    .replace(/\bper (?=layer|coat)/, '1 ')
-    .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS[word]));
+  const numericText = convertNumberWords(text);
   if (!/\d/.test(numericText)) return { sizes, remainingText: text };
-  const remainingText = numericText
-    .replace(/\bno\.? ?(?=\d)/, '#')
-    .replace(/\b3[- ]?tab/, 'three tab')
-    .replace(/\b1\/4 (round|rnd)/, 'quarter round')
-    .replace(/(\d),(?=\d{3})/g, '$1')
-    .replace(SIZE_PATTERN, (_match, ...groups: (string | undefined)[]) => {
+  const remainingText = normalizeNumbers(numericText).replace(
+    SIZE_PATTERN,
+    (_match, ...groups: (string | undefined)[]) => {
       sizes.push(parseSize(groups));
       return ' ';
-    });
+    },
+  );
   return { sizes, remainingText };
 }

@@ -1,15 +1,18 @@
 import { memoize, once, uniq } from 'es-toolkit';
 
-import { buildPhraseTable, parsePhrases, type Phrase } from './phraseTable';
+import { buildPhraseTable, parsePhrases, type Phrase, type PhraseTable } from './phraseTable';
 import { splitWords } from './splitWords';
 import type { Trade } from '../../core';
 import { ABBREVIATIONS } from '../vocabulary/abbreviations';
 import { ACTIONS, PROCESSES } from '../vocabulary/actions';
 import { PRODUCT_NAMES } from '../vocabulary/brands';
 import { COMPOUNDS } from '../vocabulary/compounds';
-import { NEGATIONS, PREPOSITIONS, SCOPE_MARKERS, STOP_WORDS } from '../vocabulary/functionWords';
-import { GENERIC_NOUNS, OBJECTS } from '../vocabulary/objects';
+import { DESCRIPTORS } from '../vocabulary/descriptors';
+import { NEGATIONS, PREPOSITIONS, SCOPE_MARKERS } from '../vocabulary/functionWords';
+import { GENERIC_NOUNS } from '../vocabulary/genericNouns';
+import { OBJECTS } from '../vocabulary/objects';
 import { QUALIFIER_GROUPS } from '../vocabulary/qualifiers';
+import { STOP_WORDS } from '../vocabulary/stopWords';
 import { TRADE_PROFILES } from '../vocabulary/tradeProfiles';
 
 const VOCABULARY_BY_TYPE = {
@@ -17,6 +20,7 @@ const VOCABULARY_BY_TYPE = {
   preposition: PREPOSITIONS,
   negation: NEGATIONS,
   scopeMarker: SCOPE_MARKERS,
+  qualifier: DESCRIPTORS,
   genericNoun: GENERIC_NOUNS,
   object: OBJECTS,
   process: PROCESSES,
@@ -29,10 +33,21 @@ type ListedTermType = keyof typeof VOCABULARY_BY_TYPE;
 export interface Term {
   /** The first synonym of the vocabulary entry, or the word itself when it is unknown. */
   id: string;
-  type: ListedTermType | 'qualifier' | 'separator' | 'unknown';
+  /** The synonym that the name uses. */
+  words: string[];
+  type: ListedTermType | 'separator' | 'unknown';
   group?: string;
   parentIds?: string[];
   isDistinctive?: boolean;
+}
+
+export function isVerb({ type }: Term): boolean {
+  return type === 'action' || type === 'process';
+}
+
+/** A process such as "stain" is a noun in the name of a material. */
+export function isNoun({ type }: Term, isWork: boolean): boolean {
+  return type === 'object' || (type === 'process' && !isWork);
 }
 
 /** Reads entries of the form `!synonym, synonym > parent, parent`, separated by semicolons. */
@@ -41,8 +56,9 @@ function parseTerms(entries: string, type: Term['type'], group?: string): Phrase
     const [synonyms = '', parents] = entry.replace('!', '').trim().split(' > ');
     const [id = ''] = synonyms.split(',');
     const parentIds = parents?.split(', ');
-    return parsePhrases(synonyms, [
-      { id, type, group, parentIds, isDistinctive: entry.includes('!') },
+    const isDistinctive = entry.includes('!');
+    return parsePhrases(synonyms, (words) => [
+      { id, words, type, group, parentIds, isDistinctive },
     ]);
   });
 }
@@ -51,7 +67,7 @@ function parseTerms(entries: string, type: Term['type'], group?: string): Phrase
 function parseRewrites(entries: string): Phrase<string>[] {
   return entries.split(';').flatMap((entry) => {
     const [spellings = '', replacement = ''] = entry.split('=>');
-    return parsePhrases(spellings, splitWords(replacement));
+    return parsePhrases(spellings, () => splitWords(replacement));
   });
 }
 
@@ -64,22 +80,29 @@ const listTermPhrases = once(() => [
   ),
 ]);
 
-const listSharedRewrites = once((): Phrase<string>[] => [
-  // Rewriting a phrase to itself protects its words: "base shoe" must not become "baseboard shoe".
-  ...listTermPhrases()
-    .filter(({ words }) => words.length > 1)
-    .map(({ words }) => ({ words, values: words })),
-  ...[ABBREVIATIONS, PRODUCT_NAMES, COMPOUNDS].flatMap(parseRewrites),
-]);
+/** Rewriting a term to itself protects its words: "base shoe" must not become "baseboard shoe". */
+function buildRewriteTable(rewrites: Phrase<string>[]): PhraseTable<string> {
+  const firstWords = new Set(rewrites.map(({ words }) => words[0]));
+  const protectedPhrases = listTermPhrases()
+    .filter(({ words }) => words.length > 1 && words.some((word) => firstWords.has(word)))
+    .map(({ words }) => ({ words, values: words }));
+  return buildPhraseTable([...protectedPhrases, ...rewrites]);
+}
+
+const listAbbreviations = once(() => parseRewrites(ABBREVIATIONS));
+
+const listSharedRewrites = once(() => [PRODUCT_NAMES, COMPOUNDS].flatMap(parseRewrites));
+
+export const getAbbreviationTable = once(() => buildRewriteTable(listAbbreviations()));
 
 export const getTermTable = once(() => buildPhraseTable(listTermPhrases()));
 
 export function findTerm(word: string): Term | undefined {
-  return getTermTable().children.get(word)?.values?.[0];
+  return getTermTable().children?.get(word)?.values?.[0];
 }
 
 export const getRewriteTable = memoize((trade: Trade) =>
-  buildPhraseTable([
+  buildRewriteTable([
     ...listSharedRewrites(),
     ...parseRewrites(TRADE_PROFILES[trade].rewrites ?? ''),
   ]),
@@ -87,6 +110,7 @@ export const getRewriteTable = memoize((trade: Trade) =>
 
 const listAllPhrases = once(() => [
   ...listTermPhrases(),
+  ...listAbbreviations(),
   ...listSharedRewrites(),
   ...Object.values(TRADE_PROFILES).flatMap(({ rewrites = '' }) => parseRewrites(rewrites)),
 ]);

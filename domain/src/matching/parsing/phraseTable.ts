@@ -5,14 +5,15 @@ const MIN_JOINED_LENGTH = 6;
 
 /** A trie keyed by word. */
 export interface PhraseTable<Value> {
-  values?: Value[];
-  children: Map<string, PhraseTable<Value>>;
+  values: Value[] | null;
+  children: Map<string, PhraseTable<Value>> | null;
 }
 
 function insertPhrase<Value>(table: PhraseTable<Value>, words: string[], values: Value[]): void {
   let node = table;
   for (const word of words) {
-    const child = node.children.get(word) ?? { children: new Map() };
+    node.children ??= new Map();
+    const child: PhraseTable<Value> = node.children.get(word) ?? { values: null, children: null };
     node.children.set(word, child);
     node = child;
   }
@@ -26,9 +27,13 @@ export interface Phrase<Value> {
 }
 
 /** Reads comma-separated spellings. Two words may also be written as one: "housewrap". */
-export function parsePhrases<Value>(spellings: string, values: Value[]): Phrase<Value>[] {
+export function parsePhrases<Value>(
+  spellings: string,
+  getValues: (words: string[]) => Value[],
+): Phrase<Value>[] {
   return spellings.split(',').flatMap((spelling) => {
     const words = splitWords(spelling);
+    const values = getValues(words);
     const compound = words.join('');
     const isJoinable = words.length === 2 && compound.length >= MIN_JOINED_LENGTH;
     return [
@@ -40,7 +45,7 @@ export function parsePhrases<Value>(spellings: string, values: Value[]): Phrase<
 
 /** A later phrase overrides an earlier one with the same words. */
 export function buildPhraseTable<Value>(phrases: Phrase<Value>[]): PhraseTable<Value> {
-  const table: PhraseTable<Value> = { children: new Map() };
+  const table: PhraseTable<Value> = { values: null, children: null };
   for (const { words, values } of phrases) insertPhrase(table, words, values);
   return table;
 }
@@ -56,16 +61,17 @@ export function replacePhrases<Value>(
   while (index < words.length) {
     const word = words[index] ?? '';
     let values: Value[] | undefined;
-    let node = table.children.get(word);
+    let node = table.children?.get(word);
     index += 1;
     for (let endIndex = index; node; endIndex += 1) {
       if (node.values) {
         values = node.values;
         index = endIndex;
       }
-      node = node.children.get(words[endIndex] ?? '');
+      node = node.children?.get(words[endIndex] ?? '');
     }
-    for (const value of values ?? [getFallback(word)]) result.push(value);
+    if (values) for (const value of values) result.push(value);
+    else result.push(getFallback(word));
   }
   return result;
 }

@@ -14,36 +14,69 @@ export interface TradeProfile {
 }
 
 const GROUNDS_REWRITES = `
-  grade => regrade; planting => install plant; planting bed => bed;
-  soil prep, soil preparation => regrade; trim, trimming => prune; fabric => weed fabric;
-  plant shrub, shrub planting => install shrub; plant tree, tree planting => install tree;
-  plant perennial, plant flower => install flower`;
+  board batten => balled and burlapped;
+  fabric => weed fabric;
+  grade => regrade;
+  plant perennial, plant flower => install flower;
+  plant shrub, shrub planting => install shrub;
+  plant tree, tree planting => install tree;
+  planting => install plant;
+  planting bed => bed;
+  soil prep, soil preparation => regrade;
+  trim, trimming => prune`;
 
 export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   roofing: {
     rewrites: `
-      felt, tar paper, felt paper => felt underlayment; decking, deck, sheeting => sheathing;
-      plywood, plywd, cdx => plywood sheathing; osb => osb sheathing;
-      redeck, re deck => replace sheathing;
-      architectural, arch, dimensional, laminate, duration, heritage, cambridge,
-        dynasty => architectural shingle;
-      three tab => three tab shingle; peel and stick => ice barrier;
-      metal roof, metal roofing, metal shingle, steel shingle => metal panel;
-      standing seam => standing seam metal panel; drip cap => drip edge`,
+    architectural, arch, dimensional, laminate, duration, heritage, cambridge, dynasty,
+      laminated => architectural shingle;
+    attic fan, power vent, attic ventilator => powered attic vent;
+    cu => copper;
+    cut in => install;
+    decking, deck, sheeting => sheathing;
+    drip cap => drip edge;
+    dry in => install underlayment;
+    felt, tar paper, felt paper => felt underlayment;
+    lead roofer => foreman;
+    louver vent, louver => box vent style vent;
+    mastic => roof cement;
+    metal roof, metal roofing, metal shingle, steel shingle => metal panel;
+    osb => osb sheathing;
+    peel and stick => ice barrier;
+    plywood, plywd, cdx => plywood sheathing;
+    polyiso, iso => polyiso insulation;
+    redeck, re deck => replace sheathing;
+    standing seam => standing seam metal panel;
+    three tab => three tab shingle;
+    turbine => turbine vent`,
     impliedTerms: ['roof', 'shingle'],
     distinctiveTerms: ['panel', 'cedar', 'corrugated'],
   },
   exteriors: {
-    rewrites: 'capping => wrap; fascia cap => fascia wrap; lap => lap siding',
+    rewrites: `
+    cap door, wrap door trim => wrap door;
+    cap window, window cap, window capping, wrap window trim, window trim wrap => wrap window;
+    capping => wrap;
+    cu => copper;
+    fascia cap => fascia wrap;
+    foam insulation board, foam board => insulation board;
+    gutter inside corner, inside gutter corner => inside miter;
+    gutter outside corner, outside gutter corner => outside miter;
+    lap => lap siding;
+    shake => shake siding;
+    waterproof => waterproofing`,
     distinctiveTerms: ['cedar', 'stucco', 'stone', 'brick', 'engineered'],
   },
   painting: {
     rewrites: `
-      siding, sdg, body => exterior wall; stucco => exterior stucco wall; base => baseboard;
-      rail => railing; sw => sherwin;
-      duration, emerald, cashmere, aura, marquee => premium paint;
-      cut in, cut and roll, brush and roll, back roll, backroll => paint;
-      poly, polyurethane => varnish`,
+    base => baseboard;
+    cut in, cut and roll, brush and roll, back roll, backroll => paint;
+    duration, emerald, cashmere, aura, marquee => premium paint;
+    poly, polyurethane => varnish;
+    rail => railing;
+    siding, sdg, body => exterior wall;
+    stucco => exterior stucco wall;
+    sw => sherwin`,
     impliedTerms: ['wall', 'house'],
     defaultAction: 'paint',
     distinctiveTerms: [
@@ -59,20 +92,35 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   },
   windows_doors: {
     rewrites: `
-      cap, capping => wrap; pocket replacement => insert; trim => casing;
-      double hung, dh => double hung window; single hung, sh => single hung window;
-      casement, csmt => casement window; patio door => sliding patio door;
-      bifold, bi fold => bifold door; closet door => door; slab => slab only;
-      picture => fixed pane; double pane, dual pane => dualpane`,
+    bifold, bi fold => bifold door;
+    cap, capping => wrap;
+    casement, csmt => casement window;
+    closet door => door;
+    cut in => install;
+    double hung, dh => double hung window;
+    double pane, dual pane => dualpane;
+    patio door => sliding patio door;
+    picture => fixed pane;
+    pocket replacement => insert;
+    prehung door, pre hung door, prehung, pre hung => prehung door;
+    single hung, sh => single hung window;
+    slab => slab only;
+    trim => casing`,
     distinctiveTerms: ['sliding', 'exterior', 'double', 'triple'],
   },
   flooring: {
     rewrites: `
-      laminate, lam, pergo, revwood => laminate plank; wood => hardwood; base => baseboard;
-      luxury vinyl, luxury vinyl tile => vinyl plank; floating floor => floating plank;
-      luan, lauan => luan plywood underlayment; threshold => transition; mortar => thinset;
-      tile grout => grout;
-      foam underlayment, underlayment foam, underlay foam, underlayment pad => underlayment`,
+    base => baseboard;
+    floating floor => floating plank;
+    floor patching compound, floor patch compound => floor patch;
+    foam underlayment, underlayment foam, underlay foam, underlayment pad => underlayment;
+    laminate, lam, pergo, revwood => laminate plank;
+    luan, lauan => luan plywood underlayment;
+    luxury vinyl, luxury vinyl tile => vinyl plank;
+    mortar => thinset;
+    threshold, saddle => transition;
+    tile grout => grout;
+    wood => hardwood`,
     impliedTerms: ['floor'],
     distinctiveTerms: ['hardwood'],
   },
@@ -83,33 +131,47 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   },
   tree_services: {
     rewrites: `
-      trim, trimming => prune; crown, canopy => prune; crown clean, crown cleaning => prune;
-      chip => chipping; brush => debris;
-      deadwood removal, remove deadwood, remove dead wood, remove dead limb,
-        remove dead branch => deadwood prune;
-      takedown => remove;
-      lift canopy, lift crown, canopy lift, crown lift, limb up, elevate => raising prune;
-      plant, planting => install`,
+    board batten => balled and burlapped;
+    brush => debris;
+    chip => chipping;
+    crown, canopy => prune;
+    crown clean, crown cleaning => prune;
+    deadwood removal, remove deadwood, remove dead wood, remove dead limb,
+      remove dead branch => deadwood prune;
+    hanger, widow maker => limb;
+    lift canopy, lift crown, canopy lift, crown lift, limb up, elevate => raising prune;
+    plant, planting => install;
+    takedown => remove;
+    trim, trimming => prune`,
     impliedTerms: ['tree', 'debris'],
     defaultObject: 'tree',
   },
   cleaning: {
+    rewrites: `
+    house siding => house`,
     impliedTerms: ['house', 'apartment'],
     defaultAction: 'clean',
     distinctiveTerms: ['roof', 'deep'],
   },
   handyman: {
     rewrites: `
-      wall patch, wall repair => drywall repair;
-      disposal install, install disposal => install disposer;
-      disposal replacement, replace disposal => replace disposer`,
+    cut in => install;
+    disposal install, install disposal => install disposer;
+    disposal repair, repair disposal, unjam disposal => repair disposer;
+    disposal replacement, replace disposal => replace disposer;
+    wall patch, wall repair => drywall repair`,
   },
   remodeling: {
     rewrites: `
-      rock => drywall; mortar => thinset; tile grout => grout; upper => upper cabinet;
-      lower => lower cabinet; waterproof => waterproofing;
-      wall tile, tile wall, shower wall tile => vertical tile;
-      floor tile, tile floor => horizontal tile`,
+    cut in => install;
+    floor tile, tile floor => horizontal tile;
+    lower => lower cabinet;
+    mortar => thinset;
+    rock => drywall;
+    tile grout => grout;
+    upper => upper cabinet;
+    wall tile, tile wall, shower wall tile => vertical tile;
+    waterproof => waterproofing`,
   },
   property_maintenance: { rewrites: GROUNDS_REWRITES, impliedTerms: ['lawn', 'yard', 'house'] },
 };

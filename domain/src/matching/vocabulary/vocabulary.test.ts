@@ -1,5 +1,7 @@
-import { ACCESSORIES, HOST_OBJECTS, INCIDENTAL_STEPS } from './termRelations';
-import { COATINGS, FLAT_CHARGES, PAINTED_SURFACES } from './termRoles';
+import { omit } from 'es-toolkit';
+
+import { ACCESSORIES, HOST_OBJECTS, INCIDENTAL_STEPS, NEAR_SYNONYMS } from './termRelations';
+import * as termRoles from './termRoles';
 import { TRADE_PROFILES } from './tradeProfiles';
 import { getTermTable } from '../parsing/lexicon';
 import { replacePhrases } from '../parsing/phraseTable';
@@ -19,9 +21,8 @@ test('every rule refers to a term by its id', () => {
   );
   const ids = [
     ...relations.flat(),
-    ...COATINGS,
-    ...FLAT_CHARGES,
-    ...PAINTED_SURFACES,
+    ...NEAR_SYNONYMS.keys(),
+    ...Object.values(omit(termRoles, ['SURROUNDINGS_GROUPS'])).flatMap((ids) => [...ids]),
     ...profileIds,
   ];
   expect(ids.filter((id) => !isTermId(id))).toEqual([]);

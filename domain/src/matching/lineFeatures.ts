@@ -1,0 +1,48 @@
+import { without } from 'es-toolkit';
+
+import { extractFeatures, type Features } from './features';
+import type { Term } from './parsing/lexicon';
+import type { ParsedName } from './parsing/parseName';
+import { inferLineScope, isWorkScope } from './priceScope';
+import { findHeadTerm, isDistinctive } from './requiredTerms';
+import type { MatchableLine } from './types';
+import { SURROUNDINGS_GROUPS } from './vocabulary/termRoles';
+
+/** A line is in natural word order, unlike an item's name, so more can be read from it. */
+export interface LineFeatures extends Features {
+  /** Qualifiers after a preposition that still describe the work: "by the glue-down method". */
+  contextQualifiers: Term[];
+  /** Nouns that only modify the head noun: the "drain" of "drain pipe". */
+  modifierIds: string[];
+  /** Those of `requiredTerms` that no broader price covers, such as "copper". */
+  distinctiveTerms: Term[];
+}
+
+function listModifierIds(name: ParsedName, coreTerms: Term[], isWork: boolean): string[] {
+  const objects = coreTerms.filter(({ type }) => type === 'object');
+  const nouns =
+    objects.length > 0
+      ? objects
+      : coreTerms.filter(({ type }) => type === 'genericNoun' || type === 'unknown');
+  if (nouns.length < 2 || name.hasObjectList) return [];
+  const head = objects.length > 0 ? findHeadTerm(name, isWork) : nouns.at(-1);
+  return head && coreTerms.includes(head)
+    ? without(
+        nouns.map(({ id }) => id),
+        head.id,
+      )
+    : [];
+}
+
+export function extractLineFeatures(name: ParsedName, line: MatchableLine): LineFeatures {
+  const scope = inferLineScope(name, line.kind);
+  const features = extractFeatures(name, { trade: line.trade, unit: line.unit, scope });
+  return {
+    contextQualifiers: name.contextTerms.filter(
+      ({ group }) => group && !SURROUNDINGS_GROUPS.includes(group),
+    ),
+    modifierIds: listModifierIds(name, features.coreTerms, isWorkScope(scope)),
+    distinctiveTerms: features.requiredTerms.filter((term) => isDistinctive(term, line.trade)),
+    ...features,
+  };
+}

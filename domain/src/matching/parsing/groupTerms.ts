@@ -1,0 +1,116 @@
+import { isVerb, type Term } from './lexicon';
+
+export interface TermGroups {
+  /** The terms that say what the name is. */
+  terms: Term[];
+  /** `terms`, grouped by punctuation. */
+  segments: Term[][];
+  /** The terms of a "Category:" prefix. */
+  categoryTerms: Term[];
+  /** The terms after a preposition ("for the north slope") or in a note ("(existing wiring)"). */
+  contextTerms: Term[];
+  /** The terms after "without". */
+  negatedTerms: Term[];
+  scopeMarkers: string[];
+}
+
+/** The terms between two punctuation marks. */
+interface Clause {
+  separator: string;
+  terms: Term[];
+}
+
+function splitClauses(terms: Term[]): Clause[] {
+  const clauses: Clause[] = [{ separator: '', terms: [] }];
+  for (const term of terms) {
+    const clause = clauses.at(-1);
+    const isListInParentheses = term.id === ',' && clause?.separator === '(';
+    if (term.type !== 'separator') clause?.terms.push(term);
+    else if (!isListInParentheses) clauses.push({ separator: term.id, terms: [] });
+  }
+  return clauses;
+}
+
+function isSubject({ type, group }: Term): boolean {
+  return type === 'object' || type === 'unknown' || group === 'material';
+}
+
+function isNounLike(term: Term): boolean {
+  return isSubject(term) || term.type === 'genericNoun' || term.type === 'process';
+}
+
+function isContentTerm({ type }: Term): boolean {
+  return type !== 'stopWord' && type !== 'scopeMarker' && type !== 'separator';
+}
+
+/** In "Tree removal: small", the part before the colon is the name itself and no category. */
+function countCategoryTerms(terms: Term[]): number {
+  const termCount = terms.map(({ id }) => id).lastIndexOf(':') + 1;
+  if (termCount === 0) return 0;
+
+  const [before, after] = [terms.slice(0, termCount), terms.slice(termCount)];
+  const isCategory =
+    after.some(isNounLike) ||
+    (after.some(isVerb) && !before.some((term) => isNounLike(term) || term.group === 'room'));
+  return isCategory ? termCount : 0;
+}
+
+/** "(existing wiring)" and "hinges included" are notes; "(sash only)" narrows the subject. */
+function isNote({ separator, terms }: Clause): boolean {
+  if (terms.at(-1)?.id === 'included') return true;
+  return separator === '(' && terms.length > 1 && !terms.some(({ id }) => id === 'only');
+}
+
+/** The objects and verbs of a note that follows a name which already has its own. */
+function listNoteTerms(clause: Clause, precedingTerms: Term[]): Term[] {
+  const hasSubject = precedingTerms.some((term) => isSubject(term) || term.group === 'room');
+  if (!hasSubject || !isNote(clause)) return [];
+  const hasVerb = precedingTerms.some(isVerb);
+  return clause.terms.filter((term) => term.type === 'object' || (hasVerb && isVerb(term)));
+}
+
+/** False while the subject is still to come: "Repair hole in drywall", "Install under-cabinet light". */
+function startsContext(preposition: Term, precedingTerms: Term[]): boolean {
+  if (precedingTerms.some(isSubject)) return true;
+  if (preposition.id === 'for') return precedingTerms.some(({ type }) => type === 'genericNoun');
+  return preposition.id === 'near' && precedingTerms.length > 1;
+}
+
+/** Sorts the terms of a name by their role in it. */
+export function groupTerms(terms: Term[]): TermGroups {
+  const categoryTermCount = countCategoryTerms(terms);
+  const groups: TermGroups = {
+    terms: [],
+    segments: [],
+    categoryTerms: terms.slice(0, categoryTermCount).filter(isContentTerm),
+    contextTerms: [],
+    negatedTerms: [],
+    scopeMarkers: terms.filter(({ type }) => type === 'scopeMarker').map(({ id }) => id),
+  };
+
+  let isContext = false;
+  for (const clause of splitClauses(terms.slice(categoryTermCount))) {
+    const segment: Term[] = [];
+    const noteTerms = listNoteTerms(clause, groups.terms);
+    let negationId: string | null = null;
+    // A comma continues the context: "in the kitchen, hall and stairs".
+    if (clause.separator !== ',') isContext = false;
+    for (const term of clause.terms.filter(isContentTerm)) {
+      if (term.type === 'negation') negationId = term.id;
+      else if (term.type === 'preposition') {
+        negationId = null;
+        const opensLaterClause = segment.length === 0 && groups.terms.length > 0;
+        isContext ||= opensLaterClause || startsContext(term, groups.terms);
+      } else if (negationId) {
+        groups.negatedTerms.push(term);
+        if (negationId === 'no') negationId = null;
+      } else if (isContext || noteTerms.includes(term)) groups.contextTerms.push(term);
+      else {
+        segment.push(term);
+        groups.terms.push(term);
+      }
+    }
+    groups.segments.push(segment);
+  }
+  return groups;
+}

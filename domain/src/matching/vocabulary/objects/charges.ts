@@ -1,0 +1,41 @@
+export const CHARGES = `
+  arborist;
+  bucket truck, aerial lift, boom lift, lift, cherry picker, man lift;
+  cancellation;
+  chipper;
+  climber;
+  compactor;
+  compressor;
+  crane;
+  delivery, deliver, freight, shipping;
+  deposit;
+  discount;
+  drawing, blueprint;
+  dump truck;
+  dumpster, roll off, roll off container, dump trailer, waste container, debris container,
+    roll off dumpster, dumpster bin, disposal bin;
+  engineering, engineer;
+  equipment;
+  excavator;
+  foreman, crew lead, crew leader, lead hand;
+  fuel;
+  helper, laborer, apprentice, groundsman, groundman, ground worker;
+  lead safe, rrp, lead paint, lead containment;
+  loader;
+  minimum;
+  mobilization, mobilize;
+  operator;
+  overhead;
+  permit, building permit;
+  porta potty, portable toilet, porta john, portable restroom;
+  report;
+  scaffold, scaffolding, staging;
+  service call, trip charge, trip fee, trip, call out, dispatch, house call, truck charge,
+    service fee;
+  skid steer, bobcat, skid loader, track loader;
+  supervision, supervisor, management, project manager;
+  survey;
+  traffic control, flagger;
+  travel, mileage;
+  trencher;
+  warranty`;
