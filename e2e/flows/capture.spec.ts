@@ -41,3 +41,27 @@ test('crops and marks a photo with EXIF orientation 6 where the user saw it', as
   expect(await readColorAt(image, 0.95, 0.95)).toBe('red');
   expect(await readColorAt(image, 0.5, 0.5)).toBe('green');
 });
+
+test('selects the opened photo again after a swipe away and back', async ({
+  app,
+  company,
+  page,
+}) => {
+  await app.signIn(company.member.email, `/projects/${company.member.orgId}-roof`);
+  await page
+    .getByRole('button', { name: /^Photo, / })
+    .first()
+    .click();
+  await expect(app.getText(/^1 of \d+$/)).toBeVisible();
+
+  for (const [fromX, toX, expectedCounter] of [
+    [340, 40, /^2 of \d+$/],
+    [40, 340, /^1 of \d+$/],
+  ]) {
+    await page.mouse.move(fromX, 350);
+    await page.mouse.down();
+    await page.mouse.move(toX, 350, { steps: 8 });
+    await page.mouse.up();
+    await expect(app.getText(expectedCounter)).toBeVisible();
+  }
+});

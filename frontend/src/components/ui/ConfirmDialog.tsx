@@ -1,5 +1,5 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -7,6 +7,7 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { InertView } from './InertView';
 
 export interface Confirmation {
   title: string;
@@ -27,6 +28,8 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  // Large text scrolls, so that the buttons stay on the screen.
+  const maxTextHeight = useWindowDimensions().height / 2;
   const [request, setRequest] = useState<
     (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null
   >(null);
@@ -42,7 +45,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <InertView isInert={request !== null}>{children}</InertView>
       {request ? (
         <Portal>
           <Dialog
@@ -52,12 +55,18 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
             testID="confirm-dialog"
           >
             <Dialog.Content style={styles.content}>
-              <AppText variant="heading" role="heading">
-                {request.title}
-              </AppText>
-              <AppText color="textSecondary" style={styles.message}>
-                {request.message}
-              </AppText>
+              <ScrollView
+                alwaysBounceVertical={false}
+                style={{ maxHeight: maxTextHeight }}
+                contentContainerStyle={styles.content}
+              >
+                <AppText variant="heading" role="heading">
+                  {request.title}
+                </AppText>
+                <AppText color="textSecondary" style={styles.message}>
+                  {request.message}
+                </AppText>
+              </ScrollView>
               <ActionButton
                 label={request.confirmLabel}
                 variant={request.isDestructive ? 'danger' : 'primary'}

@@ -15,6 +15,8 @@ export function PlainTextInput({ style, ...inputProps }: PlainTextInputProps): R
   const colors = useColors();
   const { SheetTextInput } = useServices();
   const props: PlainTextInputProps = {
+    // An iOS keypad has no return key. With a returnKeyType, React Native adds one above it.
+    returnKeyType: inputProps.keyboardType?.endsWith('-pad') ? 'done' : undefined,
     ...inputProps,
     keyboardAppearance: colors.isDark ? 'dark' : 'light',
     placeholderTextColor: inputProps.placeholderTextColor ?? colors.textMuted,

@@ -1,7 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,11 +8,13 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { useConfirm } from './ConfirmDialog';
+import { ModalPortal } from './ModalPortal';
 import { IsInSheetContext } from './PlainTextInput';
 import { RoundButton } from './RoundButton';
 import { SheetFooter, SheetFooterContext } from './SheetFooter';
-import { useBackPress } from './useBackPress';
+import { SheetScrollView } from './SheetScrollView';
 import { DISCARD_CONFIRMATION } from './useDiscardGuard';
+import { useSwipeBackLock } from './useSwipeBackLock';
 
 interface SheetProps {
   title: string;
@@ -50,66 +51,55 @@ export function Sheet({
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
   }
 
-  useBackPress(requestClose);
+  useSwipeBackLock(isDirty);
 
   return (
-    <Portal>
-      <View style={styles.overlay} aria-modal testID="sheet">
-        <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
-          <Pressable aria-hidden onPress={requestClose} style={StyleSheet.absoluteFill} />
-        </Animated.View>
-        <SheetFooterContext
-          value={{
-            children: footer,
-            onLayout: (event) => setFooterHeight(event.nativeEvent.layout.height),
-          }}
+    <ModalPortal onRequestClose={requestClose} testID="sheet">
+      <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
+        <Pressable aria-hidden onPress={requestClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <SheetFooterContext
+        value={{
+          children: footer,
+          onLayout: (event) => setFooterHeight(event.nativeEvent.layout.height),
+        }}
+      >
+        <BottomSheet
+          footerComponent={footer ? SheetFooter : undefined}
+          accessible={false}
+          topInset={insets.top + spacing.lg}
+          enablePanDownToClose={!isDirty}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
         >
-          <BottomSheet
-            footerComponent={footer ? SheetFooter : undefined}
-            accessible={false}
-            topInset={insets.top + spacing.lg}
-            enablePanDownToClose={!isDirty}
-            keyboardBlurBehavior="restore"
-            onClose={onClose}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
-          >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              showsVerticalScrollIndicator={false}
-            >
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: (footer ? footerHeight : insets.bottom) + spacing.md },
-                ]}
-              >
-                <View style={styles.header}>
-                  <View style={styles.titles}>
-                    <AppText variant="title" role="heading" numberOfLines={3}>
-                      {title}
+          <SheetScrollView bottomInset={(footer ? footerHeight : insets.bottom) + spacing.md}>
+            <View style={styles.content}>
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <AppText variant="title" role="heading" numberOfLines={3}>
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="small" color="textMuted">
+                      {subtitle}
                     </AppText>
-                    {subtitle ? (
-                      <AppText variant="small" color="textMuted">
-                        {subtitle}
-                      </AppText>
-                    ) : null}
-                  </View>
-                  {titleAccessory}
-                  <RoundButton icon="x" label="Close" onPress={requestClose} />
+                  ) : null}
                 </View>
-                <IsInSheetContext value>{children}</IsInSheetContext>
+                {titleAccessory}
+                <RoundButton icon="x" label="Close" onPress={requestClose} />
               </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </SheetFooterContext>
-      </View>
-    </Portal>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </SheetScrollView>
+        </BottomSheet>
+      </SheetFooterContext>
+    </ModalPortal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   background: {
     borderRadius: 0,

@@ -12,9 +12,11 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
   const styles = useStyles();
   const viewProps = useContext(SheetFooterContext);
   const { bottom } = useSafeAreaInsets();
+  // The safe area padding overflows the footer, so that the keyboard covers it.
+  const safeArea = { paddingBottom: bottom + spacing.compact, marginBottom: -bottom };
   return (
-    <BottomSheetFooter {...props}>
-      <View {...viewProps} style={[styles.footer, { paddingBottom: bottom + spacing.compact }]} />
+    <BottomSheetFooter {...props} bottomInset={bottom}>
+      <View {...viewProps} style={[styles.footer, safeArea]} />
     </BottomSheetFooter>
   );
 }

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { CameraMode, CameraView as CameraViewInstance } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -30,7 +30,9 @@ export function Viewfinder({
 }: ViewfinderProps): ReactNode {
   const styles = useStyles();
   const { CameraView } = useServices();
-  const isFocused = useIsFocused();
+  // On Android, unmounting a camera view unbinds every camera. Deferring mounts this one in a later
+  // commit than the one that removes the previous mode's view.
+  const isFocused = useDeferredValue(useIsFocused(), false);
   const cameraRef = useRef<CameraViewInstance | null>(null);
   const [isLightOn, setIsLightOn] = useState(false);
   const [zoom, setZoom] = useState(0);

@@ -46,7 +46,12 @@ export function useVoiceRecording(projectId: string): VoiceRecording {
   const [progress, setProgress] = useState<VoiceProgress | null>(null);
 
   const start = useAsyncAction(async () => {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    // By default, another app's music keeps playing into the microphone.
+    await setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    });
     // Without options, iOS records over the file of the previous note.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();

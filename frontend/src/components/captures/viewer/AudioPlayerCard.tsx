@@ -22,15 +22,22 @@ export function AudioPlayerCard({ playback }: { playback: AudioPlayback }): Reac
   const timeText = `${formatTimestamp(shownSeconds)} / ${formatTimestamp(durationSeconds)}`;
 
   const convertToSeconds = (x: number): number => clamp(x / trackWidth, 0, 1) * durationSeconds;
-  const seekGesture = Gesture.Pan()
+  const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(isAvailable)
+    .onStart(({ x }) => playFrom(convertToSeconds(x)));
+  // A vertical drag is left to the surrounding scroll view.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(isAvailable)
+    .activeOffsetX([-6, 6])
+    .failOffsetY([-16, 16])
     .onUpdate(({ x }) => setDraggedSeconds(convertToSeconds(x)))
-    // Unlike onEnd, this also follows a tap.
-    .onFinalize(({ x }) => {
-      setDraggedSeconds(null);
-      playFrom(convertToSeconds(x));
-    });
+    .onEnd(({ x }, isCompleted) => {
+      if (isCompleted) playFrom(convertToSeconds(x));
+    })
+    .onFinalize(() => setDraggedSeconds(null))
+    .withTestId('seek-drag');
 
   return (
     <SurfaceCard style={styles.card}>
@@ -41,10 +48,10 @@ export function AudioPlayerCard({ playback }: { playback: AudioPlayback }): Reac
         disabled={!isAvailable}
         onPress={togglePlayback}
       />
-      <GestureDetector gesture={seekGesture}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Playback position"
           aria-valuetext={timeText}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

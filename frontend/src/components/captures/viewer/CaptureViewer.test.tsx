@@ -15,9 +15,11 @@ import {
   saveOnServer,
 } from '@gablebid/dev/testing/server';
 import { buildTranscriptFields } from '@gablebid/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { mockAudioPlayer } from 'expo-audio';
 import { mockVideoPlayer } from 'expo-video';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const RECORDING_FIELDS = {
   durationSeconds: 90,
@@ -59,6 +61,21 @@ test('seeks a voice note to a pressed transcript segment', async () => {
   await pressControl(/rich vent/);
 
   expect(mockAudioPlayer.seekTo).toHaveBeenLastCalledWith(20);
+});
+
+test.each([
+  ['seeks a voice note when a drag ends', State.END, 1],
+  ['does not seek when scrolling cancels the drag', State.CANCELLED, 0],
+])('%s', async (_title, state, seekCount) => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'voice' });
+  await screen.findByRole('button', { name: 'Play', disabled: false });
+  mockAudioPlayer.seekTo.mockClear();
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('seek-drag'), [{ state: State.ACTIVE }, { state }]),
+  );
+
+  expect(mockAudioPlayer.seekTo).toHaveBeenCalledTimes(seekCount);
 });
 
 test('starts at the time in the link', async () => {

@@ -1,6 +1,7 @@
 import type { Capture } from '@gablebid/domain';
 import { orderBy } from 'es-toolkit';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
@@ -37,6 +38,7 @@ function FittedPhoto({
 export function PhotoViewer({ capture }: { capture: Capture }): ReactNode {
   const styles = useStyles();
   const contentPadding = useContentPadding();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const sharing = useShareCapture(capture);
   const captures = useProjectChildren('captures', capture.projectId);
   const photos = useMemo(
@@ -57,14 +59,13 @@ export function PhotoViewer({ capture }: { capture: Capture }): ReactNode {
         {viewport ? (
           <Gallery
             // An added or deleted photo shifts the indexes, so the gallery starts again at the open photo.
-            key={photos.length}
+            key={photos.map(({ id }) => id).join()}
             data={photos}
             initialIndex={photoIndex}
             windowSize={3}
             keyExtractor={({ id }) => id}
-            onIndexChange={(index) =>
-              index !== photoIndex && router.setParams({ captureId: photos[index]?.id })
-            }
+            // The gallery keeps the callback of its first render, so it must not read `photoIndex`.
+            onIndexChange={(index) => navigation.setParams({ captureId: photos[index]?.id })}
             renderItem={(photo) => <FittedPhoto photo={photo} viewport={viewport} />}
           />
         ) : null}

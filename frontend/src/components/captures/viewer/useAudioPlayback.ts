@@ -35,9 +35,9 @@ export function useAudioPlayback(
   }, [uri, isLoaded, player, startSeconds]);
 
   function playFrom(seconds: number): void {
-    // By default, iOS plays nothing while the ring switch is on silent.
+    // By default, iOS plays nothing while the ring switch is on silent, and mixes with music.
     Promise.all([
-      setAudioModeAsync({ playsInSilentMode: true }),
+      setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }),
       player.seekTo(clamp(seconds, 0, durationSeconds)),
     ])
       .then(() => player.play())

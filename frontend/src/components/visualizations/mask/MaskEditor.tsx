@@ -21,6 +21,7 @@ import {
   RoundButton,
   TopBar,
   useDiscardGuard,
+  useSwipeBackLock,
 } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -40,6 +41,8 @@ export function MaskEditor({ photo, surface }: MaskEditorProps): ReactNode {
   const [selectedTool, setSelectedTool] = useState(MASK_TOOLS[0]);
   const [brushDiameter, setBrushDiameter] = useState(BRUSH_DIAMETERS.Medium);
   const releaseGuard = useDiscardGuard(history.length > 0);
+  // The photo reaches the edge of the screen, where a stroke would otherwise swipe back.
+  useSwipeBackLock(true);
   const drawing = history.at(-1) ?? { shapes: storedMask.shapes, openOutline: null };
   const { shapes, openOutline } = drawing;
   // Undo can reopen an outline, which brings back the tool that drew it.

@@ -44,7 +44,7 @@ export function BeforeAfterSlider({
     <GestureDetector gesture={drag} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Before and after"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => {

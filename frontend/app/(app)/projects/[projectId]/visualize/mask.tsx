@@ -1,14 +1,11 @@
 import { SURFACES } from '@gablebid/domain';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyView, LoadingView, Screen, TopBar } from '@/components/ui';
 import { MaskEditor } from '@/components/visualizations/mask/MaskEditor';
 import { useDocument, useIsLoading } from '@/hooks/useDocuments';
 import { useProject } from '@/hooks/useProject';
-
-// On iOS a stroke to the right would otherwise swipe back.
-const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export default function MaskRoute(): ReactNode {
   const project = useProject();
@@ -35,7 +32,6 @@ export default function MaskRoute(): ReactNode {
   }
   return (
     <Screen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <MaskEditor photo={photo} surface={surface} />
     </Screen>
   );
