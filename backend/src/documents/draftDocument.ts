@@ -1,12 +1,12 @@
 import { AppError, type CallableInput, type DraftingStage } from '@gablebid/domain';
 
-import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
-import { createProjectChild } from '../analysis/createProjectChild';
+import { createProjectChild } from '../ai/createProjectChild';
 import { queryProjectChildren, readQuery } from '../database';
 import { buildDraftInput } from './buildDraftInput';
 import { createDraft } from './createDraft';
 import { generateMarkdown } from './generateMarkdown';
 import { readDocumentSources, readProjectEstimate } from './readDocumentSources';
+import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
 
 export async function draftDocument(
   context: AiContext,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildChildOf } from '../builders';
 import { buildDocument } from '../documentBuilders';
@@ -31,7 +31,7 @@ export async function renderDocument({ lines = [{}], ...fields } = {}) {
     url: `/projects/${project.id}?tab=documents`,
     services: { pdfPrinter: { printToFile: jest.fn(writeFakePdf) } },
   });
-  await pressControl(/Proposal P-1001/);
+  fireEvent.press(await screen.findByText('Proposal P-1001'));
   await screen.findByTestId('document-preview');
   return { ...services, project, document };
 }
@@ -44,5 +44,5 @@ export async function finalizeOnScreen() {
 
 export async function chooseMenuAction(title) {
   await pressControl('Document actions');
-  await pressControl(new RegExp(`^${title}`));
+  fireEvent.press(await screen.findByText(title));
 }

@@ -13,7 +13,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectTotalCents } from '@/components/estimates/estimateSelectors';
+import {
+  selectAreEstimatesLoading,
+  selectTotalCents,
+} from '@/components/estimates/estimateSelectors';
 import { AppText, PressableScale, StatusBadge, SurfaceCard } from '@/components/ui';
 import { useOrganization } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
@@ -32,9 +35,11 @@ export function DocumentCard({ document, estimates }: DocumentCardProps): ReactN
   const organization = useOrganization();
   const { currency } = snapshot?.business ?? organization;
   const estimate = estimates.find((candidate) => candidate.id === document.estimateId);
-  const totalCents = useAppSelector((state) =>
-    estimate && priceDetail !== 'none' ? selectTotalCents(state, estimate) : null,
-  );
+  const totalCents = useAppSelector((state) => {
+    if (!estimate || priceDetail === 'none') return null;
+    if (snapshot?.estimate) return snapshot.estimate.totalCents;
+    return selectAreEstimatesLoading(state, projectId) ? null : selectTotalCents(state, estimate);
+  });
   const activity = sentAt
     ? `Sent ${formatRelativeTime(sentAt)}`
     : `Edited ${formatRelativeTime(updatedAt)}`;

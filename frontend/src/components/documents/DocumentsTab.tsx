@@ -22,11 +22,10 @@ import { DraftingStatus } from './DraftingStatus';
 function DocumentList({ projectId }: { projectId: string }): ReactNode {
   const documents = useProjectChildren('documents', projectId);
   const estimates = useProjectChildren('estimates', projectId);
-  const areDocumentsLoading = useIsLoading('documents', projectId);
-  const areLineItemsLoading = useIsLoading('lineItems', projectId);
+  const isLoading = useIsLoading('documents', projectId);
   const padding = useContentPadding();
 
-  if (areDocumentsLoading || areLineItemsLoading) return <LoadingView />;
+  if (isLoading) return <LoadingView />;
   if (documents.length === 0) {
     return (
       <ScrollContent>

@@ -78,7 +78,9 @@ function LoadedReview({
 }
 
 export function DocumentReview({ document }: { document: ProjectDocument }): ReactNode {
-  const isLoading = useAppSelector((state) => selectAreEstimatesLoading(state, document.projectId));
+  const isLoading = useAppSelector(
+    (state) => document.status === 'draft' && selectAreEstimatesLoading(state, document.projectId),
+  );
   const content = useDocumentContent(document);
   if (content && !isLoading) return <LoadedReview document={document} content={content} />;
   return (
