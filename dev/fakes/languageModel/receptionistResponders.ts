@@ -33,6 +33,13 @@ function findVolunteeredDetails(
   };
 }
 
+function answerQuestion(question: string, services: string[]): string {
+  if (/how much|cost|price|when|how soon/.test(question))
+    return 'The team can go over pricing and scheduling.';
+  const service = services.find((name) => question.includes(name.toLowerCase()));
+  return service ? `Yes, we offer ${service.toLowerCase()}.` : 'The team can confirm that.';
+}
+
 function respondToTurn({ services, utterances, remainingSteps }: TurnInput): TurnInterpretation {
   const speech = utterances.at(-1)?.text.toLowerCase() ?? '';
   const volunteeredStepIds = Object.keys(pickBy(findVolunteeredDetails(utterances), Boolean));
@@ -42,11 +49,7 @@ function respondToTurn({ services, utterances, remainingSteps }: TurnInput): Tur
       remark: 'Thank you.',
     };
   }
-  const service = services.find((name) => speech.includes(name.toLowerCase()));
-  return {
-    answeredStepIds: volunteeredStepIds,
-    remark: service ? `Yes, we offer ${service.toLowerCase()}.` : 'The team can confirm that.',
-  };
+  return { answeredStepIds: volunteeredStepIds, remark: answerQuestion(speech, services) };
 }
 
 function respondWithDetails({ utterances, trades }: ExtractionInput): ExtractionAnswer {

@@ -20,7 +20,6 @@ export type LeadUrgency = (typeof LEAD_URGENCIES)[number];
 /** What the caller said: first verbatim, then as the language model extracted it. */
 export interface LeadDetails {
   callerName: string | null;
-  /** Null when the caller said nothing. */
   need: string | null;
   address: string | null;
   /** A number that the caller stated. A stored lead has it in E.164. */

@@ -4,6 +4,7 @@ import {
   isPlanActive,
   isWithinBusinessHours,
   LIMITS,
+  listCallerTexts,
   normalizePhoneNumber,
   readVerbatimDetails,
   resolveLeadUrgency,
@@ -49,6 +50,7 @@ export function buildLead(
     readVerbatimDetails(call.transcript, config.questions),
     receptionistNumber,
   );
+  const hasCallerSpoken = listCallerTexts(call.transcript).length > 0;
   return {
     ...call,
     ...details,
@@ -58,7 +60,7 @@ export function buildLead(
     trade: null,
     urgency: resolveLeadUrgency({ transcript: call.transcript, isAfterHours }),
     isAfterHours,
-    extractionState: details.need && isPlanActive(planStatus) ? 'pending' : 'skipped',
+    extractionState: hasCallerSpoken && isPlanActive(planStatus) ? 'pending' : 'skipped',
     status: 'new',
     projectId: null,
   };

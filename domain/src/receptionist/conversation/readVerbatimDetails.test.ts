@@ -41,3 +41,10 @@ test('uses the longest part of a voicemail as the need', () => {
     'My fence blew over.',
   );
 });
+
+test('finds no need when the caller gave only a name', () => {
+  expect(readDetails([[CALL_PROMPTS.name, 'It’s Ada.']])).toMatchObject({
+    callerName: 'Ada',
+    need: null,
+  });
+});

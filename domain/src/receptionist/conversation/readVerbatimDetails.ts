@@ -40,9 +40,11 @@ export function readVerbatimDetails(transcript: string, questions: readonly stri
   }
 
   const needReplies = [CALL_PROMPTS.need, CALL_PROMPTS.message].flatMap(listReplies);
+  const callerName = listReplies(CALL_PROMPTS.name).map(stripLeadIn).find(isPlausibleName) ?? null;
+  const otherTexts = listCallerTexts(transcript).filter((text) => stripLeadIn(text) !== callerName);
   return {
-    callerName: listReplies(CALL_PROMPTS.name).map(stripLeadIn).find(isPlausibleName) ?? null,
-    need: findLongest(needReplies) ?? findLongest(listCallerTexts(transcript)) ?? null,
+    callerName,
+    need: findLongest(needReplies) ?? findLongest(otherTexts) ?? null,
     address:
       listReplies(CALL_PROMPTS.address)
         .map(stripLeadIn)

@@ -41,5 +41,5 @@ export function LeadBadges({ lead, history, children }: LeadBadgesProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
 });

@@ -6,6 +6,7 @@ import {
   type CallerHistory,
   type Lead,
 } from '@gablebid/domain';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,17 +40,17 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
           <AppText variant="bodyStrong" numberOfLines={2}>
             {formatLeadTitle(lead)}
           </AppText>
-          <View style={styles.callerRow}>
-            <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.caller}>
-              {lead.callerName ?? formatContactNumber(lead, receptionistNumber)}
-            </AppText>
-            <AppText variant="small" color="textMuted">
+          <AppText variant="small" color="textMuted" numberOfLines={2}>
+            {compact([lead.callerName, formatContactNumber(lead, receptionistNumber)]).join(' · ')}
+          </AppText>
+          <View style={styles.footer}>
+            <LeadBadges lead={lead} history={history}>
+              {isOpenUrgentLead(lead) ? <StatusBadge label="Urgent" tone="danger" /> : null}
+            </LeadBadges>
+            <AppText variant="caption" color="textMuted">
               {formatRelativeTime(lead.receivedAt)}
             </AppText>
           </View>
-          <LeadBadges lead={lead} history={history}>
-            {isOpenUrgentLead(lead) ? <StatusBadge label="Urgent" tone="danger" /> : null}
-          </LeadBadges>
         </View>
       </SurfaceCard>
     </PressableScale>
@@ -59,6 +60,11 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.compact },
   details: { flex: 1, gap: 2 },
-  callerRow: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs + 2 },
-  caller: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginTop: spacing.xs + 2,
+  },
 });

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { omit } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import {
   ActionButton,
@@ -77,9 +78,7 @@ export function ReceptionistForm(): ReactNode {
               <SwitchRow
                 icon={value ? 'headphones' : 'voicemail'}
                 title="Answer calls with AI"
-                subtitle={
-                  value ? 'On. Every call becomes a lead.' : 'Off. Voicemails become leads.'
-                }
+                subtitle={value ? 'Every call becomes a lead' : 'Calls go to voicemail'}
                 value={value}
                 onChange={onChange}
               />
@@ -91,6 +90,7 @@ export function ReceptionistForm(): ReactNode {
           name="greeting"
           label="Greeting"
           multiline
+          contentStyle={styles.greeting}
           hint={`Callers then hear: “${AI_DISCLOSURE}”`}
         />
         <Controller
@@ -118,3 +118,7 @@ export function ReceptionistForm(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  greeting: { minHeight: 96 },
+});
