@@ -93,6 +93,13 @@ test.each([
   ['an included part', 'handyman', 'task', 'Replace door, hinges included', 'Replace hinge'],
   ['two objects against one', 'landscaping', 'task', 'Install fence and gate', 'Install gate'],
   ['two tasks against one', 'tree_services', 'task', 'Remove tree and grind stump', 'Grind stump'],
+  [
+    'cutting an edge against installing one',
+    'landscaping',
+    'task',
+    'Edge beds',
+    'Install steel edging',
+  ],
 ])('refuses a conflict of %s, and suggests the item', (_title, trade, kind, description, name) => {
   expect(matchLine({ description, trade, kind }, [name])).toEqual({
     priceItemId: null,

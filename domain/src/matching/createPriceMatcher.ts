@@ -2,10 +2,10 @@ import { memoize } from 'es-toolkit';
 
 import type { Trade } from '../core';
 import { createAliasLookup } from './aliases';
-import { compareItem } from './compareFeatures';
+import { compareItem } from './comparison/compareFeatures';
+import { extractLineFeatures } from './comparison/lineFeatures';
 import { buildIndexedItem } from './indexedItem';
 import { convertLine } from './lineConversion';
-import { extractLineFeatures } from './lineFeatures';
 import { createNameParser } from './parsing/parseName';
 import { type Candidate, findSoleItem, selectMatch } from './selectMatch';
 import { type Search, suggestItems } from './suggestItems';

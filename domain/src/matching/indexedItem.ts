@@ -1,6 +1,6 @@
 import type { LineKind } from '../estimates';
 import { parseUnit } from '../units';
-import { extractFeatures, type Features } from './features';
+import { extractFeatures, type Features } from './comparison/features';
 import { createNameParser, type NameParser, type ParsedName } from './parsing/parseName';
 import { inferItemScope, isWorkScope, type PriceScope } from './priceScope';
 import { resolveItemUnit } from './resolveItemUnit';

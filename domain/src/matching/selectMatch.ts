@@ -1,5 +1,5 @@
 import { getUnitFactor } from '../units';
-import type { Comparison } from './compareFeatures';
+import type { Comparison } from './comparison/compareFeatures';
 import type { IndexedItem } from './indexedItem';
 import { canPriceQuantity } from './lineConversion';
 import type { MatchableLine } from './types';

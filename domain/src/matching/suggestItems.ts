@@ -1,13 +1,13 @@
 import { memoize, union } from 'es-toolkit';
 
-import { compareSizes } from './compareSizes';
-import type { Features } from './features';
+import { compareSizes } from './comparison/compareSizes';
+import type { Features } from './comparison/features';
+import { providesTerm } from './comparison/termLookup';
 import { convertLine } from './lineConversion';
 import { findTerm } from './parsing/lexicon';
 import { splitWords } from './parsing/splitWords';
 import { COMPATIBLE_SCOPES } from './priceScope';
 import type { Candidate } from './selectMatch';
-import { providesTerm } from './termLookup';
 import type { SearchHits } from './tradeIndex';
 import type { MatchableLine, MatchablePriceItem } from './types';
 

@@ -1,6 +1,6 @@
 import { groupBy, without } from 'es-toolkit';
 
-import type { Features } from './features';
+import type { Features } from './comparison/features';
 import { buildIndexedItem, type IndexedItem } from './indexedItem';
 import { findRespellings } from './parsing/findRespellings';
 import type { NameParser } from './parsing/parseName';

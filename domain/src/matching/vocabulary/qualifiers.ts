@@ -32,7 +32,8 @@ export const QUALIFIER_GROUPS = {
     hemlock > wood; redbud > wood; beech > wood; alder > wood; acacia > hardwood, wood;
     melamine; particleboard, particle board; hardboard; polycarbonate > plastic;
     polyethylene, hdpe > plastic; cpvc > plastic; polyiso, polyisocyanurate; soapstone > stone;
-    fieldstone > stone; !terrazzo; !cultured marble; triexta; polyaspartic; poly; bonding`,
+    fieldstone > stone; !terrazzo; !cultured marble; triexta; polyaspartic; poly; !bonding;
+    spade; !chalkboard`,
   manufacturer: MANUFACTURERS,
   shingleStyle: `
     architectural, dimensional, laminated; !three tab; !designer; !impact, impact resistant;

@@ -73,7 +73,7 @@ export const ACCESSORIES = parseRelations(`
 
 /** What a part belongs to, which a name may leave out: "Deck railing" is a "Railing". */
 export const HOST_OBJECTS = parseRelations(`
-  adhesive: hardwood;
+  adhesive: hardwood, bonding;
   armchair: upholstery;
   backer board: tile;
   backsplash: wall;

@@ -15,6 +15,7 @@ export interface TradeProfile {
 
 const GROUNDS_REWRITES = `
   board batten => balled and burlapped;
+  edge bed => spade edging bed;
   fabric => weed fabric;
   grade => regrade;
   plant perennial, plant flower => install flower;
@@ -28,55 +29,55 @@ const GROUNDS_REWRITES = `
 export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   roofing: {
     rewrites: `
-    architectural, arch, dimensional, laminate, duration, heritage, cambridge, dynasty,
-      laminated => architectural shingle;
-    attic fan, power vent, attic ventilator => powered attic vent;
-    cu => copper;
-    cut in => install;
-    decking, deck, sheeting => sheathing;
-    drip cap => drip edge;
-    dry in => install underlayment;
-    felt, tar paper, felt paper => felt underlayment;
-    lead roofer => foreman;
-    louver vent, louver => box vent style vent;
-    mastic => roof cement;
-    metal roof, metal roofing, metal shingle, steel shingle => metal panel;
-    osb => osb sheathing;
-    peel and stick => ice barrier;
-    plywood, plywd, cdx => plywood sheathing;
-    polyiso, iso => polyiso insulation;
-    redeck, re deck => replace sheathing;
-    standing seam => standing seam metal panel;
-    three tab => three tab shingle;
-    turbine => turbine vent`,
+      architectural, arch, dimensional, laminate, duration, heritage, cambridge, dynasty,
+        laminated => architectural shingle;
+      attic fan, power vent, attic ventilator => powered attic vent;
+      cu => copper;
+      cut in => install;
+      decking, deck, sheeting => sheathing;
+      drip cap => drip edge;
+      dry in => install underlayment;
+      felt, tar paper, felt paper => felt underlayment;
+      lead roofer => foreman;
+      louver vent, louver => box vent style vent;
+      mastic => roof cement;
+      metal roof, metal roofing, metal shingle, steel shingle => metal panel;
+      osb => osb sheathing;
+      peel and stick => ice barrier;
+      plywood, plywd, cdx => plywood sheathing;
+      polyiso, iso => polyiso insulation;
+      redeck, re deck => replace sheathing;
+      standing seam => standing seam metal panel;
+      three tab => three tab shingle;
+      turbine => turbine vent`,
     impliedTerms: ['roof', 'shingle'],
     distinctiveTerms: ['panel', 'cedar', 'corrugated'],
   },
   exteriors: {
     rewrites: `
-    cap door, wrap door trim => wrap door;
-    cap window, window cap, window capping, wrap window trim, window trim wrap => wrap window;
-    capping => wrap;
-    cu => copper;
-    fascia cap => fascia wrap;
-    foam insulation board, foam board => insulation board;
-    gutter inside corner, inside gutter corner => inside miter;
-    gutter outside corner, outside gutter corner => outside miter;
-    lap => lap siding;
-    shake => shake siding;
-    waterproof => waterproofing`,
+      cap door, wrap door trim => wrap door;
+      cap window, window cap, window capping, wrap window trim, window trim wrap => wrap window;
+      capping => wrap;
+      cu => copper;
+      fascia cap => fascia wrap;
+      foam insulation board, foam board => insulation board;
+      gutter inside corner, inside gutter corner => inside miter;
+      gutter outside corner, outside gutter corner => outside miter;
+      lap => lap siding;
+      shake => shake siding;
+      waterproof => waterproofing`,
     distinctiveTerms: ['cedar', 'stucco', 'stone', 'brick', 'engineered'],
   },
   painting: {
     rewrites: `
-    base => baseboard;
-    cut in, cut and roll, brush and roll, back roll, backroll => paint;
-    duration, emerald, cashmere, aura, marquee => premium paint;
-    poly, polyurethane => varnish;
-    rail => railing;
-    siding, sdg, body => exterior wall;
-    stucco => exterior stucco wall;
-    sw => sherwin`,
+      base => baseboard;
+      cut in, cut and roll, brush and roll, back roll, backroll => paint;
+      duration, emerald, cashmere, aura, marquee => premium paint;
+      poly, polyurethane => varnish;
+      rail => railing;
+      siding, sdg, body => exterior wall;
+      stucco => exterior stucco wall;
+      sw => sherwin`,
     impliedTerms: ['wall', 'house'],
     defaultAction: 'paint',
     distinctiveTerms: [
@@ -92,35 +93,35 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   },
   windows_doors: {
     rewrites: `
-    bifold, bi fold => bifold door;
-    cap, capping => wrap;
-    casement, csmt => casement window;
-    closet door => door;
-    cut in => install;
-    double hung, dh => double hung window;
-    double pane, dual pane => dualpane;
-    patio door => sliding patio door;
-    picture => fixed pane;
-    pocket replacement => insert;
-    prehung door, pre hung door, prehung, pre hung => prehung door;
-    single hung, sh => single hung window;
-    slab => slab only;
-    trim => casing`,
+      bifold, bi fold => bifold door;
+      cap, capping => wrap;
+      casement, csmt => casement window;
+      closet door => door;
+      cut in => install;
+      double hung, dh => double hung window;
+      double pane, dual pane => dualpane;
+      patio door => sliding patio door;
+      picture => fixed pane;
+      pocket replacement => insert;
+      prehung door, pre hung door, prehung, pre hung => prehung door;
+      single hung, sh => single hung window;
+      slab => slab only;
+      trim => casing`,
     distinctiveTerms: ['sliding', 'exterior', 'double', 'triple'],
   },
   flooring: {
     rewrites: `
-    base => baseboard;
-    floating floor => floating plank;
-    floor patching compound, floor patch compound => floor patch;
-    foam underlayment, underlayment foam, underlay foam, underlayment pad => underlayment;
-    laminate, lam, pergo, revwood => laminate plank;
-    luan, lauan => luan plywood underlayment;
-    luxury vinyl, luxury vinyl tile => vinyl plank;
-    mortar => thinset;
-    threshold, saddle => transition;
-    tile grout => grout;
-    wood => hardwood`,
+      base => baseboard;
+      floating floor => floating plank;
+      floor patching compound, floor patch compound => floor patch;
+      foam underlayment, underlayment foam, underlay foam, underlayment pad => underlayment;
+      laminate, lam, pergo, revwood => laminate plank;
+      luan, lauan => luan plywood underlayment;
+      luxury vinyl, luxury vinyl tile => vinyl plank;
+      mortar => thinset;
+      threshold, saddle => transition;
+      tile grout => grout;
+      wood => hardwood`,
     impliedTerms: ['floor'],
     distinctiveTerms: ['hardwood'],
   },
@@ -131,47 +132,47 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   },
   tree_services: {
     rewrites: `
-    board batten => balled and burlapped;
-    brush => debris;
-    chip => chipping;
-    crown, canopy => prune;
-    crown clean, crown cleaning => prune;
-    deadwood removal, remove deadwood, remove dead wood, remove dead limb,
-      remove dead branch => deadwood prune;
-    hanger, widow maker => limb;
-    lift canopy, lift crown, canopy lift, crown lift, limb up, elevate => raising prune;
-    plant, planting => install;
-    takedown => remove;
-    trim, trimming => prune`,
+      board batten => balled and burlapped;
+      brush => debris;
+      chip => chipping;
+      crown, canopy => prune;
+      crown clean, crown cleaning => prune;
+      deadwood removal, remove deadwood, remove dead wood, remove dead limb,
+        remove dead branch => deadwood prune;
+      hanger, widow maker => limb;
+      lift canopy, lift crown, canopy lift, crown lift, limb up, elevate => raising prune;
+      plant, planting => install;
+      takedown => remove;
+      trim, trimming => prune`,
     impliedTerms: ['tree', 'debris'],
     defaultObject: 'tree',
   },
   cleaning: {
     rewrites: `
-    house siding => house`,
+      house siding => house`,
     impliedTerms: ['house', 'apartment'],
     defaultAction: 'clean',
     distinctiveTerms: ['roof', 'deep'],
   },
   handyman: {
     rewrites: `
-    cut in => install;
-    disposal install, install disposal => install disposer;
-    disposal repair, repair disposal, unjam disposal => repair disposer;
-    disposal replacement, replace disposal => replace disposer;
-    wall patch, wall repair => drywall repair`,
+      cut in => install;
+      disposal install, install disposal => install disposer;
+      disposal repair, repair disposal, unjam disposal => repair disposer;
+      disposal replacement, replace disposal => replace disposer;
+      wall patch, wall repair => drywall repair`,
   },
   remodeling: {
     rewrites: `
-    cut in => install;
-    floor tile, tile floor => horizontal tile;
-    lower => lower cabinet;
-    mortar => thinset;
-    rock => drywall;
-    tile grout => grout;
-    upper => upper cabinet;
-    wall tile, tile wall, shower wall tile => vertical tile;
-    waterproof => waterproofing`,
+      cut in => install;
+      floor tile, tile floor => horizontal tile;
+      lower => lower cabinet;
+      mortar => thinset;
+      rock => drywall;
+      tile grout => grout;
+      upper => upper cabinet;
+      wall tile, tile wall, shower wall tile => vertical tile;
+      waterproof => waterproofing`,
   },
   property_maintenance: { rewrites: GROUNDS_REWRITES, impliedTerms: ['lawn', 'yard', 'house'] },
 };

@@ -34,6 +34,7 @@ export const EXTERIORS = `
     weather resistant barrier, air barrier, water resistive barrier;
   j channel, j trim, j mold;
   joist;
+  joist hanger;
   landing;
   lath;
   lattice;

@@ -1,12 +1,12 @@
 import { without } from 'es-toolkit';
 
 import { extractFeatures, type Features } from './features';
-import type { Term } from './parsing/lexicon';
-import type { ParsedName } from './parsing/parseName';
-import { inferLineScope, isWorkScope } from './priceScope';
+import type { Term } from '../parsing/lexicon';
+import type { ParsedName } from '../parsing/parseName';
+import { inferLineScope, isWorkScope } from '../priceScope';
 import { findHeadTerm, isDistinctive } from './requiredTerms';
-import type { MatchableLine } from './types';
-import { SURROUNDINGS_GROUPS } from './vocabulary/termRoles';
+import type { MatchableLine } from '../types';
+import { SURROUNDINGS_GROUPS } from '../vocabulary/termRoles';
 
 /** A line is in natural word order, unlike an item's name, so more can be read from it. */
 export interface LineFeatures extends Features {

@@ -1,5 +1,5 @@
-import type { Size } from './parsing/extractSizes';
-import { DEFAULT_SIZES } from './vocabulary/sizeUnits';
+import type { Size } from '../parsing/extractSizes';
+import { DEFAULT_SIZES } from '../vocabulary/sizeUnits';
 
 export interface SizeComparison {
   matchCount: number;

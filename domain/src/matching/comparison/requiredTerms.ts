@@ -1,10 +1,10 @@
-import type { Trade } from '../core';
-import { isNoun, isVerb, type Term } from './parsing/lexicon';
-import type { ParsedName } from './parsing/parseName';
-import { isWorkScope, type PriceScope } from './priceScope';
-import { ACCESSORIES, HOST_OBJECTS, INCIDENTAL_STEPS } from './vocabulary/termRelations';
-import { PARTS } from './vocabulary/termRoles';
-import { TRADE_PROFILES } from './vocabulary/tradeProfiles';
+import type { Trade } from '../../core';
+import { isNoun, isVerb, type Term } from '../parsing/lexicon';
+import type { ParsedName } from '../parsing/parseName';
+import { isWorkScope, type PriceScope } from '../priceScope';
+import { ACCESSORIES, HOST_OBJECTS, INCIDENTAL_STEPS } from '../vocabulary/termRelations';
+import { PARTS } from '../vocabulary/termRoles';
+import { TRADE_PROFILES } from '../vocabulary/tradeProfiles';
 
 /** A shorter unknown word is a model or color code, not a noun. */
 const MIN_NOUN_LENGTH = 4;

@@ -1,6 +1,6 @@
 import type { Features } from './features';
-import type { Term } from './parsing/lexicon';
-import { NEAR_SYNONYMS } from './vocabulary/termRelations';
+import type { Term } from '../parsing/lexicon';
+import { NEAR_SYNONYMS } from '../vocabulary/termRelations';
 
 /** Whether `name` has every word of `term`, in any order: "CAP RIDGE" has "ridge cap". */
 export function hasWordsOf(name: Features, term: Term): boolean {

@@ -3,11 +3,11 @@ import { difference, uniq } from 'es-toolkit';
 import { compareSizes } from './compareSizes';
 import type { Features } from './features';
 import { haveSameMeaning } from './haveSameMeaning';
-import type { IndexedItem } from './indexedItem';
+import type { IndexedItem } from '../indexedItem';
 import type { LineFeatures } from './lineFeatures';
-import type { Size } from './parsing/extractSizes';
-import type { Term } from './parsing/lexicon';
 import { providesTerm, statesTerm } from './termLookup';
+import type { Size } from '../parsing/extractSizes';
+import type { Term } from '../parsing/lexicon';
 
 export interface Comparison {
   /** How many of the line's terms and sizes the item shares. */

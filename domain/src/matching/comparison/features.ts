@@ -1,12 +1,12 @@
-import type { Trade } from '../core';
-import { parseUnit } from '../units';
-import type { Size } from './parsing/extractSizes';
-import { isVerb, type Term } from './parsing/lexicon';
-import type { ParsedName } from './parsing/parseName';
-import { isWorkScope, type PriceScope } from './priceScope';
+import type { Trade } from '../../core';
+import { parseUnit } from '../../units';
+import type { Size } from '../parsing/extractSizes';
+import { isVerb, type Term } from '../parsing/lexicon';
+import type { ParsedName } from '../parsing/parseName';
+import { isWorkScope, type PriceScope } from '../priceScope';
 import { listRequiredTerms } from './requiredTerms';
-import { COMMON_VERBS, PAINTED_SURFACES } from './vocabulary/termRoles';
-import { TRADE_PROFILES } from './vocabulary/tradeProfiles';
+import { COMMON_VERBS, PAINTED_SURFACES } from '../vocabulary/termRoles';
+import { TRADE_PROFILES } from '../vocabulary/tradeProfiles';
 
 /** What is compared between a line and a price item. */
 export interface Features {
@@ -16,7 +16,6 @@ export interface Features {
   /** `statedTerms` without those that the trade implies. */
   coreTerms: Term[];
   objectIds: string[];
-
   /** Terms that the other name must provide. */
   requiredTerms: Term[];
   /** Ids that this name states or implies. */
@@ -103,7 +102,6 @@ export function extractFeatures(
     statedTerms,
     coreTerms,
     objectIds: listObjectIds(statedTerms),
-
     requiredTerms: listRequiredTerms(name, statedTerms, trade, scope),
     providedIds,
     rankedTerms: coreTerms.concat(contextTerms).filter(({ type }) => type !== 'genericNoun'),

@@ -2,15 +2,10 @@ import { uniq, uniqBy } from 'es-toolkit';
 
 import type { Features } from './features';
 import type { LineFeatures } from './lineFeatures';
-import { isNoun, isVerb, type Term } from './parsing/lexicon';
-import { COMPATIBLE_SCOPES, isWorkScope } from './priceScope';
-import { hasWordsOf, providesTerm } from './termLookup';
-import { NEAR_SYNONYMS } from './vocabulary/termRelations';
-import { BROAD_OBJECTS, COMMON_VERBS, PARTS, SELF_CONTAINED_WORK } from './vocabulary/termRoles';
-
-function negatesTermOf(name: Features, other: Features): boolean {
-  return name.negatedIds.some((id) => other.providedIds.has(id));
-}
+import { isNoun, isVerb, type Term } from '../parsing/lexicon';
+import { isWorkScope } from '../priceScope';
+import { providesTerm } from './termLookup';
+import { BROAD_OBJECTS, COMMON_VERBS, PARTS, SELF_CONTAINED_WORK } from '../vocabulary/termRoles';
 
 /** Whether the item has several terms that satisfy `predicate`, and the line has them all. */
 function repeatsItemTerms(
@@ -59,9 +54,12 @@ function impliesNoun(term: Term, line: LineFeatures, item: Features): boolean {
   if (hasItemNoun || lineNounIds.length > 1 || PARTS.has(term.id)) return false;
   const attributes = item.coreTerms.filter(({ id }) => !COMMON_VERBS.has(id));
   const sizeCount = Math.min(line.sizes.length, item.sizes.length);
+  const specificAttributes = attributes.filter(
+    ({ group }) => group !== 'sizeClass' && group !== 'side',
+  );
   return (
-    attributes.filter(({ group }) => group !== 'sizeClass' && group !== 'side').length + sizeCount >
-      1 && attributes.every((attribute) => providesTerm(line, attribute))
+    specificAttributes.length + sizeCount > 1 &&
+    attributes.every((attribute) => providesTerm(line, attribute))
   );
 }
 
@@ -72,48 +70,12 @@ function canOmitModifiers(line: LineFeatures, item: Features): boolean {
 }
 
 /** Whether the item may leave out `term`, which the line requires. */
-function canOmitTerm(term: Term, line: LineFeatures, item: Features): boolean {
+export function canOmitTerm(term: Term, line: LineFeatures, item: Features): boolean {
   const isWorkStep = isVerb(term) && !isNoun(term, isWorkScope(line.scope));
   if (isWorkStep || line.distinctiveTerms.includes(term)) return false;
   return (
     coversWorkOn(term, line, item) ||
     impliesNoun(term, line, item) ||
     (line.modifierIds.includes(term.id) && canOmitModifiers(line, item))
-  );
-}
-
-function repeatsCompound(name: Features, other: Features): boolean {
-  return other.coreTerms.some(
-    (term) => term.type === 'object' && term.words.length > 1 && hasWordsOf(name, term),
-  );
-}
-
-/** Guards against names that agree only because everything in them is optional or context. */
-function sharesSubject(line: LineFeatures, item: Features): boolean {
-  if (line.objectIds.length === 0 || item.objectIds.length === 0)
-    return (
-      line.requiredTerms.length > 0 ||
-      (line.scope !== 'material' && item.providedIds.has('install'))
-    );
-  const lineIds = [
-    ...line.objectIds.flatMap((id) => NEAR_SYNONYMS.get(id) ?? id),
-    ...line.coreTerms.flatMap(({ parentIds = [] }) => parentIds),
-  ];
-  return (
-    lineIds.some((id) => item.objectIds.includes(id)) ||
-    repeatsCompound(line, item) ||
-    repeatsCompound(item, line)
-  );
-}
-
-/** Whether both name the same work or product, whatever their sizes and optional qualifiers. */
-export function haveSameMeaning(line: LineFeatures, item: Features): boolean {
-  if (!COMPATIBLE_SCOPES[line.scope].includes(item.scope)) return false;
-  if (!item.requiredTerms.every((term) => providesTerm(line, term))) return false;
-  if (negatesTermOf(line, item) || negatesTermOf(item, line)) return false;
-
-  return (
-    line.requiredTerms.every((term) => providesTerm(item, term) || canOmitTerm(term, line, item)) &&
-    sharesSubject(line, item)
   );
 }
