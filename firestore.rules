@@ -315,7 +315,8 @@ service cloud.firestore {
       }
 
       allow read: if isInOrganization();
-      allow create: if isNewProjectChild(id, getEstimateFields().concat(['status', 'version', 'subtotalCents', 'totalCents']))
+      allow create: if isNewProjectChild(id, getEstimateFields().concat(['status', 'version', 'subtotalCents', 'totalCents', 'generatedWork']))
+        && request.resource.data.get('generatedWork', {}) is map
         && isValidDraft(request.resource.data)
         && request.resource.data.version == null
         && request.resource.data.subtotalCents == 0
@@ -418,7 +419,7 @@ service cloud.firestore {
             || (data.priceDetail == 'none' && data.type != 'proposal'))
           && isList(data.photoIds, 12)
           && data.hasBeforeAfter is bool
-          && data.validDayCount in [14, 30, 60, 90]
+          && data.validDayCount in [14, 30, 60]
           && data.updatedAt is int
           && (data.estimateId == resource.data.estimateId || hasValidEstimate(data));
       }
@@ -433,10 +434,55 @@ service cloud.firestore {
 
     match /leads/{id} {
       allow read: if isInOrganization();
+      allow update: if isInOrganization()
+        && changesOnly(['status'])
+        && resource.data.status != 'converted'
+        && request.resource.data.status in ['new', 'contacted', 'closed', 'spam'];
     }
 
     match /receptionistConfigs/{id} {
+      function getConfigFields() {
+        return ['enabled', 'greeting', 'hours', 'services', 'questions'];
+      }
+
+      function isMinuteOfDay(value) {
+        return value is int && value >= 0 && value < 1440;
+      }
+
+      function isOpenRange(range) {
+        return range == null
+          || (range.size() == 2 && isMinuteOfDay(range.openMinute) && isMinuteOfDay(range.closeMinute));
+      }
+
+      function isBusinessHours(hours) {
+        return hours.size() == 7
+          && isOpenRange(hours.monday) && isOpenRange(hours.tuesday) && isOpenRange(hours.wednesday)
+          && isOpenRange(hours.thursday) && isOpenRange(hours.friday)
+          && isOpenRange(hours.saturday) && isOpenRange(hours.sunday);
+      }
+
+      // Rules have no loops. Only a list of single-line strings is unchanged by a join and a split.
+      function isLineList(values, maxCount, maxLength) {
+        return isList(values, maxCount) && (values.size() == 0
+          || (values.join('\n').split('\n') == values
+            && (values.join('\n') + '\n').matches('(.{1,' + string(maxLength) + '}\n)+')));
+      }
+
+      function isValidConfig(data) {
+        return data.enabled is bool
+          && isText(data.greeting, 1, 300)
+          && isBusinessHours(data.hours)
+          && isLineList(data.services, 20, 80)
+          && isLineList(data.questions, 8, 200);
+      }
+
       allow read: if isInOrganization();
+      allow create: if isNewOrganizationChild(id, getConfigFields())
+        && id == request.resource.data.orgId
+        && isValidConfig(request.resource.data);
+      allow update: if isInOrganization()
+        && changesOnly(getConfigFields())
+        && isValidConfig(request.resource.data);
     }
 
     // Every other collection is readable and writable only by the server.

@@ -12,16 +12,11 @@ import { createFakeLanguageModel } from './fakes/languageModel/fakeLanguageModel
 import { createLocalObjectStore } from './fakes/localObjectStore';
 import { FUNCTIONS_URL, LOOPBACK_HOST, PORTS } from './stackConfig';
 
-function getPublicUrl(port: number): string {
-  return `http://${process.env.GABLEBID_HOST ?? LOOPBACK_HOST}:${port}`;
-}
-
 export function getDevSettings(): Settings {
   return {
     ...process.env,
     ...DEV_SECRETS,
     FUNCTIONS_URL,
-    ADMIN_URL: getPublicUrl(PORTS.admin),
     BILLING_URL: 'https://billing.example.com',
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
     MAIL_FROM: 'Gablebid <no-reply@gablebid.example>',
@@ -39,7 +34,9 @@ export function createDevAdapters(settings: Settings): Adapters {
     imageEditor: settings.IMAGE_EDITOR_BASE_URL
       ? createOpenAiImageEditor(settings)
       : createFakeImageEditor(settings),
-    objectStore: createLocalObjectStore(getPublicUrl(PORTS.files)),
+    objectStore: createLocalObjectStore(
+      `http://${process.env.GABLEBID_HOST ?? LOOPBACK_HOST}:${PORTS.files}`,
+    ),
     mailer: createSmtpMailer(settings),
   };
 }

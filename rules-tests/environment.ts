@@ -6,7 +6,7 @@ import { LOOPBACK_HOST, PORTS } from '@gablebid/dev/stackConfig';
 import { buildMember, buildOrganization, buildProject } from '@gablebid/dev/testing/builders';
 import { setLogLevel } from 'firebase/firestore';
 
-export const AUTH_TIME = 1000;
+const AUTH_TIME = 1000;
 
 // The ids are the defaults of the builders: `owner` created project-1 in org-1.
 export const MEMBERS = {

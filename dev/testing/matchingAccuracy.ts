@@ -44,6 +44,7 @@ export const MATCHING_CASE_FILES = [
   'matching-cases.json',
   'matching-assembly-cases.json',
   'matching-custom-cases.json',
+  'matching-held-out-cases.json',
 ];
 
 export function readLabelledPriceBooks(fileName: string): LabelledPriceBook[] {

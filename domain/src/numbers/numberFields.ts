@@ -15,7 +15,7 @@ export function convertToCents(amount: number): number {
 }
 
 /** Parses the text of a form field into a number; unreadable text is a validation error. */
-export const decimalTextSchema = z
+const decimalTextSchema = z
   .string()
   .trim()
   .min(1, 'Enter a number.')
