@@ -90,6 +90,40 @@ test('capture screen', async ({ app, company, context }) => {
   await app.saveScreenshot('capture-pending');
 });
 
+test('failed upload', async ({ app, company, page }) => {
+  await app.signIn(company.member.email, `/capture?projectId=${company.member.orgId}-gutters`);
+  await page.route('**/createUploadUrl', (route) => route.abort());
+  await app.pressControl('Take photo');
+  await app.pressControl('1 capture');
+  await expect(app.getText('failed')).toBeVisible({ timeout: 40_000 });
+  await app.saveScreenshot('capture-upload-failed');
+
+  await app.getControl('Photo').click({ position: { x: 20, y: 20 } });
+  await expect(app.getControl('Edit photo')).toBeVisible();
+  await app.saveScreenshot('capture-upload-failed-photo');
+});
+
+test('failed transcript', async ({ app, company: { db, member } }) => {
+  const projectId = `${member.orgId}-roof`;
+  const {
+    docs: [voiceNote],
+  } = await db
+    .collection('captures')
+    .where('projectId', '==', projectId)
+    .where('kind', '==', 'voice')
+    .get();
+  await voiceNote.ref.update({
+    transcriptState: 'failed',
+    transcriptErrorCode: 'model_unavailable',
+    transcript: null,
+    transcriptSegments: [],
+  });
+
+  await app.signIn(member.email, `/projects/${projectId}/captures/${voiceNote.id}`);
+  await expect(app.getText('Transcript failed')).toBeVisible();
+  await app.saveScreenshot('capture-transcript-failed');
+});
+
 test.describe('without permissions', () => {
   test.use({ permissions: [] });
 

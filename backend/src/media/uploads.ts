@@ -1,5 +1,6 @@
 import {
   AppError,
+  buildMediaKey,
   type CallableInput,
   type CallableOutput,
   type MediaCollection,
@@ -8,6 +9,7 @@ import {
 
 import { authorizeCaptureUpload } from '../captures/authorizeCaptureUpload';
 import type { MemberContext } from '../context';
+import { getCollection } from '../database';
 import type { UploadGrant, UploadPolicy } from './uploadPolicy';
 import { authorizeDocumentUpload } from '../documents/authorizeDocumentUpload';
 
@@ -42,12 +44,18 @@ export async function createUploadUrl(
   return { url: await context.objectStore.createUploadUrl(key, { contentType, sizeBytes }) };
 }
 
-/** Deletes a file of an upload that its owner abandoned. */
+/** Deletes a file of an upload that its owner abandoned, or whose capture was deleted meanwhile. */
 export async function removeUpload(
   context: MemberContext,
-  file: CallableInput<'removeUpload'>,
+  { projectId, ...file }: CallableInput<'removeUpload'>,
 ): Promise<CallableOutput<'removeUpload'>> {
-  const { key } = await requireGrant(context, file);
+  const { collection, documentId: id, fileName } = file;
+  const isOrphaned =
+    collection === 'captures' &&
+    !(await getCollection(context.db, collection).doc(id).get()).exists;
+  const key = isOrphaned
+    ? buildMediaKey(collection, { id, orgId: context.member.orgId, projectId }, fileName)
+    : (await requireGrant(context, file)).key;
   await context.objectStore.deleteObject(key);
   return {};
 }

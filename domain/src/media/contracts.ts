@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emptyObjectSchema } from '../core';
+import { emptyObjectSchema, idSchema } from '../core';
 import { mediaReferenceSchema } from './mediaKey';
 
 export const MAX_DOWNLOAD_URL_COUNT = 100;
@@ -20,7 +20,10 @@ export const mediaContracts = {
     // In the order of `files`; null where the document is not in the caller's organization.
     output: z.object({ urls: z.array(z.string().nullable()) }),
   },
-  removeUpload: { input: mediaReferenceSchema, output: emptyObjectSchema },
+  removeUpload: {
+    input: mediaReferenceSchema.extend({ projectId: idSchema }),
+    output: emptyObjectSchema,
+  },
 };
 
 export const mediaErrorMessages = {

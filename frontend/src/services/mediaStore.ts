@@ -1,13 +1,11 @@
 import { parseMediaKey } from '@gablebid/domain';
-import { debounce } from 'es-toolkit';
 import type { Functions } from 'firebase/functions';
 
 import { callFunction } from '@/api/callFunction';
 
 import { createDownloadUrlCache } from './downloadUrlCache';
 import type { FileStorage } from './fileStorage';
-
-const UPLOAD_STALL_TIMEOUT_MS = 60_000;
+import { startStallTimeout } from './stallTimeout';
 
 export interface LocalFile {
   uri: string;
@@ -33,10 +31,9 @@ export function createSignedUrlMediaStore(
         contentType,
         sizeBytes,
       });
-      const abortController = new AbortController();
-      const restartStallTimeout = debounce(() => abortController.abort(), UPLOAD_STALL_TIMEOUT_MS);
+      const { signal, restartTimeout, cancelTimeout } = startStallTimeout();
       function handleProgress(fraction: number): void {
-        restartStallTimeout();
+        restartTimeout();
         onProgress(fraction);
       }
       handleProgress(0);
@@ -44,15 +41,16 @@ export function createSignedUrlMediaStore(
         .uploadFile(uri, url, {
           contentType,
           onProgress: handleProgress,
-          signal: abortController.signal,
+          signal,
         })
-        .finally(restartStallTimeout.cancel);
+        .finally(cancelTimeout);
     },
     getUrl: createDownloadUrlCache(
       async (files) => (await callFunction(functions, 'createDownloadUrls', { files })).urls,
     ),
     async remove(key) {
-      await callFunction(functions, 'removeUpload', parseMediaKey(key));
+      const [, projectId = ''] = /\/projects\/([^/]+)\//.exec(key) ?? [];
+      await callFunction(functions, 'removeUpload', { ...parseMediaKey(key), projectId });
     },
   };
 }

@@ -1,5 +1,5 @@
 import { BYTES_PER_MEGABYTE, CAPTURE_KIND_LABELS } from '@gablebid/domain';
-import { delay, round, sum, sumBy } from 'es-toolkit';
+import { attemptAsync, delay, round, sum, sumBy } from 'es-toolkit';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { setUploadProgress } from '@/store/connectionSlice';
@@ -79,17 +79,27 @@ async function handleFailure(
     await delay(FIRST_BACKOFF_MS * 2 ** failedAttemptCount);
 }
 
+/** A transfer that was running when its capture was deleted stores the file after the deletion. */
+async function removeSentFiles(
+  { mediaStore }: SyncContext,
+  { capture, files }: Upload,
+): Promise<void> {
+  await Promise.all(files.map(({ key }) => mediaStore.remove(key))).catch((error) =>
+    console.info(`Removing the files of capture ${capture.id} failed: ${String(error)}`),
+  );
+}
+
 /** Sends a capture's files once. After a failure it resolves when the backoff has passed. */
 export async function attemptUpload(context: SyncContext, upload: Upload): Promise<void> {
   const { store, fileStorage, flush, createId } = context;
   const { capture, files } = upload;
-  try {
-    await sendFiles(context, upload);
-  } catch (error) {
+  const [error] = await attemptAsync(() => sendFiles(context, upload));
+  if (context.signal.aborted) return;
+  if (!store.getState().uploads.queue[capture.id]) return removeSentFiles(context, upload);
+  if (error !== null) {
     console.info(`The upload of capture ${capture.id} failed: ${String(error)}`);
     return handleFailure(context, upload);
   }
-  if (context.signal.aborted || !store.getState().uploads.queue[capture.id]) return;
 
   const write = buildUpdate('captures', capture, { uploadState: 'done' });
   store.dispatch(

@@ -153,3 +153,18 @@ test('never sends a capture that was discarded offline', async () => {
   await device.waitUntilSynced();
   expect(await listOnServer('captures', member.orgId)).toMatchObject([{ id: keptCapture.id }]);
 });
+
+test('removes a file whose transfer ends after its capture was discarded', async () => {
+  const mediaStore = { put: jest.fn(), remove: jest.fn(async () => {}) };
+  const { project, device } = await setUpDevice({ mediaStore });
+  let isDiscarded = false;
+  mediaStore.put.mockImplementation(() => waitUntil(() => isDiscarded));
+  const capture = await device.addCapture(project);
+  await waitUntil(() => mediaStore.put.mock.calls.length > 0);
+
+  await discardUpload(device, capture);
+  isDiscarded = true;
+
+  await waitUntil(() => mediaStore.remove.mock.calls.length > 0);
+  expect(mediaStore.remove).toHaveBeenCalledWith(capture.storageKey);
+});
