@@ -1,10 +1,8 @@
 import { formatCount, type PriceItem, type Trade } from '@gablebid/domain';
 import { xor } from 'es-toolkit';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { useCallback, useState, type ReactNode } from 'react';
 
-import { ActionButton, BottomBar, Screen, TopBar, useBackPress } from '@/components/ui';
+import { ActionButton, BottomBar, ModalPortal, Screen, TopBar } from '@/components/ui';
 import { useDocuments } from '@/hooks/useDocuments';
 
 import { EmptyPriceBook } from './EmptyPriceBook';
@@ -27,9 +25,6 @@ function PickerContent({
   const priceItems = useDocuments('priceItems');
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const toggleItem = useCallback(({ id }: PriceItem) => setCheckedIds((ids) => xor(ids, [id])), []);
-  useBackPress(onClose);
-  // A field under the picker would otherwise keep the focus and receive keystrokes.
-  useEffect(() => Keyboard.dismiss(), []);
 
   function selectItems(ids: string[]): void {
     onClose();
@@ -68,10 +63,8 @@ function PickerContent({
 /** Open while mounted. It covers the screen, because a `Sheet` cannot hold a virtualized list. */
 export function PriceItemPicker(props: PriceItemPickerProps): ReactNode {
   return (
-    <Portal>
-      <View style={StyleSheet.absoluteFill} aria-modal>
-        <PickerContent {...props} />
-      </View>
-    </Portal>
+    <ModalPortal onRequestClose={props.onClose}>
+      <PickerContent {...props} />
+    </ModalPortal>
   );
 }
