@@ -1,5 +1,5 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildCapture, buildChildOf } from '@gablebid/dev/testing/builders';
+import { buildCapture, buildChildOf, buildFinding } from '@gablebid/dev/testing/builders';
 
 import { expect, test } from '../fixtures';
 
@@ -26,6 +26,34 @@ test('analysis screens', async ({ app, company, page }) => {
   await page.context().setOffline(true);
   await expect(app.getText('Needs connection')).toBeVisible();
   await app.saveScreenshot('analysis-empty-offline');
+});
+
+test('analysis screens with long names', async ({ app, company }) => {
+  const { exterior } = company.projects;
+  const longName =
+    'Featherstonehaugh-Cholmondeley carriage house, north gable and wraparound porch';
+  const capture = buildCapture({ ...buildChildOf(exterior), caption: longName });
+  await company.db
+    .doc(`projects/${exterior.id}`)
+    .update({ title: longName, customerName: longName });
+  await saveDocuments(company.db, 'captures', [capture]);
+  await saveDocuments(company.db, 'findings', [
+    buildFinding({
+      ...buildChildOf(exterior),
+      createdAt: 0,
+      category: 'issue',
+      text: `Rot behind the trim of the ${longName}. Match SW7048URBANEBRONZE-EXTERIOR-SATIN-5GAL-0048812377 on 1,284,500 sqft.`,
+      aiGenerated: true,
+      edited: true,
+      sourceCaptureIds: [capture.id, `${exterior.id}-voice`, `${exterior.id}-exterior-wall-area`],
+    }),
+  ]);
+  await app.signIn(company.member.email, `/projects/${exterior.id}/analyze`);
+  await expect(app.getText(/^Rot behind/)).toBeVisible();
+  await app.saveScreenshot('analysis-long-names');
+
+  await app.pressControl(/^Rot behind/);
+  await app.saveScreenshot('analysis-long-finding-sheet');
 });
 
 test('generation screens', async ({ app, company, page }) => {

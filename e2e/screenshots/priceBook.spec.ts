@@ -55,7 +55,7 @@ test('price book screens', async ({ app, page, company }) => {
 
   await app.pressControl('Delete price');
   await app.saveScreenshot('price-book-undo');
-  await app.getText('Undo').click();
+  await app.pressControl('Undo');
 
   await app.pressControl('Add a price');
   await app.pressControl('Save');
@@ -92,6 +92,31 @@ test('price book screens', async ({ app, page, company }) => {
   await app.fillField('Search prices', 'st');
   await expect(app.getText(/^Offline/)).toBeVisible();
   await app.saveScreenshot('price-book-offline');
+});
+
+test('import progress and failure', async ({ app, page, company }) => {
+  const rows = Array.from({ length: 450 }, (_, index) => `Part ${index},,Product,${index + 1}.25`);
+  const csv = ['Name,Description,Category,Unit Price', ...rows].join('\n');
+  await app.signIn(company.member.email, '/price-book/import');
+  await chooseFile(app, page, 'jobber.csv', Buffer.from(csv));
+  await expect(app.getControl('Import 450 prices')).toBeEnabled();
+  await app.saveScreenshot('price-book-import-no-units');
+
+  await app.pressControl('Import 450 prices');
+  await expect(app.getText(/^Saved .* of 450$/)).toBeVisible();
+  await app.saveScreenshot('price-book-import-progress');
+  await expect(app.getText('Prices imported')).toBeVisible();
+  const priceItems = company.db.collection('priceItems');
+  const { docs } = await priceItems.where('orgId', '==', company.organization.id).get();
+  expect(docs.filter((snapshot) => snapshot.get('name').startsWith('Part '))).toHaveLength(450);
+
+  // The rules refuse every update of an item with an invalid kind.
+  await priceItems.doc(`${company.organization.id}-roofing-drip-edge`).update({ kind: 'invalid' });
+  await page.goto('/price-book/import');
+  await chooseFile(app, page, 'update.csv', Buffer.from('SKU,Name,Cost\nRF-2010,Drip edge,16'));
+  await app.pressControl('Import 1 price');
+  await expect(app.getText('Some prices failed to save')).toBeVisible();
+  await app.saveScreenshot('price-book-import-failed');
 });
 
 test('price item picker', async ({ app, company }) => {

@@ -1,7 +1,39 @@
-import { buildChildOf, buildEstimate } from '@gablebid/dev/testing/builders';
+import { buildChildOf, buildEstimate, buildPriceItem } from '@gablebid/dev/testing/builders';
 import { readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
 
 import { expect, test } from '../fixtures';
+
+test('unverified input and unit correction', async ({ app, company }) => {
+  const project = company.projects.gutters;
+  const roof = {
+    id: 'roof',
+    assemblyId: 'roof_replacement',
+    inputs: { roofArea: 2400, ventLength: 40 },
+    unverifiedInputNames: ['layerCount'],
+  };
+  await saveOnServer('estimates', [
+    buildEstimate({ ...buildChildOf(project), scopeItems: { roof } }),
+  ]);
+  await saveOnServer('priceItems', [
+    buildPriceItem({ orgId: project.orgId, name: 'Ridge vent', unit: 'each', unitCostCents: 385 }),
+  ]);
+  await app.signIn(company.member.email, `/projects/${project.id}?tab=estimate`);
+  await expect(app.getText('How many old layers?')).toBeVisible();
+  await app.saveScreenshot('takeoff-unverified');
+
+  await app.pressControl('Answer');
+  await app.fillField('Old layers', '2');
+  await app.pressControl('Add to estimate');
+  await app.pressControl('Review');
+  await app.pressControl(/\$3.85 each/);
+  await app.saveScreenshot('takeoff-unit-correction');
+
+  await app.pressControl('Yes, per lf');
+  await app.pressControl(/^Tear off/);
+  await app.pressControl('Delete item');
+  await expect(app.getControl('Undo')).toBeVisible();
+  await app.saveScreenshot('takeoff-undo');
+});
 
 test('template screens', async ({ app, company, page }) => {
   const project = await readFromServer('projects', `${company.member.orgId}-roof`);

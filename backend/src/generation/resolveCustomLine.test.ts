@@ -30,10 +30,10 @@ test.each([
     { qty: 20, unit: 'lf' },
   ],
   [
-    'one job when the quantity is unsupported',
+    'one estimated job when the quantity is unsupported',
     'lf',
     [citeQuote('90 feet', 90, 'ft')],
-    { qty: 1, unit: 'job' },
+    { qty: 1, unit: 'job', isEstimated: true },
   ],
 ])('gives a custom line %s', (_name, unit, factors, expected) => {
   const answer = buildCustomLineAnswer({ unit, terms: [buildTerm(factors)] });

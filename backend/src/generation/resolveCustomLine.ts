@@ -28,6 +28,12 @@ const LUMP_SUM: LineQuantity = {
   isEstimated: false,
 };
 
+const UNVERIFIED_LUMP_SUM: LineQuantity = {
+  ...LUMP_SUM,
+  formula: 'The captures were not clear about the quantity, so this is one job.',
+  isEstimated: true,
+};
+
 /** Work that no assembly covers. */
 export interface CustomLine extends TakeoffLine {
   isOptional: boolean;
@@ -37,8 +43,9 @@ function calculateQuantity(
   { terms, unit: unitText, kind }: CustomLineAnswer,
   evidence: Evidence,
 ): LineQuantity {
+  if (terms.length === 0) return LUMP_SUM;
   const evaluated = evaluateTerms(terms, evidence);
-  if (!evaluated || sum(evaluated.values) <= 0) return LUMP_SUM;
+  if (!evaluated || sum(evaluated.values) <= 0) return UNVERIFIED_LUMP_SUM;
 
   const requestedUnit = fitText(normalizeUnit(unitText), LIMITS.maxUnitLength) || 'each';
   // A plain number counts whatever the line is sold by, such as hours or loads.

@@ -77,7 +77,7 @@ export function ImportProgress({ counts, startedAt, onNextSheet }: ImportProgres
     <>
       <ScrollContent>
         <EmptyView {...describeStatus()} />
-        <ImportCounts counts={counts} />
+        {failedCount > 0 ? null : <ImportCounts counts={counts} />}
       </ScrollContent>
       <BottomBar>
         {onNextSheet ? <ActionButton label="Next sheet" onPress={onNextSheet} /> : null}

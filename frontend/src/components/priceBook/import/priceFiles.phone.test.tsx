@@ -7,10 +7,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-async function openWithShingles(url) {
+async function openWithShingles(url, fields = {}) {
   const { member } = await createCompany();
   await saveOnServer('priceItems', [
-    buildPriceItem({ orgId: member.orgId, aliases: ['Shingles'] }),
+    buildPriceItem({ orgId: member.orgId, aliases: ['Shingles'], ...fields }),
   ]);
   const listPrices = async () => sortBy(await listOnServer('priceItems', member.orgId), ['name']);
   return { ...(await renderApp({ member, url })), listPrices };
@@ -74,16 +74,15 @@ test('keeps an offline import on the phone, then shows its progress', async () =
 });
 
 test('says how many prices the server refused and offers to retry them', async () => {
-  const { fileStorage, listPrices } = await openWithShingles('/price-book/import');
   // The rules refuse every update of an item with an invalid kind.
-  await saveOnServer('priceItems', [{ ...(await listPrices())[0], kind: 'invalid' }]);
+  const { fileStorage } = await openWithShingles('/price-book/import', { kind: 'invalid' });
 
   await chooseFile(fileStorage, 'Name,Unit,Cost\nShingle bundle,bundle,44\nFelt,roll,30');
   await pressControl('Import 2 prices');
 
   expect(await screen.findByText(/^2 of 2 could not be saved/)).toBeOnTheScreen();
   await pressControl('Review');
-  expect(await screen.findByRole('button', { name: /^Retry/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('shares the price book as a CSV file', async () => {
