@@ -1,8 +1,8 @@
-import type { CollectionName } from '@gablebid/domain';
+import { PROJECT_COLLECTIONS, type CollectionName } from '@gablebid/domain';
 import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
 
 import { applyWrite } from './applyWrite';
-import { acknowledgeOperation } from './outboxSlice';
+import { acknowledgeOperation, enqueueOperations } from './outboxSlice';
 import type { DocumentsById, Scope } from './writes';
 
 /** The last known server state of one collection. */
@@ -24,6 +24,13 @@ export function createCollectionReducer(collection: CollectionName): Reducer<Col
     });
     builder.addCase(evictProjects, ({ scopes }, { payload: projectIds }) => {
       for (const projectId of projectIds) delete scopes[projectId];
+    });
+    // A project made on this device has no children on the server, so nothing needs to load.
+    builder.addCase(enqueueOperations, ({ scopes }, { payload: operations }) => {
+      if (!PROJECT_COLLECTIONS.some((name) => name === collection)) return;
+      for (const write of operations.flatMap(({ writes }) => writes)) {
+        if (write.type === 'create' && write.collection === 'projects') scopes[write.id] ??= {};
+      }
     });
     builder.addCase(acknowledgeOperation, ({ scopes }, { payload }) => {
       for (const write of payload.unobservedWrites) {

@@ -5,7 +5,7 @@ import { getScopeKey, type Scope } from './writes';
 /** The state of running synchronization. It is not persisted. */
 export interface ConnectionState {
   isOnline: boolean;
-  /** By scope key: whether the listener is up to date with the server. */
+  /** By scope key: whether the listener is up to date. Absent until it has reported. */
   liveScopes: Record<string, boolean>;
   /** A project appears once for each mounted screen that shows it. */
   openProjectIds: string[];
@@ -33,6 +33,9 @@ export const connectionSlice = createSlice({
     setScopeLive(state, { payload }: PayloadAction<Scope & { isLive: boolean }>) {
       state.liveScopes[getScopeKey(payload)] = payload.isLive;
     },
+    clearScopeStatus(state, { payload }: PayloadAction<Scope>) {
+      delete state.liveScopes[getScopeKey(payload)];
+    },
     setStorageFull(state, { payload }: PayloadAction<boolean>) {
       state.isStorageFull = payload;
     },
@@ -53,6 +56,7 @@ export const connectionSlice = createSlice({
 
 export const {
   setStorageFull,
+  clearScopeStatus,
   setUploadProgress,
   clearUploadProgress,
   setOnline,

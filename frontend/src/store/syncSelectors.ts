@@ -19,8 +19,16 @@ export function selectIsServerReachable(state: RootState): boolean {
   );
 }
 
+/** A listener reports "not live" when a weak signal makes it give up, which ends the loading state too. */
 export function selectIsScopeLoading(state: RootState, scope: Scope): boolean {
-  return state.connection.isOnline && !selectCachedScope(state, scope);
+  const { isOnline, liveScopes } = state.connection;
+  return isOnline && !(getScopeKey(scope) in liveScopes) && !selectCachedScope(state, scope);
+}
+
+/** True when the project's children are neither on this device nor on their way. */
+export function selectIsProjectUnavailable(state: RootState, projectId: string): boolean {
+  const scope: Scope = { collection: 'documents', scopeId: projectId };
+  return !selectCachedScope(state, scope) && !selectIsScopeLoading(state, scope);
 }
 
 const selectFailedDocumentPaths = createSelector(

@@ -14,7 +14,7 @@ import {
 import { shallowEqual } from 'react-redux';
 
 import { replaceScope } from '@/store/cacheSlice';
-import { setScopeLive } from '@/store/connectionSlice';
+import { clearScopeStatus, setScopeLive } from '@/store/connectionSlice';
 import type { AppStore } from '@/store/createStore';
 import { selectCachedScope } from '@/store/documentSelectors';
 import { selectIsScopeLive } from '@/store/syncSelectors';
@@ -106,6 +106,6 @@ export function listenToScope(
   subscribe();
   return () => {
     stopAttempt();
-    setLive(false);
+    store.dispatch(clearScopeStatus(scope));
   };
 }

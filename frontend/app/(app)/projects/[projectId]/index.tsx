@@ -7,9 +7,11 @@ import { CaptureTab } from '@/components/captures/CaptureTab';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { EstimateTab } from '@/components/estimates/EstimateTab';
 import { ProjectDetailsSheet } from '@/components/projects/ProjectDetailsSheet';
-import { RoundButton, Screen, SegmentedTabs, TopBar } from '@/components/ui';
+import { OfflineNotice, RoundButton, Screen, SegmentedTabs, TopBar } from '@/components/ui';
 import { VisualizeTab } from '@/components/visualizations/VisualizeTab';
 import { useProject } from '@/hooks/useProject';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsProjectUnavailable } from '@/store/syncSelectors';
 import { spacing } from '@/theme';
 
 const TABS = [
@@ -23,6 +25,7 @@ export default function ProjectRoute(): ReactNode {
   const project = useProject();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const isUnavailable = useAppSelector((state) => selectIsProjectUnavailable(state, project.id));
   const selectedTab = TABS.find(({ value }) => value === tab) ?? TABS[0];
 
   return (
@@ -44,6 +47,9 @@ export default function ProjectRoute(): ReactNode {
           value={selectedTab.value}
           onSelect={(value) => router.setParams({ tab: value })}
         />
+        {isUnavailable ? (
+          <OfflineNotice detail="Earlier work on this project is not on this phone yet." />
+        ) : null}
       </View>
       <selectedTab.Content />
       {areDetailsOpen ? <ProjectDetailsSheet onClose={() => setAreDetailsOpen(false)} /> : null}
@@ -52,5 +58,5 @@ export default function ProjectRoute(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  tabs: { gap: spacing.compact, paddingHorizontal: spacing.page, paddingBottom: spacing.md },
 });
