@@ -112,7 +112,7 @@ test('neither asks for permission nor notifies when the member turned alerts off
 
   await saveOnServer('leads', [buildTestLead({ orgId: member.orgId })]);
 
-  await screen.findByText('Rachel Donovan');
+  await screen.findByText(/^Rachel Donovan/);
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   expect(scheduleNotificationAsync).not.toHaveBeenCalled();
 });
