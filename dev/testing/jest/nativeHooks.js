@@ -3,6 +3,9 @@ const { configure } = require('@testing-library/react-native');
 // Long enough for a function's cold start in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack for every element in development, which is slow at Jest's limit of 100.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
   // Listeners deliver snapshots at any time, so updates cannot be wrapped in act().
   global.IS_REACT_ACT_ENVIRONMENT = false;

@@ -3,8 +3,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useNewLeadCount } from '@/components/leads/useNewLeadCount';
 import { AppText, FloatingBar, Icon, PressableScale, type IconName } from '@/components/ui';
-import { useDocuments } from '@/hooks/useDocuments';
 import { createStyles, fonts, radius, spacing } from '@/theme';
 
 const MAX_BADGE_COUNT = 99;
@@ -50,7 +50,7 @@ function TabItem({ label, icon, isSelected, onPress, newCount = 0 }: TabItemProp
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const newLeadCount = useDocuments('leads').filter((lead) => lead.status === 'new').length;
+  const newLeadCount = useNewLeadCount();
 
   function getRouteProps(routeName: string): Pick<TabItemProps, 'isSelected' | 'onPress'> {
     return {

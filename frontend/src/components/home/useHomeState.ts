@@ -1,5 +1,6 @@
 import type { HomeState } from '@gablebid/domain';
 
+import { useNewLeadCount } from '@/components/leads/useNewLeadCount';
 import { useDocuments, useIsLoading } from '@/hooks/useDocuments';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectDocuments } from '@/store/documentSelectors';
@@ -8,7 +9,7 @@ import { selectSyncCounts } from '@/store/syncSelectors';
 /** Null until the first download, so that an established organization is never greeted as a new one. */
 export function useHomeState(): HomeState | null {
   const projects = useDocuments('projects');
-  const newLeadCount = useDocuments('leads').filter(({ status }) => status === 'new').length;
+  const newLeadCount = useNewLeadCount();
   const hasPrices = useAppSelector((state) => selectDocuments(state, 'priceItems').length > 0);
   const failedSyncCount = useAppSelector((state) => selectSyncCounts(state).failedCount);
   const loadingStates = [

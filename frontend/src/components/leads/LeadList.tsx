@@ -5,19 +5,10 @@ import {
   type Lead,
   type LeadStatus,
 } from '@gablebid/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AnsweringNotice } from '@/components/receptionist/AnsweringNotice';
-import {
-  buildOptions,
-  EmptyView,
-  FilterChips,
-  SearchField,
-  useContentPadding,
-} from '@/components/ui';
-import { spacing } from '@/theme';
+import { buildOptions, CardList, EmptyView, FilterChips, SearchField } from '@/components/ui';
 
 import { LeadCard } from './LeadCard';
 import { useCallerHistoryLookup } from './useCallerHistoryLookup';
@@ -29,7 +20,6 @@ const STATUS_OPTIONS = buildOptions(['all', ...LEAD_STATUSES], {
 
 export function LeadList({ leads }: { leads: readonly Lead[] }): ReactNode {
   const getCallerHistory = useCallerHistoryLookup();
-  const contentPadding = useContentPadding(true);
   const [status, setStatus] = useState<LeadStatus | 'all'>('all');
   const [searchText, setSearchText] = useState('');
   const visibleLeads = useMemo(
@@ -37,42 +27,20 @@ export function LeadList({ leads }: { leads: readonly Lead[] }): ReactNode {
     [leads, status, searchText],
   );
   return (
-    <>
-      <View style={styles.filters}>
-        <AnsweringNotice />
-        <SearchField label="Search leads" value={searchText} onChangeText={setSearchText} />
-        <FilterChips options={STATUS_OPTIONS} value={status} onSelect={setStatus} />
-      </View>
-      <FlashList
-        data={visibleLeads}
-        keyExtractor={(lead) => lead.id}
-        contentContainerStyle={contentPadding}
-        showsVerticalScrollIndicator={false}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <LeadCard lead={item} history={getCallerHistory(item)} />
-          </View>
-        )}
-        ListEmptyComponent={
-          <EmptyView
-            icon="search"
-            title="No matching leads"
-            message="Try another name, number or status."
-          />
-        }
-      />
-    </>
+    <CardList
+      items={visibleLeads}
+      renderCard={(lead) => <LeadCard lead={lead} history={getCallerHistory(lead)} />}
+      emptyView={
+        <EmptyView
+          icon="search"
+          title="No matching leads"
+          message="Try another name, number or status."
+        />
+      }
+    >
+      <AnsweringNotice />
+      <SearchField label="Search leads" value={searchText} onChangeText={setSearchText} />
+      <FilterChips options={STATUS_OPTIONS} value={status} onSelect={setStatus} />
+    </CardList>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: spacing.compact,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.compact,
-  },
-  row: { paddingBottom: spacing.sm + 2 },
-});

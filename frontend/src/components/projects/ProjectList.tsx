@@ -4,23 +4,20 @@ import {
   PROJECT_STATUSES,
   type ProjectStatus,
 } from '@gablebid/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   ActionButton,
   buildOptions,
+  CardList,
   EmptyView,
   FilterChips,
   LoadingView,
   ScrollContent,
   SearchField,
-  useContentPadding,
 } from '@/components/ui';
 import { useDocuments, useIsLoading } from '@/hooks/useDocuments';
-import { spacing } from '@/theme';
 
 import { ProjectCard } from './ProjectCard';
 
@@ -32,7 +29,6 @@ const STATUS_OPTIONS = buildOptions(['all', ...PROJECT_STATUSES], {
 export function ProjectList(): ReactNode {
   const projects = useDocuments('projects');
   const isLoading = useIsLoading('projects');
-  const contentPadding = useContentPadding(true);
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<ProjectStatus | 'all'>('all');
   const visibleProjects = useMemo(
@@ -62,41 +58,19 @@ export function ProjectList(): ReactNode {
     );
   }
   return (
-    <>
-      <View style={styles.filters}>
-        <SearchField label="Search projects" value={searchText} onChangeText={setSearchText} />
-        <FilterChips options={STATUS_OPTIONS} value={status} onSelect={setStatus} />
-      </View>
-      <FlashList
-        data={visibleProjects}
-        keyExtractor={(project) => project.id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <ProjectCard project={item} />
-          </View>
-        )}
-        ListEmptyComponent={
-          <EmptyView
-            icon="search"
-            title="No matching projects"
-            message="Try another name, address or status."
-          />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={contentPadding}
-      />
-    </>
+    <CardList
+      items={visibleProjects}
+      renderCard={(project) => <ProjectCard project={project} />}
+      emptyView={
+        <EmptyView
+          icon="search"
+          title="No matching projects"
+          message="Try another name, address or status."
+        />
+      }
+    >
+      <SearchField label="Search projects" value={searchText} onChangeText={setSearchText} />
+      <FilterChips options={STATUS_OPTIONS} value={status} onSelect={setStatus} />
+    </CardList>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: spacing.compact,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.compact,
-  },
-  row: { paddingBottom: spacing.sm + 2 },
-});

@@ -1,0 +1,5 @@
+import { useDocuments } from '@/hooks/useDocuments';
+
+export function useNewLeadCount(): number {
+  return useDocuments('leads').filter(({ status }) => status === 'new').length;
+}
