@@ -37,6 +37,11 @@ function divideAndRound(dividend: Big, divisor: Big | number): number {
   return new IntegerQuotient(dividend).div(divisor).toNumber();
 }
 
+/** Returns `pct` percent of `cents`, rounded half up to the cent. */
+export function calculatePercentCents(cents: number, pct: number): number {
+  return divideAndRound(new Big(cents).times(pct), 100);
+}
+
 /**
  * Adds up amounts that the caller may have cached. The discount reduces the taxable amount
  * proportionally. Returns null when a sum is beyond the safe integer range.
@@ -79,7 +84,7 @@ export function sumLineAmounts(
     taxCents,
     hasUntaxedLines: taxableCents < subtotalCents,
     totalCents,
-    depositCents: divideAndRound(new Big(totalCents).times(depositPct), 100),
+    depositCents: calculatePercentCents(totalCents, depositPct),
     optionalCents,
   };
 }

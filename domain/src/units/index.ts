@@ -1,4 +1,5 @@
 export * from './convertUnit';
+export * from './formatQuantity';
 export * from './parseUnit';
 export * from './quantity';
 export * from './roundQuantity';

@@ -8,7 +8,8 @@ import {
   type CustomerSection,
 } from '../../estimates';
 import { formatMoney } from '../../money';
-import { formatNumber, formatPercent } from '../../numbers';
+import { formatPercent } from '../../numbers';
+import { formatQuantity } from '../../units';
 import type { PriceDetail } from '../documentOptions';
 import type { TableBlock, TableRow, TotalRow } from './documentContent';
 
@@ -26,7 +27,7 @@ export function isFullyPriced({ sections }: CustomerEstimate): boolean {
 function buildLineRow(line: CustomerLine, { priceDetail, currency }: PriceFormat): TableRow {
   const row: TableRow = {
     description: line.description,
-    quantity: `${formatNumber(line.qty)} ${line.unit}`,
+    quantity: formatQuantity(line),
   };
   if (priceDetail === 'none') return row;
   if (priceDetail === 'lines' && line.rateCents) row.rate = formatMoney(line.rateCents, currency);

@@ -1,7 +1,7 @@
 import {
   buildCustomerEstimate,
   ERROR_MESSAGES,
-  formatNumber,
+  formatQuantity,
   formatSectionTitle,
   type CustomerEstimate,
   type Estimate,
@@ -39,20 +39,37 @@ function CustomerEstimateList({
     heading: {
       title: formatSectionTitle({ name: section.name, isOptional: addOns.includes(section) }),
       amount: formatCents(section.subtotalCents),
+      isFirstAddOn: section === addOns[0],
     },
     items: section.lines,
   }));
+  // Rendered before the add-ons, so that the lines above the subtotal add up to it.
+  const totals = (
+    <View style={styles.totals}>
+      <SellingTotals totals={customerEstimate} />
+      {addOns.length > 0 ? (
+        <AppText variant="small" color="textMuted">
+          Optional items are not included in the total.
+        </AppText>
+      ) : null}
+    </View>
+  );
 
   return (
     <GroupedList
       groups={groups}
       getItemKey={({ id }) => id}
-      renderHeading={(heading) => <SectionHeading {...heading} />}
+      renderHeading={({ isFirstAddOn, ...heading }) => (
+        <>
+          {isFirstAddOn ? totals : null}
+          <SectionHeading {...heading} />
+        </>
+      )}
       renderItem={(line) => (
         <LineSummary
           title={line.description}
           amount={line.isPriced ? formatCents(line.totalCents) : 'To be priced'}
-          detail={`${formatNumber(line.qty)} ${line.unit}${line.rateCents ? ` × ${formatCents(line.rateCents)}` : ''}`}
+          detail={`${formatQuantity(line)}${line.rateCents ? ` × ${formatCents(line.rateCents)}` : ''}`}
         />
       )}
       ListHeaderComponent={
@@ -69,16 +86,7 @@ function CustomerEstimateList({
           </AppText>
         </SurfaceCard>
       }
-      ListFooterComponent={
-        <View style={styles.totals}>
-          <SellingTotals totals={customerEstimate} />
-          {addOns.length > 0 ? (
-            <AppText variant="small" color="textMuted">
-              Optional items are not included in the total.
-            </AppText>
-          ) : null}
-        </View>
-      }
+      ListFooterComponent={addOns.length === 0 ? totals : null}
     />
   );
 }

@@ -112,6 +112,17 @@ describe('totals', () => {
     await expectTotal('$10,330.00');
   });
 
+  test('fills in the discount from a percentage of the subtotal', async () => {
+    await renderEstimate([labor, paint]);
+
+    await pressControl(/show breakdown/);
+    await pressControl('Tax, discount and deposit');
+    await pressControl('10% off');
+    await saveSheet({});
+
+    await expectTotal('$9,000.00');
+  });
+
   test('sets one markup for all tasks', async () => {
     await renderEstimate([labor, paint]);
 
@@ -129,7 +140,7 @@ describe('customer view', () => {
 
     await pressControl('Customer view');
 
-    expect(await screen.findByText('10 bundle × $48.00')).toBeOnTheScreen();
+    expect(await screen.findByText('10 bundles × $48.00')).toBeOnTheScreen();
     expect(screen.queryByText(/\$40\.00|20%|^AI$/)).not.toBeOnTheScreen();
   });
 

@@ -28,6 +28,7 @@ import { selectTotals } from '../estimateSelectors';
 import type { EstimateSheetProps } from '../sheetRequest';
 import { useEstimateWrite } from '../useEstimateWrite';
 import { useLineItems } from '../useLineItems';
+import { DiscountPresets } from './DiscountPresets';
 
 const TAX_SCOPE_OPTIONS = buildOptions(TAX_SCOPES, TAX_SCOPE_LABELS);
 
@@ -38,7 +39,7 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
   const totals = useAppSelector((state) => selectTotals(state, estimate));
   // Only what differs from these values is written, so a teammate's concurrent change is kept.
   const [initial] = useState({ estimate, taxScope: getTaxScope(lineItems) });
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(adjustmentsFormSchema),
     defaultValues: {
       taxPct: formatPercent(initial.estimate.taxPct),
@@ -62,6 +63,13 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
     ]);
     if (isSaved) onClose();
   });
+
+  function setDiscount(discountCents: number): void {
+    setValue('discountCents', formatMoneyInput(discountCents, currency), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
 
   return (
     <Sheet title="Tax, discount and deposit" isDirty={formState.isDirty} onClose={onClose}>
@@ -88,6 +96,9 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
           {...DECIMAL_FIELD_PROPS}
         />
       </FieldRow>
+      {totals ? (
+        <DiscountPresets subtotalCents={totals.subtotalCents} onSelect={setDiscount} />
+      ) : null}
       <ActionButton label="Save" onPress={submitForm} />
     </Sheet>
   );

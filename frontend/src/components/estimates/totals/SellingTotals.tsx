@@ -19,7 +19,9 @@ export function SellingTotals({
       {totals.discountCents > 0 ? (
         <AmountRow label="Discount" amount={formatCents(-totals.discountCents)} />
       ) : null}
-      <AmountRow label={formatTaxLabel(totals)} amount={formatCents(totals.taxCents)} />
+      {totals.taxPct > 0 ? (
+        <AmountRow label={formatTaxLabel(totals)} amount={formatCents(totals.taxCents)} />
+      ) : null}
       <AmountRow label="Total" amount={formatCents(totals.totalCents)} isEmphasized />
       {totals.depositPct > 0 ? (
         <AmountRow
