@@ -5,6 +5,7 @@ import {
   formatMoneyDifference,
   formatNumber,
   formatPercent,
+  formatSectionTitle,
   LINE_KIND_LABELS,
   TRADE_LABELS,
   type AdjustmentField,
@@ -60,12 +61,24 @@ const ADJUSTMENT_FORMATS: Record<AdjustmentField, FieldFormat<Estimate>> = {
   depositPct: ['Deposit', (estimate) => formatPercent(estimate.depositPct)],
 };
 
+function formatLineSection({ section, optional }: LineItem): string {
+  return optional ? formatSectionTitle({ name: section, isOptional: true }) : section;
+}
+
+/** A line whose `optional` flag changed enters or leaves the subtotal with its whole amount. */
+function calculateDifferenceCents(before: LineItem, after: LineItem): number {
+  const beforeCents = getLineAmounts(before).totalCents;
+  const afterCents = getLineAmounts(after).totalCents;
+  if (before.optional === after.optional) return afterCents - beforeCents;
+  return after.optional ? 0 - beforeCents : afterCents;
+}
+
 function describeLine(line: LineItem, currency: string): ComparisonRow {
   return {
     id: line.id,
     title: line.description,
     amount: formatLineTotal(line, currency),
-    detail: compact([line.section, formatLinePrice(line, currency)]).join('\n'),
+    detail: compact([formatLineSection(line), formatLinePrice(line, currency)]).join('\n'),
   };
 }
 
@@ -80,11 +93,8 @@ function describeChange(
   return {
     id: after.id,
     title: after.description,
-    amount: formatMoneyDifference(
-      getLineAmounts(after).totalCents - getLineAmounts(before).totalCents,
-      currency,
-    ),
-    detail: compact([after.section, ...changes]).join('\n'),
+    amount: formatMoneyDifference(calculateDifferenceCents(before, after), currency),
+    detail: compact([formatLineSection(after), ...changes]).join('\n'),
   };
 }
 
