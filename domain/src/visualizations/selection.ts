@@ -31,7 +31,9 @@ const SURFACE_BY_TRADE: Partial<Record<Trade, Surface>> = {
   remodeling: 'cabinets',
 };
 
-export function getDefaultSurface(trade: Trade): Surface {
+/** `assemblyIds` are those of the project's estimate, which tell interior from exterior painting. */
+export function getDefaultSurface(trade: Trade, assemblyIds: readonly string[]): Surface {
+  if (trade === 'painting' && assemblyIds.includes('interior_painting')) return 'walls';
   return SURFACE_BY_TRADE[trade] ?? 'siding';
 }
 

@@ -8,6 +8,9 @@ import { useAppSelector } from '@/hooks/useStore';
 import { MIN_TOUCH_SIZE, PaletteContext, PALETTES, radius, textVariants } from '@/theme';
 import { buildNavigationTheme, buildPaperTheme } from '@/theme/libraryThemes';
 
+// Keeps a bottom toast above the tab bar and the action bars.
+const TOAST_POSITIONER_STYLE = { marginBottom: 80 };
+
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const colors = PALETTES[useAppSelector((state) => state.preferences.appearance)];
   const paperTheme = useMemo(() => buildPaperTheme(colors), [colors]);
@@ -21,6 +24,7 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
       <Toaster
         theme={colors.isDark ? 'dark' : 'light'}
         position="top-center"
+        positionerStyle={TOAST_POSITIONER_STYLE}
         visibleToasts={1}
         toastOptions={{
           style: {

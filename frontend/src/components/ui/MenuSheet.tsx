@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -23,6 +24,11 @@ interface MenuSheetProps {
 
 /** A menu within thumb reach. It closes before it runs the chosen action. */
 export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactNode {
+  // An Undo toast would cover the menu's rows.
+  useEffect(() => {
+    toast.dismiss();
+  }, []);
+
   return (
     <Sheet {...sheetProps}>
       <RowGroup>

@@ -12,6 +12,8 @@ export function showUndoToast(message: string, undo: () => void): void {
   });
   const toastId = toast(message, {
     duration: UNDO_DURATION_MS,
+    // At the top it would cover Back for its whole duration.
+    position: 'bottom-center',
     // The library's own action has no accessibility role.
     action: <ActionButton label="Undo" variant="secondary" isCompact onPress={handlePress} />,
   });

@@ -19,6 +19,12 @@ interface EstimateNoticesProps {
   onOpenSheet: OpenSheet;
 }
 
+function openNewDocument(projectId: string): void {
+  // Selects the tab first, so that going back shows the new document in its list.
+  router.setParams({ tab: 'documents' });
+  router.push(`/projects/${projectId}/documents/new`);
+}
+
 /** What the member should do next: rescue refused changes, answer questions, price, or propose. */
 export function EstimateNotices({ estimateKey, onOpenSheet }: EstimateNoticesProps): ReactNode {
   const estimates = useAppSelector((state) => selectEstimates(state, estimateKey.projectId));
@@ -38,7 +44,7 @@ export function EstimateNotices({ estimateKey, onOpenSheet }: EstimateNoticesPro
           tone="ai"
           icon="check-circle"
           message="Ready for a proposal"
-          action={{ label: 'Write it', onPress: () => router.setParams({ tab: 'documents' }) }}
+          action={{ label: 'Write it', onPress: () => openNewDocument(estimate.projectId) }}
         />
       ) : (
         <MissingInputsNotice estimate={estimate} />

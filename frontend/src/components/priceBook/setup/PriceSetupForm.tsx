@@ -10,6 +10,7 @@ import {
 } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { sortBy, uniq } from 'es-toolkit';
+import { router } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useForm, useWatch, type Control, type FieldErrors } from 'react-hook-form';
 
@@ -22,6 +23,7 @@ import {
   EmptyView,
   FieldRow,
   FilterChips,
+  ListRow,
   RowGroup,
   ScrollContent,
   SectionLabel,
@@ -90,6 +92,14 @@ export function PriceSetupForm(): ReactNode {
   return (
     <>
       <ScrollContent>
+        <RowGroup>
+          <ListRow
+            icon="download"
+            title="Have a spreadsheet?"
+            subtitle="Import it instead"
+            onPress={() => router.replace('/price-book/import')}
+          />
+        </RowGroup>
         <AppText variant="small" color="textSecondary">
           Enter your markup percentages and what each item costs you. Blank rows are skipped.
         </AppText>

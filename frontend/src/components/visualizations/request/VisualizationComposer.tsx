@@ -11,10 +11,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAddPhoto } from '@/components/captures/useAddPhoto';
+import { selectEstimates } from '@/components/estimates/estimateSelectors';
 import { ActionButton, EmptyView, RoundButton } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProjectChildren } from '@/hooks/useDocuments';
 import { useProject } from '@/hooks/useProject';
+import { useAppSelector } from '@/hooks/useStore';
 import { spacing } from '@/theme';
 
 import { PhotoStrip } from '../PhotoStrip';
@@ -34,6 +36,7 @@ export function VisualizationComposer({
   const project = useProject();
   const captures = useProjectChildren('captures', project.id);
   const masks = useProjectChildren('masks', project.id);
+  const [newestEstimate] = useAppSelector((state) => selectEstimates(state, project.id));
   const { takePhoto, pickPhoto } = useAddPhoto(project.id);
   const [captureId, setCaptureId] = useState(previousGroup?.baseCaptureId ?? initialCaptureId);
   const addPhoto = useAsyncAction(async (createPhoto: () => Promise<Capture | null>) => {
@@ -62,8 +65,11 @@ export function VisualizationComposer({
       </EmptyView>
     );
   }
+  const assemblyIds = Object.values(newestEstimate?.scopeItems ?? {}).map(
+    ({ assemblyId }) => assemblyId,
+  );
   const defaultSurface =
-    findLatestMask(masks, photo.id)?.surface ?? getDefaultSurface(project.trade);
+    findLatestMask(masks, photo.id)?.surface ?? getDefaultSurface(project.trade, assemblyIds);
   return (
     <VisualizationForm
       photo={photo}
