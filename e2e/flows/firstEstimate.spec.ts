@@ -1,20 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '../fixtures';
+import { signUpWithOrganization } from '../steps/accountSteps';
+import { addLibraryPhoto, submitProjectForm, waitForUploads } from '../steps/projectSteps';
 
 test('a new user goes from sign-up to a priced estimate', async ({ app, page }) => {
   test.slow();
 
   await test.step('sign up', async () => {
-    await page.goto('/');
-    await app.pressControl('Create an account');
-    await app.fillField('Email', `${randomUUID()}@example.com`);
-    await app.fillField('Password', 'correct-horse');
-    await app.pressControl('Create account');
-    await app.fillField('Your name', 'Dana Reyes');
-    await app.fillField('Business name', 'Summit Roofing');
-    await app.pressControl('Roofing');
-    await app.pressControl('Create organization');
+    await signUpWithOrganization(app, page, {
+      businessName: 'Summit Roofing',
+      tradeLabel: 'Roofing',
+    });
   });
 
   await test.step('add a price', async () => {
@@ -32,17 +27,13 @@ test('a new user goes from sign-up to a priced estimate', async ({ app, page }) 
   await test.step('create a project with a photo and a measurement', async () => {
     await app.pressControl('Projects', 'tab');
     await app.pressControl('Create a project');
-    await app.fillField('Project name', 'Maple Street roof');
-    await app.fillField('Customer name', 'Elena Novak');
-    await app.pressControl('Create project');
-    page.once('filechooser', (chooser) => chooser.setFiles('dev/seed/pictures/roofHouse.jpg'));
-    await app.pressControl('Add from library');
-    await expect(app.getControl('Photo')).toBeVisible();
+    await submitProjectForm(app, { title: 'Maple Street roof', customerName: 'Elena Novak' });
+    await addLibraryPhoto(app, page, 'roofHouse');
     await app.pressControl('Add measurement');
     await app.pressControl('Roof area');
     await app.fillField('Value', '2,400');
     await app.pressControl('Save measurement');
-    await expect(app.getText(/^(pending|uploading)/i)).toBeHidden();
+    await waitForUploads(app);
   });
 
   await test.step('generate the estimate', async () => {
