@@ -28,6 +28,7 @@ module.exports = defineConfig([
   {
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: {
+      curly: ['error', 'multi-line'],
       'no-empty-pattern': 'error',
       'import/order': [
         'error',

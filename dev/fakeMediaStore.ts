@@ -31,8 +31,9 @@ export function createFakeMediaStore(
 
   async function simulateTransfer(onProgress: (fraction: number) => void): Promise<void> {
     if (mode === 'timeout') await delay(TIMEOUT_MS);
-    if (mode === 'timeout' || mode === 'fail')
+    if (mode === 'timeout' || mode === 'fail') {
       throw new Error(`The fake media store is in mode ${mode}.`);
+    }
     for (let step = 0; mode === 'slow' && step < SLOW_STEP_COUNT; step += 1) {
       onProgress(step / SLOW_STEP_COUNT);
       await delay(SLOW_STEP_MS);

@@ -3,9 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
 import { seedDemoCompany } from '@gablebid/dev/seed/seedDemoCompany';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '@gablebid/dev/stackConfig';
 import { test as base, expect } from '@playwright/test';
-
-import { releaseListeners } from './releaseListeners';
 
 // Libraries log these only in the browser, or when a test cuts the connection or provokes a refusal.
 const THIRD_PARTY_MESSAGES =
@@ -43,6 +42,16 @@ function createApp(page, appearance) {
 export const test = base.extend({
   appearance: ['dark', { option: true }],
 
+  // The emulator keeps serving the listeners of closed pages, and slows to a halt unless it is cleared.
+  emptyDatabase: [
+    async ({ request }, provide) => {
+      const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+      await expect(() => request.delete(url, { failOnStatusCode: true })).toPass();
+      await provide();
+    },
+    { auto: true },
+  ],
+
   /** A demo company of the test's own, with the backend context that seeded it. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture names from this pattern.
   async company({}, provide) {
@@ -59,8 +68,9 @@ export const test = base.extend({
       if (
         ['error', 'warning'].includes(message.type()) &&
         !THIRD_PARTY_MESSAGES.test(message.text())
-      )
+      ) {
         problems.push(message.text());
+      }
     });
     // Without Metro's sockets, saving a file does not reload the page in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
@@ -72,12 +82,8 @@ export const test = base.extend({
       localStorage['device:preferences'] ??= JSON.stringify({ appearance: JSON.stringify(value) });
     }, appearance);
 
-    const openUrl = page.goto.bind(page);
-    page.goto = (...args) => releaseListeners(page).then(() => openUrl(...args));
-
     await provide(createApp(page, appearance));
 
-    await releaseListeners(page);
     expect(problems).toEqual([]);
   },
 });

@@ -40,7 +40,7 @@ export function OverviewLoader({ user }: { user: User }): ReactElement {
   const accessMessage = error && ACCESS_MESSAGES[getErrorCode(error)];
   if (accessMessage) return <MessageState {...accessMessage}>{retryButton}</MessageState>;
   // A failed refresh leaves the forms mounted, so that typed text survives it.
-  if (overview)
+  if (overview) {
     return (
       <>
         {error && (
@@ -51,6 +51,7 @@ export function OverviewLoader({ user }: { user: User }): ReactElement {
         <Overview overview={overview} user={user} />
       </>
     );
+  }
   if (!error) return <LoadingState />;
 
   const message: MessageContent =

@@ -8,8 +8,9 @@ import { FILES_DIRECTORY } from '../stack/paths';
 
 function getObjectPath(key: string): string {
   const objectPath = path.join(FILES_DIRECTORY, key);
-  if (!objectPath.startsWith(FILES_DIRECTORY + path.sep))
+  if (!objectPath.startsWith(FILES_DIRECTORY + path.sep)) {
     throw new Error(`key ${key} is outside ${FILES_DIRECTORY}.`);
+  }
   return objectPath;
 }
 

@@ -21,14 +21,16 @@ function checkSources(workspace: string): void {
   const sources = listFiles(workspace, '.map').flatMap(
     (mapPath): string[] => JSON.parse(readFileSync(mapPath, 'utf8')).sources,
   );
-  if (sources.length === 0)
+  if (sources.length === 0) {
     throw new Error(`${workspace}/dist has no source map. Run npm run build.`);
+  }
   const devSources = sources.filter(
     (source) =>
       !source.includes('node_modules') && DEV_SOURCE.test(source.replace(ROOT_DIRECTORY, '')),
   );
-  if (devSources.length > 0)
+  if (devSources.length > 0) {
     throw new Error(`The ${workspace} bundle contains ${devSources.join(', ')}.`);
+  }
   console.log(`${workspace}: none of ${sources.length} modules is from dev/`);
 }
 
@@ -36,10 +38,11 @@ function checkSources(workspace: string): void {
 function checkFunctionsLoad(): void {
   const directory = mkdtempSync(path.join(tmpdir(), 'gablebid-functions-'));
   try {
-    for (const name of ['package.json', 'dist'])
+    for (const name of ['package.json', 'dist']) {
       cpSync(path.join(ROOT_DIRECTORY, 'backend', name), path.join(directory, name), {
         recursive: true,
       });
+    }
     execFileSync('npm', ['install', '--omit=dev', '--no-audit', '--no-fund', '--loglevel=error'], {
       cwd: directory,
     });

@@ -8,8 +8,9 @@ import { runScript } from '../stack/runScript';
 runScript(async () => {
   const [statusArgument, orgId = DEMO_ORG_ID] = process.argv.slice(2);
   const planStatus = PLAN_STATUSES.find((status) => status === statusArgument);
-  if (!planStatus)
+  if (!planStatus) {
     throw new SetupError(`Usage: npm run dev:plan -- <${PLAN_STATUSES.join('|')}> [orgId]`);
+  }
 
   await sendOperatorUpdate({ orgId, planStatus }).catch((error: unknown) => {
     throw new SetupError(

@@ -14,8 +14,9 @@ import { LOOPBACK_HOST, PORTS, STACK_NAME } from '../stackConfig';
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   const lanAddress = addresses.find((address) => address?.family === 'IPv4' && !address.internal);
-  if (!lanAddress)
+  if (!lanAddress) {
     throw new SetupError('This computer has no network address that a phone could reach.');
+  }
   return lanAddress.address;
 }
 

@@ -23,8 +23,9 @@ export async function saveDocuments<Name extends CollectionName>(
 ): Promise<void> {
   for (const batchDocuments of chunk(documents, 500)) {
     const batch = db.batch();
-    for (const document of batchDocuments)
+    for (const document of batchDocuments) {
       batch.set(db.collection(collection).doc(document.id), document);
+    }
     await batch.commit();
   }
 }

@@ -30,8 +30,9 @@ function buildScopeItem(
     const measurement = measurements.find(
       (candidate) => candidate.projectId === project.id && candidate.label === label,
     );
-    if (!measurement)
+    if (!measurement) {
       throw new Error(`projectId ${project.id} has no measurement with label "${label}".`);
+    }
     return measurement;
   });
   const captureIdsByInput = {

@@ -5,7 +5,8 @@ import { SetupError } from './checkPrerequisites';
 export function findChromium(): string {
   const names = [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'];
   const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium was not found on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }

@@ -13,8 +13,9 @@ export function runScript(main: (addCleanup: AddCleanup) => Promise<number>): vo
     process.exit(exitCode);
   });
 
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exitAfterCleanup(130));
+  }
   main((cleanup) => cleanups.push(cleanup)).then(exitAfterCleanup, (error) => {
     console.error(error instanceof SetupError ? error.message : error);
     return exitAfterCleanup(1);

@@ -12,8 +12,9 @@ import { startMailServer } from './startMailServer';
 /** Starts the emulators, the file server and the SMTP server. The test stack starts empty. */
 export async function startBackend(addCleanup: AddCleanup, host = LOOPBACK_HOST): Promise<void> {
   await checkPrerequisites([...EMULATOR_NAMES, 'files', 'smtp'], host);
-  if (STACK_NAME === 'test')
+  if (STACK_NAME === 'test') {
     await rm(DATA_DIRECTORY, { recursive: true, force: true, maxRetries: 3 });
+  }
   await mkdir(FILES_DIRECTORY, { recursive: true });
   await buildFunctions(addCleanup);
   await Promise.all([

@@ -13,8 +13,9 @@ export function createMemoryStorage({ maxTotalBytes = ANDROID_TOTAL_BYTES } = {}
   return {
     async getItem(key) {
       const row = rows.get(key);
-      if (row && row.length > ANDROID_ROW_BYTES)
+      if (row && row.length > ANDROID_ROW_BYTES) {
         throw new Error('Row too big to fit into CursorWindow');
+      }
       return row?.toString() ?? null;
     },
     async setItem(key, value) {

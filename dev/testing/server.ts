@@ -40,8 +40,9 @@ export async function saveOnServer<Name extends CollectionName>(
 ): Promise<void> {
   for (const batchDocuments of chunk(documents, 500)) {
     const batch = writeBatch(getOwnerFirestore());
-    for (const document of batchDocuments)
+    for (const document of batchDocuments) {
       batch.set(doc(getOwnerFirestore(), name, document.id), document);
+    }
     await batch.commit();
   }
 }

@@ -66,8 +66,9 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
     await expect(app.getText('Mark the walls')).toBeVisible();
     for (const colorName of COLOR_NAMES) await app.pressControl(colorName, 'checkbox');
     await app.pressControl('Make 3 previews');
-    for (const colorName of COLOR_NAMES)
+    for (const colorName of COLOR_NAMES) {
       await expect(app.getControl(colorName, 'radio')).toBeVisible();
+    }
 
     await app.pressControl('Soft sage', 'radio');
     await app.pressControl('Save to project');
@@ -110,7 +111,8 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
     await app.pressControl('Compare');
 
     await expect(app.getText('+$624.00')).toBeVisible();
-    for (const lineDifference of ['+$142.50', '+$427.50', '+$54.00'])
+    for (const lineDifference of ['+$142.50', '+$427.50', '+$54.00']) {
       await expect(app.getText(lineDifference)).toBeVisible();
+    }
   });
 });

@@ -19,8 +19,9 @@ test('stores an outline and a zoomed stroke in image coordinates', async ({
     [0.1, 0.1],
     [0.9, 0.1],
     [0.9, 0.9],
-  ])
+  ]) {
     await page.mouse.click(...getPosition(x, y));
+  }
   await app.pressControl('Undo');
   await page.mouse.click(...getPosition(0.5, 0.8));
   await app.pressControl('Zoom', 'radio');

@@ -17,6 +17,7 @@ const OVERNIGHT_CALLS = [
 ];
 
 export async function placeOvernightCalls(receptionistNumber) {
-  for (const [from, ...speeches] of OVERNIGHT_CALLS)
+  for (const [from, ...speeches] of OVERNIGHT_CALLS) {
     await simulateCall({ to: receptionistNumber, from, readSpeech: () => speeches.shift() });
+  }
 }

@@ -5,8 +5,9 @@ export async function setUpPrices(app, { taskMarkup, materialMarkup, unitCosts }
   await app.pressControl(/^Set your prices/);
   await app.fillField('Task markup', taskMarkup);
   await app.fillField('Material markup', materialMarkup);
-  for (const [description, unitCost] of Object.entries(unitCosts))
+  for (const [description, unitCost] of Object.entries(unitCosts)) {
     await app.fillField(new RegExp(`^${description}, cost`), unitCost);
+  }
   await app.pressControl(`Save ${Object.keys(unitCosts).length} prices`);
   await expect(app.getText('1 of 3 done')).toBeVisible();
 }

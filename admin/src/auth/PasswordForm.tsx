@@ -33,8 +33,9 @@ export function PasswordForm({
   async function requestCode(): Promise<void> {
     signIn.reset();
     form.clearErrors('password');
-    if (await form.trigger('email', { shouldFocus: true }))
+    if (await form.trigger('email', { shouldFocus: true })) {
       codeRequest.mutate({ email: emailSchema.parse(form.getValues('email')) });
+    }
   }
 
   return (

@@ -24,11 +24,12 @@ export async function consumeRateLimit(
       requestTimes.filter((time) => time > now - minutes * MS_PER_MINUTE);
 
     for (const { maxCount, windowMinutes } of limits) {
-      if (listRecentTimes(windowMinutes).length >= maxCount)
+      if (listRecentTimes(windowMinutes).length >= maxCount) {
         throw new AppError(
           'rate_limited',
           `The limit is ${maxCount} requests in ${windowMinutes} minutes.`,
         );
+      }
     }
     transaction.set(reference, {
       requestTimes: [...listRecentTimes(retentionMinutes), now],

@@ -26,13 +26,15 @@ async function deleteMembership(
     if (!member) return;
 
     const scope = getAccountDeletionScope(member, team);
-    if (scope === 'blocked')
+    if (scope === 'blocked') {
       throw new AppError(
         'admin_handover_required',
         `uid ${token.uid} is the last admin of orgId ${orgId}.`,
       );
-    if (scope !== confirmedScope)
+    }
+    if (scope !== confirmedScope) {
       throw new AppError('deletion_scope_changed', `The scope is ${scope}, not ${confirmedScope}.`);
+    }
 
     if (scope === 'organization') transaction.delete(getCollection(db, 'organizations').doc(orgId));
     transaction.delete(members.doc(token.uid));

@@ -60,15 +60,17 @@ export async function acceptInvite(
       if (!invite) return { orgId: member.orgId };
       throw new AppError('already_in_organization', `uid ${userId} is an active member.`);
     }
-    if (invite?.email !== account.email)
+    if (invite?.email !== account.email) {
       throw new AppError('invite_unavailable', `uid ${userId} has no invite ${inviteId}.`);
+    }
 
     const { orgId, role } = invite;
-    if (!(await transaction.get(getCollection(db, 'organizations').doc(orgId))).exists)
+    if (!(await transaction.get(getCollection(db, 'organizations').doc(orgId))).exists) {
       throw new AppError(
         'invite_unavailable',
         `The organization of invite ${inviteId} is deleted.`,
       );
+    }
 
     transaction.delete(inviteReference);
     await addMember(

@@ -76,8 +76,9 @@ export function createOpenAiImageEditor(settings: Settings): ImageEditor {
         )
         .catch(throwModelUnavailable);
       const body = responseSchema.safeParse(response).data;
-      if (!body)
+      if (!body) {
         throw new AppError('model_output_invalid', 'The response has no data[0].b64_json.');
+      }
       return Buffer.from(body.data[0].b64_json, 'base64');
     },
   };

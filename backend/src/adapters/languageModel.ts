@@ -58,10 +58,12 @@ export function readMaxImageCount(settings: Settings): number {
 function throwRequestError(cause: unknown): never {
   if (cause instanceof OpenAI.APIError) {
     const message = `The model server returned HTTP ${cause.status}.`;
-    if (REJECTED_REQUEST_STATUSES.includes(cause.status))
+    if (REJECTED_REQUEST_STATUSES.includes(cause.status)) {
       throw new AppError('model_request_rejected', message, { cause });
-    if (MISCONFIGURATION_STATUSES.includes(cause.status))
+    }
+    if (MISCONFIGURATION_STATUSES.includes(cause.status)) {
       throw new AppError('language_model_not_configured', message, { cause });
+    }
   }
   return throwModelUnavailable(cause);
 }

@@ -74,8 +74,9 @@ export function parseCompletion<Output>(
   { taskName, outputSchema }: ModelRequest<Output>,
 ): Output {
   const choice = completionSchema.safeParse(body).data?.choices[0];
-  if (!choice)
+  if (!choice) {
     throw new AppError('model_unavailable', `The response to ${taskName} has no choices.`);
+  }
   if (choice.finish_reason !== 'stop') {
     throw new AppError(
       'model_output_invalid',

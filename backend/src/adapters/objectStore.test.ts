@@ -87,8 +87,9 @@ describe.each(stores)('%s object store', (_name, store) => {
   test('deletes more objects than one listing page holds', async () => {
     const prefix = `${randomUUID()}/`;
     const keys = range(1010).map((index) => `${prefix}${1000 + index}.jpg`);
-    for (const batch of chunk(keys, 50))
+    for (const batch of chunk(keys, 50)) {
       await Promise.all(batch.map((key) => s3Store.putObject(key, BODY, JPEG)));
+    }
 
     await s3Store.deleteByPrefix(prefix);
 

@@ -103,8 +103,9 @@ export function createS3ObjectStore(settings: Settings): ObjectStore {
     async deleteByPrefix(prefix) {
       let keys = await listFirstPage(prefix);
       while (keys.length > 0) {
-        for (const batch of chunk(keys, DELETE_CONCURRENCY))
+        for (const batch of chunk(keys, DELETE_CONCURRENCY)) {
           await Promise.all(batch.map(deleteObject));
+        }
         keys = await listFirstPage(prefix);
       }
     },

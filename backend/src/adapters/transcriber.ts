@@ -41,8 +41,9 @@ export function createOpenAiTranscriber(settings: Settings): Transcriber {
         .catch(throwModelUnavailable);
       // whisper.cpp reports some errors with status 200.
       const response = responseSchema.safeParse(body);
-      if (!response.success)
+      if (!response.success) {
         throw new AppError('model_output_invalid', z.prettifyError(response.error));
+      }
       return response.data.segments
         .filter((segment) => !isSilence(segment))
         .map(({ start, end, text }) => ({ startSeconds: start, endSeconds: end, text }));

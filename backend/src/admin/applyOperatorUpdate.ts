@@ -18,11 +18,12 @@ export function applyOperatorUpdate(
 
     // Inside the replay window, a delayed or replayed request would otherwise undo a later one.
     const lastSignedAt: number = (await transaction.get(lastUpdateReference)).get('signedAt') ?? 0;
-    if (signedAt < lastSignedAt)
+    if (signedAt < lastSignedAt) {
       throw new AppError(
         'operator_update_outdated',
         `t=${signedAt / 1000} is before t=${lastSignedAt / 1000} of the last update of orgId ${orgId}.`,
       );
+    }
 
     const { receptionistNumber } = changes;
     if (receptionistNumber) {
@@ -31,11 +32,12 @@ export function applyOperatorUpdate(
         transaction,
       );
       const otherOwner = owners.find(({ id }) => id !== orgId);
-      if (otherOwner)
+      if (otherOwner) {
         throw new AppError(
           'receptionist_number_in_use',
           `receptionistNumber ${receptionistNumber} belongs to orgId ${otherOwner.id}.`,
         );
+      }
     }
 
     transaction.update(organizations.doc(orgId), changes);

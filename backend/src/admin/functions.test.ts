@@ -14,10 +14,11 @@ describe('admin callables', () => {
       await createMemberAccount({ orgId: organization.id, role: 'member' }),
     );
 
-    for (const name of Object.keys(adminContracts))
+    for (const name of Object.keys(adminContracts)) {
       await expect(callFunction(functions, name, {})).rejects.toMatchObject({
         errorCode: 'admin_required',
       });
+    }
   });
 
   test('an invite is mailed to the trimmed, lowercased address', async () => {

@@ -49,8 +49,9 @@ export async function inviteMember(
 ): Promise<CallableOutput<'inviteMember'>> {
   const { db, getNow, mailer, member } = context;
   const { orgId, displayName: invitedByName } = member;
-  if (!(await hasVerifiedEmail(context)))
+  if (!(await hasVerifiedEmail(context))) {
     throw new AppError('email_unverified', `uid ${member.userId} is unverified.`);
+  }
 
   const id = buildInviteId(orgId, email);
   await consumeRateLimit(context, `inviteRecipient_${id}`, RECIPIENT_LIMITS);
@@ -61,8 +62,9 @@ export async function inviteMember(
   await db.runTransaction(async (transaction) => {
     await lockAdmins(context, transaction);
     const matches = await transaction.get(queryActiveMembers(context).where('email', '==', email));
-    if (!matches.empty)
+    if (!matches.empty) {
       throw new AppError('already_on_team', `email belongs to an active member of orgId ${orgId}.`);
+    }
     transaction.set(getInviteCollection(db).doc(id), invite);
   });
 
@@ -83,8 +85,9 @@ export async function revokeInvite(
 ): Promise<CallableOutput<'revokeInvite'>> {
   const reference = getInviteCollection(db).doc(inviteId);
   await db.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).get('orgId') !== member.orgId)
+    if ((await transaction.get(reference)).get('orgId') !== member.orgId) {
       throw new AppError('invite_not_pending', `orgId ${member.orgId} has no invite ${inviteId}.`);
+    }
     transaction.delete(reference);
   });
   return {};

@@ -24,8 +24,9 @@ export async function lockAdmins(
     queryActiveMembers(context).where('role', '==', 'admin'),
     transaction,
   );
-  if (!admins.some(({ userId }) => userId === callerId))
+  if (!admins.some(({ userId }) => userId === callerId)) {
     throw new AppError('admin_required', `uid ${callerId} is no longer an active admin.`);
+  }
   return admins;
 }
 
@@ -41,10 +42,12 @@ async function updateMember(
     const admins = await lockAdmins(context, transaction);
     const member = (await transaction.get(reference)).data();
     // A removal can be repeated, which completes one that failed before `syncClaims`.
-    if (member?.orgId !== orgId || (member.status !== 'active' && !isRemoval))
+    if (member?.orgId !== orgId || (member.status !== 'active' && !isRemoval)) {
       throw new AppError('member_not_found', `uid ${userId} is not active in orgId ${orgId}.`);
-    if (changes.role !== 'admin' && admins.every((admin) => admin.userId === userId))
+    }
+    if (changes.role !== 'admin' && admins.every((admin) => admin.userId === userId)) {
       throw new AppError('last_admin', `uid ${userId} is the last admin of orgId ${orgId}.`);
+    }
     transaction.update(reference, changes);
   });
   await syncClaims(context, userId);

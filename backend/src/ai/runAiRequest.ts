@@ -146,8 +146,9 @@ export async function runAiRequest<Input extends AiRequestInput>(
       ? new AppError('ai_timeout', `requestId ${request.id} timed out.`, { cause })
       : cause;
     // The request document is absent if its project was deleted meanwhile.
-    if ((await reference.get()).exists)
+    if ((await reference.get()).exists) {
       await reference.update({ state: 'failed', errorCode: getErrorCode(error) });
+    }
     throw error;
   }
 }

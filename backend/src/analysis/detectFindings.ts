@@ -66,9 +66,10 @@ export async function detectFindings(
   const [firstBatch = [], ...laterBatches] =
     maxImageCount > 0 ? chunk(listImageReferences(jobsite.media), maxImageCount) : [];
   const findings = await requestFindings(jobsiteInput, firstBatch);
-  for (const batch of laterBatches)
+  for (const batch of laterBatches) {
     findings.push(
       ...(await requestFindings(buildFollowUpInput(jobsiteInput, batch, findings), batch)),
     );
+  }
   return findings;
 }

@@ -46,8 +46,9 @@ export async function storeDownscaledImages(
       const key = buildDownscaledKey(storageKey);
       await objectStore.putObject(key, await downscaleImage(objectStore, storageKey), 'image/jpeg');
       // The capture and its files may have been deleted meanwhile.
-      if (!(await getCollection(db, 'captures').doc(capture.id).get()).exists)
+      if (!(await getCollection(db, 'captures').doc(capture.id).get()).exists) {
         await objectStore.deleteObject(key);
+      }
     }
   } catch (error) {
     logger.warn(`The images of captureId ${capture.id} were not downscaled.`, error);

@@ -35,6 +35,7 @@ export async function readJobsite(db: Firestore, project: Project): Promise<Jobs
 }
 
 export function requireSources(...sourceLists: unknown[][]): void {
-  if (sourceLists.every((sources) => sources.length === 0))
+  if (sourceLists.every((sources) => sources.length === 0)) {
     throw new AppError('no_usable_captures', 'The request has no usable capture or measurement.');
+  }
 }

@@ -66,8 +66,9 @@ async function requestSegments(
   signal: AbortSignal,
 ): Promise<TranscriptSegment[]> {
   const key = getSafeCaptureKey(capture, capture.storageKey);
-  if (!key)
+  if (!key) {
     throw new AppError('not_found', `storageKey of captureId ${capture.id} is outside its prefix.`);
+  }
   const m4a =
     capture.kind === 'voice'
       ? await objectStore.getObject(key)
@@ -104,8 +105,9 @@ async function runTranscription(
   await context.db.runTransaction(async (transaction) => {
     // Meanwhile the capture may have been deleted, or claimed by a retry with a later deadline.
     const capture = (await transaction.get(reference)).data();
-    if (capture?.transcriptDeadlineAt === claimedCapture.transcriptDeadlineAt)
+    if (capture?.transcriptDeadlineAt === claimedCapture.transcriptDeadlineAt) {
       transaction.update(reference, result);
+    }
   });
 }
 

@@ -30,8 +30,9 @@ async function readCaptureSummary(
 }
 
 function rethrowUnlessConflict(error: { code?: GrpcStatus }): void {
-  if (error.code !== GrpcStatus.FAILED_PRECONDITION && error.code !== GrpcStatus.NOT_FOUND)
+  if (error.code !== GrpcStatus.FAILED_PRECONDITION && error.code !== GrpcStatus.NOT_FOUND) {
     throw error;
+  }
 }
 
 /**
@@ -49,8 +50,9 @@ export async function updateCaptureSummary(db: Firestore, capture: Capture): Pro
     captureCount === summary.captureCount &&
     coverKey === summary.coverKey &&
     updatedAt >= capture.createdAt
-  )
+  ) {
     return;
+  }
 
   await snapshot.ref
     .update(

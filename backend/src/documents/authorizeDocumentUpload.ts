@@ -18,7 +18,8 @@ export const authorizeDocumentUpload: UploadPolicy = async (context, { documentI
     document.status === 'draft' ||
     document.pdfKey !== null ||
     key !== buildPdfUploadKey(document)
-  )
+  ) {
     return null;
+  }
   return { key, contentTypes: [PDF_CONTENT_TYPE], maxBytes: MAX_PDF_BYTES };
 };

@@ -17,16 +17,18 @@ export async function deleteDocument(
   const deletedDraft = await db.runTransaction(async (transaction) => {
     const document = (await transaction.get(reference)).data();
     if (document?.orgId !== member.orgId) return null;
-    if (document.status !== 'draft')
+    if (document.status !== 'draft') {
       throw new AppError(
         'document_final',
         `documentId ${documentId} has status ${document.status}.`,
       );
+    }
     transaction.delete(reference);
     return document;
   });
   // An interrupted finalization leaves copies of pictures.
-  if (deletedDraft)
+  if (deletedDraft) {
     await objectStore.deleteByPrefix(buildDocumentMediaPrefix('documents', deletedDraft));
+  }
   return {};
 }

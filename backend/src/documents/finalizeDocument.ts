@@ -24,11 +24,12 @@ async function createSnapshot(
     readOwnedDocument(context, 'projects', draft.projectId),
     readProjectEstimate(context, draft.projectId, draft.estimateId),
   ]);
-  if (needsFinalEstimate(draft, estimate))
+  if (needsFinalEstimate(draft, estimate)) {
     throw new AppError(
       'document_estimate_not_final',
       `estimateId ${draft.estimateId} is not final.`,
     );
+  }
   const sources = await readDocumentSources({ db, organization, project }, estimate);
   return copySnapshotPictures(objectStore, draft, buildDocumentSnapshot(draft, sources, getNow()));
 }
@@ -53,11 +54,12 @@ export async function finalizeDocument(
   await db.runTransaction(async (transaction) => {
     const current = await readOwnedDocument(context, 'documents', documentId, transaction);
     if (current.status !== 'draft') return;
-    if (!isEqual(current, draft))
+    if (!isEqual(current, draft)) {
       throw new AppError(
         'document_changed',
         `documentId ${documentId} changed during finalization.`,
       );
+    }
     transaction.update(getCollection(db, 'documents').doc(documentId), {
       status: 'final',
       snapshot,

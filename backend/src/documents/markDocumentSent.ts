@@ -23,8 +23,9 @@ export async function markDocumentSent(
       documentId,
       transaction,
     );
-    if (status === 'draft')
+    if (status === 'draft') {
       throw new AppError('document_not_final', `documentId ${documentId} is a draft.`);
+    }
     if (status === 'sent') return;
 
     const project = await readOwnedDocument(context, 'projects', projectId, transaction);

@@ -21,15 +21,17 @@ export async function readProjectEstimate(
 ): Promise<Estimate | undefined> {
   if (estimateId === null) return undefined;
   const estimate = await readOwnedDocument(context, 'estimates', estimateId);
-  if (estimate.projectId !== projectId)
+  if (estimate.projectId !== projectId) {
     throw new AppError('not_found', `estimateId ${estimateId} is not in projectId ${projectId}.`);
+  }
   return estimate;
 }
 
 async function readCustomerEstimate(db: Firestore, estimate: Estimate): Promise<CustomerEstimate> {
   const lineItems = await readQuery(queryLineItems(db, estimate));
-  if (!tryCalculateEstimateTotals({ ...estimate, lineItems }))
+  if (!tryCalculateEstimateTotals({ ...estimate, lineItems })) {
     throw new AppError('total_too_large', `The total of estimateId ${estimate.id} overflows.`);
+  }
   return buildCustomerEstimate({ estimate, lineItems });
 }
 

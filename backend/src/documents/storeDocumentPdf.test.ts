@@ -7,12 +7,13 @@ import { storeDocumentPdf } from './storeDocumentPdf';
 
 async function uploadAndStore(context, content) {
   const { objectStore, document } = context;
-  if (content)
+  if (content) {
     await objectStore.putObject(
       buildPdfUploadKey(document),
       Buffer.from(content),
       PDF_CONTENT_TYPE,
     );
+  }
   await storeDocumentPdf(context, { documentId: document.id });
   const { pdfKey } = await readOwnedDocument(context, 'documents', document.id);
   return String(await objectStore.getObject(pdfKey));

@@ -21,22 +21,25 @@ export async function storeDocumentPdf(
 ): Promise<CallableOutput<'storeDocumentPdf'>> {
   const { db, objectStore } = context;
   const document = await readOwnedDocument(context, 'documents', documentId);
-  if (document.status === 'draft')
+  if (document.status === 'draft') {
     throw new AppError('document_not_final', `documentId ${documentId} is a draft.`);
+  }
   if (document.pdfKey !== null) return {};
 
   const uploadKey = buildPdfUploadKey(document);
   const pdf = (await objectStore.hasObject(uploadKey))
     ? await objectStore.getObject(uploadKey)
     : null;
-  if (pdf?.toString('latin1', 0, PDF_SIGNATURE.length) !== PDF_SIGNATURE)
+  if (pdf?.toString('latin1', 0, PDF_SIGNATURE.length) !== PDF_SIGNATURE) {
     throw new AppError('document_pdf_missing', `uploadKey ${uploadKey} holds no PDF.`);
+  }
 
   const pdfKey = await storeImmutableFile(objectStore, document, pdf, 'pdf');
   await db.runTransaction(async (transaction) => {
     const current = await readOwnedDocument(context, 'documents', documentId, transaction);
-    if (current.pdfKey === null)
+    if (current.pdfKey === null) {
       transaction.update(getCollection(db, 'documents').doc(documentId), { pdfKey });
+    }
   });
   await objectStore.deleteObject(uploadKey);
   return {};

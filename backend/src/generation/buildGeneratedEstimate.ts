@@ -15,19 +15,22 @@ import type { AiContext } from '../ai/runAiRequest';
 /** The Admin SDK bypasses firestore.rules, so the limits are checked here. */
 function validateLimits({ scopeItems, lines }: PricedScope): void {
   const itemCount = Math.max(lines.length, Object.keys(scopeItems).length);
-  if (itemCount === 0)
+  if (itemCount === 0) {
     throw new AppError('no_work_identified', 'The answer has no scope item or custom line.');
-  if (itemCount > LIMITS.maxLineItemCount)
+  }
+  if (itemCount > LIMITS.maxLineItemCount) {
     throw new AppError(
       'too_many_generated_lines',
       `itemCount ${itemCount} exceeds ${LIMITS.maxLineItemCount}.`,
     );
+  }
   const oversizedLine = lines.find(({ qty }) => qty > LIMITS.maxQty);
-  if (oversizedLine)
+  if (oversizedLine) {
     throw new AppError(
       'generated_qty_too_large',
       `qty ${oversizedLine.qty} exceeds ${LIMITS.maxQty}.`,
     );
+  }
 }
 
 /** Builds the documents of a draft with stored totals. Its version is assigned when it is written. */

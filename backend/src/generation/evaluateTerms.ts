@@ -66,8 +66,13 @@ function evaluateTerm(
 export function evaluateTerms(terms: readonly Term[], evidence: Evidence): EvaluatedTerms | null {
   const products = compact(terms.map((term) => evaluateTerm(term, evidence)));
   const unit = products[0]?.unit;
-  if (!unit || products.length < terms.length || products.some((product) => product.unit !== unit))
+  if (
+    !unit ||
+    products.length < terms.length ||
+    products.some((product) => product.unit !== unit)
+  ) {
     return null;
+  }
 
   return {
     values: products.map(({ qty }) => qty),

@@ -22,11 +22,12 @@ async function readPreviousVersion(
   estimateId: string,
 ): Promise<EstimateContent> {
   const estimate = await readOwnedDocument(context, 'estimates', estimateId);
-  if (estimate.projectId !== context.project.id)
+  if (estimate.projectId !== context.project.id) {
     throw new AppError(
       'not_found',
       `estimates/${estimateId} is not in projectId ${context.project.id}.`,
     );
+  }
   return { estimate, lineItems: await readQuery(queryLineItems(context.db, estimate)) };
 }
 
@@ -75,8 +76,9 @@ export async function generateEstimate(
   return async (transaction) => {
     const version = await readNextVersion(db, project, transaction);
     transaction.create(getCollection(db, 'estimates').doc(estimate.id), { ...estimate, version });
-    for (const lineItem of lineItems)
+    for (const lineItem of lineItems) {
       transaction.create(getCollection(db, 'lineItems').doc(lineItem.id), lineItem);
+    }
     return estimate.id;
   };
 }

@@ -86,12 +86,12 @@ export async function identifyScope(
   const lineAnswers = uniqBy(answer.customLines, (line) => JSON.stringify(line));
   for (const itemAnswer of uniqBy(answer.scopeItems, (item) => JSON.stringify(item))) {
     const assembly = findAssembly(itemAnswer.assemblyId);
-    if (assembly)
+    if (assembly) {
       candidates.push({
         scopeItem: resolveScopeItem(assembly, itemAnswer, evidence),
         previousId: itemAnswer.previousId,
       });
-    else lineAnswers.push(convertToCustomLine(itemAnswer, jobsite.project.trade));
+    } else lineAnswers.push(convertToCustomLine(itemAnswer, jobsite.project.trade));
   }
   return {
     scopeItems: assignScopeItemIds(candidates, previousItems).map(markAsGenerated),

@@ -46,8 +46,9 @@ function listReadings(values: readonly number[]): number[] {
     const tail = readCardinal(values.slice(splitIndex));
     if (head === null || tail === null) continue;
     if (tail < 100) readings.push(head * 100 + tail);
-    if (tail < INCHES_PER_FOOT)
+    if (tail < INCHES_PER_FOOT) {
       readings.push(head + tail / INCHES_PER_FOOT, head * INCHES_PER_FOOT + tail, head + tail / 10);
+    }
     if (tail < 1) readings.push(head * tail);
   }
   return readings.filter((reading) => reading !== null);

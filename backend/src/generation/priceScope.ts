@@ -40,8 +40,9 @@ function buildScopeChanges(
   for (const scopeItem of scopeItems) {
     const carriedItem = carriedItems[scopeItem.id];
     if (!carriedItem) changes[scopeItem.id] = scopeItem;
-    else if (carriedItem.generatedInputs)
+    else if (carriedItem.generatedInputs) {
       changes[scopeItem.id] = applyScopeItemEdits(scopeItem, carriedItem);
+    }
   }
   return changes;
 }

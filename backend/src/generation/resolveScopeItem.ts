@@ -33,8 +33,9 @@ function resolveOption(
   const text = options.find((option) => option.name === name)?.value ?? '';
   if (dimension === 'text') return fitText(text, LIMITS.maxNameLength) || null;
   const spelling = normalizeText(text);
-  if (dimension === 'boolean')
+  if (dimension === 'boolean') {
     return ['true', 'false'].includes(spelling) ? spelling === 'true' : null;
+  }
   return choices?.find(({ value }) => normalizeText(value) === spelling)?.value ?? null;
 }
 

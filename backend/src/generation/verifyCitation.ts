@@ -38,8 +38,9 @@ export function verifyCitation(
   { sourcesById, imageSourceIds }: Evidence,
 ): VerifiedQuantity | null {
   const source = sourcesById.get(sourceId);
-  if (source?.type === 'measurement')
+  if (source?.type === 'measurement') {
     return { qty: source.measurement.value, unit: source.measurement.unit, isEstimated: false };
+  }
   if (!source || value === null || value < 0 || unit === null) return null;
 
   const estimatedQuantity = { qty: value, unit, isEstimated: true };

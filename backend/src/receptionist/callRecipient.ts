@@ -27,8 +27,9 @@ export async function findCallRecipient(
   const [organization] = await readQuery(
     getCollection(db, 'organizations').where('receptionistNumber', '==', number).limit(1),
   );
-  if (!organization)
+  if (!organization) {
     throw new AppError('not_found', `No organization has receptionistNumber ${number}.`);
+  }
   return attachConfig(db, organization);
 }
 

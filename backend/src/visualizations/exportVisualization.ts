@@ -11,8 +11,9 @@ export async function exportVisualization(
 ): Promise<CallableOutput<'exportVisualization'>> {
   const { db, objectStore } = context;
   const variant = await readOwnedDocument(context, 'visualizations', visualizationId);
-  if (!variant.resultKey)
+  if (!variant.resultKey) {
     throw new AppError('invalid_input', `state of ${visualizationId} is ${variant.state}.`);
+  }
 
   const storageKey = buildMediaKey('visualizations', variant, 'shared.jpg');
   await objectStore.putObject(

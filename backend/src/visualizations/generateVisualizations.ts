@@ -31,8 +31,9 @@ export async function generateVisualizations(
     // Throws if the project has just been deleted, so that no orphan is written.
     await readOwnedDocument(context, 'projects', project.id, transaction);
     const checkedSource = await readVariantSource(context, request, transaction);
-    for (const variant of variants)
+    for (const variant of variants) {
       transaction.create(getCollection(db, 'visualizations').doc(variant.id), variant);
+    }
     return checkedSource;
   });
   await context.setStage(VARIANT_RENDERING_STAGE);

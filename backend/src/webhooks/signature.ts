@@ -26,17 +26,20 @@ export function buildSignatureHeader(content: SignedContent): string {
  */
 export function verifySignatureHeader(header: string, content: SignedContent): EpochMs {
   const timestamp = Number(/\bt=(\d+)\b/.exec(header)?.[1]);
-  if (Number.isNaN(timestamp))
+  if (Number.isNaN(timestamp)) {
     throw new AppError('unauthenticated', 'The signature header has no timestamp t.');
-  if (Math.abs(content.now / 1000 - timestamp) > REPLAY_WINDOW_SECONDS)
+  }
+  if (Math.abs(content.now / 1000 - timestamp) > REPLAY_WINDOW_SECONDS) {
     throw new AppError(
       'unauthenticated',
       `Timestamp t=${timestamp} is more than ${REPLAY_WINDOW_SECONDS} seconds from the server time.`,
     );
+  }
 
   const expectedSignature = Buffer.from(computeSignature(content, timestamp), 'hex');
   const signatures = header.match(/(?<=\bv1=)[\da-f]{64}\b/gi) ?? [];
-  if (!signatures.some((hex) => timingSafeEqual(Buffer.from(hex, 'hex'), expectedSignature)))
+  if (!signatures.some((hex) => timingSafeEqual(Buffer.from(hex, 'hex'), expectedSignature))) {
     throw new AppError('unauthenticated', 'No v1 signature matches the request body.');
+  }
   return timestamp * 1000;
 }

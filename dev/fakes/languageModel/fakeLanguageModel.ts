@@ -10,8 +10,9 @@ export function createFakeLanguageModel(): LanguageModel {
   return {
     async generateObject({ taskName, input, outputSchema }) {
       const respond = RESPONDERS[taskName];
-      if (!respond)
+      if (!respond) {
         throw new Error(`The fake language model has no responder for taskName ${taskName}.`);
+      }
       // Each responder declares the input type of its own task.
       return outputSchema.parse(respond(input as never));
     },

@@ -34,8 +34,9 @@ function findVolunteeredDetails(
 }
 
 function answerQuestion(question: string, services: string[]): string {
-  if (/how much|cost|price|when|how soon/.test(question))
+  if (/how much|cost|price|when|how soon/.test(question)) {
     return 'The team can go over pricing and scheduling.';
+  }
   const service = services.find((name) => question.includes(name.toLowerCase()));
   return service ? `Yes, we offer ${service.toLowerCase()}.` : 'The team can confirm that.';
 }

@@ -1,5 +1,7 @@
 const { configure } = require('@testing-library/react-native');
 
+require('./retryListenerTests');
+
 // Long enough for a function's cold start in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
 

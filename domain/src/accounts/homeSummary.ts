@@ -39,19 +39,22 @@ export function formatGreeting(now: EpochMs): string {
 /** One sentence about the item of highest priority. */
 export function formatAttentionMessage(state: HomeState): string {
   const { projects, newLeadCount, failedSyncCount } = state;
-  if (newLeadCount > 0)
+  if (newLeadCount > 0) {
     return `${formatCount(newLeadCount, 'new lead is', 'new leads are')} waiting.`;
+  }
   if (failedSyncCount > 0) return `${formatCount(failedSyncCount, 'change')} did not sync.`;
 
   const unestimatedCount = projects.filter(
     ({ status, summary }) => ['lead', 'estimating'].includes(status) && summary.totalCents === null,
   ).length;
-  if (unestimatedCount > 0)
+  if (unestimatedCount > 0) {
     return `${formatCount(unestimatedCount, 'job needs', 'jobs need')} an estimate.`;
+  }
   if (listFirstSteps(state).length > 0) return 'Let’s get you set up.';
 
   const proposedCount = projects.filter(({ status }) => status === 'proposed').length;
-  if (proposedCount > 0)
+  if (proposedCount > 0) {
     return `${formatCount(proposedCount, 'proposal is', 'proposals are')} out.`;
+  }
   return 'You’re all caught up.';
 }

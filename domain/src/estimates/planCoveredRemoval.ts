@@ -22,8 +22,9 @@ export function planCoveredRemoval(
   priceItems: readonly PriceItem[],
 ): CoveredRemoval {
   const priceItem = priceItems.find(({ id }) => id === lineItem.priceItemId);
-  if (!priceItem || !isInstalledPrice(priceItem))
+  if (!priceItem || !isInstalledPrice(priceItem)) {
     return { deletedLines: [], reducedLines: [], scopeChanges: {} };
+  }
   const { lines } = calculateTakeoff(Object.values(scopeItems));
 
   function findTakeoffLine({ scopeItemId, lineKey }: LineItem): CalculatedLine | undefined {
@@ -53,8 +54,9 @@ export function planCoveredRemoval(
     coveredLines,
     (line) => (findTakeoffLine(line)?.contributorIds.length ?? 0) > 1,
   );
-  if (!scopeItem || reducedLines.length === 0)
+  if (!scopeItem || reducedLines.length === 0) {
     return { deletedLines: coveredLines, reducedLines: [], scopeChanges: {} };
+  }
   const lineKeys = compact(reducedLines.map(({ lineKey }) => lineKey));
   const scopeChanges = { [scopeItem.id]: separateMaterials(scopeItem, lineKeys) };
   return { deletedLines, reducedLines, scopeChanges };

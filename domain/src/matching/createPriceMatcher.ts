@@ -76,8 +76,9 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
       .filter(({ unit }) => convertLine(line, unit));
     const match =
       namedItems.length > 0 ? findSoleItem(convertibleItems) : selectMatch(line, search.candidates);
-    if (match && match.item.unitCostCents !== 0)
+    if (match && match.item.unitCostCents !== 0) {
       return { priceItemId: match.item.id, suggestedPriceItemIds: [] };
+    }
 
     const preferredItems = match ? [match.item, ...namedItems] : namedItems;
     const suggestions = suggestItems(line, search, preferredItems, priceItems);

@@ -34,7 +34,8 @@ function isCountedPack({ unit, features }: IndexedItem): boolean {
 /** Whether the line's quantity carries over to the item's unit without a member's confirmation. */
 export function canPriceQuantity(line: MatchableLine, indexedItem: IndexedItem): boolean {
   const { unit, features } = indexedItem;
-  if (convertUnit(line, unit))
+  if (convertUnit(line, unit)) {
     return !isCountedPack(indexedItem) || /\b(pack|pk)\b/i.test(line.description);
+  }
   return features.scope === 'flatCharge' && isOccurrenceConversion(line.unit, unit);
 }

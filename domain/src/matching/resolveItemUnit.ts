@@ -29,7 +29,8 @@ function findRateUnit(name: string): string | undefined {
 export function resolveItemUnit(item: Pick<MatchablePriceItem, 'name' | 'unit'>): string {
   const { name: unit } = parseUnit(item.unit.trim() || 'each');
   const rateUnit = findRateUnit(item.name);
-  if (unit === 'each')
+  if (unit === 'each') {
     return rateUnit ?? parseUnit(PACKAGE_SUFFIX_PATTERN.exec(item.name)?.[1] ?? unit).name;
+  }
   return rateUnit && (getUnitFactor(rateUnit, unit) ?? 0) > 1 ? rateUnit : unit;
 }

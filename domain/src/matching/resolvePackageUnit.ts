@@ -59,17 +59,24 @@ export function resolvePackageUnit(
   const itemUnit = resolveItemUnit(item);
   const packageUnit = normalizeUnit(line.unit).split(' ').at(-1) ?? '';
   const isPackage = parseUnit(packageUnit).category === 'package' || packageUnit === 'piece';
-  if (!isPackage || hasStatedSize(itemUnit) || getUnitFactor(packageUnit, itemUnit) !== 1)
+  if (!isPackage || hasStatedSize(itemUnit) || getUnitFactor(packageUnit, itemUnit) !== 1) {
     return itemUnit;
+  }
 
   const text = normalizeText(item.name);
   const statedSizes = { sqft: findStatedArea(text, packageUnit), lf: findStatedLength(text) };
   for (const [sizeUnit, size] of Object.entries(statedSizes)) {
     const countedSize = convertUnit(line, sizeUnit)?.factor;
-    if (!size || !countedSize || Math.max(size / countedSize, countedSize / size) > MAX_SIZE_RATIO)
+    if (
+      !size ||
+      !countedSize ||
+      Math.max(size / countedSize, countedSize / size) > MAX_SIZE_RATIO
+    ) {
       continue;
-    if (hasStatedSize(line.unit) || Math.abs(size / countedSize - 1) > COVERAGE_TOLERANCE)
+    }
+    if (hasStatedSize(line.unit) || Math.abs(size / countedSize - 1) > COVERAGE_TOLERANCE) {
       return normalizeUnit(`${size.toFixed(1)} ${sizeUnit} ${packageUnit}`);
+    }
   }
   return itemUnit;
 }

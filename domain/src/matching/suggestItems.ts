@@ -97,7 +97,8 @@ export function suggestItems(
   );
   let items = union(preferredItems, rankedCandidates);
   if (items.length < SUGGESTION_COUNT) items = union(items, rankSearchHits(line, features, hits));
-  if (items.length < SUGGESTION_COUNT && candidates.length === 0)
+  if (items.length < SUGGESTION_COUNT && candidates.length === 0) {
     items = union(items, findBySharedWords(line, priceItems));
+  }
   return items.slice(0, SUGGESTION_COUNT);
 }

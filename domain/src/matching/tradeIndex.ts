@@ -62,8 +62,9 @@ export function createTradeIndex(
     const hits: SearchHits = new Map();
     for (const key of listSearchKeys(line)) {
       // Half of a price book says "install", so that term retrieves only when nothing else can.
-      if (key !== 'install' || line.requiredTerms.length === 0)
+      if (key !== 'install' || line.requiredTerms.length === 0) {
         addHits(hits, itemsBySearchKey.get(key));
+      }
     }
 
     const respellings = findRespellings(description, unknownWordsByInitial);

@@ -23,8 +23,9 @@ interface Expansion {
 
 function expandOrReject(rawScopeItem: ScopeItem): Expansion {
   const assembly = findAssembly(rawScopeItem.assemblyId);
-  if (!assembly)
+  if (!assembly) {
     return { scopeItem: rawScopeItem, demands: [], problems: [{ inputName: 'assemblyId' }] };
+  }
   const { scopeItem, problems } = validateScopeItem(assembly, rawScopeItem);
   if (problems.length > 0) return { scopeItem, demands: [], problems };
   const expansion = { scopeItem, demands: expandScopeItem(assembly, scopeItem), problems };

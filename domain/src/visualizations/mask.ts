@@ -6,7 +6,7 @@ import type { Surface } from './presets';
 
 export const MAX_MASK_SHAPE_COUNT = 200;
 
-export const MAX_MASK_POINT_COUNT = 6000;
+const MAX_MASK_POINT_COUNT = 6000;
 
 const fractionSchema = z.number().min(0).max(1);
 

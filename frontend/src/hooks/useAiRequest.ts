@@ -74,15 +74,17 @@ export function useAiRequest<Name extends AiCallableName>(
       await callable({ ...input, projectId, requestId } as CallableRequestData<Name>);
     } catch (error) {
       // This matters only if no request document arrives; otherwise that reports the outcome.
-      if (sendingRequestIdRef.current === requestId)
+      if (sendingRequestIdRef.current === requestId) {
         setAttempt({ requestId, input, errorCode: getErrorCode(error) });
+      }
     }
   }
 
   function start(input: AiInput<Name>): void {
     // The second tap of a double tap arrives before `attempt` has been updated.
-    if (sendingRequestIdRef.current === (attempt?.requestId ?? null))
+    if (sendingRequestIdRef.current === (attempt?.requestId ?? null)) {
       void sendRequest(input, createId());
+    }
   }
 
   function findErrorCode(): ErrorCode | null {

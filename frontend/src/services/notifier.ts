@@ -36,22 +36,24 @@ export const deviceNotifier: Notifier = {
       }),
     });
     // Android shows the permission prompt only after a channel exists.
-    if (Platform.OS === 'android')
+    if (Platform.OS === 'android') {
       await setNotificationChannelAsync(CHANNEL_ID, {
         name: 'New leads',
         importance: AndroidImportance.HIGH,
       });
+    }
     await requestPermissionsAsync();
   },
 
   async showNotification({ title, body, leadId }) {
     const { granted } = await getPermissionsAsync();
-    if (granted)
+    if (granted) {
       await scheduleNotificationAsync({
         identifier: leadId,
         content: { title, body, sound: true },
         trigger: { channelId: CHANNEL_ID },
       });
+    }
     return granted;
   },
 

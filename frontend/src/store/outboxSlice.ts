@@ -58,8 +58,9 @@ function dropFailedWritesOfDeleted(state: OutboxState, operations: Operation[]):
     .filter(({ type }) => type === 'delete');
   if (deletes.length === 0 || state.failed.length === 0) return;
   const deletedIds = new Set(deletes.map(({ id }) => id));
-  for (const operation of state.failed)
+  for (const operation of state.failed) {
     operation.writes = operation.writes.filter(({ id }) => !deletedIds.has(id));
+  }
   state.failed = state.failed.filter(({ writes }) => writes.length > 0);
 }
 

@@ -50,8 +50,9 @@ export function selectHasFailedWrite(
 /** Combines the stored state with this device's upload queue. */
 export function selectUploadState(state: RootState, capture: Capture): UploadState {
   const upload = state.uploads.queue[capture.id];
-  if (capture.uploadState !== 'done' && selectHasFailedWrite(state, 'captures', capture.id))
+  if (capture.uploadState !== 'done' && selectHasFailedWrite(state, 'captures', capture.id)) {
     return 'failed';
+  }
   if (!upload) return capture.uploadState;
   if (hasUploadFailed(upload)) return 'failed';
   return capture.id in state.connection.uploadProgress ? 'uploading' : 'queued';

@@ -44,8 +44,9 @@ export function selectEvictableProjectIds(state: RootState): string[] {
       (collection) =>
         Object.keys(selectCachedScope(state, { collection, scopeId: id }) ?? {}).length,
     );
-    if (!idsInUse.has(id) && (!project || childCount > MAX_CACHED_CHILD_COUNT))
+    if (!idsInUse.has(id) && (!project || childCount > MAX_CACHED_CHILD_COUNT)) {
       evictableIds.push(id);
+    }
   }
   return evictableIds;
 }

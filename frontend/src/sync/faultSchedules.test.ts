@@ -1,3 +1,5 @@
+import '@gablebid/dev/testing/jest/retryListenerTests';
+
 import { buildPriceItem } from '@gablebid/dev/testing/builders';
 import {
   createCompany,
@@ -33,8 +35,9 @@ const ACTIONS = {
   async edit({ device, visibleItem, changes, expectedItems }) {
     if (!visibleItem) return;
     device.write(buildUpdate('priceItems', visibleItem, changes));
-    if (expectedItems[visibleItem.id])
+    if (expectedItems[visibleItem.id]) {
       expectedItems[visibleItem.id] = { ...expectedItems[visibleItem.id], ...changes };
+    }
   },
   async delete({ device, visibleItem, expectedItems }) {
     if (!visibleItem) return;

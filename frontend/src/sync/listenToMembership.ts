@@ -37,8 +37,9 @@ export function listenToMembership(
       if (member === latestMember) store.dispatch(setMembership(member));
     } catch (error) {
       console.info(`Refreshing the claims failed and will be retried: ${String(error)}`);
-      if (member === latestMember)
+      if (member === latestMember) {
         retryTimer = setTimeout(() => void activateMember(member), RETRY_DELAY_MS);
+      }
     }
   }
 

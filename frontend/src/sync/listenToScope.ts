@@ -35,8 +35,9 @@ function buildScopeQuery(firestore: Firestore, orgId: string, scope: Scope): Que
     collection(firestore, scope.collection),
     where('orgId', '==', orgId),
   );
-  if (scope.collection === 'leads')
+  if (scope.collection === 'leads') {
     return query(organizationQuery, orderBy('receivedAt', 'desc'), limit(RECENT_LEAD_COUNT));
+  }
   if (scope.scopeId === ORGANIZATION_SCOPE) return organizationQuery;
   return query(organizationQuery, where('projectId', '==', scope.scopeId));
 }
@@ -63,8 +64,9 @@ function cacheSnapshot(store: AppStore, scope: Scope, snapshot: QuerySnapshot): 
     if (type === 'removed') delete documents[doc.id];
     else documents[doc.id] = readDocument(doc, cachedDocuments?.[doc.id]);
   }
-  if (!shallowEqual(cachedDocuments, documents))
+  if (!shallowEqual(cachedDocuments, documents)) {
     store.dispatch(replaceScope({ ...scope, documents }));
+  }
 }
 
 export function listenToScope(

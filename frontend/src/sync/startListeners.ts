@@ -31,8 +31,9 @@ export function startListeners(context: SyncContext, orgId: string): StopFunctio
       stop();
     }
     for (const projectId of openProjectIds) {
-      if (!stopByProjectId.has(projectId))
+      if (!stopByProjectId.has(projectId)) {
         stopByProjectId.set(projectId, listenToCollections(PROJECT_COLLECTIONS, projectId));
+      }
     }
   }
 

@@ -32,8 +32,9 @@ export function startOutbox({ store, firebase, user, signal }: SyncContext): Sto
 
   function sendNextOperation(): void {
     const [operation] = store.getState().outbox.pending;
-    if (!operation || isSending || signal.aborted || !selectIsServerReachable(store.getState()))
+    if (!operation || isSending || signal.aborted || !selectIsServerReachable(store.getState())) {
       return;
+    }
     isSending = true;
     void processOperation(operation).finally(() => {
       isSending = false;

@@ -29,8 +29,9 @@ export function startPrefetch(context: SyncContext): StopFunction {
   function advancePrefetch(): void {
     if (
       !selectIsScopeLive(store.getState(), { collection: 'projects', scopeId: ORGANIZATION_SCOPE })
-    )
+    ) {
       return;
+    }
     if (fetchingProject) {
       if (!selectIsProjectLive(store.getState(), fetchingProject.id)) return;
       fetchedVersions.set(fetchingProject.id, fetchingProject.updatedAt);

@@ -81,8 +81,9 @@ export async function consumeCode(
 ): Promise<void> {
   const submittedHash = Buffer.from(hashValues(context, email, code));
   const nextRecord = await updateRecord(context, email, (record, now) => {
-    if (record.codeHash === null || now >= record.codeExpiresAt)
+    if (record.codeHash === null || now >= record.codeExpiresAt) {
       throw new AppError('sign_in_code_expired', 'The address has no unexpired code.');
+    }
     if (timingSafeEqual(submittedHash, Buffer.from(record.codeHash))) return EMPTY_RECORD;
 
     const failureCount = record.failureCount + 1;
@@ -92,6 +93,7 @@ export async function consumeCode(
   });
   // Throwing inside the transaction would roll back the failure count.
   assertUnlocked(nextRecord, context.getNow());
-  if (nextRecord.failureCount > 0)
+  if (nextRecord.failureCount > 0) {
     throw new AppError('sign_in_code_wrong', `failureCount is ${nextRecord.failureCount}.`);
+  }
 }

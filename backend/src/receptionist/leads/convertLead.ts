@@ -60,8 +60,9 @@ export async function convertLead(
   const projects = getCollection(db, 'projects');
   return db.runTransaction(async (transaction) => {
     const lead = await readOwnedDocument(context, 'leads', leadId, transaction);
-    if (lead.projectId && (await transaction.get(projects.doc(lead.projectId))).exists)
+    if (lead.projectId && (await transaction.get(projects.doc(lead.projectId))).exists) {
       return { projectId: lead.projectId };
+    }
 
     const project = buildProject(context, recipient.organization, lead);
     transaction.create(projects.doc(project.id), project);

@@ -26,9 +26,10 @@ export async function followUpLead(context: BackendContext, leadId: string): Pro
     ...members.map((member) => sendLeadEmail(context, recipient.organization, lead, member)),
   ]);
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new AggregateError(
       errors,
       `The follow-up of leadId ${leadId} is incomplete: ${errors.join('; ')}`,
     );
+  }
 }

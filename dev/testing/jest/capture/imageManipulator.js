@@ -25,10 +25,11 @@ function manipulate(source) {
       // Loaded on first use, because most tests process no image.
       const sharp = require('sharp');
       let result = { data: await readSource(source) };
-      for (const step of steps)
+      for (const step of steps) {
         result = await step(sharp(result.data))
           .png({ compressionLevel: 1 })
           .toBuffer({ resolveWithObject: true });
+      }
       const {
         data,
         info: { width, height },

@@ -71,8 +71,9 @@ function buildIncludedTable(estimate: CustomerEstimate, format: PriceFormat): Ta
   const rows = sections
     .flatMap((section) => buildSectionRows(section, format))
     .filter(({ isHeading }) => hasSectionNames || !isHeading);
-  if (format.priceDetail === 'none')
+  if (format.priceDetail === 'none') {
     return { type: 'table', title: 'Quantities', rows, totals: [], note: null };
+  }
 
   return {
     type: 'table',

@@ -62,8 +62,9 @@ function compareFeatures(line: LineFeatures, item: Features): Comparison | null 
   const extraTerms = item.coreTerms.filter(
     (term) => !providesTerm(line, term) && term.type !== 'genericNoun' && term.id !== 'install',
   );
-  if (missingTerms.some((missing) => extraTerms.some((extra) => areConflicting(missing, extra))))
+  if (missingTerms.some((missing) => extraTerms.some((extra) => areConflicting(missing, extra)))) {
     return null;
+  }
 
   const extraKeys = listExtraKeys(line, item, sizes.extraSizes);
   const hasExtraSizeClass =
@@ -97,8 +98,9 @@ export function compareItem(
   for (const alternative of alternatives) {
     const partialComparison = compareFeatures(line, alternative);
     // An item that names only the line's work outranks one that lists it among others.
-    if (partialComparison)
+    if (partialComparison) {
       return { ...partialComparison, extraKeys: [...partialComparison.extraKeys, 'or'] };
+    }
   }
   return comparison;
 }

@@ -57,12 +57,13 @@ export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparis
         (size) =>
           size.min !== size.max && size.scale === lineSize.scale && areComparable(size, lineSize),
       )
-    )
+    ) {
       return null;
-    else missingSizes.push(lineSize);
+    } else missingSizes.push(lineSize);
   }
-  if (missingSizes.some((missing) => extraSizes.some((extra) => areComparable(missing, extra))))
+  if (missingSizes.some((missing) => extraSizes.some((extra) => areComparable(missing, extra)))) {
     return null;
+  }
   return {
     matchCount: itemSizes.length - extraSizes.length,
     extraSizes,

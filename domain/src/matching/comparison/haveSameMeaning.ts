@@ -17,11 +17,12 @@ function repeatsCompound(name: Features, other: Features): boolean {
 
 /** Guards against names that agree only because everything in them is optional or context. */
 function sharesSubject(line: LineFeatures, item: Features): boolean {
-  if (line.objectIds.length === 0 || item.objectIds.length === 0)
+  if (line.objectIds.length === 0 || item.objectIds.length === 0) {
     return (
       line.requiredTerms.length > 0 ||
       (line.scope !== 'material' && item.providedIds.has('install'))
     );
+  }
   const lineIds = [
     ...line.objectIds.flatMap((id) => NEAR_SYNONYMS.get(id) ?? id),
     ...line.coreTerms.flatMap(({ parentIds = [] }) => parentIds),

@@ -62,11 +62,12 @@ function isLikelyTypo(word: string, knownWord: string, editDistance: number): bo
   if (word.startsWith(knownWord)) return false;
   const isLong = word.length >= MIN_SUBSTITUTION_LENGTH;
   const hasSameConsonants = extractConsonants(word) === extractConsonants(knownWord);
-  if (editDistance > 1)
+  if (editDistance > 1) {
     return (
       (isLong && hasSameConsonants) ||
       (knownWord.length >= MIN_DOUBLE_TYPO_LENGTH && word.at(-1) === knownWord.at(-1))
     );
+  }
   const hasOtherLength = word.length !== knownWord.length && word.length > MIN_CORRECTED_LENGTH;
   return hasOtherLength || hasSameConsonants || isLong;
 }

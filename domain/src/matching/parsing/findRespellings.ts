@@ -25,8 +25,9 @@ function isSubsequence(shortWord: string, word: string): boolean {
 /** A truncation ("escut" for "escutcheon"), or some of the consonants in order ("smls" for "seamless"). */
 function isAbbreviation(shortWord: string, word: string): boolean {
   if (shortWord.length < MIN_ABBREVIATION_LENGTH || shortWord.length >= word.length) return false;
-  if (/.[aeiou]/.test(shortWord))
+  if (/.[aeiou]/.test(shortWord)) {
     return word.startsWith(shortWord) && word.length > shortWord.length + 1;
+  }
   return isSubsequence(shortWord, word);
 }
 
@@ -46,8 +47,9 @@ function listRepresentedWords(bookWord: string, lineWords: string[]): string[] {
     isAbbreviation(bookWord, word) ||
     hasSameStem(bookWord, word) ||
     isMisspelling(bookWord, word)
-  )
+  ) {
     return [word];
+  }
   const isAcronym =
     bookWord.length > 1 &&
     bookWord.length <= lineWords.length &&
@@ -77,8 +79,9 @@ export function findRespellings(
     const remainingWords = lineWords.slice(index);
     for (const bookWord of bookWordsByInitial[word.charAt(0)] ?? []) {
       const words = listRepresentedWords(bookWord, remainingWords);
-      if (words.length > 0 && !lineWords.includes(bookWord))
+      if (words.length > 0 && !lineWords.includes(bookWord)) {
         respellings.set(bookWord, words.join(' '));
+      }
     }
   });
   return respellings;

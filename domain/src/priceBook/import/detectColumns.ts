@@ -33,8 +33,9 @@ function resolveAmountColumns(
   const isLaborText = profiles[columnIndexes.laborCost ?? -1]?.contentType === 'text';
   if (hasFullCost || isLaborText) columnIndexes.laborCost = undefined;
 
-  if (!hasAmountColumn(columnIndexes))
+  if (!hasAmountColumn(columnIndexes)) {
     columnIndexes.price = findAmountIndex(/^(?:amount|total|each|unit|per .+|)$/);
+  }
   if (columnIndexes.unit === columnIndexes.price) columnIndexes.unit = undefined;
   return columnIndexes;
 }

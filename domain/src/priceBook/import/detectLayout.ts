@@ -22,8 +22,9 @@ function findHeaderRowIndex(rows: readonly Row[]): number {
     const isAboveItems = index < firstAmountRowIndex && row.filter(Boolean).length > 1;
     const minTitleCount = (isAboveItems ? 1 : 2) + (hasAmount ? 2 : 0);
     const titleCount = Object.keys(matchColumnTitles(row)).length;
-    if (titleCount >= minTitleCount && titleCount > best.titleCount)
+    if (titleCount >= minTitleCount && titleCount > best.titleCount) {
       best = { index, titleCount, isComplete: isCompleteHeader(row) };
+    }
   }
   return best.index;
 }

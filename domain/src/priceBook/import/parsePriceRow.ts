@@ -63,10 +63,12 @@ export function parsePriceRow(
   // A "Units" column can hold quantities.
   const hasUnit = !isPlaceholder(unitCell) && !/^[\d.,]+$/.test(unitCell);
 
-  if (hasShiftedCells(row, context))
+  if (hasShiftedCells(row, context)) {
     return { reason: 'This row has too many cells. Put quotes around a value that has a comma.' };
-  if (!hasUnit && isTotalLabel(name || getCell(row, 0)))
+  }
+  if (!hasUnit && isTotalLabel(name || getCell(row, 0))) {
     return { reason: 'This row is a total, not an item.' };
+  }
   if (!name) return { reason: 'This row has no name.' };
   const lengthRejection =
     checkLength('name', name, LIMITS.maxDescriptionLength) ??

@@ -25,8 +25,9 @@ function parseAmounts(row: Row, context: SheetContext): Amounts | Rejection {
     if (isPlaceholder(cell)) continue;
     const amount = parseAmountCell(cell, context.decimalSeparators);
     if (amount === 'unreadable') return { reason: `“${cell}” is not a price.` };
-    if (amount === 'ambiguous')
+    if (amount === 'ambiguous') {
       return { reason: `“${cell}” could have thousands or decimals. Write it with two decimals.` };
+    }
     if (amount < 0) return { reason: `“${cell}” is negative. A price must be 0 or more.` };
     if (amount > MAX_AMOUNT) return { reason: `“${cell}” is too large for a price.` };
     amounts[column] = context.centsColumns.includes(column) ? amount / 100 : amount;
@@ -37,8 +38,9 @@ function parseAmounts(row: Row, context: SheetContext): Amounts | Rejection {
 /** The row's markup, or the markup that its margin implies. */
 function parseMarkup(row: Row, context: SheetContext): number | Rejection | null {
   const markupCell = getCell(row, context.columnIndexes.markup);
-  if (!isPlaceholder(markupCell))
+  if (!isPlaceholder(markupCell)) {
     return parsePercentCell(markupCell, context.percentNotations.markup);
+  }
 
   const marginCell = getCell(row, context.columnIndexes.margin);
   if (isPlaceholder(marginCell)) return null;
@@ -56,23 +58,26 @@ export function parseRowPricing(row: Row, context: SheetContext): RowPricing | R
   const cost = (amounts.cost ?? 0) + (amounts.laborCost ?? 0);
   const baseAmount = amounts.price ?? cost;
   const baseCents = convertToCents(baseAmount);
-  if (Math.abs(baseCents / 100 - baseAmount) > baseAmount * MAX_RELATIVE_ROUNDING_ERROR)
+  if (Math.abs(baseCents / 100 - baseAmount) > baseAmount * MAX_RELATIVE_ROUNDING_ERROR) {
     return {
       reason: `${baseAmount} has a fraction of a cent. Price it by a larger unit, such as per 100.`,
     };
+  }
 
   const markup = parseMarkup(row, context);
-  if (amounts.price !== undefined)
+  if (amounts.price !== undefined) {
     return resolvePricing(
       convertToCents(cost),
       baseCents,
       typeof markup === 'number' ? markup : null,
     );
+  }
   if (markup === null) return { unitCostCents: baseCents, markupPct: null };
   if (typeof markup !== 'number') return markup;
 
   const priceCents = calculateSellingPrice({ unitCostCents: baseCents, markupPct: markup });
-  if (priceCents === null || priceCents < 0)
+  if (priceCents === null || priceCents < 0) {
     return { reason: `A markup of ${markup}% gives no usable price.` };
+  }
   return resolvePricing(baseCents, priceCents, markup);
 }

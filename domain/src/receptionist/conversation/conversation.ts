@@ -67,8 +67,9 @@ function askNextStep(
     .slice(attemptCount < MAX_STEP_ATTEMPT_COUNT ? 0 : 1)
     .filter(({ id }) => !answeredStepIds.includes(id));
   const [nextStep] = remainingSteps;
-  if (!nextStep || turnCount >= MAX_CALL_TURN_COUNT)
+  if (!nextStep || turnCount >= MAX_CALL_TURN_COUNT) {
     return endConversation(conversation, remark, REPLIES.completed);
+  }
   return appendReply(
     {
       ...conversation,
@@ -136,10 +137,12 @@ export function advanceConversation(
   const conversation = recordCallerTurn(previous, speech);
   const [currentStep] = conversation.remainingSteps;
   if (!currentStep) return continueVoicemail(conversation);
-  if (conversation.silentTurnCount >= MAX_SILENT_TURN_COUNT)
+  if (conversation.silentTurnCount >= MAX_SILENT_TURN_COUNT) {
     return endConversation(conversation, REPLIES.silence);
-  if (conversation.silentTurnCount > 0)
+  }
+  if (conversation.silentTurnCount > 0) {
     return askNextStep(conversation, { answeredStepIds: [], remark: REPLIES.notHeard });
+  }
 
   const { answeredStepIds, remark } =
     interpretation ?? buildDefaultInterpretation(currentStep, speech);

@@ -53,8 +53,9 @@ function splitLine(
   pricedLine: LineItemFields,
 ): Partial<LineItemFields> | null {
   if (before?.description !== after.description) return null;
-  if (!hasTypedQty(parent))
+  if (!hasTypedQty(parent)) {
     return refreshLine({ ...parent, description: after.description }, after, pricedLine);
+  }
   const qty = splitTypedQty(parent, after.unroundedQty / before.unroundedQty);
   const isSameMaterial = before.unit === after.unit && before.coverage?.qty === after.coverage?.qty;
   return isSameMaterial && qty > 0 ? { ...pick(parent, CONTENT_FIELDS), qty, edited: true } : null;

@@ -36,8 +36,9 @@ function mergeLines(line: CalculatedLine, candidates: LineItem[]): Reconciliatio
   const parts = uniqBy(candidates, ({ scopeItemId }) => scopeItemId);
   if (parts.length > 1) changes.section = line.section;
   if (parts.length > 1 && line.kind === 'material' && hasTypedQty(lineItem)) {
-    if (parts.some(({ unit }) => unit !== lineItem.unit))
+    if (parts.some(({ unit }) => unit !== lineItem.unit)) {
       return { updates: [], deletedLines: difference(candidates, parts) };
+    }
     changes.qty = round(
       sumBy(parts, ({ qty }) => qty),
       LIMITS.qtyDecimalCount,

@@ -28,8 +28,9 @@ function describeEmptyInput(
   if (dimension === 'pitch') return 'Like 6/12. Needed with a footprint';
   if (dimension === 'year') return 'Before 1978 adds lead-safe work';
   if (typeof defaultValue === 'number') return `${defaultValue} if left empty`;
-  if (sideNames)
+  if (sideNames) {
     return `${name === 'perimeter' ? 'The distance around' : 'The area'}, or length × width like 12'6" x 14'`;
+  }
   const alternative = assembly.inputs.find((input) => input.name === alternativeName);
   return alternative && `Or leave empty to use the ${alternative.label.toLowerCase()}`;
 }

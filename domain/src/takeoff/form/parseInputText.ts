@@ -64,7 +64,8 @@ function parseValue(text: string, { name, dimension, isList }: InputDefinition):
 export function parseInputText(text: string, definition: InputDefinition): Validation<InputValue> {
   const value = parseValue(text.trim(), definition);
   if (value !== null) return validateInput(value, definition);
-  if (definition.isList)
+  if (definition.isList) {
     return { error: 'Separate the numbers with a comma and a space, like 24, 18.5.' };
+  }
   return { error: FORMAT_MESSAGES[definition.dimension] ?? 'Enter a number.' };
 }

@@ -42,10 +42,11 @@ function formatValue(value: InputValue): string {
 
 function formatFieldText({ name, dimension }: ScopeField, values: Values): string {
   const value = values[name];
-  if (value === undefined)
+  if (value === undefined) {
     return Object.keys(values).length === 2
       ? Object.values(values).map(formatValue).join(' x ')
       : '';
+  }
   return dimension === 'year' ? String(value) : formatValue(value);
 }
 
@@ -99,9 +100,9 @@ export function buildScopeFormSchema(
       for (const field of fields) {
         const fieldValue = formValues[field.name] ?? { text: '' };
         const result = parseField(field, fieldValue);
-        if ('error' in result)
+        if ('error' in result) {
           context.addIssue({ code: 'custom', path: [field.name], message: result.error });
-        else Object.assign(values, result.value);
+        } else Object.assign(values, result.value);
         Object.assign(inputSources, fieldValue.sources);
       }
       const inputs = pick(
@@ -118,12 +119,13 @@ export function buildScopeFormSchema(
       );
       for (const { scopeItemId, inputName, reason, question } of missingInputs) {
         const field = fields.find((candidate) => listInputNames(candidate).includes(inputName));
-        if (scopeItemId === parsedItem.id)
+        if (scopeItemId === parsedItem.id) {
           context.addIssue({
             code: 'custom',
             path: [field?.name ?? inputName],
             message: reason ?? question,
           });
+        }
       }
       return parsedItem;
     });

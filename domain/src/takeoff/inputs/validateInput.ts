@@ -38,8 +38,9 @@ export function validateInput(
 ): Validation<InputValue> {
   if (definition.dimension === 'choice') return validateChoice(value, definition);
   if (definition.dimension === 'text') return validateText(value);
-  if (definition.dimension === 'boolean')
+  if (definition.dimension === 'boolean') {
     return typeof value === 'boolean' ? { value } : { error: 'Choose yes or no.' };
+  }
   const values = definition.isList && Array.isArray(value) && value.length > 0 ? value : [value];
   const error = values.map((element) => findNumberError(element, definition)).find(Boolean);
   return error ? { error } : { value };

@@ -41,12 +41,14 @@ export function validateScopeItem(
   for (const definition of OVERRIDE_DEFINITIONS) {
     const value = scopeItem[definition.name] ?? null;
     const result = value === null ? null : validateInput(value, definition);
-    if (result && 'error' in result)
+    if (result && 'error' in result) {
       problems.push({ inputName: definition.name, reason: result.error });
+    }
   }
   for (const inputName of scopeItem.unverifiedInputNames ?? []) {
-    if (!problems.some((problem) => problem.inputName === inputName))
+    if (!problems.some((problem) => problem.inputName === inputName)) {
       problems.push({ inputName, reason: UNVERIFIED_REASON });
+    }
   }
 
   const conflict = problems.length === 0 ? assembly.findProblem?.(reader) : null;

@@ -58,8 +58,9 @@ export function calculateMaterial(
   const unit =
     main?.packageUnit && coverage !== (rule.coverage ?? 1) ? main.packageUnit : rule.unit;
   const material = { kind: 'material', description: describeMaterial(rule, inputs), unit } as const;
-  if (!demandUnit || demandUnit === unit)
+  if (!demandUnit || demandUnit === unit) {
     return { ...material, amount: addWaste(demand, wastePct) };
+  }
 
   const amount = rule.isCountedPerSquare
     ? scaleTerm(

@@ -13,7 +13,7 @@ function MissingLeadView(): ReactNode {
   const isLive = useAppSelector((state) =>
     selectIsScopeLive(state, { collection: 'leads', scopeId: ORGANIZATION_SCOPE }),
   );
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <EmptyView
         icon="wifi-off"
@@ -21,6 +21,7 @@ function MissingLeadView(): ReactNode {
         message="This lead opens when you have signal."
       />
     );
+  }
   if (!isLive) return <LoadingView />;
   return (
     <EmptyView

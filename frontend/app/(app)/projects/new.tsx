@@ -27,9 +27,9 @@ export default function NewProjectRoute(): ReactNode {
       updatedAt: now,
     };
     write(`Create ${project.title}`, [buildCreate('projects', project)]);
-    if (then === 'capture')
+    if (then === 'capture') {
       router.dismissTo({ pathname: '/capture', params: { projectId: id, mode } });
-    else router.replace(`/projects/${id}`);
+    } else router.replace(`/projects/${id}`);
   }
 
   return (

@@ -32,11 +32,12 @@ export function useCaptureSelection(projectId: string): CaptureSelection {
   }, [media, chosenIds]);
 
   function toggleCapture(id: string): void {
-    if (selectedIds.includes(id))
+    if (selectedIds.includes(id)) {
       setChosenIds(selectedIds.filter((selectedId) => selectedId !== id));
-    else if (selectedIds.length < LIMITS.maxAnalysisCaptureCount)
+    } else if (selectedIds.length < LIMITS.maxAnalysisCaptureCount) {
       setChosenIds([...selectedIds, id]);
-    else toast.error(`You can analyze up to ${LIMITS.maxAnalysisCaptureCount} captures at a time.`);
+    } else
+      toast.error(`You can analyze up to ${LIMITS.maxAnalysisCaptureCount} captures at a time.`);
   }
 
   return {

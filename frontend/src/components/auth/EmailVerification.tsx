@@ -20,10 +20,11 @@ export function EmailVerification({
   const { sentFields, sendCode } = useCodeRequest();
   const submission = useSubmission(sendCode);
 
-  if (sentFields)
+  if (sentFields) {
     return (
       <CodeForm email={email} onSubmit={(code) => verifyEmail(email, code).then(onVerified)} />
     );
+  }
   return (
     <>
       <RowGroup>

@@ -7,7 +7,8 @@ import { useIsOnline } from '@/hooks/useStore';
 /** Says why a request failed, or that it cannot be sent. Renders nothing otherwise. */
 export function SubmissionNotice({ errorCode }: { errorCode: ErrorCode | null }): ReactNode {
   const isOnline = useIsOnline();
-  if (!isOnline || errorCode === 'offline')
+  if (!isOnline || errorCode === 'offline') {
     return <OfflineNotice detail="Check your signal and try again." />;
+  }
   return errorCode ? <Notice tone="danger" message={ERROR_MESSAGES[errorCode]} /> : null;
 }

@@ -25,7 +25,7 @@ export function DocumentRouteScreen({
   const isOnline = useIsOnline();
 
   function renderFallback(): ReactNode {
-    if (document)
+    if (document) {
       return (
         <EmptyView
           icon="lock"
@@ -33,8 +33,9 @@ export function DocumentRouteScreen({
           message="Go back and duplicate it to make changes."
         />
       );
+    }
     if (isLoading) return <LoadingView />;
-    if (!isOnline)
+    if (!isOnline) {
       return (
         <EmptyView
           icon="wifi-off"
@@ -42,6 +43,7 @@ export function DocumentRouteScreen({
           message="This document opens when you have signal."
         />
       );
+    }
     return (
       <EmptyView
         icon="file-text"

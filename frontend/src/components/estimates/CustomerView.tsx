@@ -94,7 +94,7 @@ function CustomerEstimateList({
 export function CustomerView({ estimate }: { estimate: Estimate }): ReactNode {
   const lineItems = useLineItems(estimate);
   const hasTotals = useAppSelector((state) => selectTotals(state, estimate) !== null);
-  if (!hasTotals)
+  if (!hasTotals) {
     return (
       <EmptyView
         icon="alert-circle"
@@ -102,6 +102,7 @@ export function CustomerView({ estimate }: { estimate: Estimate }): ReactNode {
         message={ERROR_MESSAGES.total_too_large}
       />
     );
+  }
   return <CustomerEstimateList customerEstimate={buildCustomerEstimate({ estimate, lineItems })} />;
 }
 

@@ -44,10 +44,11 @@ export function EstimateTab(): ReactNode {
 
   function renderContent(): ReactNode {
     if (isLoading) return <LoadingView label="Loading the estimate" />;
-    if (!estimate)
+    if (!estimate) {
       return (
         <NoEstimateView projectId={projectId} generation={generation} onOpenSheet={openSheet} />
       );
+    }
     const listProps = { projectId, estimateId, onOpenSheet: openSheet };
     const draftMode = isReordering ? 'reorder' : 'edit';
     return (

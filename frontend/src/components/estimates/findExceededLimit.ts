@@ -14,7 +14,8 @@ export function findExceededLimit(
   current: EstimateContent,
   next: EstimateContent,
 ): ErrorCode | null {
-  if (next.lineItems.length > Math.max(LIMITS.maxLineItemCount, current.lineItems.length))
+  if (next.lineItems.length > Math.max(LIMITS.maxLineItemCount, current.lineItems.length)) {
     return 'estimate_line_limit';
+  }
   return !hasSafeTotals(next) && hasSafeTotals(current) ? 'total_too_large' : null;
 }

@@ -5,8 +5,9 @@ import { screen } from '@testing-library/react-native';
 
 async function openEstimateTab(documentsByCollection = {}) {
   const { member, project } = await createCompanyWithProject();
-  for (const [collection, document] of Object.entries(documentsByCollection))
+  for (const [collection, document] of Object.entries(documentsByCollection)) {
     await saveOnServer(collection, [{ ...document, ...buildChildOf(project) }]);
+  }
   await renderApp({ member, url: `/projects/${project.id}?tab=estimate` });
   return project;
 }

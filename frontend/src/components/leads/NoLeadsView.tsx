@@ -12,7 +12,7 @@ export function NoLeadsView(): ReactNode {
   const isLoading = useIsLoading('leads');
   const isOnline = useIsOnline();
   if (isLoading) return <LoadingView />;
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <EmptyView
         icon="wifi-off"
@@ -20,6 +20,7 @@ export function NoLeadsView(): ReactNode {
         message="Leads appear here when you have signal."
       />
     );
+  }
   return (
     <EmptyView
       icon="phone-incoming"

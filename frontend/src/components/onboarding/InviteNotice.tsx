@@ -21,7 +21,7 @@ export function InviteNotice({
 }): ReactNode {
   const { email } = useAccountEmail();
   const { hasInvites, lookup } = ownInvites;
-  if (hasInvites)
+  if (hasInvites) {
     return (
       <Notice
         tone="primary"
@@ -30,6 +30,7 @@ export function InviteNotice({
         action={{ label: 'View invite', onPress: onOpen }}
       />
     );
+  }
   return (
     <Notice
       tone="neutral"

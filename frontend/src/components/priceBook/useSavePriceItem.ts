@@ -20,8 +20,9 @@ export function useSavePriceItem(): (
   return useCallback(
     (fields, existing) => {
       // If a teammate deleted `existing` during the edit, an update could never succeed.
-      if (!existing || !selectDocumentsById(store.getState(), 'priceItems')[existing.id])
+      if (!existing || !selectDocumentsById(store.getState(), 'priceItems')[existing.id]) {
         return createPriceItems(`Add price for ${fields.name}`, [fields])?.[0] ?? null;
+      }
       write(`Edit price for ${fields.name}`, [buildUpdate('priceItems', existing, fields)]);
       return { ...existing, ...fields };
     },

@@ -32,10 +32,11 @@ const STATUS_OPTIONS = buildOptions(PROJECT_STATUSES, PROJECT_STATUS_LABELS);
 function ContactRows(): ReactNode {
   const { customerPhone, customerEmail, address, lat, lng } = useProject();
   const destination = address ?? (lat === null || lng === null ? null : `${lat},${lng}`);
-  if (!customerPhone && !customerEmail && !destination)
+  if (!customerPhone && !customerEmail && !destination) {
     return (
       <FieldMessage hint="Add a phone number and address to call, message and get directions from here." />
     );
+  }
   return (
     <RowGroup>
       {customerPhone ? (

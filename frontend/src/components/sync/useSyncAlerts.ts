@@ -20,9 +20,10 @@ export function useSyncAlerts(): void {
   }, [hasFailedOperation]);
 
   useEffect(() => {
-    if (isStorageFull)
+    if (isStorageFull) {
       toast.error('This phone is out of storage. Keep Gablebid open until your work has synced.', {
         duration: 10_000,
       });
+    }
   }, [isStorageFull]);
 }

@@ -28,8 +28,9 @@ export function TemplateForm({ estimate, assembly, onAdded }: TemplateFormProps)
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   const submitForm = form.handleSubmit((scopeItem) => {
-    if (!writeScope(`Add ${getSectionName(assembly, scopeItem)}`, { [scopeItem.id]: scopeItem }))
+    if (!writeScope(`Add ${getSectionName(assembly, scopeItem)}`, { [scopeItem.id]: scopeItem })) {
       return;
+    }
     releaseGuard();
     onAdded();
   });

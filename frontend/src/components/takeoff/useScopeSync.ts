@@ -18,7 +18,8 @@ export function useScopeSync(estimate: Estimate): (changedLines: LineItem[]) => 
       deriveScopeChanges(estimate.scopeItems, selectLineItems(store.getState(), estimate)),
       compact(changedLines.map(({ scopeItemId }) => scopeItemId)),
     );
-    if (Object.keys(scopeChanges).length > 0)
+    if (Object.keys(scopeChanges).length > 0) {
       writeScope('Recalculate shared materials', scopeChanges);
+    }
   };
 }

@@ -57,8 +57,9 @@ export function createChunkedStorage(storage: KeyValueStorage): ChunkedStorage {
     async writeValue(key, value) {
       const generation = (generationsByKey.get(key) ?? 0) + 1;
       const chunks = splitValue(value);
-      for (const [index, chunk] of chunks.entries())
+      for (const [index, chunk] of chunks.entries()) {
         await storage.setItem(getChunkKey(key, generation, index), chunk);
+      }
       const manifest: Manifest = { generation, chunkCount: chunks.length };
       await storage.setItem(key, JSON.stringify(manifest));
       generationsByKey.set(key, generation);

@@ -75,8 +75,9 @@ async function handleFailure(
     return;
   }
   if (serverState === 'incomplete') context.store.dispatch(countFailedAttempt(capture.id));
-  if (failedAttemptCount < MAX_UPLOAD_RETRY_COUNT)
+  if (failedAttemptCount < MAX_UPLOAD_RETRY_COUNT) {
     await delay(FIRST_BACKOFF_MS * 2 ** failedAttemptCount);
+  }
 }
 
 /** A transfer that was running when its capture was deleted stores the file after the deletion. */

@@ -1,3 +1,5 @@
+import '@gablebid/dev/testing/jest/retryListenerTests';
+
 import { rename } from 'node:fs/promises';
 
 import {

@@ -71,8 +71,9 @@ export function useMediaPicker(): MediaPicker {
       if (!projectId) return [];
       const result = await getPendingResultAsync();
       await keyValueStorage.removeItem(pendingProjectKey);
-      if (result && 'code' in result)
+      if (result && 'code' in result) {
         throw new Error(`The picker failed with ${result.code}: ${result.message}`);
+      }
       return saveAssets(projectId, result?.assets ?? []);
     },
   };

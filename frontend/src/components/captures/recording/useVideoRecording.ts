@@ -64,10 +64,11 @@ export function useVideoRecording(
     clearInterval(timer);
     sessionRef.current = null;
     setProgress(null);
-    if (!video)
+    if (!video) {
       throw new AppError('recording_failed', `recordAsync returned no file: ${String(cause)}`, {
         cause,
       });
+    }
 
     const fields = { kind, markerSeconds, durationSeconds: getElapsedSeconds() };
     await saveCapture(projectId, await prepareVideo(mediaReader, video.uri, fields));
@@ -79,8 +80,9 @@ export function useVideoRecording(
     startRecording: () => recordAndSave().catch(showError),
     addMarker() {
       const session = sessionRef.current;
-      if (session && session.markerSeconds.length < MAX_MARKER_COUNT)
+      if (session && session.markerSeconds.length < MAX_MARKER_COUNT) {
         session.markerSeconds.push(session.getElapsedSeconds());
+      }
     },
     async finishRecording() {
       camera?.stopRecording();

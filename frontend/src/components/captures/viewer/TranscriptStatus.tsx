@@ -16,12 +16,14 @@ export function TranscriptStatus({ capture }: { capture: Capture }): ReactNode {
   const retryTranscription = useCallable('retryTranscription');
   const retry = useAsyncAction(() => retryTranscription({ captureId: capture.id }));
 
-  if (capture.uploadState !== 'done')
+  if (capture.uploadState !== 'done') {
     return <Notice tone="neutral" icon="clock" message="The transcript follows the upload." />;
-  if (transcriptState === 'done')
+  }
+  if (transcriptState === 'done') {
     return (
       <Notice tone="neutral" icon="mic-off" message="No speech was heard in this recording." />
     );
+  }
   if (transcriptState !== 'failed' || retry.isRunning) {
     return (
       <Notice tone="ai" icon="loader" message="Transcribing" detail="You can leave this screen." />

@@ -19,8 +19,9 @@ export function useDeleteCapture(): (capture: Capture) => Promise<void> {
       scopeId: capture.projectId,
     })?.[captureId];
     if (isOnServer) {
-      if (!state.connection.isOnline)
+      if (!state.connection.isOnline) {
         throw new AppError('offline', `captureId ${captureId} is on the server.`);
+      }
       // The server goes first, so that a failed request leaves an unsent file on the phone.
       await deleteOnServer({ captureId });
       await discardUpload(capture);

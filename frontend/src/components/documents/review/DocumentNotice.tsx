@@ -46,8 +46,9 @@ function EstimateNotice({ document }: { document: ProjectDocument }): ReactNode 
       document,
       estimates.find(({ id }) => id === estimateId),
     )
-  )
+  ) {
     return null;
+  }
   return (
     <Notice
       message="Finalize the estimate first"

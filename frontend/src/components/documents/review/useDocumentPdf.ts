@@ -33,8 +33,9 @@ export function useDocumentPdf(document: ProjectDocument, content: DocumentConte
   const finalPrintRef = useRef<Promise<string>>(null);
 
   async function getFileUri(): Promise<string> {
-    if (pdfKey)
+    if (pdfKey) {
       return fileStorage.downloadTemporaryFile(await mediaStore.getUrl(pdfKey), content.fileName);
+    }
     return finalPrintRef.current ?? printPdf(content);
   }
 

@@ -22,9 +22,9 @@ export function AddFromPriceBook({
       priceItems.map(buildPriceItemLine).map((line) => ({ ...line, ...getDefaults(line.kind) })),
     );
     const [firstLineItem] = lineItems;
-    if (lineItems.length > 1)
+    if (lineItems.length > 1) {
       toast(`${formatCount(lineItems.length, 'item')} added. Tap each to set its quantity.`);
-    else if (firstLineItem) onOpenSheet({ type: 'line', lineItem: firstLineItem });
+    } else if (firstLineItem) onOpenSheet({ type: 'line', lineItem: firstLineItem });
   }
 
   return <PriceItemPicker isMultiple onSelect={addPriceItems} onClose={onClose} />;

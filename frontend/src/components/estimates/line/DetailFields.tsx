@@ -49,8 +49,9 @@ export function DetailFields({
   function selectKind(newKind: LineKind): void {
     setValue('kind', newKind, AS_EDIT);
     const taxScope = getTaxScope(lineItems);
-    if (taxScope === 'materials')
+    if (taxScope === 'materials') {
       setValue('taxable', isTaxableInScope({ kind: newKind, taxable }, taxScope), AS_EDIT);
+    }
   }
 
   return (

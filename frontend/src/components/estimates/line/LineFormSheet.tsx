@@ -68,8 +68,9 @@ export function LineFormSheet({
   const [shouldSaveToBook, setShouldSaveToBook] = useState(false);
 
   async function saveLine(line: LineItemFields): Promise<void> {
-    if (await onSubmit(shouldSaveToBook && !line.needsPrice ? saveLinePrice(line) : line))
+    if (await onSubmit(shouldSaveToBook && !line.needsPrice ? saveLinePrice(line) : line)) {
       onSaved();
+    }
   }
 
   const acceptSuggestion = useAsyncAction(async (priceItem: PriceItem) => {

@@ -61,12 +61,13 @@ export function useLineForm(initialLine: LineItemFields): LineForm {
     setBaseLine(line);
     for (const field of PRICE_FIELDS) form.setValue(field, text[field], { shouldDirty: true });
     form.clearErrors(PRICE_FIELDS);
-    if (needsQty)
+    if (needsQty) {
       form.setError(
         'qty',
         { message: `Priced per ${line.unit}. How many?` },
         { shouldFocus: true },
       );
+    }
     return values && !needsQty && !line.needsPrice ? line : null;
   }
 

@@ -58,11 +58,13 @@ export function usePriceBookUpdate(): PriceBookUpdate {
     // Only generated and template lines go through the matcher.
     if (!after.aiGenerated && after.scopeItemId === null) return;
     const previousItem = findPriceItem(({ id }) => id === before.priceItemId);
-    if (previousItem)
+    if (previousItem) {
       savePriceItem({ ...previousItem, aliases: removeAlias(previousItem, after) }, previousItem);
+    }
     const chosenItem = findPriceItem(({ id }) => id === after.priceItemId);
-    if (chosenItem)
+    if (chosenItem) {
       savePriceItem({ ...chosenItem, aliases: addAlias(chosenItem, after) }, chosenItem);
+    }
   }
 
   return { saveLinePrice, recordChoice };

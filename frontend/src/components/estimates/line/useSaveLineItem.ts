@@ -22,8 +22,9 @@ export function useSaveLineItem(
       !writeEstimate(`Edit ${line.description}`, estimate, [
         buildUpdate('lineItems', lineItem, line),
       ])
-    )
+    ) {
       return false;
+    }
     if (line.optional !== lineItem.optional) syncScope([lineItem]);
     if (line.priceItemId !== lineItem.priceItemId) {
       recordChoice(lineItem, line);

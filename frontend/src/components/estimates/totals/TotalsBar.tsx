@@ -36,8 +36,9 @@ export function TotalsBar({ estimate, onOpenSheet, onFinishReorder }: TotalsBarP
         <ActionButton label="Revise" icon="edit-3" isCompact onPress={() => duplicateEstimate()} />
       );
     }
-    if (onFinishReorder)
+    if (onFinishReorder) {
       return <ActionButton label="Done" icon="check" isCompact onPress={onFinishReorder} />;
+    }
     return (
       <>
         <RoundButton

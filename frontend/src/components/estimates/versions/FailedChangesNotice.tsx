@@ -41,8 +41,9 @@ function KeepAsDraftCard({
   }
 
   async function discardChanges(): Promise<void> {
-    if (await confirm({ ...DISCARD_CONFIRMATION, cancelLabel: 'Cancel' }))
+    if (await confirm({ ...DISCARD_CONFIRMATION, cancelLabel: 'Cancel' })) {
       dispatch(discardOperations(operationIds));
+    }
   }
 
   return (
@@ -72,8 +73,9 @@ export function FailedChangesNotice({ estimate }: { estimate: Estimate }): React
     shallowEqual,
   );
   if (operations.length === 0) return null;
-  if (estimate.status === 'final')
+  if (estimate.status === 'final') {
     return <KeepAsDraftCard estimate={estimate} operations={operations} />;
+  }
 
   return (
     <Notice

@@ -37,12 +37,13 @@ export function ImportProgress({ counts, startedAt, onNextSheet }: ImportProgres
         ),
       };
     }
-    if (pendingCount === 0)
+    if (pendingCount === 0) {
       return {
         icon: 'check',
         title: 'Prices imported',
         message: 'Your whole team can use them now.',
       };
+    }
     if (!isOnline) {
       return {
         icon: 'wifi-off',

@@ -98,8 +98,9 @@ export async function readSpreadsheet(
   fileStorage: Pick<FileStorage, 'getSizeBytes' | 'readBytes'>,
   uri: string,
 ): Promise<Worksheet[]> {
-  if ((await fileStorage.getSizeBytes(uri)) > LIMITS.maxImportBytes)
+  if ((await fileStorage.getSizeBytes(uri)) > LIMITS.maxImportBytes) {
     throw new SpreadsheetError('too_large');
+  }
   const worksheets = await parseWorksheets(await fileStorage.readBytes(uri));
   const filledWorksheets = worksheets.filter(({ rows }) => rows.some((row) => row.some(Boolean)));
   if (filledWorksheets.length === 0) throw new SpreadsheetError('empty');

@@ -51,10 +51,11 @@ export function MaskEditor({ photo, surface }: MaskEditorProps): ReactNode {
     selectedTool;
 
   function pushDrawing(nextDrawing: MaskDrawing): void {
-    if (isWithinMaskLimits(closeMaskOutline(nextDrawing).shapes))
+    if (isWithinMaskLimits(closeMaskOutline(nextDrawing).shapes)) {
       setHistory([...history, nextDrawing]);
-    else
+    } else {
       toast.error('This area has too many strokes. Clear it and use outlines for the large parts.');
+    }
   }
 
   function selectTool(nextTool: MaskTool): void {

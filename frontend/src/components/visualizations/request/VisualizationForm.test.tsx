@@ -18,8 +18,9 @@ function expectVariants({ member }, expected) {
 test('refuses a fifth color with a message', async () => {
   await openForm(await createProjectWithPhoto());
 
-  for (const name of ['Slate blue', 'Warm white', 'Sage', 'Charcoal', 'Navy'])
+  for (const name of ['Slate blue', 'Warm white', 'Sage', 'Charcoal', 'Navy']) {
     await pressControl(name, 'checkbox');
+  }
 
   expect(
     await screen.findByText('Up to 4 previews at a time. Remove one first.'),

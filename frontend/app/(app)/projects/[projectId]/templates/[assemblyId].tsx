@@ -24,7 +24,7 @@ export default function TemplateRoute(): ReactNode {
   const assembly = findAssembly(assemblyId);
 
   function renderContent(): ReactNode {
-    if (!assembly)
+    if (!assembly) {
       return (
         <EmptyView
           icon="layers"
@@ -32,8 +32,9 @@ export default function TemplateRoute(): ReactNode {
           message="Go back and choose one from the list."
         />
       );
+    }
     if (estimateId && (isEstimateLoading || areLinesLoading)) return <LoadingView />;
-    if (estimate.status === 'final')
+    if (estimate.status === 'final') {
       return (
         <EmptyView
           icon="lock"
@@ -41,6 +42,7 @@ export default function TemplateRoute(): ReactNode {
           message="Choose Revise on the estimate to add more work."
         />
       );
+    }
     return (
       <TemplateForm
         estimate={estimate}
