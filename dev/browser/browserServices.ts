@@ -5,6 +5,7 @@ import type { DeviceServices } from '@/services/services';
 import { browserCaptureServices } from './captureServices';
 import { browserFileSharer } from './fileSharer';
 import { browserFileStorage } from './fileStorage';
+import { browserNetworkMonitor } from './networkMonitor';
 import { browserNotifier } from './notifier';
 import { browserPdfPrinter } from './pdfPrinter';
 
@@ -13,6 +14,7 @@ export const browserServices: Partial<DeviceServices> = {
   ...browserCaptureServices,
   fileStorage: browserFileStorage,
   fileSharer: browserFileSharer,
+  networkMonitor: browserNetworkMonitor,
   notifier: browserNotifier,
   pdfPrinter: browserPdfPrinter,
   SheetTextInput: TextInput,
