@@ -1,5 +1,8 @@
+import path from 'node:path';
+
 import type { BackendContext } from '@gablebid/backend/src/context';
-import type { Member, Role } from '@gablebid/domain';
+import { buildMediaKey, type Member, type Role } from '@gablebid/domain';
+import sharp from 'sharp';
 
 import { DEMO_PASSWORD, getDemoLogins } from './demoLogins';
 import { saveDocuments, type DemoCompany } from './seedContext';
@@ -31,6 +34,13 @@ async function seedMember(
   return member;
 }
 
+async function uploadLogo({ objectStore }: BackendContext, orgId: string): Promise<string> {
+  const key = buildMediaKey('organizations', { id: orgId, orgId }, 'logo.png');
+  const png = await sharp(path.join(__dirname, 'media/logo.svg')).png().toBuffer();
+  await objectStore.putObject(key, png, 'image/png');
+  return key;
+}
+
 export async function seedAccounts(
   context: BackendContext,
   orgId: string,
@@ -43,6 +53,7 @@ export async function seedAccounts(
     email: 'office@northline.example',
     address: '2200 Foundry Way, Denver, CO 80216',
     licenseNumber: 'CO-248817',
+    logoKey: await uploadLogo(context, orgId),
     taxPct: 8.25,
     terms: TERMS,
   });

@@ -8,8 +8,9 @@ import sharp from 'sharp';
 import { readPicture, type PictureName } from './pictures';
 import { DEMO_JOBSITES, type DemoJobsite } from './seedCapturesData';
 import { saveDocuments, type SeedContext } from './seedContext';
+import { seedFenceMedia } from './seedFenceMedia';
 import { buildCapture, buildChildOf } from '../testing/builders';
-import transcripts from './voiceNotes/transcripts.json';
+import { buildTranscriptFields } from './voiceNotes/buildTranscriptFields';
 
 const THUMBNAIL_WIDTH = 480;
 const CAPTURE_INTERVAL_MS = 2 * 60 * 1000;
@@ -28,7 +29,7 @@ async function uploadPhoto(
 ): Promise<Capture> {
   const jpeg = await readPicture(pictureName);
   const { width, height } = await sharp(jpeg).metadata();
-  const storageKey = buildMediaKey('captures', base, 'photo.jpg');
+  const storageKey = buildMediaKey('captures', base, 'original.jpg');
   const thumbnailKey = buildMediaKey('captures', base, 'thumbnail.jpg');
   await objectStore.putObject(storageKey, jpeg, 'image/jpeg');
   await objectStore.putObject(thumbnailKey, await readThumbnail(pictureName), 'image/jpeg');
@@ -49,18 +50,14 @@ async function uploadVoiceNote(
   projectName: DemoJobsite['projectName'],
 ): Promise<Capture> {
   const audio = await readFile(path.join(__dirname, 'voiceNotes', `${projectName}.m4a`));
-  const storageKey = buildMediaKey('captures', base, 'audio.m4a');
-  const segments = transcripts[projectName];
+  const storageKey = buildMediaKey('captures', base, 'original.m4a');
   await objectStore.putObject(storageKey, audio, 'audio/mp4');
   return buildCapture({
     ...base,
     kind: 'voice',
     storageKey,
     sizeBytes: audio.length,
-    durationSeconds: Math.max(...segments.map(({ endSeconds }) => endSeconds)),
-    transcript: segments.map(({ text }) => text).join(' '),
-    transcriptSegments: segments,
-    transcriptState: 'done',
+    ...buildTranscriptFields(projectName),
   });
 }
 
@@ -76,7 +73,10 @@ async function seedJobsite(context: SeedContext, jobsite: DemoJobsite): Promise<
     ...jobsite.photos.map((photo) =>
       uploadPhoto(context, buildNextChild(`${project.orgId}-${photo[0]}`), photo),
     ),
-    uploadVoiceNote(context, buildNextChild(`${project.id}-voice`), jobsite.projectName),
+    // The fence is narrated in its walkthrough.
+    ...(jobsite.projectName === 'fence'
+      ? []
+      : [uploadVoiceNote(context, buildNextChild(`${project.id}-narration`), jobsite.projectName)]),
   ]);
   const measurements = jobsite.measurements.map(([label, value, unit]): Measurement => {
     const base = buildNextChild(`${project.id}-${kebabCase(label)}`);
@@ -96,4 +96,5 @@ async function seedJobsite(context: SeedContext, jobsite: DemoJobsite): Promise<
 
 export async function seedCaptures(context: SeedContext): Promise<void> {
   await Promise.all(DEMO_JOBSITES.map((jobsite) => seedJobsite(context, jobsite)));
+  await seedFenceMedia(context);
 }

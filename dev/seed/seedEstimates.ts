@@ -37,7 +37,7 @@ function buildScopeItem(
   });
   const captureIdsByInput = {
     ...mapValues(measurementsByInput, ({ captureId }) => captureId),
-    ...mapValues(statedInputs, () => `${project.id}-voice`),
+    ...mapValues(statedInputs, () => `${project.id}-narration`),
   };
   const inputs = { ...mapValues(measurementsByInput, ({ value }) => value), ...statedInputs };
   return {

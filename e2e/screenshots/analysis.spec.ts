@@ -45,7 +45,11 @@ test('analysis screens with long names', async ({ app, company }) => {
       text: `Rot behind the trim of the ${longName}. Match SW7048URBANEBRONZE-EXTERIOR-SATIN-5GAL-0048812377 on 1,284,500 sqft.`,
       aiGenerated: true,
       edited: true,
-      sourceCaptureIds: [capture.id, `${exterior.id}-voice`, `${exterior.id}-exterior-wall-area`],
+      sourceCaptureIds: [
+        capture.id,
+        `${exterior.id}-narration`,
+        `${exterior.id}-exterior-wall-area`,
+      ],
     }),
   ]);
   await app.signIn(company.member.email, `/projects/${exterior.id}/analyze`);

@@ -16,6 +16,11 @@ test('sync screens', async ({ app, company, context }) => {
     await app.pressControl('Back');
   }
   await app.saveScreenshot('sync-home-offline');
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl(/^Sign out/);
+  await app.saveScreenshot('sync-sign-out');
+  await app.pressControl('Stay signed in');
+  await app.pressControl('Home', 'tab');
   await app.pressControl('Sync: 2 pending');
   await app.saveScreenshot('sync-pending');
 
