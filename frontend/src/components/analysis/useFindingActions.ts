@@ -1,6 +1,6 @@
 import type { Finding, FindingFields } from '@gablebid/domain';
 
-import { showUndoToast } from '@/components/ui/showUndoToast';
+import { showUndoToast } from '@/components/ui/actionToasts';
 import { useCreateProjectChild, useWrite } from '@/hooks/useWrite';
 import { buildCreate, buildDelete, buildUpdate } from '@/store/writes';
 

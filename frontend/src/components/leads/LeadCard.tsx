@@ -34,23 +34,27 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
   const isNew = lead.status === 'new';
   return (
     <PressableScale testID="lead-card" onPress={() => openLead(lead.id)}>
-      <SurfaceCard tone={isNew ? 'ai' : undefined} style={styles.card}>
-        <IconCircle name={getCallIcon(lead)} color={isNew ? 'ai' : 'textMuted'} />
-        <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {formatLeadTitle(lead)}
-          </AppText>
-          <AppText variant="small" color="textMuted" numberOfLines={2}>
-            {compact([lead.callerName, formatContactNumber(lead, receptionistNumber)]).join(' · ')}
-          </AppText>
-          <View style={styles.footer}>
-            <LeadBadges lead={lead} history={history}>
-              {isOpenUrgentLead(lead) ? <StatusBadge label="Urgent" tone="danger" /> : null}
-            </LeadBadges>
-            <AppText variant="caption" color="textMuted">
-              {formatRelativeTime(lead.receivedAt)}
+      <SurfaceCard tone={isNew ? 'ai' : undefined}>
+        <View style={styles.summary}>
+          <IconCircle name={getCallIcon(lead)} color={isNew ? 'ai' : 'textMuted'} />
+          <View style={styles.details}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {formatLeadTitle(lead)}
+            </AppText>
+            <AppText variant="small" color="textMuted" numberOfLines={2}>
+              {compact([lead.callerName, formatContactNumber(lead, receptionistNumber)]).join(
+                ' · ',
+              )}
             </AppText>
           </View>
+        </View>
+        <View style={styles.footer}>
+          <LeadBadges lead={lead} history={history}>
+            {isOpenUrgentLead(lead) ? <StatusBadge label="Urgent" tone="danger" /> : null}
+          </LeadBadges>
+          <AppText variant="caption" color="textMuted">
+            {formatRelativeTime(lead.receivedAt)}
+          </AppText>
         </View>
       </SurfaceCard>
     </PressableScale>
@@ -58,13 +62,12 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.compact },
+  summary: { flexDirection: 'row', gap: spacing.compact },
   details: { flex: 1, gap: 2 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    marginTop: spacing.xs + 2,
   },
 });

@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { omit } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import {
   ActionButton,
@@ -90,7 +89,6 @@ export function ReceptionistForm(): ReactNode {
           name="greeting"
           label="Greeting"
           multiline
-          contentStyle={styles.greeting}
           hint={`Callers then hear: “${AI_DISCLOSURE}”`}
         />
         <Controller
@@ -118,7 +116,3 @@ export function ReceptionistForm(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  greeting: { minHeight: 96 },
-});

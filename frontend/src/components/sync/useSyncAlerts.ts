@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 
+import { showActionToast } from '@/components/ui/actionToasts';
 import { useAppSelector } from '@/hooks/useStore';
 
 /** Tells the member, on whichever screen is open, that work was refused or could not be stored. */
@@ -11,9 +12,9 @@ export function useSyncAlerts(): void {
 
   useEffect(() => {
     if (!hasFailedOperation) return undefined;
-    const toastId = toast.error('A change could not be saved.', {
-      action: { label: 'Review', onClick: () => router.navigate('/sync') },
-    });
+    const toastId = showActionToast('A change could not be saved.', 'Open Sync', () =>
+      router.navigate('/sync'),
+    );
     return () => {
       toast.dismiss(toastId);
     };

@@ -58,7 +58,7 @@ export function ActionButton({
         void selectionAsync();
         onPress();
       }}
-      style={[styles.button, style]}
+      style={[styles.button, mode !== 'outlined' && styles.borderless, style]}
       contentStyle={[isCompact ? styles.compactContent : styles.content, fill && styles.padded]}
       labelStyle={isCompact ? styles.compactLabel : styles.label}
     >
@@ -69,6 +69,8 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.pill },
+  // Keeps a button as tall as an outlined one beside it.
+  borderless: { borderWidth: 1, borderColor: 'transparent' },
   content: { minHeight: 50 },
   compactContent: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
   padded: { paddingHorizontal: spacing.sm + 2 },

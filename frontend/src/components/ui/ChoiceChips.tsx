@@ -53,7 +53,7 @@ export function PillChip({ label, onPress, icon, isSelected = false }: PillChipP
         void selectionAsync();
         onPress();
       }}
-      style={[styles.chip, surface]}
+      style={[styles.chip, icon && styles.iconChip, surface]}
       textStyle={[styles.chipLabel, { color }]}
     >
       {label}
@@ -117,6 +117,7 @@ export function ChoiceChips<Value extends string>({
 
 const styles = StyleSheet.create({
   chip: { maxWidth: '100%', borderRadius: radius.pill },
+  iconChip: { paddingLeft: spacing.xs },
   chipLabel: { fontFamily: fonts.medium, fontSize: 14, marginVertical: 11 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.page },

@@ -70,7 +70,11 @@ export function FormField({
           }}
           render={(props) => <PlainTextInput {...props} />}
           style={styles.input}
-          contentStyle={[styles.value, inputProps.contentStyle]}
+          contentStyle={[
+            styles.value,
+            inputProps.multiline && styles.multilineValue,
+            inputProps.contentStyle,
+          ]}
           underlineStyle={styles.underline}
         />
       </View>
@@ -101,6 +105,7 @@ const useStyles = createStyles((colors) => ({
   invalidFrame: { borderColor: colors.danger },
   input: { backgroundColor: colors.raised },
   value: { minWidth: 0, fontFamily: fonts.medium },
+  multilineValue: { minHeight: 112 },
   underline: { display: 'none' },
   message: { paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.sm + 2 },

@@ -32,7 +32,7 @@ export default function ProjectRoute(): ReactNode {
     <Screen testID="project-screen">
       <TopBar
         title={project.title}
-        subtitle={compact([project.customerName, project.address]).join(' · ')}
+        subtitle={compact([project.customerName, project.address?.split(',')[0]]).join(' · ')}
         actions={
           <RoundButton
             icon="more-horizontal"

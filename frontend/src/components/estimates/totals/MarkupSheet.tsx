@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, ControlledField, FieldRow, Sheet } from '@/components/ui';
-import { showUndoToast } from '@/components/ui/showUndoToast';
+import { showUndoToast } from '@/components/ui/actionToasts';
 import { buildUpdate } from '@/store/writes';
 
 import { DECIMAL_FIELD_PROPS } from '../decimalFieldProps';
