@@ -18,7 +18,7 @@ export async function submitPassword(app, email, password = DEMO_PASSWORD) {
 
 export async function chooseLogoFile(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Upload logo' }).click();
+  await page.getByRole('button', { name: 'Replace' }).click();
   await (await fileChooser).setFiles(file);
 }
 

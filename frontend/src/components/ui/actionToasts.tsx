@@ -1,5 +1,8 @@
 import { once } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
+
+import { spacing } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 
@@ -18,6 +21,7 @@ export function showActionToast(
     duration: DURATION_MS,
     // At the top it would cover Back for its whole duration.
     position: 'bottom-center',
+    styles,
     // The library's own action has no accessibility role.
     action: <ActionButton label={label} variant="secondary" isCompact onPress={handlePress} />,
   });
@@ -27,3 +31,10 @@ export function showActionToast(
 export function showUndoToast(message: string, undo: () => void): void {
   showActionToast(message, 'Undo', undo);
 }
+
+const styles = StyleSheet.create({
+  toast: { paddingVertical: spacing.sm },
+  textContainer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  buttons: { marginTop: 0 },
+});
