@@ -77,15 +77,17 @@ export const PALETTES: Record<Appearance, Palette> = {
   },
 };
 
-/** The text, fill and border colors of a badge or notice. */
+/** The text, fill and border colors of a badge or notice. The suffixes are hexadecimal alpha. */
 export function getToneColors(
   colors: Palette,
   tone: Tone,
 ): { color: string; backgroundColor: string; borderColor: string } {
-  // The suffixes are hexadecimal alpha channels of 11% and 36%.
+  // Daylight's primary text color is too dark to read as gold when it is diluted.
+  const fill =
+    tone === 'primary' && !colors.isDark ? `${colors.primaryFill}40` : `${colors[tone]}1C`;
   return {
     color: colors[tone],
-    backgroundColor: `${colors[tone]}1C`,
+    backgroundColor: fill,
     borderColor: `${colors[tone]}5C`,
   };
 }
