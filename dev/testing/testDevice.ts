@@ -8,7 +8,7 @@ import {
   type Project,
 } from '@gablebid/domain';
 import { once } from 'es-toolkit';
-import { deleteApp } from 'firebase/app';
+import { deleteApp, onLog } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -58,6 +58,17 @@ setLogLevel('silent');
 
 const stopFunctions: TestDevice['stop'][] = [];
 
+const reconnectFunctions: (() => void)[] = [];
+
+// The SDK waits a minute after the emulator corrupts a stream (see jest/retryListenerTests.js).
+onLog(
+  ({ message }) => {
+    if (message.includes('Received message larger than max'))
+      reconnectFunctions.forEach((reconnect) => reconnect());
+  },
+  { level: 'error' },
+);
+
 export async function stopDevices(): Promise<void> {
   await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
 }
@@ -101,6 +112,11 @@ export async function startDevice(
     await deleteApp(firebase.auth.app);
   });
   stopFunctions.push(stop);
+  reconnectFunctions.push(() => {
+    if (!getState().connection.isOnline) return;
+    networkMonitor.setOnline(false);
+    networkMonitor.setOnline(true);
+  });
   if (isOnline) await waitUntil(() => selectIsServerReachable(getState()));
 
   function write(...writes: Write[]): void {
