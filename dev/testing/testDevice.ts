@@ -63,8 +63,9 @@ const reconnectFunctions: (() => void)[] = [];
 // The SDK waits a minute after the emulator corrupts a stream (see jest/retryListenerTests.js).
 onLog(
   ({ message }) => {
-    if (message.includes('Received message larger than max'))
+    if (message.includes('Received message larger than max')) {
       reconnectFunctions.forEach((reconnect) => reconnect());
+    }
   },
   { level: 'error' },
 );

@@ -36,8 +36,9 @@ export function useCaptureSelection(projectId: string): CaptureSelection {
       setChosenIds(selectedIds.filter((selectedId) => selectedId !== id));
     } else if (selectedIds.length < LIMITS.maxAnalysisCaptureCount) {
       setChosenIds([...selectedIds, id]);
-    } else
+    } else {
       toast.error(`You can analyze up to ${LIMITS.maxAnalysisCaptureCount} captures at a time.`);
+    }
   }
 
   return {
