@@ -24,8 +24,8 @@ export interface FailedOperation extends Operation {
 export interface OutboxState {
   pending: Operation[];
   failed: FailedOperation[];
-  /** The latest operation handed to Firestore. While it is pending, it may or may not be committed. */
-  sentOperationId: string | null;
+  /** The latest operations handed to Firestore. While pending, they may or may not be committed. */
+  sentOperationIds: string[];
 }
 
 export function buildOperations(
@@ -64,7 +64,7 @@ function dropFailedWritesOfDeleted(state: OutboxState, operations: Operation[]):
   state.failed = state.failed.filter(({ writes }) => writes.length > 0);
 }
 
-const initialState: OutboxState = { pending: [], failed: [], sentOperationId: null };
+const initialState: OutboxState = { pending: [], failed: [], sentOperationIds: [] };
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -74,8 +74,8 @@ export const outboxSlice = createSlice({
       dropFailedWritesOfDeleted(state, operations);
       state.pending.push(...operations);
     },
-    markOperationSent(state, { payload: id }: PayloadAction<string>) {
-      state.sentOperationId = id;
+    markOperationsSent(state, { payload: ids }: PayloadAction<string[]>) {
+      state.sentOperationIds = ids;
     },
     /** `unobservedWrites` are those that no live listener will deliver; the cache applies them. */
     acknowledgeOperation(
@@ -106,7 +106,7 @@ export const outboxSlice = createSlice({
 
 export const {
   enqueueOperations,
-  markOperationSent,
+  markOperationsSent,
   acknowledgeOperation,
   failOperation,
   retryOperations,

@@ -1,9 +1,9 @@
-import { delay } from 'es-toolkit';
+import { delay, zip } from 'es-toolkit';
 
 import {
   acknowledgeOperation,
   failOperation,
-  markOperationSent,
+  markOperationsSent,
   type Operation,
 } from '@/store/outboxSlice';
 import { selectIsScopeLive, selectIsServerReachable } from '@/store/syncSelectors';
@@ -11,36 +11,45 @@ import { selectIsScopeLive, selectIsServerReachable } from '@/store/syncSelector
 import { sendOperation } from './sendOperation';
 import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncContext';
 
-/** Sends pending operations one at a time, in order, while the server is reachable. */
+// The SDK keeps this many batches in flight on one ordered stream, so they share a round trip.
+const MAX_IN_FLIGHT_COUNT = 10;
+
+/** Sends pending operations in order while the server is reachable. */
 export function startOutbox({ store, firebase, user, signal }: SyncContext): StopFunction {
   let isSending = false;
 
-  async function processOperation(operation: Operation): Promise<void> {
-    store.dispatch(markOperationSent(operation.id));
-    const result = await sendOperation(firebase.firestore, user.uid, operation);
-    if (result.status === 'committed') {
-      const unobservedWrites = operation.writes.filter(
-        (write) => !selectIsScopeLive(store.getState(), write),
-      );
-      store.dispatch(acknowledgeOperation({ id: operation.id, unobservedWrites }));
-    } else if (result.status === 'failed') {
-      store.dispatch(failOperation({ ...operation, errorCode: result.errorCode }));
-    } else {
-      await delay(RETRY_DELAY_MS);
+  async function processOperations(operations: Operation[]): Promise<void> {
+    store.dispatch(markOperationsSent(operations.map(({ id }) => id)));
+    const sends = operations.map((operation) =>
+      sendOperation(firebase.firestore, user.uid, operation),
+    );
+    for (const [operation, send] of zip(operations, sends)) {
+      const result = await send;
+      if (result.status === 'committed') {
+        const unobservedWrites = operation.writes.filter(
+          (write) => !selectIsScopeLive(store.getState(), write),
+        );
+        store.dispatch(acknowledgeOperation({ id: operation.id, unobservedWrites }));
+      } else if (result.status === 'failed') {
+        store.dispatch(failOperation({ ...operation, errorCode: result.errorCode }));
+      } else {
+        // The later operations stay queued too, so that the outbox empties only from its head.
+        await Promise.all([...sends, delay(RETRY_DELAY_MS)]);
+        return;
+      }
     }
   }
 
-  function sendNextOperation(): void {
-    const [operation] = store.getState().outbox.pending;
-    if (!operation || isSending || signal.aborted || !selectIsServerReachable(store.getState())) {
-      return;
-    }
+  function sendNextOperations(): void {
+    if (isSending || signal.aborted || !selectIsServerReachable(store.getState())) return;
+    const operations = store.getState().outbox.pending.slice(0, MAX_IN_FLIGHT_COUNT);
+    if (operations.length === 0) return;
     isSending = true;
-    void processOperation(operation).finally(() => {
+    void processOperations(operations).finally(() => {
       isSending = false;
-      sendNextOperation();
+      sendNextOperations();
     });
   }
 
-  return store.subscribe(sendNextOperation);
+  return store.subscribe(sendNextOperations);
 }

@@ -11,8 +11,11 @@ export async function discardUpload(
   { store, fileStorage }: Pick<SyncContext, 'store' | 'fileStorage'>,
   capture: Capture,
 ): Promise<boolean> {
-  const { pending, failed, sentOperationId } = store.getState().outbox;
-  const uncommittedOperations = [...failed, ...pending.filter(({ id }) => id !== sentOperationId)];
+  const { pending, failed, sentOperationIds } = store.getState().outbox;
+  const uncommittedOperations = [
+    ...failed,
+    ...pending.filter(({ id }) => !sentOperationIds.includes(id)),
+  ];
   const creation = uncommittedOperations.find((operation) => hasCreateOf(operation, capture.id));
   if (creation) {
     // A measurement is created with its capture, and either may have been edited since.
