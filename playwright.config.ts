@@ -42,5 +42,12 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       use: { appearance: 'daylight', viewport: { width: 360, height: 640 } },
     },
+    {
+      name: 'screenshots-large-text',
+      testDir: 'e2e/screenshots',
+      testIgnore: 'admin.spec.ts',
+      // Chromium applies text-size-adjust only when it emulates a phone.
+      use: { hasLargeText: true, isMobile: true },
+    },
   ],
 });

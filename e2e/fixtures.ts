@@ -13,7 +13,16 @@ const THIRD_PARTY_MESSAGES =
 // The status bar and home indicator of the two phone sizes.
 const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };
 
-function createApp(page, appearance) {
+// The largest font scales that the app allows. The browser ignores maxFontSizeMultiplier.
+const LARGE_TEXT_CSS = 'body { text-size-adjust: 160% } [role=tab] { text-size-adjust: 120% }';
+
+function addStyleSheet(css) {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(css);
+  document.adoptedStyleSheets = [styleSheet];
+}
+
+function createApp(page, screenshotDirectory) {
   // Screens lower in the stack stay in the DOM, and a sheet or dialog comes last in it.
   const findTopmost = (locator) => locator.filter({ visible: true }).last();
   const app = {
@@ -33,7 +42,7 @@ function createApp(page, appearance) {
     async saveScreenshot(name) {
       // Lets sheets, fades and images settle.
       await page.waitForTimeout(900);
-      await page.screenshot({ path: `screenshots/${appearance}/${name}.png` });
+      await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
     },
   };
   return app;
@@ -41,6 +50,7 @@ function createApp(page, appearance) {
 
 export const test = base.extend({
   appearance: ['dark', { option: true }],
+  hasLargeText: [false, { option: true }],
 
   // The emulator keeps serving the listeners of closed pages, and slows to a halt unless it is cleared.
   emptyDatabase: [
@@ -61,7 +71,7 @@ export const test = base.extend({
   },
 
   /** Drives the app as a user would, and fails the test on a console error or warning. */
-  async app({ page, appearance, viewport }, provide) {
+  async app({ page, appearance, hasLargeText, viewport }, provide) {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('console', (message) => {
@@ -81,8 +91,9 @@ export const test = base.extend({
     await page.addInitScript((value) => {
       localStorage['device:preferences'] ??= JSON.stringify({ appearance: JSON.stringify(value) });
     }, appearance);
+    if (hasLargeText) await page.addInitScript(addStyleSheet, LARGE_TEXT_CSS);
 
-    await provide(createApp(page, appearance));
+    await provide(createApp(page, `screenshots/${hasLargeText ? 'large-text' : appearance}`));
 
     expect(problems).toEqual([]);
   },
