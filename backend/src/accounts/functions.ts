@@ -13,40 +13,40 @@ import { resetPassword, verifySignInCode } from './signIn/verifySignInCode';
 
 export function createAccountFunctions(context: BackendContext): FunctionGroup {
   return {
-    requestSignInCode: defineCallable(context, 'requestSignInCode', {
+    ...defineCallable(context, 'requestSignInCode', {
       authenticate: allowAnyone,
       handle: requestSignInCode,
     }),
-    verifySignInCode: defineCallable(context, 'verifySignInCode', {
+    ...defineCallable(context, 'verifySignInCode', {
       authenticate: (_context, token) =>
         token ? authenticateUser(context, token) : allowAnyone(context),
       handle: verifySignInCode,
     }),
-    resetPassword: defineCallable(context, 'resetPassword', {
+    ...defineCallable(context, 'resetPassword', {
       authenticate: allowAnyone,
       handle: resetPassword,
     }),
-    createOrganization: defineCallable(context, 'createOrganization', {
+    ...defineCallable(context, 'createOrganization', {
       authenticate: authenticateUser,
       handle: createOrganization,
     }),
-    listOwnInvites: defineCallable(context, 'listOwnInvites', {
+    ...defineCallable(context, 'listOwnInvites', {
       authenticate: authenticateUser,
       handle: listOwnInvites,
     }),
-    acceptInvite: defineCallable(context, 'acceptInvite', {
+    ...defineCallable(context, 'acceptInvite', {
       authenticate: authenticateUser,
       handle: acceptInvite,
     }),
-    refreshClaims: defineCallable(context, 'refreshClaims', {
+    ...defineCallable(context, 'refreshClaims', {
       authenticate: authenticateUser,
       handle: refreshClaims,
     }),
-    reportDiagnostics: defineCallable(context, 'reportDiagnostics', {
+    ...defineCallable(context, 'reportDiagnostics', {
       authenticate: authenticateUser,
       handle: reportDiagnostics,
     }),
-    deleteAccount: defineCallable(context, 'deleteAccount', {
+    ...defineCallable(context, 'deleteAccount', {
       authenticate: authenticateUser,
       handle: deleteAccount,
     }),

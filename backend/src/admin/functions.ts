@@ -17,7 +17,7 @@ export function createAdminFunctions(context: BackendContext): FunctionGroup {
     name: Name,
     handle: (context: MemberContext, input: CallableInput<Name>) => Promise<CallableOutput<Name>>,
   ): FunctionGroup {
-    return { [name]: defineCallable(context, name, { authenticate: authenticateAdmin, handle }) };
+    return defineCallable(context, name, { authenticate: authenticateAdmin, handle });
   }
 
   return {
@@ -30,7 +30,7 @@ export function createAdminFunctions(context: BackendContext): FunctionGroup {
     ...defineAdminCallable('updateTaxAndTerms', updateOrganization),
     ...defineAdminCallable('uploadLogo', uploadLogo),
     ...defineAdminCallable('removeLogo', removeLogo),
-    operatorWebhook: defineSignedWebhook(context, 'operatorWebhook', {
+    ...defineSignedWebhook(context, 'operatorWebhook', {
       headerName: OPERATOR_SIGNATURE_HEADER,
       secretSetting: 'OPERATOR_WEBHOOK_SECRET',
       bodySchema: operatorUpdateSchema,

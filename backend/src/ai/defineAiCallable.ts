@@ -4,11 +4,11 @@ import type {
   CallableInput,
   CallableOutput,
 } from '@gablebid/domain';
-import type { CallableFunction, CallableOptions } from 'firebase-functions/https';
+import type { CallableOptions } from 'firebase-functions/https';
 
 import { authenticateMember } from '../callables/authenticate';
 import { defineCallable } from '../callables/defineCallable';
-import type { BackendContext } from '../context';
+import type { BackendContext, FunctionGroup } from '../context';
 import { AI_REQUEST_TIMEOUT_MS, runAiRequest, type AiHandler } from './runAiRequest';
 
 // The function outlives the request's deadline, so that it can record the failure.
@@ -24,7 +24,7 @@ export function defineAiCallable<Name extends AiCallableName>(
   name: Name,
   handle: AiHandler<CallableInput<Name>>,
   options?: CallableOptions,
-): CallableFunction<unknown, Promise<unknown>> {
+): FunctionGroup {
   return defineCallable(context, name, {
     authenticate: authenticateMember,
     handle: (memberContext, input) =>

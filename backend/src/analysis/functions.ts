@@ -5,7 +5,7 @@ import { generateEstimate } from '../generation/generateEstimate';
 
 export function createAnalysisFunctions(context: BackendContext): FunctionGroup {
   return {
-    analyzeCaptures: defineAiCallable(context, 'analyzeCaptures', analyzeCaptures),
-    generateEstimate: defineAiCallable(context, 'generateEstimate', generateEstimate),
+    ...defineAiCallable(context, 'analyzeCaptures', analyzeCaptures),
+    ...defineAiCallable(context, 'generateEstimate', generateEstimate),
   };
 }

@@ -10,14 +10,13 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
   onCall,
-  type CallableFunction,
   type CallableOptions,
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import type { BackendContext } from '../context';
+import type { BackendContext, FunctionGroup } from '../context';
 
 export const DEFAULT_RUNTIME_OPTIONS = { memory: '512MiB', timeoutSeconds: 60 } as const;
 
@@ -60,8 +59,8 @@ export function defineCallable<Name extends CallableName, Context>(
   context: BackendContext,
   name: Name,
   { authenticate, handle, options }: CallableDefinition<Name, Context>,
-): CallableFunction<unknown, Promise<unknown>> {
-  return onCall<unknown, Promise<unknown>>(
+): FunctionGroup {
+  const callable = onCall<unknown, Promise<unknown>>(
     { ...DEFAULT_RUNTIME_OPTIONS, ...options },
     async (request) => {
       try {
@@ -72,4 +71,5 @@ export function defineCallable<Name extends CallableName, Context>(
       }
     },
   );
+  return { [name]: callable };
 }

@@ -14,11 +14,11 @@ const TRANSCRIPTION_OPTIONS = { memory: '2GiB', concurrency: 8, timeoutSeconds: 
 export function createCaptureFunctions(context: BackendContext): FunctionGroup {
   const authenticate = authenticateMember;
   return {
-    deleteCapture: defineCallable(context, 'deleteCapture', {
+    ...defineCallable(context, 'deleteCapture', {
       authenticate,
       handle: deleteCapture,
     }),
-    retryTranscription: defineCallable(context, 'retryTranscription', {
+    ...defineCallable(context, 'retryTranscription', {
       authenticate,
       handle: retryTranscription,
       options: TRANSCRIPTION_OPTIONS,

@@ -14,26 +14,26 @@ const FILE_RUNTIME_OPTIONS = { memory: '1GiB', concurrency: 8 } as const;
 
 export function createDocumentFunctions(context: BackendContext): FunctionGroup {
   return {
-    draftDocument: defineAiCallable(context, 'draftDocument', draftDocument),
-    finalizeDocument: defineCallable(context, 'finalizeDocument', {
+    ...defineAiCallable(context, 'draftDocument', draftDocument),
+    ...defineCallable(context, 'finalizeDocument', {
       authenticate: authenticateMember,
       handle: finalizeDocument,
       options: FILE_RUNTIME_OPTIONS,
     }),
-    storeDocumentPdf: defineCallable(context, 'storeDocumentPdf', {
+    ...defineCallable(context, 'storeDocumentPdf', {
       authenticate: authenticateMember,
       handle: storeDocumentPdf,
       options: FILE_RUNTIME_OPTIONS,
     }),
-    markDocumentSent: defineCallable(context, 'markDocumentSent', {
+    ...defineCallable(context, 'markDocumentSent', {
       authenticate: authenticateMember,
       handle: markDocumentSent,
     }),
-    duplicateDocument: defineCallable(context, 'duplicateDocument', {
+    ...defineCallable(context, 'duplicateDocument', {
       authenticate: authenticateMember,
       handle: duplicateDocument,
     }),
-    deleteDocument: defineCallable(context, 'deleteDocument', {
+    ...defineCallable(context, 'deleteDocument', {
       authenticate: authenticateMember,
       handle: deleteDocument,
     }),

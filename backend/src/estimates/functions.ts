@@ -9,7 +9,7 @@ import { handleEstimateWrite } from './handleEstimateWrite';
 
 export function createEstimateFunctions(context: BackendContext): FunctionGroup {
   return {
-    finalizeEstimate: defineCallable(context, 'finalizeEstimate', {
+    ...defineCallable(context, 'finalizeEstimate', {
       authenticate: authenticateMember,
       handle: finalizeEstimate,
     }),

@@ -7,14 +7,14 @@ import { createUploadUrl, removeUpload } from './uploads';
 export function createMediaFunctions(context: BackendContext): FunctionGroup {
   const authenticate = authenticateMember;
   return {
-    createUploadUrl: defineCallable(context, 'createUploadUrl', {
+    ...defineCallable(context, 'createUploadUrl', {
       authenticate,
       handle: createUploadUrl,
     }),
-    createDownloadUrls: defineCallable(context, 'createDownloadUrls', {
+    ...defineCallable(context, 'createDownloadUrls', {
       authenticate,
       handle: createDownloadUrls,
     }),
-    removeUpload: defineCallable(context, 'removeUpload', { authenticate, handle: removeUpload }),
+    ...defineCallable(context, 'removeUpload', { authenticate, handle: removeUpload }),
   };
 }

@@ -7,7 +7,7 @@ import { deleteProject, deleteProjectChildren } from './deleteProject';
 
 export function createProjectFunctions(context: BackendContext): FunctionGroup {
   return {
-    deleteProject: defineCallable(context, 'deleteProject', {
+    ...defineCallable(context, 'deleteProject', {
       authenticate: authenticateMember,
       handle: deleteProject,
     }),

@@ -23,12 +23,12 @@ const CALL_SIGNATURE = {
 export function createReceptionistFunctions(context: BackendContext): FunctionGroup {
   const authenticate = authenticateMember;
   return {
-    handleCallEvent: defineSignedWebhook(context, 'handleCallEvent', {
+    ...defineSignedWebhook(context, 'handleCallEvent', {
       ...CALL_SIGNATURE,
       bodySchema: callEventSchema,
       handle: handleCallEvent,
     }),
-    receiveFinishedCall: defineSignedWebhook(context, 'receiveFinishedCall', {
+    ...defineSignedWebhook(context, 'receiveFinishedCall', {
       ...CALL_SIGNATURE,
       bodySchema: finishedCallSchema,
       handle: receiveFinishedCall,
@@ -40,12 +40,12 @@ export function createReceptionistFunctions(context: BackendContext): FunctionGr
       { ...DEFAULT_RUNTIME_OPTIONS, document: `${FOLLOW_UP_COLLECTION}/{leadId}`, retry: true },
       ({ params }) => followUpLead(context, params.leadId),
     ),
-    convertLead: defineCallable(context, 'convertLead', { authenticate, handle: convertLead }),
-    createRecordingUrl: defineCallable(context, 'createRecordingUrl', {
+    ...defineCallable(context, 'convertLead', { authenticate, handle: convertLead }),
+    ...defineCallable(context, 'createRecordingUrl', {
       authenticate,
       handle: createRecordingUrl,
     }),
-    acknowledgeLeadAlert: defineCallable(context, 'acknowledgeLeadAlert', {
+    ...defineCallable(context, 'acknowledgeLeadAlert', {
       authenticate,
       handle: acknowledgeLeadAlert,
     }),

@@ -17,23 +17,18 @@ const IMAGE_RUNTIME_OPTIONS = { concurrency: 1, memory: '2GiB' } as const;
 export function createVisualizationFunctions(context: BackendContext): FunctionGroup {
   const authenticate = authenticateMember;
   return {
-    generateVisualizations: defineAiCallable(
+    ...defineAiCallable(
       context,
       'generateVisualizations',
       generateVisualizations,
       IMAGE_RUNTIME_OPTIONS,
     ),
-    retryVisualization: defineAiCallable(
-      context,
-      'retryVisualization',
-      retryVisualization,
-      IMAGE_RUNTIME_OPTIONS,
-    ),
-    discardVisualization: defineCallable(context, 'discardVisualization', {
+    ...defineAiCallable(context, 'retryVisualization', retryVisualization, IMAGE_RUNTIME_OPTIONS),
+    ...defineCallable(context, 'discardVisualization', {
       authenticate,
       handle: discardVisualization,
     }),
-    exportVisualization: defineCallable(context, 'exportVisualization', {
+    ...defineCallable(context, 'exportVisualization', {
       authenticate,
       handle: exportVisualization,
       options: IMAGE_RUNTIME_OPTIONS,

@@ -1,15 +1,10 @@
 import { AppError, type EpochMs, type ErrorCode } from '@gablebid/domain';
-import {
-  onRequest,
-  type HttpsFunction,
-  type HttpsOptions,
-  type Request,
-} from 'firebase-functions/https';
+import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { DEFAULT_RUNTIME_OPTIONS } from '../callables/defineCallable';
-import type { BackendContext } from '../context';
+import type { BackendContext, FunctionGroup } from '../context';
 import { requireSetting } from '../settings';
 import { verifySignatureHeader } from './signature';
 
@@ -58,8 +53,8 @@ export function defineSignedWebhook<Body>(
   context: BackendContext,
   name: string,
   definition: WebhookDefinition<Body>,
-): HttpsFunction {
-  return onRequest(
+): FunctionGroup {
+  const webhook = onRequest(
     { ...DEFAULT_RUNTIME_OPTIONS, ...definition.options },
     async (request, response) => {
       try {
@@ -78,4 +73,5 @@ export function defineSignedWebhook<Body>(
       }
     },
   );
+  return { [name]: webhook };
 }
