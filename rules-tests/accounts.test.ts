@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildMember, buildOrganization } from '@gablebid/dev/testing/builders';
+import { buildMember, buildOrganization } from '@gablebid/dev/testing/builders/coreBuilders';
 import { LIMITS } from '@gablebid/domain';
 
 import {

@@ -1,4 +1,4 @@
-import { buildFinding, buildProjectChild } from '@gablebid/dev/testing/builders';
+import { buildFinding, buildProjectChild } from '@gablebid/dev/testing/builders/coreBuilders';
 import { FINDING_CATEGORIES, LIMITS, MAX_SOURCE_CAPTURE_COUNT } from '@gablebid/domain';
 
 import { attemptCreate, attemptDelete, attemptUpdate } from './environment';

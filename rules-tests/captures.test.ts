@@ -1,5 +1,5 @@
-import { buildMeasurement } from '@gablebid/dev/testing/builders';
-import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
+import { buildCaptureWithKeys } from '@gablebid/dev/testing/builders/captureBuilders';
+import { buildMeasurement } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   buildMediaKey,
   buildTranscriptFields,

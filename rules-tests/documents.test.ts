@@ -1,5 +1,5 @@
-import { buildEstimate } from '@gablebid/dev/testing/builders';
-import { buildDocument } from '@gablebid/dev/testing/documentBuilders';
+import { buildEstimate } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildDocument } from '@gablebid/dev/testing/builders/documentBuilders';
 import {
   LIMITS,
   listPriceDetails,

@@ -3,7 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { LOOPBACK_HOST, PORTS } from '@gablebid/dev/stackConfig';
-import { buildMember, buildOrganization, buildProject } from '@gablebid/dev/testing/builders';
+import {
+  buildMember,
+  buildOrganization,
+  buildProject,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { setLogLevel } from 'firebase/firestore';
 
 const AUTH_TIME = 1000;

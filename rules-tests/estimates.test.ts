@@ -1,4 +1,4 @@
-import { buildEstimate } from '@gablebid/dev/testing/builders';
+import { buildEstimate } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { attemptCreate, attemptUpdate } from './environment';
 import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';

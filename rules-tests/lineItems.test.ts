@@ -1,4 +1,4 @@
-import { buildEstimate, buildLineItem } from '@gablebid/dev/testing/builders';
+import { buildEstimate, buildLineItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { LIMITS } from '@gablebid/domain';
 
 import {

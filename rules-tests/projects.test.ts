@@ -1,4 +1,4 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { LIMITS, PROJECT_STATUSES, TRADES } from '@gablebid/domain';
 
 import { attemptCreate, attemptUpdate } from './environment';

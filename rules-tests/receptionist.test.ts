@@ -2,7 +2,7 @@ import {
   buildDailyHours,
   buildReceptionistConfig,
   buildTestLead,
-} from '@gablebid/dev/testing/leadBuilders';
+} from '@gablebid/dev/testing/builders/leadBuilders';
 import { LEAD_STATUSES, MINUTES_PER_DAY, RECEPTIONIST_LIMITS } from '@gablebid/domain';
 
 import { attemptCreate, attemptUpdate } from './environment';

@@ -1,9 +1,9 @@
-import { buildCapture } from '@gablebid/dev/testing/builders';
+import { buildCapture } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   buildMask,
   buildSquareShape,
   buildVisualization,
-} from '@gablebid/dev/testing/visualizationBuilders';
+} from '@gablebid/dev/testing/builders/visualizationBuilders';
 import { MAX_MASK_SHAPE_COUNT, SURFACES } from '@gablebid/domain';
 
 import { attemptCreate, attemptUpdate, saveAsServer } from './environment';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { createFakeImageEditor } from './fakeImageEditor';
-import { createSolidImage } from '../testing/visualizationContext';
+import { createSolidImage } from '../testing/backend/visualizationContext';
 
 async function editImage(prompt, { settings = {}, signal = new AbortController().signal } = {}) {
   const png = await createSolidImage('tan', 64, 64);

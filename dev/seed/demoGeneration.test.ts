@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { calculateLineTotal, calculateTakeoff } from '@gablebid/domain';
 
 import { seedDemoCompany } from './seedDemoCompany';
-import { generateAndRead } from '../testing/analysisRequests';
-import { createBackendContext } from '../testing/backendContext';
+import { generateAndRead } from '../testing/backend/analysisRequests';
+import { createBackendContext } from '../testing/backend/backendContext';
 
 let company;
 

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { DEMO_PASSWORD, getDemoLogins } from './demoLogins';
 import { saveDocuments, type DemoCompany } from './seedContext';
-import { buildMember, buildOrganization } from '../testing/builders';
+import { buildMember, buildOrganization } from '../testing/builders/coreBuilders';
 
 const TERMS = [
   'The deposit is due on acceptance and the balance on completion.',

@@ -9,8 +9,8 @@ import { readPicture, type PictureName } from './pictures';
 import { DEMO_JOBSITES, type DemoJobsite } from './seedCapturesData';
 import { saveDocuments, type SeedContext } from './seedContext';
 import { seedFenceMedia } from './seedFenceMedia';
-import { buildCapture, buildChildOf } from '../testing/builders';
 import { buildTranscriptFields } from './voiceNotes/buildTranscriptFields';
+import { buildCapture, buildChildOf } from '../testing/builders/coreBuilders';
 
 const THUMBNAIL_WIDTH = 480;
 const CAPTURE_INTERVAL_MS = 2 * 60 * 1000;

@@ -19,7 +19,7 @@ import { kebabCase, keyBy, mapValues } from 'es-toolkit';
 import { saveDocuments, type SeedContext } from './seedContext';
 import { DEMO_ESTIMATES, type DemoEstimate, type DemoScopeItem } from './seedEstimatesData';
 import { buildDemoPriceItems } from './seedPriceBook';
-import { buildChildOf } from '../testing/builders';
+import { buildChildOf } from '../testing/builders/coreBuilders';
 
 function buildScopeItem(
   { measuredInputs, statedInputs, ...fields }: DemoScopeItem,

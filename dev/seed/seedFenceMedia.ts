@@ -11,8 +11,8 @@ import {
 
 import { readPicture } from './pictures';
 import { saveDocuments, type SeedContext } from './seedContext';
-import { buildCapture, buildChildOf } from '../testing/builders';
 import { buildTranscriptFields } from './voiceNotes/buildTranscriptFields';
+import { buildCapture, buildChildOf } from '../testing/builders/coreBuilders';
 
 async function uploadOriginal(
   { objectStore }: SeedContext,

@@ -1,7 +1,7 @@
 import type { Finding, FindingCategory } from '@gablebid/domain';
 
 import { saveDocuments, type DemoProjectName, type SeedContext } from './seedContext';
-import { buildChildOf, buildFinding } from '../testing/builders';
+import { buildChildOf, buildFinding } from '../testing/builders/coreBuilders';
 
 /** A source name is a seeded capture's id without the organization's prefix. */
 const DEMO_FINDINGS: [DemoProjectName, FindingCategory, text: string, sourceNames: string[]][] = [

@@ -3,7 +3,7 @@ import type { Member, Project, ProjectFields } from '@gablebid/domain';
 import { mapValues } from 'es-toolkit';
 
 import { saveDocuments, type DemoProjectName } from './seedContext';
-import { buildProject } from '../testing/builders';
+import { buildProject } from '../testing/builders/coreBuilders';
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -18,12 +18,12 @@ import {
 
 import { PICTURE_REGIONS, type PictureName } from './pictures';
 import { saveDocuments, type SeedContext } from './seedContext';
-import { buildChildOf } from '../testing/builders';
+import { buildChildOf } from '../testing/builders/coreBuilders';
 import {
   buildMask,
   buildPaintVariant,
   buildVisualizationRequest,
-} from '../testing/visualizationBuilders';
+} from '../testing/builders/visualizationBuilders';
 
 function buildRegionMask(
   project: Project,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Lead, Member, Organization } from '@gablebid/domain';
 
-import { buildReceptionistConfig, buildTestLead } from './leadBuilders';
+import { buildReceptionistConfig, buildTestLead } from './builders/leadBuilders';
 import { createCompany, saveOnServer } from './server';
 import { buildReceptionistNumber } from '../calls/buildReceptionistNumber';
 

@@ -16,7 +16,7 @@ import {
 import { fetchOk } from '../fetchOk';
 import { DEMO_PASSWORD } from '../seed/demoLogins';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../stackConfig';
-import { buildMember, buildOrganization, buildProject } from './builders';
+import { buildMember, buildOrganization, buildProject } from './builders/coreBuilders';
 
 // The Admin SDK does not load under the native Jest presets. The emulators' owner token gives the same access.
 const getOwnerFirestore = once(() => {

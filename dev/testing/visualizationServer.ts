@@ -6,7 +6,7 @@ import {
   type Project,
 } from '@gablebid/domain';
 
-import { buildCapture, buildChildOf } from './builders';
+import { buildCapture, buildChildOf } from './builders/coreBuilders';
 import { createCompanyWithProject, saveOnServer } from './server';
 import { createLocalObjectStore } from '../fakes/localObjectStore';
 import { readPicture } from '../seed/pictures';

@@ -1,7 +1,7 @@
 import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
-import { readOrganization } from '@gablebid/dev/testing/adminContext';
+import { readOrganization } from '@gablebid/dev/testing/backend/adminContext';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { readMail } from '@gablebid/dev/testing/mailbox';
 
 import { chooseLogoFile, openAdminPage, simulateTabFocus, submitPassword } from '../adminPage';

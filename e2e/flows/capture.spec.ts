@@ -1,4 +1,4 @@
-import { buildTwoColorJpeg, readColorAt } from '@gablebid/dev/testing/capturePhotos';
+import { buildTwoColorJpeg, readColorAt } from '@gablebid/dev/testing/media/capturePhotos';
 import sharp from 'sharp';
 
 import { dragOnPhoto } from '../dragOnPhoto';

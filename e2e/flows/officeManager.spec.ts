@@ -1,7 +1,7 @@
 import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
 import { buildReceptionistNumber } from '@gablebid/dev/calls/buildReceptionistNumber';
-import { buildInvite } from '@gablebid/dev/testing/accountBuilders';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { buildInvite } from '@gablebid/dev/testing/builders/accountBuilders';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
 
 import { expect, test } from '../fixtures';

@@ -1,6 +1,6 @@
 import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
-import { buildEmail, buildInvite } from '@gablebid/dev/testing/accountBuilders';
 import { buildWrongCode, readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { buildEmail, buildInvite } from '@gablebid/dev/testing/builders/accountBuilders';
 
 import { expect, test } from '../fixtures';
 

@@ -1,5 +1,5 @@
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
-import { addTeammate } from '@gablebid/dev/testing/adminContext';
+import { addTeammate } from '@gablebid/dev/testing/backend/adminContext';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 
 import { chooseLogoFile, openAdminPage, submitPassword } from '../adminPage';
 import { expect, test } from '../fixtures';

@@ -1,5 +1,9 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildCapture, buildChildOf, buildFinding } from '@gablebid/dev/testing/builders';
+import {
+  buildCapture,
+  buildChildOf,
+  buildFinding,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { expect, test } from '../fixtures';
 

@@ -1,7 +1,7 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildChildOf } from '@gablebid/dev/testing/builders';
-import { buildDocument, LITERAL_TEXT } from '@gablebid/dev/testing/documentBuilders';
-import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
+import { buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildDocument, LITERAL_TEXT } from '@gablebid/dev/testing/builders/documentBuilders';
 
 import { expect, test } from '../fixtures';
 

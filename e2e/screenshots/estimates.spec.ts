@@ -1,4 +1,4 @@
-import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
 
 import { expect, test } from '../fixtures';
 

@@ -1,6 +1,6 @@
 import { deleteQueryResults } from '@gablebid/backend/src/database';
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import { expect, test } from '../fixtures';
 

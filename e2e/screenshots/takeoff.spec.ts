@@ -1,4 +1,8 @@
-import { buildChildOf, buildEstimate, buildPriceItem } from '@gablebid/dev/testing/builders';
+import {
+  buildChildOf,
+  buildEstimate,
+  buildPriceItem,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
 
 import { expect, test } from '../fixtures';

@@ -1,4 +1,4 @@
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 
 export async function signUp(app, page, email) {
   await page.goto('/');

@@ -1,4 +1,7 @@
-import { createMemberContext, createUserContext } from '@gablebid/dev/testing/backendContext';
+import {
+  createMemberContext,
+  createUserContext,
+} from '@gablebid/dev/testing/backend/backendContext';
 
 import { refreshClaims } from './claims';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createBackendContext } from '@gablebid/dev/testing/backendContext';
+import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
 import { getErrorCode } from '@gablebid/domain';
 
 import { consumeRateLimit, MS_PER_MINUTE } from './consumeRateLimit';

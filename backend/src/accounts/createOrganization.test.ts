@@ -1,4 +1,4 @@
-import { createUserContext } from '@gablebid/dev/testing/backendContext';
+import { createUserContext } from '@gablebid/dev/testing/backend/backendContext';
 
 import { createOrganization } from './createOrganization';
 

@@ -3,8 +3,8 @@ import {
   createMemberContext,
   createProjectContext,
   createUserContext,
-} from '@gablebid/dev/testing/backendContext';
-import { buildChildOf, buildMember } from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/backend/backendContext';
+import { buildChildOf, buildMember } from '@gablebid/dev/testing/builders/coreBuilders';
 import { buildMediaKey, PROJECT_COLLECTIONS } from '@gablebid/domain';
 
 import { deleteAccount, deleteOrganizationData } from './deleteAccount';

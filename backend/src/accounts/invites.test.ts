@@ -1,5 +1,8 @@
-import { buildEmail, buildInvite } from '@gablebid/dev/testing/accountBuilders';
-import { createMemberContext, createUserContext } from '@gablebid/dev/testing/backendContext';
+import {
+  createMemberContext,
+  createUserContext,
+} from '@gablebid/dev/testing/backend/backendContext';
+import { buildEmail, buildInvite } from '@gablebid/dev/testing/builders/accountBuilders';
 
 import { acceptInvite, getInviteCollection, listOwnInvites } from './invites';
 

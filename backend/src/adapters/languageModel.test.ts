@@ -2,7 +2,7 @@ import {
   buildCompletionReply,
   buildJsonReply,
   startModelServer,
-} from '@gablebid/dev/testing/analysisModelServer';
+} from '@gablebid/dev/testing/backend/modelServer';
 import { z } from 'zod';
 
 import { createOpenAiLanguageModel, readMaxImageCount } from './languageModel';

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { createBackendContext } from '@gablebid/dev/testing/backendContext';
+import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
 import { LIMITS } from '@gablebid/domain';
 import { chunk, range } from 'es-toolkit';
 

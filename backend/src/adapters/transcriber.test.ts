@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { buildJsonReply } from '@gablebid/dev/testing/analysisModelServer';
+import { buildJsonReply } from '@gablebid/dev/testing/backend/modelServer';
 
 import { createOpenAiTranscriber } from './transcriber';
 

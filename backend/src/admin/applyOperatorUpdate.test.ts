@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { readOrganization } from '@gablebid/dev/testing/adminContext';
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
+import { readOrganization } from '@gablebid/dev/testing/backend/adminContext';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
 
 import { applyOperatorUpdate } from './applyOperatorUpdate';
 

@@ -1,8 +1,8 @@
 import { callFunction } from '@gablebid/admin/src/api/callFunction';
 import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
 import { FUNCTIONS_URL } from '@gablebid/dev/stackConfig';
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
 import { createFunctionsClient } from '@gablebid/dev/testing/adminClient';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { readMail } from '@gablebid/dev/testing/mailbox';
 import { createCompany, createMemberAccount, readFromServer } from '@gablebid/dev/testing/server';
 import { adminContracts } from '@gablebid/domain';

@@ -1,4 +1,4 @@
-import { addTeammate, createAdminContext } from '@gablebid/dev/testing/adminContext';
+import { addTeammate, createAdminContext } from '@gablebid/dev/testing/backend/adminContext';
 
 import { getAdminOverview } from './getAdminOverview';
 

@@ -1,6 +1,6 @@
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
-import { addTeammate, createAdminContext } from '@gablebid/dev/testing/adminContext';
-import { createUserContext } from '@gablebid/dev/testing/backendContext';
+import { addTeammate, createAdminContext } from '@gablebid/dev/testing/backend/adminContext';
+import { createUserContext } from '@gablebid/dev/testing/backend/backendContext';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 
 import { getAdminOverview } from './getAdminOverview';
 import { inviteMember, revokeInvite } from './invites';

@@ -1,5 +1,5 @@
 import { readPicture } from '@gablebid/dev/seed/pictures';
-import { createAdminContext, readOrganization } from '@gablebid/dev/testing/adminContext';
+import { createAdminContext, readOrganization } from '@gablebid/dev/testing/backend/adminContext';
 import { parseMediaKey } from '@gablebid/domain';
 
 import { removeLogo, uploadLogo } from './logo';

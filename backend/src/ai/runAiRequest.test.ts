@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
 import { AppError, LIMITS } from '@gablebid/domain';
 
 import { AI_REQUEST_TIMEOUT_MS, runAiRequest } from './runAiRequest';

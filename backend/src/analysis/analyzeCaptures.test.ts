@@ -1,14 +1,14 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
+import { requestAnalysis } from '@gablebid/dev/testing/backend/analysisRequests';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
 import {
   createPlainJpeg,
   saveCapture,
   saveMeasurement,
   savePhoto,
   saveVoiceNote,
-} from '@gablebid/dev/testing/analysisJobsite';
-import { requestAnalysis } from '@gablebid/dev/testing/analysisRequests';
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { buildChildOf, buildFinding } from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/backend/jobsite';
+import { buildChildOf, buildFinding } from '@gablebid/dev/testing/builders/coreBuilders';
 import { sortBy } from 'es-toolkit';
 import sharp from 'sharp';
 

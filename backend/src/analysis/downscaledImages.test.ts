@@ -1,5 +1,5 @@
-import { createPlainJpeg, savePhoto } from '@gablebid/dev/testing/analysisJobsite';
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
+import { createPlainJpeg, savePhoto } from '@gablebid/dev/testing/backend/jobsite';
 import sharp from 'sharp';
 
 import { loadImages, storeDownscaledImages } from './downscaledImages';

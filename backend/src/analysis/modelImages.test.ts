@@ -1,4 +1,4 @@
-import { buildCapture } from '@gablebid/dev/testing/builders';
+import { buildCapture } from '@gablebid/dev/testing/builders/coreBuilders';
 import { buildMediaKey } from '@gablebid/domain';
 import { range } from 'es-toolkit';
 

@@ -1,4 +1,4 @@
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
 
 import { authenticateAdmin, authenticateMember, authenticateUser } from './authenticate';
 

@@ -1,4 +1,4 @@
-import { createCaptureContext } from '@gablebid/dev/testing/captureContext';
+import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
 import { LIMITS } from '@gablebid/domain';
 
 import { authorizeCaptureUpload } from './authorizeCaptureUpload';

@@ -1,7 +1,7 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
-import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
-import { createCaptureContext } from '@gablebid/dev/testing/captureContext';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
+import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
+import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { deleteCapture } from './deleteCapture';
 

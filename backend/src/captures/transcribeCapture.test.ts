@@ -1,6 +1,6 @@
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
-import { createCaptureContext } from '@gablebid/dev/testing/captureContext';
-import { buildMp4 } from '@gablebid/dev/testing/captureVideos';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
+import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
+import { buildMp4 } from '@gablebid/dev/testing/media/captureVideos';
 import { AppError } from '@gablebid/domain';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 

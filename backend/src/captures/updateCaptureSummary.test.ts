@@ -1,7 +1,7 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildChildOf } from '@gablebid/dev/testing/builders';
-import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
-import { createCaptureContext } from '@gablebid/dev/testing/captureContext';
+import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
+import { buildCaptureWithKeys } from '@gablebid/dev/testing/builders/captureBuilders';
+import { buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
 import { range } from 'es-toolkit';
 
 import { updateCaptureSummary } from './updateCaptureSummary';

@@ -1,5 +1,5 @@
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
-import { createDocumentContext } from '@gablebid/dev/testing/documentBackend';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
+import { createDocumentContext } from '@gablebid/dev/testing/backend/documentContext';
 import { buildMediaKey } from '@gablebid/domain';
 
 import { deleteDocument } from './deleteDocument';

@@ -1,9 +1,9 @@
 import { createFakeLanguageModel } from '@gablebid/dev/fakes/languageModel/fakeLanguageModel';
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { buildChildOf, buildFinding } from '@gablebid/dev/testing/builders';
-import { draftAndRead } from '@gablebid/dev/testing/documentBackend';
-import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
+import { draftAndRead } from '@gablebid/dev/testing/backend/documentContext';
+import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
+import { buildChildOf, buildFinding } from '@gablebid/dev/testing/builders/coreBuilders';
 import { DOCUMENT_TYPES } from '@gablebid/domain';
 
 import { buildCompletionParams } from '../adapters/languageModelProtocol';

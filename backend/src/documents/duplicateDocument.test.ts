@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
-import { createDocumentContext } from '@gablebid/dev/testing/documentBackend';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
+import { createDocumentContext } from '@gablebid/dev/testing/backend/documentContext';
 
 import { readOwnedDocument } from '../database';
 import { duplicateDocument } from './duplicateDocument';

@@ -1,11 +1,11 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildChildOf } from '@gablebid/dev/testing/builders';
 import {
   createDocumentContext,
   finalizeAndRead,
   saveStoredPhoto,
-} from '@gablebid/dev/testing/documentBackend';
-import { buildVisualization } from '@gablebid/dev/testing/visualizationBuilders';
+} from '@gablebid/dev/testing/backend/documentContext';
+import { buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildVisualization } from '@gablebid/dev/testing/builders/visualizationBuilders';
 import {
   buildDocumentContent,
   buildDocumentMediaPrefix,

@@ -1,4 +1,4 @@
-import { createDocumentContext } from '@gablebid/dev/testing/documentBackend';
+import { createDocumentContext } from '@gablebid/dev/testing/backend/documentContext';
 
 import { readOwnedDocument } from '../database';
 import { markDocumentSent } from './markDocumentSent';

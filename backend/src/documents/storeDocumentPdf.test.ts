@@ -1,4 +1,4 @@
-import { createDocumentContext } from '@gablebid/dev/testing/documentBackend';
+import { createDocumentContext } from '@gablebid/dev/testing/backend/documentContext';
 import { buildPdfUploadKey, parseMediaKey, PDF_CONTENT_TYPE } from '@gablebid/domain';
 
 import { readOwnedDocument } from '../database';

@@ -1,5 +1,5 @@
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { saveEstimateWithLines } from '@gablebid/dev/testing/estimateBackend';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
+import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
 
 import { handleEstimateWrite } from './handleEstimateWrite';
 

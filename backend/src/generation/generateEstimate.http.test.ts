@@ -1,19 +1,19 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
+import { generateAndRead } from '@gablebid/dev/testing/backend/analysisRequests';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
+import { saveMeasurement, savePhoto, saveVoiceNote } from '@gablebid/dev/testing/backend/jobsite';
+import {
+  buildCompletionReply,
+  buildJsonReply,
+  startModelServer,
+} from '@gablebid/dev/testing/backend/modelServer';
+import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   buildCustomLineAnswer,
   buildScopeItemAnswer,
   buildTerm,
   citeMeasurement,
-} from '@gablebid/dev/testing/analysisAnswers';
-import { saveMeasurement, savePhoto, saveVoiceNote } from '@gablebid/dev/testing/analysisJobsite';
-import {
-  buildCompletionReply,
-  buildJsonReply,
-  startModelServer,
-} from '@gablebid/dev/testing/analysisModelServer';
-import { generateAndRead } from '@gablebid/dev/testing/analysisRequests';
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/modelAnswerBuilders';
 import { LIMITS } from '@gablebid/domain';
 import { range } from 'es-toolkit';
 

@@ -1,13 +1,13 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { saveCapture, saveMeasurement, saveVoiceNote } from '@gablebid/dev/testing/analysisJobsite';
-import { generateAndRead } from '@gablebid/dev/testing/analysisRequests';
-import { createProjectContext } from '@gablebid/dev/testing/backendContext';
+import { generateAndRead } from '@gablebid/dev/testing/backend/analysisRequests';
+import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
+import { saveCapture, saveMeasurement, saveVoiceNote } from '@gablebid/dev/testing/backend/jobsite';
 import {
   buildChildOf,
   buildEstimate,
   buildFinding,
   buildPriceItem,
-} from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { calculateTakeoff } from '@gablebid/domain';
 
 import { deleteQueryResults, readOwnedDocument } from '../database';

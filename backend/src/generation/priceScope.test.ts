@@ -1,5 +1,12 @@
-import { buildCustomLineAnswer, buildEvidence } from '@gablebid/dev/testing/analysisAnswers';
-import { buildEstimate, buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+import {
+  buildEstimate,
+  buildLineItem,
+  buildPriceItem,
+} from '@gablebid/dev/testing/builders/coreBuilders';
+import {
+  buildCustomLineAnswer,
+  buildEvidence,
+} from '@gablebid/dev/testing/builders/modelAnswerBuilders';
 import { markAsGenerated } from '@gablebid/domain';
 
 import { priceScope } from './priceScope';

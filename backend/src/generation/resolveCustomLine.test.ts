@@ -1,10 +1,10 @@
+import { buildCapture } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   buildCustomLineAnswer,
   buildEvidence,
   buildTerm,
   citeQuote,
-} from '@gablebid/dev/testing/analysisAnswers';
-import { buildCapture } from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/modelAnswerBuilders';
 import { LIMITS } from '@gablebid/domain';
 
 import { resolveCustomLine } from './resolveCustomLine';

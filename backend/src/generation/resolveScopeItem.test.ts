@@ -1,11 +1,15 @@
 import {
+  buildCapture,
+  buildFinding,
+  buildMeasurement,
+} from '@gablebid/dev/testing/builders/coreBuilders';
+import {
   buildEvidence,
   buildScopeItemAnswer,
   buildTerm,
   citeMeasurement,
   citeQuote,
-} from '@gablebid/dev/testing/analysisAnswers';
-import { buildCapture, buildFinding, buildMeasurement } from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/modelAnswerBuilders';
 import { calculateTakeoff, findAssembly } from '@gablebid/domain';
 
 import { resolveScopeItem } from './resolveScopeItem';

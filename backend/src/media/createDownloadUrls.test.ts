@@ -1,6 +1,9 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { createMemberContext, createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { buildCapture, buildChildOf } from '@gablebid/dev/testing/builders';
+import {
+  createMemberContext,
+  createProjectContext,
+} from '@gablebid/dev/testing/backend/backendContext';
+import { buildCapture, buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
 import { mediaReferenceSchema } from '@gablebid/domain';
 
 import { createDownloadUrls } from './createDownloadUrls';

@@ -1,4 +1,4 @@
-import { createCaptureContext } from '@gablebid/dev/testing/captureContext';
+import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
 import { parseMediaKey } from '@gablebid/domain';
 
 import { removeUpload } from './uploads';

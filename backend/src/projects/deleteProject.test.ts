@@ -1,6 +1,9 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { createMemberContext, createProjectContext } from '@gablebid/dev/testing/backendContext';
-import { buildChildOf, buildProject } from '@gablebid/dev/testing/builders';
+import {
+  createMemberContext,
+  createProjectContext,
+} from '@gablebid/dev/testing/backend/backendContext';
+import { buildChildOf, buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { buildMediaKey, PROJECT_COLLECTIONS } from '@gablebid/domain';
 
 import { deleteProject, deleteProjectChildren } from './deleteProject';

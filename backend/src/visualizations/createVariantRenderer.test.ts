@@ -1,5 +1,8 @@
-import { buildSquareShape, buildVisualization } from '@gablebid/dev/testing/visualizationBuilders';
-import { createSolidImage } from '@gablebid/dev/testing/visualizationContext';
+import { createSolidImage } from '@gablebid/dev/testing/backend/visualizationContext';
+import {
+  buildSquareShape,
+  buildVisualization,
+} from '@gablebid/dev/testing/builders/visualizationBuilders';
 import { inRange, range } from 'es-toolkit';
 import sharp from 'sharp';
 

@@ -1,8 +1,8 @@
-import { createMemberContext } from '@gablebid/dev/testing/backendContext';
+import { createMemberContext } from '@gablebid/dev/testing/backend/backendContext';
 import {
   createSolidImage,
   createVisualizationFixture,
-} from '@gablebid/dev/testing/visualizationContext';
+} from '@gablebid/dev/testing/backend/visualizationContext';
 
 import { discardVisualization } from './discardVisualization';
 import { buildVariantKeys } from './storeVariantImages';

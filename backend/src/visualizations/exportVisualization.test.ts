@@ -1,7 +1,7 @@
 import {
   createSolidImage,
   createVisualizationFixture,
-} from '@gablebid/dev/testing/visualizationContext';
+} from '@gablebid/dev/testing/backend/visualizationContext';
 import { PREVIEW_NOTICE } from '@gablebid/domain';
 import sharp from 'sharp';
 

@@ -1,7 +1,7 @@
 import {
   createSolidImage,
   createVisualizationFixture,
-} from '@gablebid/dev/testing/visualizationContext';
+} from '@gablebid/dev/testing/backend/visualizationContext';
 import { waitUntil } from '@gablebid/dev/testing/waitUntil';
 import sharp from 'sharp';
 

@@ -1,6 +1,6 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildVisualization } from '@gablebid/dev/testing/visualizationBuilders';
-import { createVisualizationFixture } from '@gablebid/dev/testing/visualizationContext';
+import { createVisualizationFixture } from '@gablebid/dev/testing/backend/visualizationContext';
+import { buildVisualization } from '@gablebid/dev/testing/builders/visualizationBuilders';
 
 import { keepLatestChoice } from './keepLatestChoice';
 

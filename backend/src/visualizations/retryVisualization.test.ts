@@ -1,7 +1,7 @@
 import {
   createSolidImage,
   createVisualizationFixture,
-} from '@gablebid/dev/testing/visualizationContext';
+} from '@gablebid/dev/testing/backend/visualizationContext';
 
 async function createVariantWith(changes) {
   const fixture = await createVisualizationFixture();

@@ -22,6 +22,8 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('react-native-compressor', () => ({
   Video: {
-    compress: jest.fn(async () => require('../captureFiles').writeCacheFile('mp4', 'compressed')),
+    compress: jest.fn(async () =>
+      require('../media/captureFiles').writeCacheFile('mp4', 'compressed'),
+    ),
   },
 }));

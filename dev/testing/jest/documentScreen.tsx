@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildChildOf } from '../builders';
-import { buildDocument } from '../documentBuilders';
-import { buildEstimateWithLines } from '../estimateBuilders';
 import { pressControl, renderApp } from './renderApp';
-import { createNodeFileStorage } from '../nodeFileStorage';
+import { buildChildOf } from '../builders/coreBuilders';
+import { buildDocument } from '../builders/documentBuilders';
+import { buildEstimateWithLines } from '../builders/estimateBuilders';
+import { createNodeFileStorage } from '../device/nodeFileStorage';
 import { createCompanyWithProject, saveOnServer } from '../server';
 
 /** Writes a file that holds `html` after a PDF signature, and returns its URI. */

@@ -2,8 +2,8 @@ import { sortLineItems } from '@gablebid/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp } from './renderApp';
-import { buildPriceItem } from '../builders';
-import { buildEstimateWithLines } from '../estimateBuilders';
+import { buildPriceItem } from '../builders/coreBuilders';
+import { buildEstimateWithLines } from '../builders/estimateBuilders';
 import { createCompanyWithProject, listOnServer, readFromServer, saveOnServer } from '../server';
 
 /** Opens the Estimate tab of a new company whose project has one estimate with `lines`. */

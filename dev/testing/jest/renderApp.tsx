@@ -13,9 +13,9 @@ import { createSignedUrlMediaStore } from '@/services/mediaStore';
 import { createEmulatorClient } from '../../emulatorClient';
 import { createFakeMediaStore } from '../../fakeMediaStore';
 import { DEMO_PASSWORD } from '../../seed/demoLogins';
-import { createFakeNetworkMonitor } from '../fakeNetworkMonitor';
-import { createMemoryStorage } from '../memoryStorage';
-import { createNodeFileStorage } from '../nodeFileStorage';
+import { createFakeNetworkMonitor } from '../device/fakeNetworkMonitor';
+import { createMemoryStorage } from '../device/memoryStorage';
+import { createNodeFileStorage } from '../device/nodeFileStorage';
 
 const firebaseApps = [];
 

@@ -1,4 +1,4 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { formatAttentionMessage, formatGreeting, listFirstSteps } from './homeSummary';
 

@@ -1,5 +1,8 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
-import { buildEstimateWithLines, buildNumberedLines } from '@gablebid/dev/testing/estimateBuilders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import {
+  buildEstimateWithLines,
+  buildNumberedLines,
+} from '@gablebid/dev/testing/builders/estimateBuilders';
 import { sumBy } from 'es-toolkit';
 
 import { buildCustomerEstimate, formatTaxLabel } from './buildCustomerEstimate';

@@ -1,4 +1,4 @@
-import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import {
   buildPriceItemLine,

@@ -1,5 +1,5 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
-import { buildEstimateWithLines } from '@gablebid/dev/testing/estimateBuilders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildEstimateWithLines } from '@gablebid/dev/testing/builders/estimateBuilders';
 
 import { compareEstimates } from './compareEstimates';
 

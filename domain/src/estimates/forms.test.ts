@@ -1,4 +1,4 @@
-import { buildLineItem } from '@gablebid/dev/testing/builders';
+import { buildLineItem } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { adjustmentsFormSchema, lineFormSchema, previewLineEdit } from './forms';
 

@@ -1,4 +1,8 @@
-import { buildEstimate, buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+import {
+  buildEstimate,
+  buildLineItem,
+  buildPriceItem,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { keyBy } from 'es-toolkit';
 
 import { calculateTakeoff, recalculateLines } from '../takeoff';

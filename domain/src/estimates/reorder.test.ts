@@ -1,4 +1,4 @@
-import { buildLineItem } from '@gablebid/dev/testing/builders';
+import { buildLineItem } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { getSortAfter, moveLineItem, moveSection } from './reorder';
 import { groupIntoSections, sortLineItems } from './sections';

@@ -1,4 +1,4 @@
-import { buildDailyHours } from '@gablebid/dev/testing/leadBuilders';
+import { buildDailyHours } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import {
   ALL_DAY_RANGE,

@@ -1,5 +1,5 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import { createCallerHistoryLookup } from './callerHistory';
 

@@ -1,4 +1,4 @@
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import { filterLeads } from './filterLeads';
 

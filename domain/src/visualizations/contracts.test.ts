@@ -1,7 +1,7 @@
 import {
   buildPaintVariant,
   buildVisualizationRequest,
-} from '@gablebid/dev/testing/visualizationBuilders';
+} from '@gablebid/dev/testing/builders/visualizationBuilders';
 
 import { COLOR_PRESETS } from './colors';
 import { visualizationContracts } from './contracts';

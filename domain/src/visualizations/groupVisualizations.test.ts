@@ -1,4 +1,4 @@
-import { buildVisualization } from '@gablebid/dev/testing/visualizationBuilders';
+import { buildVisualization } from '@gablebid/dev/testing/builders/visualizationBuilders';
 
 import { groupVisualizations } from './groupVisualizations';
 

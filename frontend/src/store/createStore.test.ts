@@ -5,8 +5,8 @@ import {
   buildLineItem,
   buildPriceItem,
   buildProject,
-} from '@gablebid/dev/testing/builders';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+} from '@gablebid/dev/testing/builders/coreBuilders';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { keyBy, range, sumBy } from 'es-toolkit';
 
 import { replaceScope } from './cacheSlice';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildPriceItem } from '@gablebid/dev/testing/builders';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 
 import { replaceScope } from './cacheSlice';
 import { createStore } from './createStore';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildProject } from '@gablebid/dev/testing/builders';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 
 import { setOnline, setScopeLive } from './connectionSlice';
 import { createStore } from './createStore';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildFinding, buildProject } from '@gablebid/dev/testing/builders';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { buildFinding, buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { keyBy, range } from 'es-toolkit';
 
 import { replaceScope } from '@/store/cacheSlice';

@@ -1,13 +1,13 @@
 import '@gablebid/dev/testing/jest/retryListenerTests';
 
-import { buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
+import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompany,
   createMemberAccount,
   listOnServer,
   saveOnServer,
 } from '@gablebid/dev/testing/server';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/testDevice';
 import { waitUntil } from '@gablebid/dev/testing/waitUntil';
 import { delay, isEqual, keyBy, range } from 'es-toolkit';
 import fc from 'fast-check';

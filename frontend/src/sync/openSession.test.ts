@@ -6,7 +6,8 @@ import {
   buildEstimate,
   buildPriceItem,
   buildProject,
-} from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/coreBuilders';
+import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompany,
   createCompanyWithProject,
@@ -15,7 +16,6 @@ import {
   readFromServer,
   saveOnServer,
 } from '@gablebid/dev/testing/server';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/testDevice';
 import { waitUntil } from '@gablebid/dev/testing/waitUntil';
 
 import { selectDocuments } from '@/store/documentSelectors';

@@ -1,5 +1,5 @@
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
-import { createBackendContext } from '@gablebid/dev/testing/backendContext';
+import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { getErrorCode, SIGN_IN_LIMITS } from '@gablebid/domain';
 import { countBy, identity } from 'es-toolkit';
 

@@ -1,6 +1,6 @@
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
-import { createBackendContext } from '@gablebid/dev/testing/backendContext';
+import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { readMail } from '@gablebid/dev/testing/mailbox';
 
 import { requestSignInCode } from './requestSignInCode';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createEmulatorClient } from '@gablebid/dev/emulatorClient';
 import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { createCompany, readFromServer } from '@gablebid/dev/testing/server';
 import { getErrorCode } from '@gablebid/domain';
 import { countBy, identity, range } from 'es-toolkit';

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
 import { simulateCall } from '@gablebid/dev/calls/simulateCall';
-import { buildDailyHours } from '@gablebid/dev/testing/leadBuilders';
 import {
   createReceptionistContext,
   failingLanguageModel,
   listLeads,
-} from '@gablebid/dev/testing/leadContext';
+} from '@gablebid/dev/testing/backend/leadContext';
+import { buildDailyHours } from '@gablebid/dev/testing/builders/leadBuilders';
 import { CALL_PROMPTS, listCallerTexts } from '@gablebid/domain';
 import { validate } from '@jambonz/verb-specifications';
 

@@ -1,5 +1,5 @@
-import { buildDailyHours } from '@gablebid/dev/testing/leadBuilders';
-import { createReceptionistContext, listLeads } from '@gablebid/dev/testing/leadContext';
+import { createReceptionistContext, listLeads } from '@gablebid/dev/testing/backend/leadContext';
+import { buildDailyHours } from '@gablebid/dev/testing/builders/leadBuilders';
 import { DEFAULT_OPEN_RANGE } from '@gablebid/domain';
 
 import { finishedCallSchema, receiveFinishedCall } from './receiveFinishedCall';

@@ -1,7 +1,7 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildMember } from '@gablebid/dev/testing/builders';
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
-import { createReceptionistContext, listLeads } from '@gablebid/dev/testing/leadContext';
+import { createReceptionistContext, listLeads } from '@gablebid/dev/testing/backend/leadContext';
+import { buildMember } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import { convertLead } from './convertLead';
 import { readQuery } from '../../database';

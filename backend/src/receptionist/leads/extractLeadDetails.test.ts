@@ -1,10 +1,10 @@
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
 import {
   createReceptionistContext,
   failingLanguageModel,
   listLeads,
-} from '@gablebid/dev/testing/leadContext';
+} from '@gablebid/dev/testing/backend/leadContext';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 
 import { extractLeadDetails } from './extractLeadDetails';
 import { readCallRecipient } from '../callRecipient';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveDocuments } from '@gablebid/dev/seed/seedContext';
-import { buildMember } from '@gablebid/dev/testing/builders';
 import {
   createReceptionistContext,
   failingLanguageModel,
   listLeads,
-} from '@gablebid/dev/testing/leadContext';
+} from '@gablebid/dev/testing/backend/leadContext';
+import { buildMember } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { followUpLead } from './followUpLead';
 import { acknowledgeLeadAlert } from './leadAlerts';

@@ -1,4 +1,4 @@
-import { buildSquareShape } from '@gablebid/dev/testing/visualizationBuilders';
+import { buildSquareShape } from '@gablebid/dev/testing/builders/visualizationBuilders';
 
 import { rasterizeMask } from './maskCompositing';
 

@@ -1,4 +1,4 @@
-import { buildSquareShape } from '@gablebid/dev/testing/visualizationBuilders';
+import { buildSquareShape } from '@gablebid/dev/testing/builders/visualizationBuilders';
 import { differenceCiede2000, formatHex, lab65 } from 'culori';
 import { clamp, medianBy, range } from 'es-toolkit';
 import fc from 'fast-check';

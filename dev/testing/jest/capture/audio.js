@@ -1,6 +1,6 @@
 const { EventEmitter } = require('expo');
 
-const { buildWav, writeCacheFile } = require('../../captureFiles');
+const { buildWav, writeCacheFile } = require('../../media/captureFiles');
 
 /** Tests advance the recording by setting `durationMillis`. */
 const mockRecorder = Object.assign(new EventEmitter(), {

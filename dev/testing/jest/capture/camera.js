@@ -1,7 +1,7 @@
 const { createPermissionHook } = require('expo');
 const { Component, createElement } = require('react');
 
-const { writeCacheFile } = require('../../captureFiles');
+const { writeCacheFile } = require('../../media/captureFiles');
 
 const grantPermission = async () => ({ granted: true });
 const mockRequestPermission = jest.fn(grantPermission);
@@ -16,7 +16,9 @@ class CameraView extends Component {
   }
 
   async takePictureAsync() {
-    return { uri: writeCacheFile('jpg', await require('../../capturePhotos').buildTwoColorJpeg()) };
+    return {
+      uri: writeCacheFile('jpg', await require('../../media/capturePhotos').buildTwoColorJpeg()),
+    };
   }
 
   recordAsync() {

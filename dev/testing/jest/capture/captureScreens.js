@@ -3,8 +3,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState } from 'react-native';
 
 import { createLocalObjectStore } from '../../../fakes/localObjectStore';
-import { writeCacheFile } from '../../captureFiles';
-import { buildTwoColorJpeg } from '../../capturePhotos';
+import { writeCacheFile } from '../../media/captureFiles';
+import { buildTwoColorJpeg } from '../../media/capturePhotos';
 import { createCompanyWithProject, listOnServer } from '../../server';
 import { pressControl, renderApp } from '../renderApp';
 

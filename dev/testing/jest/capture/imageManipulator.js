@@ -1,6 +1,6 @@
 const { readFile } = require('node:fs/promises');
 
-const { writeCacheFile } = require('../../captureFiles');
+const { writeCacheFile } = require('../../media/captureFiles');
 
 async function readSource(source) {
   if (typeof source !== 'string') return source.data;

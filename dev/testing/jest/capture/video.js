@@ -9,7 +9,7 @@ const mockVideoPlayer = Object.assign(new EventEmitter(), {
     setTimeout(() => this.emit('statusChange', { status: 'readyToPlay' }));
   },
   generateThumbnailsAsync: jest.fn(async (times) => {
-    const data = await require('../../capturePhotos').buildTwoColorJpeg();
+    const data = await require('../../media/capturePhotos').buildTwoColorJpeg();
     return times.map(() => ({ data, release() {} }));
   }),
   release() {

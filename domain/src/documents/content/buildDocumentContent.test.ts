@@ -1,4 +1,4 @@
-import { buildContent } from '@gablebid/dev/testing/documentBuilders';
+import { buildContent } from '@gablebid/dev/testing/builders/documentBuilders';
 
 const LINES = [
   {

@@ -1,4 +1,4 @@
-import { LITERAL_TEXT } from '@gablebid/dev/testing/documentBuilders';
+import { LITERAL_TEXT } from '@gablebid/dev/testing/builders/documentBuilders';
 import fc from 'fast-check';
 
 import { escapeMarkdown, getMarkdownParser, splitMarkdownBlocks } from './markdown';

@@ -1,4 +1,4 @@
-import { buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { parsePriceCsv } from './parsePriceRows';
 import { planPriceImport } from './planPriceImport';

@@ -1,4 +1,4 @@
-import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { pickBy } from 'es-toolkit';
 
 import { deriveScopeChanges } from './deriveScopeChanges';

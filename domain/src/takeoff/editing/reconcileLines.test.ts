@@ -1,4 +1,4 @@
-import { buildLineItem } from '@gablebid/dev/testing/builders';
+import { buildLineItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { difference, isEqual, pickBy } from 'es-toolkit';
 
 import { recalculateLines } from './recalculateLines';

@@ -1,4 +1,4 @@
-import { buildMeasurement } from '@gablebid/dev/testing/builders';
+import { buildMeasurement } from '@gablebid/dev/testing/builders/coreBuilders';
 import { mapValues } from 'es-toolkit';
 
 import { findAssembly } from '../assemblies';

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCapture, buildChildOf, buildFinding } from '@gablebid/dev/testing/builders';
+import {
+  buildCapture,
+  buildChildOf,
+  buildFinding,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

@@ -1,4 +1,3 @@
-import { writeCacheFile } from '@gablebid/dev/testing/captureFiles';
 import {
   addFromLibrary,
   createPhotoAsset,
@@ -7,6 +6,7 @@ import {
   waitForUploads,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { writeCacheFile } from '@gablebid/dev/testing/media/captureFiles';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 

@@ -1,8 +1,7 @@
 import { existsSync, truncateSync } from 'node:fs';
 
-import { buildChildOf } from '@gablebid/dev/testing/builders';
-import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
-import { writeCacheFile } from '@gablebid/dev/testing/captureFiles';
+import { buildCaptureWithKeys } from '@gablebid/dev/testing/builders/captureBuilders';
+import { buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   addFromLibrary,
   createPhotoAsset,
@@ -11,6 +10,7 @@ import {
   waitForUploads,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { fillField, pressControl } from '@gablebid/dev/testing/jest/renderApp';
+import { writeCacheFile } from '@gablebid/dev/testing/media/captureFiles';
 import { listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { ERROR_MESSAGES, LIMITS } from '@gablebid/domain';
 import { screen, waitFor } from '@testing-library/react-native';

@@ -1,5 +1,5 @@
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
 import { createCompany } from '@gablebid/dev/testing/server';
 import { diagnosticsReportSchema } from '@gablebid/domain';
 import { screen, waitFor } from '@testing-library/react-native';

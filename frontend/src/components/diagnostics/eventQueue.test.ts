@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { MAX_DIAGNOSTIC_EVENT_COUNT } from '@gablebid/domain';
 
 import { dequeueDueEvents, enqueueEvents } from './eventQueue';

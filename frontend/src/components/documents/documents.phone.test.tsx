@@ -1,4 +1,4 @@
-import { buildEstimateWithLines } from '@gablebid/dev/testing/estimateBuilders';
+import { buildEstimateWithLines } from '@gablebid/dev/testing/builders/estimateBuilders';
 import { finalizeOnScreen, writeFakePdf } from '@gablebid/dev/testing/jest/documentScreen';
 import { expectOnServer } from '@gablebid/dev/testing/jest/estimateScreen';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';

@@ -3,7 +3,7 @@ import {
   buildChildOf,
   buildMeasurement,
   buildPriceItem,
-} from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { expectTotal, openLine, saveSheet } from '@gablebid/dev/testing/jest/estimateScreen';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, saveOnServer } from '@gablebid/dev/testing/server';

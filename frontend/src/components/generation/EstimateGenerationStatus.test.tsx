@@ -1,4 +1,8 @@
-import { buildCapture, buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
+import {
+  buildCapture,
+  buildChildOf,
+  buildMeasurement,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { screen } from '@testing-library/react-native';

@@ -1,4 +1,4 @@
-import { buildPriceItem, buildProject } from '@gablebid/dev/testing/builders';
+import { buildPriceItem, buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
 import { screen } from '@testing-library/react-native';

@@ -1,6 +1,6 @@
 import { simulateCall } from '@gablebid/dev/calls/simulateCall';
+import { buildTestLead } from '@gablebid/dev/testing/builders/leadBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
-import { buildTestLead } from '@gablebid/dev/testing/leadBuilders';
 import { createCompanyWithLeads } from '@gablebid/dev/testing/leadServer';
 import { listOnServer, readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { act, screen, waitFor } from '@testing-library/react-native';

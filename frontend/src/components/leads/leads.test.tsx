@@ -1,5 +1,5 @@
 import { createLocalObjectStore } from '@gablebid/dev/fakes/localObjectStore';
-import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithLeads } from '@gablebid/dev/testing/leadServer';
 import { readFromServer, saveOnServer } from '@gablebid/dev/testing/server';

@@ -1,10 +1,10 @@
 import { createEmulatorClient } from '@gablebid/dev/emulatorClient';
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
-import { buildEmail } from '@gablebid/dev/testing/accountBuilders';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
+import { startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, readFromServer } from '@gablebid/dev/testing/server';
-import { startDevice, stopDevices } from '@gablebid/dev/testing/testDevice';
 import { screen, waitFor } from '@testing-library/react-native';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 

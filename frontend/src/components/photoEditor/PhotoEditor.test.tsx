@@ -1,4 +1,3 @@
-import { readColorAt } from '@gablebid/dev/testing/capturePhotos';
 import {
   addFromLibrary,
   createPhotoAsset,
@@ -7,6 +6,7 @@ import {
   waitForUploads,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { pressControl } from '@gablebid/dev/testing/jest/renderApp';
+import { readColorAt } from '@gablebid/dev/testing/media/capturePhotos';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';

@@ -1,4 +1,4 @@
-import { buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompany, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { LIMITS } from '@gablebid/domain';

@@ -1,4 +1,4 @@
-import { buildCapture, buildChildOf } from '@gablebid/dev/testing/builders';
+import { buildCapture, buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import {
   createCompanyWithProject,

@@ -1,5 +1,5 @@
+import { buildReceptionistConfig } from '@gablebid/dev/testing/builders/leadBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
-import { buildReceptionistConfig } from '@gablebid/dev/testing/leadBuilders';
 import { createCompanyWithLeads } from '@gablebid/dev/testing/leadServer';
 import { createCompany, readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { act, screen, waitFor } from '@testing-library/react-native';

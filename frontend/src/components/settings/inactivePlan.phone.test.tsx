@@ -1,5 +1,5 @@
 import { sendOperatorUpdate } from '@gablebid/dev/admin/sendOperatorUpdate';
-import { buildPriceItem } from '@gablebid/dev/testing/builders';
+import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, saveOnServer } from '@gablebid/dev/testing/server';
 import { screen } from '@testing-library/react-native';

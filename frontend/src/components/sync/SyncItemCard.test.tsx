@@ -1,6 +1,6 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
 import {
   createCompany,
   createCompanyWithProject,

@@ -4,7 +4,7 @@ import {
   buildLineItem,
   buildMeasurement,
   buildPriceItem,
-} from '@gablebid/dev/testing/builders';
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { LIMITS, recalculateLines } from '@gablebid/domain';

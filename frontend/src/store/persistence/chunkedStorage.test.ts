@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '@gablebid/dev/testing/memoryStorage';
+import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 
 import { createChunkedStorage } from './chunkedStorage';
 

@@ -5,13 +5,13 @@ import { rename } from 'node:fs/promises';
 import {
   createDeviceDirectory,
   createNodeFileStorage,
-} from '@gablebid/dev/testing/nodeFileStorage';
+} from '@gablebid/dev/testing/device/nodeFileStorage';
+import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompanyWithProject,
   listOnServer,
   readFromServer,
 } from '@gablebid/dev/testing/server';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/testDevice';
 import { waitUntil } from '@gablebid/dev/testing/waitUntil';
 import { BYTES_PER_MEGABYTE } from '@gablebid/domain';
 

@@ -1,5 +1,4 @@
-import { buildProject } from '@gablebid/dev/testing/builders';
-import { buildWav, writeCacheFile } from '@gablebid/dev/testing/captureFiles';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   createPhotoAsset,
   interceptAppState,
@@ -7,6 +6,7 @@ import {
   waitForUploads,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { buildWav, writeCacheFile } from '@gablebid/dev/testing/media/captureFiles';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
 import { LIMITS, MAX_MARKER_COUNT, VOICE_STOP_SECONDS } from '@gablebid/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

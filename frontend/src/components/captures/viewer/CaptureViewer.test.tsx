@@ -1,6 +1,5 @@
-import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders';
-import { buildCaptureWithKeys } from '@gablebid/dev/testing/captureBuilders';
-import { buildWav } from '@gablebid/dev/testing/captureFiles';
+import { buildCaptureWithKeys } from '@gablebid/dev/testing/builders/captureBuilders';
+import { buildChildOf, buildMeasurement } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   addFromLibrary,
   createPhotoAsset,
@@ -8,6 +7,7 @@ import {
   renderNewProject,
 } from '@gablebid/dev/testing/jest/capture/captureScreens';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
+import { buildWav } from '@gablebid/dev/testing/media/captureFiles';
 import {
   createCompanyWithProject,
   createMemberAccount,

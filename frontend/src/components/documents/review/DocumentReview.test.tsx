@@ -1,5 +1,5 @@
-import { LITERAL_TEXT } from '@gablebid/dev/testing/documentBuilders';
-import { buildEstimateWithLines } from '@gablebid/dev/testing/estimateBuilders';
+import { LITERAL_TEXT } from '@gablebid/dev/testing/builders/documentBuilders';
+import { buildEstimateWithLines } from '@gablebid/dev/testing/builders/estimateBuilders';
 import {
   chooseMenuAction,
   finalizeOnScreen,

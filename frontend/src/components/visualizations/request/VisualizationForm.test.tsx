@@ -1,7 +1,7 @@
-import { buildChildOf } from '@gablebid/dev/testing/builders';
+import { buildChildOf } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildMask } from '@gablebid/dev/testing/builders/visualizationBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
-import { buildMask } from '@gablebid/dev/testing/visualizationBuilders';
 import { createProjectWithPhoto } from '@gablebid/dev/testing/visualizationServer';
 import { screen, waitFor } from '@testing-library/react-native';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { once } from 'es-toolkit';
 
-import { createDeviceDirectory } from './nodeFileStorage';
+import { createDeviceDirectory } from '../device/nodeFileStorage';
 
 const WAV_SAMPLE_RATE = 8000;
 

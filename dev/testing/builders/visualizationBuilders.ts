@@ -10,7 +10,7 @@ import type {
 } from '@gablebid/domain';
 import { omit } from 'es-toolkit';
 
-import { buildProjectChild } from './builders';
+import { buildProjectChild } from './coreBuilders';
 
 const SLATE_BLUE = { name: 'Slate blue', hex: '#5B7186' };
 

@@ -15,11 +15,11 @@ import {
 
 import type { ProjectContext } from './analysisRequests';
 import { createProjectContext } from './backendContext';
-import { buildChildOf } from './builders';
-import { buildCaptureWithKeys } from './captureBuilders';
-import { buildDocument } from './documentBuilders';
-import { saveEstimateWithLines } from './estimateBackend';
-import { saveDocuments } from '../seed/seedContext';
+import { saveEstimateWithLines } from './saveEstimateWithLines';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildCaptureWithKeys } from '../builders/captureBuilders';
+import { buildChildOf } from '../builders/coreBuilders';
+import { buildDocument } from '../builders/documentBuilders';
 
 export async function draftAndRead(
   context: ProjectContext,

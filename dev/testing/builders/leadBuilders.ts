@@ -10,7 +10,7 @@ import {
 } from '@gablebid/domain';
 import { mapValues } from 'es-toolkit';
 
-import { buildOrganization } from './builders';
+import { buildOrganization } from './coreBuilders';
 
 export function buildTestLead(fields: Partial<Lead> = {}): Lead {
   return {

@@ -3,8 +3,8 @@ import { readOwnedDocument } from '@gablebid/backend/src/database';
 import type { Member, Organization } from '@gablebid/domain';
 
 import { createMemberContext } from './backendContext';
-import { buildMember } from './builders';
-import { saveDocuments } from '../seed/seedContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildMember } from '../builders/coreBuilders';
 
 async function createAuthUser({ auth, member }: MemberContext): Promise<void> {
   await auth.createUser({ uid: member.userId, email: member.email, emailVerified: true });

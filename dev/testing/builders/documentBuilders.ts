@@ -13,7 +13,7 @@ import {
   type ProjectDocument,
 } from '@gablebid/domain';
 
-import { buildOrganization, buildProject, buildProjectChild } from './builders';
+import { buildOrganization, buildProject, buildProjectChild } from './coreBuilders';
 import { buildEstimateWithLines } from './estimateBuilders';
 
 /** Text that HTML, Markdown or a typographer would alter. */

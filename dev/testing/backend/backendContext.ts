@@ -4,9 +4,9 @@ import type { BackendContext, MemberContext, UserContext } from '@gablebid/backe
 import type { Member, Organization, Project } from '@gablebid/domain';
 import type { CreateRequest } from 'firebase-admin/auth';
 
-import { createEmulatorContext } from '../emulatorContext';
-import { buildMember, buildOrganization, buildProject } from './builders';
-import { saveDocuments } from '../seed/seedContext';
+import { createEmulatorContext } from '../../emulatorContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildMember, buildOrganization, buildProject } from '../builders/coreBuilders';
 
 // The Functions emulator serves another project, so no trigger reacts to these tests' writes.
 const HANDLER_PROJECT_ID = 'demo-gablebid-handlers';

@@ -1,6 +1,6 @@
 import { buildMediaKey, CAPTURE_FILE_EXTENSIONS, type Capture } from '@gablebid/domain';
 
-import { buildCapture } from './builders';
+import { buildCapture } from './coreBuilders';
 
 /** A capture with the storage keys that the app gives its kind. */
 export function buildCaptureWithKeys(fields: Partial<Capture> = {}): Capture {

@@ -17,9 +17,13 @@ import { sortBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { createProjectContext } from './backendContext';
-import { buildCapture, buildChildOf } from './builders';
-import { buildMask, buildPaintVariant, buildVisualizationRequest } from './visualizationBuilders';
-import { saveDocuments } from '../seed/seedContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildCapture, buildChildOf } from '../builders/coreBuilders';
+import {
+  buildMask,
+  buildPaintVariant,
+  buildVisualizationRequest,
+} from '../builders/visualizationBuilders';
 
 interface VisualizationFixture {
   context: MemberContext;

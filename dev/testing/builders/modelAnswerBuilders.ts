@@ -7,7 +7,7 @@ import type {
 } from '@gablebid/backend/src/generation/scopeAnswer';
 import type { Evidence } from '@gablebid/backend/src/generation/verifyCitation';
 
-import { buildProject } from './builders';
+import { buildProject } from './coreBuilders';
 
 export function citeMeasurement(sourceId: string): Citation {
   return { sourceId, quote: null, value: null, unit: null };

@@ -1,7 +1,7 @@
 import type { PriceItem } from '@gablebid/domain';
 import { range } from 'es-toolkit';
 
-import { buildDemoPriceItems } from '../seed/seedPriceBook';
+import { buildDemoPriceItems } from '../../seed/seedPriceBook';
 
 const PRODUCT_LINES = ['Summit', 'Alpine', 'Coastal', 'Heritage', 'ProGrade', 'Value', 'Estate'];
 const COLORS = ['white', 'charcoal', 'bronze', 'slate gray', 'natural'];

@@ -1,6 +1,6 @@
 import type { Estimate, EstimateContent, LineItem, Project } from '@gablebid/domain';
 
-import { buildChildOf, buildEstimate, buildLineItem } from './builders';
+import { buildChildOf, buildEstimate, buildLineItem } from './coreBuilders';
 
 /** An estimate of `project` with one line per entry of `lines`, in that order. */
 export function buildEstimateWithLines(

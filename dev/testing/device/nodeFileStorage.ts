@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import type { FileStorage } from '@/services/fileStorage';
 
-import { fetchOk } from '../fetchOk';
-import { DATA_DIRECTORY } from '../stack/paths';
+import { fetchOk } from '../../fetchOk';
+import { DATA_DIRECTORY } from '../../stack/paths';
 
 const URI_SCHEME = 'file://';
 

@@ -22,14 +22,14 @@ import { enqueueUpload, getLocalMediaPath } from '@/store/uploadsSlice';
 import { buildCreate, type Write } from '@/store/writes';
 import { openSession, type Session } from '@/sync/openSession';
 
-import { createEmulatorClient } from '../emulatorClient';
-import { createFakeMediaStore } from '../fakeMediaStore';
-import { buildCapture, buildChildOf } from './builders';
 import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeFileStorage } from './nodeFileStorage';
-import { waitUntil } from './waitUntil';
-import { DEMO_PASSWORD } from '../seed/demoLogins';
+import { createEmulatorClient } from '../../emulatorClient';
+import { createFakeMediaStore } from '../../fakeMediaStore';
+import { DEMO_PASSWORD } from '../../seed/demoLogins';
+import { buildCapture, buildChildOf } from '../builders/coreBuilders';
+import { waitUntil } from '../waitUntil';
 
 interface DeviceOptions {
   keyValueStorage?: KeyValueStorage;

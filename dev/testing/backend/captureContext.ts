@@ -1,9 +1,9 @@
 import type { Capture } from '@gablebid/domain';
 
 import { createProjectContext } from './backendContext';
-import { buildChildOf } from './builders';
-import { buildCaptureWithKeys } from './captureBuilders';
-import { saveDocuments } from '../seed/seedContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildCaptureWithKeys } from '../builders/captureBuilders';
+import { buildChildOf } from '../builders/coreBuilders';
 
 /** The admin of a new organization whose project has one capture. */
 export async function createCaptureContext(

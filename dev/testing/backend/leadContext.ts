@@ -6,9 +6,9 @@ import { getCollection, readQuery } from '@gablebid/backend/src/database';
 import { AppError, type Lead, type ReceptionistConfig } from '@gablebid/domain';
 
 import { createMemberContext } from './backendContext';
-import { buildReceptionistConfig } from './leadBuilders';
-import { buildReceptionistNumber } from '../calls/buildReceptionistNumber';
-import { saveDocuments } from '../seed/seedContext';
+import { buildReceptionistNumber } from '../../calls/buildReceptionistNumber';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildReceptionistConfig } from '../builders/leadBuilders';
 
 type ReceptionistOptions = Parameters<typeof createMemberContext>[0] & {
   config?: Partial<ReceptionistConfig>;

@@ -2,8 +2,8 @@ import { buildMediaKey, type Capture, type Measurement } from '@gablebid/domain'
 import sharp from 'sharp';
 
 import type { ProjectContext } from './analysisRequests';
-import { buildCapture, buildChildOf, buildMeasurement } from './builders';
-import { saveDocuments } from '../seed/seedContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildCapture, buildChildOf, buildMeasurement } from '../builders/coreBuilders';
 
 export function createPlainJpeg(width = 64, height = 48): Promise<Buffer> {
   return sharp({ create: { width, height, channels: 3, background: 'gray' } })

@@ -1,8 +1,8 @@
 import type { Estimate, EstimateContent, LineItem, Project } from '@gablebid/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { buildEstimateWithLines } from './estimateBuilders';
-import { saveDocuments } from '../seed/seedContext';
+import { saveDocuments } from '../../seed/seedContext';
+import { buildEstimateWithLines } from '../builders/estimateBuilders';
 
 /** For handler tests and benchmarks; screen tests use `createEstimateOnServer`. */
 export async function saveEstimateWithLines(

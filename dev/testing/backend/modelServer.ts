@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 
 import type { Settings } from '@gablebid/backend/src/settings';
 
-import { LOOPBACK_HOST } from '../stackConfig';
+import { LOOPBACK_HOST } from '../../stackConfig';
 
 type Reply = (response: ServerResponse) => void;
 
