@@ -1,17 +1,18 @@
 import { difference, groupBy } from 'es-toolkit';
 
 import { tryCalculateEstimateTotals } from '../money';
-import type { Estimate, EstimateContent } from './estimate';
+import {
+  ADJUSTMENT_FIELDS,
+  type AdjustmentField,
+  type Estimate,
+  type EstimateContent,
+} from './estimate';
 import {
   LINE_VALUE_FIELDS,
   listChangedFields,
   type LineItem,
   type LineValueField,
 } from './lineItem';
-
-const ADJUSTMENT_FIELDS = ['taxPct', 'discountCents', 'depositPct'] as const;
-
-export type AdjustmentField = (typeof ADJUSTMENT_FIELDS)[number];
 
 export interface LineChange {
   before: LineItem;

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import type { ProjectChild } from '../core';
-import { buildDraftEstimate, type EstimateContent } from './estimate';
+import { ADJUSTMENT_FIELDS, buildDraftEstimate, type EstimateContent } from './estimate';
 
 /** A new draft with the same content. `createChild` supplies the id and owner of each document. */
 export function copyEstimate(
@@ -10,7 +10,7 @@ export function copyEstimate(
 ): EstimateContent {
   const draft = {
     ...buildDraftEstimate(createChild(), estimate.taxPct),
-    ...pick(estimate, ['discountCents', 'depositPct', 'scopeItems', 'generatedWork']),
+    ...pick(estimate, [...ADJUSTMENT_FIELDS, 'scopeItems', 'generatedWork']),
   };
   return {
     estimate: draft,

@@ -23,6 +23,10 @@ export interface Estimate extends ProjectChild {
   updatedAt: EpochMs;
 }
 
+export const ADJUSTMENT_FIELDS = ['taxPct', 'discountCents', 'depositPct'] as const;
+
+export type AdjustmentField = (typeof ADJUSTMENT_FIELDS)[number];
+
 export interface EstimateContent {
   estimate: Estimate;
   lineItems: readonly LineItem[];
