@@ -4,8 +4,8 @@ import { parseArgs } from 'node:util';
 import { buildReceptionistNumber } from '../calls/buildReceptionistNumber';
 import { simulateCall, type SimulatedCall } from '../calls/simulateCall';
 import { DEMO_ORG_ID } from '../seed/seedDemoCompany';
-import { SetupError } from '../stack/checkPrerequisites';
 import { runScript } from '../stack/runScript';
+import { SetupError } from '../stack/SetupError';
 
 function createScriptedCaller(speeches: string[]): SimulatedCall['readSpeech'] {
   return () => {

@@ -2,8 +2,8 @@ import { PLAN_STATUSES } from '@gablebid/domain';
 
 import { sendOperatorUpdate } from '../admin/sendOperatorUpdate';
 import { DEMO_ORG_ID } from '../seed/seedDemoCompany';
-import { SetupError } from '../stack/checkPrerequisites';
 import { runScript } from '../stack/runScript';
+import { SetupError } from '../stack/SetupError';
 
 runScript(async () => {
   const [statusArgument, orgId = DEMO_ORG_ID] = process.argv.slice(2);

@@ -5,9 +5,10 @@ import { startAdminServer } from '../admin/startAdminServer';
 import { createEmulatorContext } from '../emulatorContext';
 import { DEMO_PASSWORD, getDemoLogins } from '../seed/demoLogins';
 import { DEMO_ORG_ID, seedDemoCompany } from '../seed/seedDemoCompany';
-import { checkPrerequisites, SetupError } from '../stack/checkPrerequisites';
+import { checkPrerequisites } from '../stack/checkPrerequisites';
 import { runNodeProcess } from '../stack/runNodeProcess';
 import { runScript } from '../stack/runScript';
+import { SetupError } from '../stack/SetupError';
 import { startBackend } from '../stack/startBackend';
 import { LOOPBACK_HOST, PORTS, STACK_NAME } from '../stackConfig';
 

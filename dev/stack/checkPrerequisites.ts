@@ -4,9 +4,7 @@ import { createServer } from 'node:net';
 import which from 'which';
 
 import { PORTS, type PortName } from '../stackConfig';
-
-/** A problem that the developer can fix. It is printed as one line, without a stack trace. */
-export class SetupError extends Error {}
+import { SetupError } from './SetupError';
 
 const REQUIRED_COMMANDS = {
   java: 'Java was not found on PATH. Install Java 21 (17 is enough for Firebase CLI 14).',

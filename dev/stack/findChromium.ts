@@ -1,6 +1,6 @@
 import which from 'which';
 
-import { SetupError } from './checkPrerequisites';
+import { SetupError } from './SetupError';
 
 export function findChromium(): string {
   const names = [process.env.CHROMIUM_PATH ?? 'chromium', 'chromium-browser', 'google-chrome'];

@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 
-import { SetupError } from './checkPrerequisites';
+import { SetupError } from './SetupError';
 
 /** Registers a function that stops something when the script ends. */
 export type AddCleanup = (cleanup: () => unknown) => void;

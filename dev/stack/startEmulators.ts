@@ -6,9 +6,9 @@ import path from 'node:path';
 
 import firebaseConfig from '../../firebase.dev.json';
 import { PORTS, PROJECT_ID, STACK_NAME } from '../stackConfig';
-import { SetupError } from './checkPrerequisites';
 import { EMULATOR_EXPORT_DIRECTORY, EMULATOR_LOG_PATH, ROOT_DIRECTORY } from './paths';
 import type { AddCleanup } from './runScript';
+import { SetupError } from './SetupError';
 
 export const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub'] as const;
 
