@@ -12,6 +12,8 @@ interface MediaImageProps {
   accessibilityLabel?: string;
   placeholderIcon?: IconName;
   contentFit?: ImageContentFit;
+  /** Decodes every pixel. Otherwise the bitmap is downscaled to the size of the view. */
+  isZoomable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,6 +23,7 @@ export function MediaImage({
   accessibilityLabel,
   placeholderIcon = 'image',
   contentFit = 'cover',
+  isZoomable = false,
   style,
 }: MediaImageProps): ReactNode {
   const styles = useStyles();
@@ -34,6 +37,7 @@ export function MediaImage({
           recyclingKey={storageKey}
           accessibilityLabel={accessibilityLabel}
           contentFit={contentFit}
+          allowDownscaling={!isZoomable}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -29,6 +29,7 @@ function FittedPhoto({
       storageKey={useAvailableKey(photo, 'storageKey')}
       accessibilityLabel={getCaptureTitle(photo)}
       contentFit="contain"
+      isZoomable
       style={fitContainer((photo.width ?? 1) / (photo.height ?? 1), viewport)}
     />
   );
