@@ -1,11 +1,20 @@
 import { measurementFormSchema } from './measurementForm';
 
-test.each(['6/12', '6:12', '6 in 12'])('reads a pitch of %s as a rise of 6', (value) => {
-  expect(measurementFormSchema.parse({ label: 'Roof pitch', value, unit: 'ft' })).toEqual({
-    label: 'Roof pitch',
-    value: 6,
-    unit: 'count',
-  });
+test.each(['6/12', '6:12', '6 in 12', '6 on 12', '6"/12"', '6/12 Pitch '])(
+  'reads a pitch of %s as a rise of 6',
+  (value) => {
+    expect(measurementFormSchema.parse({ label: 'Roof pitch', value, unit: 'ft' })).toEqual({
+      label: 'Roof pitch',
+      value: 6,
+      unit: 'count',
+    });
+  },
+);
+
+test('reads twelfths as a pitch when the unit is a count', () => {
+  expect(
+    measurementFormSchema.parse({ label: 'Garage', value: '4 1/2:12', unit: 'count' }).value,
+  ).toBe(4.5);
 });
 
 test.each([

@@ -72,7 +72,7 @@ export const SUGGESTED_MEASUREMENTS: Record<Trade, Record<string, MeasurementUni
 };
 
 const PITCH_LABEL = /pitch|slope/i;
-const PITCH_NOTATION = /^\s*([\d.,]+)\s*(?:[/:]|in)\s*12\s*$/;
+const PITCH_NOTATION = /^(.+?)["”]?\s*(?:[/:]|in|on)\s*12["”]?(?:\s*pitch)?$/i;
 
 const inputSchema = z.object({
   label: buildRequiredTextSchema('Say what you measured.', LIMITS.maxNameLength),
@@ -86,7 +86,9 @@ export function parseMeasurementInput({
   value,
   unit,
 }: z.input<typeof inputSchema>): MeasuredValue | null {
-  const riseText = PITCH_LABEL.test(label) ? PITCH_NOTATION.exec(value)?.[1] : undefined;
+  // A count is never in twelfths, so the notation is then a pitch under any label.
+  const canBePitch = PITCH_LABEL.test(label) || unit === 'count';
+  const riseText = canBePitch ? PITCH_NOTATION.exec(value.trim())?.[1] : undefined;
   return riseText ? parseMeasurement(riseText, 'count') : parseMeasurement(value, unit);
 }
 

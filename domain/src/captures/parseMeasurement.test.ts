@@ -15,6 +15,8 @@ test.each([
   '10.5',
   '10,5',
   '10 1/2 ft',
+  '10.5 ft.',
+  '10 ft. 6 ins.',
   '10½',
   '3.5 yd',
   '3.2004 m',
@@ -61,13 +63,28 @@ test.each([
   ['3*4', 'sqm', 12, 'sqm'],
   ['300 x 400 cm', 'ft', 12, 'sqm'],
   ['4 x 5 yd', 'ft', 180, 'sqft'],
+  ['12 ft. x 14 ft.', 'ft', 168, 'sqft'],
+  ['2400 S.F.', 'ft', 2400, 'sqft'],
+  ['24 sq/ft', 'ft', 24, 'sqft'],
+  ['24 ft^2', 'ft', 24, 'sqft'],
+  ['120 l.f.', 'ft', 120, 'lf'],
+  ['120 lnft', 'ft', 120, 'lf'],
+  ['1/4 acre', 'sqft', 10_890, 'sqft'],
+  [`32 + 18'6" + 32`, 'lf', 82.5, 'lf'],
+  ['12x14 + 6x8', 'ft', 216, 'sqft'],
 ])('reads %s with %s selected as %d %s', (text, selectedUnit, value, unit) => {
   expect(parseMeasurement(text, selectedUnit)).toEqual({ value, unit });
 });
 
-test.each(['abc', '12 x', '12 x 14 x 8', '12 sqft x 2', '12 bananas', '1'.repeat(10_000)])(
-  'refuses measurement %#',
-  (text) => {
-    expect(parseMeasurement(text, 'ft')).toBeNull();
-  },
-);
+test.each([
+  'abc',
+  '12 x',
+  '12 x 14 x 8',
+  '12 sqft x 2',
+  '12 bananas',
+  '12 +',
+  '12 x 14 + 6 ft',
+  '1'.repeat(10_000),
+])('refuses measurement %#', (text) => {
+  expect(parseMeasurement(text, 'ft')).toBeNull();
+});
