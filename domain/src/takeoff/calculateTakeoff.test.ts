@@ -209,6 +209,17 @@ test.each([
   expect(listLines('leadSafe', { assemblyId, inputs })).toHaveLength(lineCount);
 });
 
+test.each([
+  [9.9, 3.3],
+  [12.6, 4.2],
+])('a %d ft fence of three %d ft gates has gates and no pickets', (fenceLength, gateWidth) => {
+  const fence = { assemblyId: 'wood_fence', inputs: { fenceLength, gateWidth, gateCount: 3 } };
+
+  expect([...listLines('gates', fence), ...listLines('pickets', fence)]).toMatchObject([
+    { qty: 3 },
+  ]);
+});
+
 describe('questions', () => {
   test.each([undefined, null, 0, -5, NaN, Infinity, '2400', true, 9e8])(
     'asks for a roof area of %p',
@@ -228,6 +239,12 @@ describe('questions', () => {
     ['coverage', buildRoof({ roofArea: 1500 }, { coverage: 0 })],
     ['wastePct', buildRoof({ roofArea: 1500 }, { wastePct: -1 })],
     ['wallArea', { assemblyId: 'interior_painting', inputs: { wallArea: 30, doorCount: 2 } }],
+    ['wallHeight', { assemblyId: 'interior_painting', inputs: { perimeter: 52, wallHeight: 96 } }],
+    [
+      'widthInches',
+      { assemblyId: 'window_replacement', inputs: { openingCount: 2, widthInches: 3 } },
+    ],
+    ['depthInches', { assemblyId: 'mulch_installation', inputs: { bedArea: 90, depthInches: 36 } }],
     ['visitCount', { assemblyId: 'lawn_care', inputs: { lawnArea: 5000 } }],
     ['assemblyId', { assemblyId: 'solar_panels', inputs: {} }],
   ])('asks about %s in %j', (inputName, scopeItem) => {

@@ -13,6 +13,11 @@ export interface Term {
   operation?: 'sum' | 'product';
 }
 
+/** Makes 3 × 3.3 equal 9.9. Fewer digits would make 16 ft 8 in too long, and round up a package. */
+export function removeFloatError(value: number): number {
+  return Number(value.toPrecision(15));
+}
+
 function roundForDisplay(value: number): number {
   return Math.round(value * 100) / 100;
 }
@@ -42,8 +47,9 @@ export function addTerms(...terms: Term[]): Term {
 export function subtractTerms(minuend: Term, ...terms: Term[]): Term {
   const subtrahends = terms.filter(({ value }) => value !== 0);
   if (subtrahends.length === 0) return minuend;
+  const subtrahendSum = sumBy(subtrahends, ({ value }) => value);
   return {
-    value: minuend.value - sumBy(subtrahends, ({ value }) => value),
+    value: removeFloatError(minuend.value) - removeFloatError(subtrahendSum),
     text: [minuend.text, ...subtrahends.map(formatOperand)].join(' − '),
     operation: 'sum',
   };

@@ -1,5 +1,11 @@
 import { defineAssembly } from '../assembly';
-import { defineCount, defineInput, PROMINENT, REQUIRED } from '../inputs/inputDefinition';
+import {
+  defineCount,
+  defineInput,
+  NON_ADDITIVE,
+  PROMINENT,
+  REQUIRED,
+} from '../inputs/inputDefinition';
 import type { InputReader } from '../inputs/inputReader';
 import {
   addTerms,
@@ -17,7 +23,11 @@ import {
   YEAR_BUILT_INPUT,
 } from './sharedRules';
 
-const STORY_INPUT = defineCount('storyCount', 'stories', { defaultValue: 1, isProminent: true });
+const STORY_INPUT = defineCount('storyCount', 'stories', {
+  ...NON_ADDITIVE,
+  ...PROMINENT,
+  defaultValue: 1,
+});
 
 function getWallSquares(inputs: InputReader<'wallArea'>): Term {
   return convertToSquares(inputs.getTerm('wallArea'));

@@ -5,6 +5,7 @@ import {
   defineCount,
   defineFlag,
   defineInput,
+  NON_ADDITIVE,
   PROMINENT,
   REQUIRED,
 } from '../inputs/inputDefinition';
@@ -31,6 +32,7 @@ const drywallPatch = defineAssembly({
   inputs: [
     defineCount('patchCount', 'patches', REQUIRED),
     defineInput('patchArea', 'Patch size', 'area', {
+      ...NON_ADDITIVE,
       ...PROMINENT,
       defaultValue: 2,
       question: 'How large is each patch?',

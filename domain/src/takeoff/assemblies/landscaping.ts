@@ -3,6 +3,7 @@ import {
   defineCount,
   defineInput,
   defineSides,
+  NON_ADDITIVE,
   PROMINENT,
   REQUIRED,
 } from '../inputs/inputDefinition';
@@ -19,6 +20,7 @@ import {
 } from '../term';
 import { defineJobCharge, defineRemoval, REMOVAL_INPUT } from './sharedRules';
 
+const DEPTH = { ...NON_ADDITIVE, range: [0, 30] } as const;
 const DELIVERY = defineJobCharge('delivery', 'Delivery');
 const BY_CUBIC_YARD = { unit: 'cuyd', coverage: 324, demandUnit: 'sqft at 1 in deep' } as const;
 // The waste of gravel and sand is the allowance for compaction.
@@ -62,7 +64,11 @@ const mulchInstallation = defineAssembly({
   description: 'Mulch, bed edging and weed fabric',
   inputs: [
     defineInput('bedArea', 'Bed area', 'area', REQUIRED),
-    defineInput('depthInches', 'Mulch depth', 'inches', { ...PROMINENT, defaultValue: 3 }),
+    defineInput('depthInches', 'Mulch depth', 'inches', {
+      ...DEPTH,
+      ...PROMINENT,
+      defaultValue: 3,
+    }),
     defineInput('edgingLength', 'Edging length', 'length'),
     defineInput('fabricArea', 'Fabric area', 'area'),
   ],
@@ -105,7 +111,7 @@ const sodInstallation = defineAssembly({
   description: 'Grade, add topsoil and lay a new lawn',
   inputs: [
     defineInput('lawnArea', 'Lawn area', 'area', REQUIRED),
-    defineInput('topsoilInches', 'Topsoil depth', 'inches'),
+    defineInput('topsoilInches', 'Topsoil depth', 'inches', DEPTH),
     REMOVAL_INPUT,
   ],
   tasks: [
@@ -157,7 +163,7 @@ const paverPatio = defineAssembly({
       sideNames: ['patioLength', 'patioWidth'],
     }),
     ...defineSides('patio'),
-    defineInput('baseInches', 'Base depth', 'inches', { defaultValue: 4 }),
+    defineInput('baseInches', 'Base depth', 'inches', { ...DEPTH, defaultValue: 4 }),
   ],
   tasks: [
     {
@@ -225,9 +231,18 @@ const woodFence = defineAssembly({
   description: 'Posts, rails, pickets and gates',
   inputs: [
     defineInput('fenceLength', 'Fence length', 'length', REQUIRED),
-    defineInput('fenceHeight', 'Fence height', 'length', { ...PROMINENT, defaultValue: 6 }),
+    defineInput('fenceHeight', 'Fence height', 'length', {
+      ...NON_ADDITIVE,
+      ...PROMINENT,
+      defaultValue: 6,
+      range: [1, 20],
+    }),
     defineCount('gateCount', 'gates', PROMINENT),
-    defineInput('gateWidth', 'Gate width', 'length', { defaultValue: 4 }),
+    defineInput('gateWidth', 'Gate width', 'length', {
+      ...NON_ADDITIVE,
+      defaultValue: 4,
+      range: [1, 30],
+    }),
     REMOVAL_INPUT,
   ],
   findProblem: (inputs) =>

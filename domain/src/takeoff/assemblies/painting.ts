@@ -4,6 +4,7 @@ import {
   defineCount,
   defineInput,
   defineSides,
+  NON_ADDITIVE,
   PROMINENT,
   REQUIRED,
 } from '../inputs/inputDefinition';
@@ -61,7 +62,7 @@ function findNetAreaProblem(netArea: Term): InputProblem<'wallArea'> | null {
 const PAINT_INPUTS = [
   defineCount('doorCount', 'doors', PROMINENT),
   defineCount('windowCount', 'windows', PROMINENT),
-  defineCount('coatCount', 'coats', { defaultValue: 2 }),
+  defineCount('coatCount', 'coats', { ...NON_ADDITIVE, defaultValue: 2 }),
   defineInput('trimLength', 'Trim length', 'length'),
   defineInput('primerArea', 'Area to prime', 'area'),
   YEAR_BUILT_INPUT,
@@ -104,7 +105,12 @@ const interiorPainting = defineAssembly({
     }),
     ...defineSides('room'),
     defineInput('wallArea', 'Wall area', 'area', { ...REQUIRED, alternativeName: 'perimeter' }),
-    defineInput('wallHeight', 'Wall height', 'length', { ...PROMINENT, defaultValue: 8 }),
+    defineInput('wallHeight', 'Wall height', 'length', {
+      ...NON_ADDITIVE,
+      ...PROMINENT,
+      defaultValue: 8,
+      range: [1, 60],
+    }),
     defineInput('ceilingArea', 'Ceiling area', 'area', PROMINENT),
     ...PAINT_INPUTS,
   ],
@@ -203,7 +209,7 @@ const deckStaining = defineAssembly({
     defineInput('deckArea', 'Deck area', 'area', REQUIRED),
     defineInput('railingLength', 'Railing length', 'length', PROMINENT),
     defineCount('stepCount', 'steps', PROMINENT),
-    defineCount('coatCount', 'coats', { defaultValue: 1 }),
+    defineCount('coatCount', 'coats', { ...NON_ADDITIVE, defaultValue: 1 }),
   ],
   tasks: [
     { key: 'clean', description: 'Clean deck', unit: 'sqft', demand: 'deckArea' },

@@ -1,5 +1,11 @@
 import { defineAssembly } from '../assembly';
-import { defineCount, defineInput, PROMINENT, REQUIRED } from '../inputs/inputDefinition';
+import {
+  defineCount,
+  defineInput,
+  NON_ADDITIVE,
+  PROMINENT,
+  REQUIRED,
+} from '../inputs/inputDefinition';
 
 const LAWN_SERVICE_NAMES = ['visitCount', 'seedArea', 'fertilizerArea'] as const;
 
@@ -30,6 +36,7 @@ const lawnCare = defineAssembly({
     defineInput('seedArea', 'Area to seed', 'area', PROMINENT),
     defineInput('fertilizerArea', 'Area to fertilize', 'area', PROMINENT),
     defineInput('nitrogenPercent', 'Nitrogen content', 'percent', {
+      ...NON_ADDITIVE,
       defaultValue: 24,
       range: [1, 100],
     }),

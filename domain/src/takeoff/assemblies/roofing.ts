@@ -4,6 +4,7 @@ import {
   defineFlag,
   defineInput,
   defineSides,
+  NON_ADDITIVE,
   REQUIRED,
 } from '../inputs/inputDefinition';
 import { addTerms, convertToSquares, multiplyTerms, roundUp, scaleTerm } from '../term';
@@ -48,6 +49,7 @@ const roofReplacement = defineAssembly({
     }),
     ...defineSides('footprint'),
     defineInput('pitch', 'Roof pitch', 'pitch', {
+      ...NON_ADDITIVE,
       defaultValue: 6,
       allowsZero: true,
       range: [0, 36],
@@ -70,8 +72,12 @@ const roofReplacement = defineAssembly({
     defineInput('ventLength', 'Ridge vent length', 'length'),
     ...PENETRATION_INPUTS,
     defineCount('deckingSheetCount', 'decking sheets'),
-    defineCount('layerCount', 'old layers', { defaultValue: 1, allowsZero: true }),
-    defineInput('overhangInches', 'Overhang', 'inches', { defaultValue: 12, allowsZero: true }),
+    defineCount('layerCount', 'old layers', { ...NON_ADDITIVE, defaultValue: 1, allowsZero: true }),
+    defineInput('overhangInches', 'Overhang', 'inches', {
+      ...NON_ADDITIVE,
+      defaultValue: 12,
+      allowsZero: true,
+    }),
     defineFlag('hasIceBarrier', 'Ice barrier', true),
     REMOVAL_INPUT,
   ],

@@ -1,5 +1,5 @@
 import type { Calculation, LineRule, TaskRule } from '../assembly';
-import { defineFlag, defineInput } from '../inputs/inputDefinition';
+import { defineFlag, defineInput, NON_ADDITIVE } from '../inputs/inputDefinition';
 
 const LEAD_PAINT_BAN_YEAR = 1978;
 
@@ -9,6 +9,7 @@ export const LEAD_SAFE_AREAS = { interior: 6, exterior: 20 };
 export const REMOVAL_INPUT = defineFlag('includesRemoval', 'Remove what is there now', true);
 
 export const YEAR_BUILT_INPUT = defineInput('yearBuilt', 'Year built', 'year', {
+  ...NON_ADDITIVE,
   question: 'What year was the home built?',
   range: [1600, 2100],
 });

@@ -1,6 +1,12 @@
 import { defineAssembly, type TaskRule } from '../assembly';
 import { defineJobCharge } from './sharedRules';
-import { defineCount, defineFlag, defineInput, REQUIRED } from '../inputs/inputDefinition';
+import {
+  defineCount,
+  defineFlag,
+  defineInput,
+  NON_ADDITIVE,
+  REQUIRED,
+} from '../inputs/inputDefinition';
 
 const HEIGHT_TIERS = [
   { maxFeet: 30, label: 'up to 30 ft' },
@@ -47,7 +53,7 @@ const treeWork = defineAssembly({
       ],
     }),
     defineCount('treeCount', 'trees', REQUIRED),
-    defineInput('treeHeight', 'Tree height', 'length', REQUIRED),
+    defineInput('treeHeight', 'Tree height', 'length', { ...NON_ADDITIVE, ...REQUIRED }),
     defineFlag('includesHauling', 'Haul away debris', true),
   ],
   tasks: [defineTreeTask('remove', 'Remove tree'), defineTreeTask('prune', 'Prune tree'), HAULING],

@@ -3,6 +3,7 @@ import {
   defineCount,
   defineFlag,
   defineInput,
+  NON_ADDITIVE,
   PROMINENT,
   REQUIRED,
 } from '../inputs/inputDefinition';
@@ -11,6 +12,8 @@ import { addTerms, formatAmount, scaleTerm, type Term } from '../term';
 import { defineLeadSafeWork, defineRemoval, REMOVAL_INPUT, YEAR_BUILT_INPUT } from './sharedRules';
 
 type WindowInputName = 'openingCount' | 'widthInches' | 'heightInches';
+
+const WINDOW_SIDE = { ...NON_ADDITIVE, ...PROMINENT, range: [8, 240] } as const;
 
 function getUnitedInches(inputs: InputReader<WindowInputName>): Term {
   return addTerms(inputs.getTerm('widthInches'), inputs.getTerm('heightInches'));
@@ -37,8 +40,8 @@ const windowReplacement = defineAssembly({
   description: 'Windows of one size, flashed and sealed',
   inputs: [
     defineCount('openingCount', 'windows', REQUIRED),
-    defineInput('widthInches', 'Window width', 'inches', { ...PROMINENT, defaultValue: 36 }),
-    defineInput('heightInches', 'Window height', 'inches', { ...PROMINENT, defaultValue: 60 }),
+    defineInput('widthInches', 'Window width', 'inches', { ...WINDOW_SIDE, defaultValue: 36 }),
+    defineInput('heightInches', 'Window height', 'inches', { ...WINDOW_SIDE, defaultValue: 60 }),
     YEAR_BUILT_INPUT,
     REMOVAL_INPUT,
   ],

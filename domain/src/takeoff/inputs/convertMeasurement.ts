@@ -1,17 +1,33 @@
-import { DIMENSION_UNITS, type InputDimension } from './inputDefinition';
-import type { Measurement } from '../../captures';
+import type { InputDimension } from './inputDefinition';
 import { getUnitFactor } from '../../units';
+import { removeFloatError } from '../term';
 
-const MEASURED_DIMENSIONS: InputDimension[] = ['area', 'length', 'inches'];
+const TARGET_UNITS: Partial<Record<InputDimension, string>> = {
+  area: 'sqft',
+  length: 'ft',
+  inches: 'in',
+  count: 'count',
+};
 
-/** Converts a measurement into the unit of `dimension`. Returns null when it measures another thing. */
+/** A measurement, or a number that a capture states. */
+export interface UnitValue {
+  value: number;
+  unit: string;
+}
+
+/** Returns null when `unit` and `targetUnit` differ in dimension. */
+export function convertToUnit({ value, unit }: UnitValue, targetUnit: string): number | null {
+  // `getUnitFactor` reads price book spellings, in which "M" can also mean a thousand.
+  const expandMeter = (name: string): string => (name === 'm' ? 'meter' : name);
+  const factor = getUnitFactor(expandMeter(unit), expandMeter(targetUnit));
+  return factor === null ? null : removeFloatError(value * factor);
+}
+
+/** Converts a measurement into the unit of `dimension`. Returns null when it has another dimension. */
 export function convertMeasurement(
-  { value, unit }: Pick<Measurement, 'value' | 'unit'>,
+  measurement: UnitValue,
   dimension: InputDimension,
 ): number | null {
-  if (unit === 'count') return dimension === 'count' ? value : null;
-  const targetUnit = MEASURED_DIMENSIONS.includes(dimension) && DIMENSION_UNITS[dimension];
-  // `getUnitFactor` reads price book spellings, in which "M" can also mean a thousand.
-  const factor = targetUnit ? getUnitFactor(unit === 'm' ? 'meter' : unit, targetUnit) : null;
-  return factor === null ? null : value * factor;
+  const targetUnit = TARGET_UNITS[dimension];
+  return targetUnit ? convertToUnit(measurement, targetUnit) : null;
 }

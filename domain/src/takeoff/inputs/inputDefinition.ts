@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { capitalize, upperFirst } from 'es-toolkit';
 
 /** `area` is in sqft, `length` in ft and `pitch` in inches of rise per 12 of run. */
 export type InputDimension =
@@ -34,8 +34,11 @@ export interface InputDefinition<Name extends string = string> {
   isDerived?: boolean;
   /** True for an optional input that most jobs need, so a form shows it beside the required ones. */
   isProminent?: boolean;
+  /** True for a property such as a height or a pitch, whose values cannot be summed like areas. */
+  isNonAdditive?: boolean;
   allowsZero: boolean;
-  range?: [min: number, max: number];
+  /** On a size, it rejects feet that were meant as inches, and the reverse. */
+  range?: readonly [min: number, max: number];
   choices?: { value: string; label: string }[];
   /** True when the value is one number per object, such as the diameter of each stump. */
   isList?: boolean;
@@ -49,6 +52,7 @@ type InputOptions = Partial<Omit<InputDefinition, 'name' | 'dimension'>>;
 
 export const REQUIRED = { isRequired: true };
 export const PROMINENT = { isProminent: true };
+export const NON_ADDITIVE = { isNonAdditive: true };
 
 export function defineInput<Name extends string>(
   name: Name,
@@ -89,8 +93,10 @@ export function defineSides<Subject extends string>(
   subject: Subject,
   options: InputOptions = { allowsZero: false },
 ): InputDefinition<`${Subject}Length` | `${Subject}Width`>[] {
-  return [
-    defineInput(`${subject}Length` as const, `${upperFirst(subject)} length`, 'length', options),
-    defineInput(`${subject}Width` as const, `${upperFirst(subject)} width`, 'length', options),
-  ];
+  return (['Length', 'Width'] as const).map((side) =>
+    defineInput(`${subject}${side}` as const, capitalize(`${subject} ${side}`), 'length', {
+      ...NON_ADDITIVE,
+      ...options,
+    }),
+  );
 }

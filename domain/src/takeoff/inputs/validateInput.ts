@@ -1,16 +1,23 @@
 import { LIMITS } from '../../core';
 import type { InputValue } from '../types';
-import type { InputDefinition } from './inputDefinition';
+import type { InputDefinition, InputDimension } from './inputDefinition';
 
 // Far above any real measurement, and low enough that no product of inputs overflows.
 const MAX_INPUT_VALUE = 1e9;
+
+const RANGE_SUFFIXES: Partial<Record<InputDimension, string>> = {
+  length: ' feet',
+  inches: ' inches',
+};
 
 export type Validation<Value> = { value: Value } | { error: string };
 
 function findNumberError(value: unknown, definition: InputDefinition): string | null {
   const { dimension, allowsZero, range } = definition;
   if (typeof value !== 'number' || Number.isNaN(value)) return 'Enter a number.';
-  if (range && (value < range[0] || value > range[1])) return `Enter ${range[0]} to ${range[1]}.`;
+  if (range && (value < range[0] || value > range[1])) {
+    return `Enter ${range[0]} to ${range[1]}${RANGE_SUFFIXES[dimension] ?? ''}.`;
+  }
   if (allowsZero && value < 0) return 'Enter 0 or more.';
   if (!allowsZero && value <= 0) return 'Enter more than 0.';
   if (value > MAX_INPUT_VALUE) return 'That number is too large.';
