@@ -29,6 +29,10 @@ export interface ScopeItem {
   coverage?: number | null;
   /** An add-on outside the total. Its materials are rounded apart from those of the required work. */
   isOptional?: boolean;
+  /** An add-on that was included. Its materials stay apart, so that it costs what it was offered at. */
+  wasOptional?: boolean;
+  /** User id of the member who added the template; absent on the AI's work. */
+  addedBy?: string;
   /** The `lineKey` of each material that is not summed with other scope items. */
   separateLineKeys?: string[];
 }

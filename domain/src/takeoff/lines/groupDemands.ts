@@ -6,6 +6,10 @@ function isSummable({ kind, unit, coverage, lineKey, scopeItem }: LineDemand): b
   return kind === 'material' && !isWholeItem && !scopeItem.separateLineKeys?.includes(lineKey);
 }
 
+function isAddOn({ scopeItem }: LineDemand): boolean {
+  return Boolean(scopeItem.isOptional || scopeItem.wasOptional);
+}
+
 function getGroupKey(demand: LineDemand, siblings: LineDemand[], scopeIndex: number): string {
   const { lineKey, scopeItem } = demand;
   if (demand.isOncePerEstimate) return lineKey;
@@ -21,7 +25,7 @@ function getGroupKey(demand: LineDemand, siblings: LineDemand[], scopeIndex: num
     demand.unit,
     demand.coverage?.qty,
     installingTask?.description,
-    scopeItem.isOptional ? demand.section : null,
+    isAddOn(demand) ? demand.section : null,
   ]);
 }
 
@@ -45,7 +49,7 @@ export function groupDemands(demandsByScopeItem: LineDemand[][]): Map<string, Li
   }
   const hasDumpster = demandsByScopeItem
     .flat()
-    .some((demand) => demand.lineKey === 'dumpster' && isRequired(demand));
+    .some((demand) => demand.lineKey === 'dumpster' && !isAddOn(demand));
   if (hasDumpster) groups.delete('disposal');
   return groups;
 }
