@@ -5,8 +5,10 @@ import { Button } from 'react-native-paper';
 
 import { fonts, MIN_TOUCH_SIZE, radius, spacing, useColors, type TextColor } from '@/theme';
 
-import { MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+// Paper's label cannot wrap, so it scales less than other text.
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 const VARIANTS = {
   primary: { mode: 'contained', textColor: 'onPrimary', fill: 'primaryFill' },
@@ -53,7 +55,7 @@ export function ActionButton({
       loading={isLoading}
       disabled={isDisabled}
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onPress={() => {
         void selectionAsync();
         onPress();

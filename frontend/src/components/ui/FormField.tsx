@@ -83,7 +83,7 @@ export function FormField({
   );
 }
 
-/** Lays out fields or buttons side by side in equal widths. */
+/** Lays out fields side by side in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (

@@ -49,13 +49,17 @@ const useStyles = createStyles((colors) => ({
   notice: {
     minHeight: 46,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm + 2,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm + 2,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     borderRadius: radius.field,
     borderWidth: 1,
     backgroundColor: colors.raised,
   },
-  texts: { flex: 1, paddingVertical: spacing.sm + 2 },
+  // Below this width the action moves to its own line.
+  texts: { flex: 1, minWidth: 160, paddingVertical: spacing.sm + 2 },
 }));

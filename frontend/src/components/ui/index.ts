@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './AppText';
 export * from './BottomBar';
+export * from './ButtonRow';
 export * from './CardList';
 export * from './ChoiceChips';
 export * from './ConfirmDialog';
