@@ -117,3 +117,4 @@ test.each([
 
 testServerOnly('callSessions');
 testServerOnly('leadFollowUps');
+testServerOnly('pendingRecordings');

@@ -13,11 +13,17 @@ import { convertLead } from './leads/convertLead';
 import { followUpLead } from './leads/followUpLead';
 import { FOLLOW_UP_COLLECTION } from './leads/followUpRecord';
 import { acknowledgeLeadAlert } from './leads/leadAlerts';
-import { createRecordingUrl } from './leads/recordings';
+import { createRecordingUrl, moveRecordings } from './leads/recordings';
 
 const CALL_SIGNATURE = {
   headerName: JAMBONZ_SIGNATURE_HEADER,
   secretSetting: 'CALL_WEBHOOK_SECRET',
+};
+
+const SCHEDULE_OPTIONS = {
+  ...DEFAULT_RUNTIME_OPTIONS,
+  schedule: 'every 15 minutes',
+  timeoutSeconds: 540,
 };
 
 export function createReceptionistFunctions(context: BackendContext): FunctionGroup {
@@ -33,9 +39,8 @@ export function createReceptionistFunctions(context: BackendContext): FunctionGr
       bodySchema: finishedCallSchema,
       handle: receiveFinishedCall,
     }),
-    finishStaleCalls: onSchedule({ ...DEFAULT_RUNTIME_OPTIONS, schedule: 'every 15 minutes' }, () =>
-      finishStaleCalls(context),
-    ),
+    finishStaleCalls: onSchedule(SCHEDULE_OPTIONS, () => finishStaleCalls(context)),
+    moveRecordings: onSchedule(SCHEDULE_OPTIONS, () => moveRecordings(context)),
     onLeadFollowUpCreated: onDocumentCreated(
       { ...DEFAULT_RUNTIME_OPTIONS, document: `${FOLLOW_UP_COLLECTION}/{leadId}`, retry: true },
       ({ params }) => followUpLead(context, params.leadId),

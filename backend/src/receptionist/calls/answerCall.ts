@@ -8,14 +8,16 @@ import {
 } from '@gablebid/domain';
 
 import { getCallSessions, type CallSession } from './callSession';
-import { buildVerbs, type CallEvent, type Verb } from './jambonzProtocol';
+import { buildVerbs, listRecordingKeys, type CallEvent, type Verb } from './jambonzProtocol';
 import type { BackendContext } from '../../context';
 import { findCallRecipient, type CallRecipient } from '../callRecipient';
+import { registerRecording } from '../leads/pendingRecording';
 
 function buildSession(
   { organization, config }: CallRecipient,
   { call_sid: callId, from }: CallEvent,
   startedAt: EpochMs,
+  recordingKey: string,
 ): CallSession {
   const businessName = organization.name;
   const isVoicemail = !isReceptionistAnswering(config, organization.planStatus);
@@ -30,6 +32,7 @@ function buildSession(
     orgId: organization.id,
     from,
     startedAt,
+    recordingKey,
     isVoicemail,
     businessName,
     services: config.services,
@@ -38,11 +41,18 @@ function buildSession(
   };
 }
 
-export async function answerCall(
-  { db, settings, getNow }: BackendContext,
-  event: CallEvent,
-): Promise<Verb[]> {
-  const newSession = buildSession(await findCallRecipient(db, event.to), event, getNow());
+/** Idempotent, because both the call hook and the first status hook have the status `trying`. */
+export async function answerCall(context: BackendContext, event: CallEvent): Promise<Verb[]> {
+  const { db, settings, getNow } = context;
+  const startedAt = getNow();
+  const recipient = await findCallRecipient(db, event.to);
+  const recordingKey = await registerRecording(
+    context,
+    recipient.organization.id,
+    `recordings/${event.call_sid}.mp3`,
+    listRecordingKeys(event.call_sid, startedAt),
+  );
+  const newSession = buildSession(recipient, event, startedAt, recordingKey);
   const reference = getCallSessions(db).doc(event.call_sid);
   const session = await db.runTransaction(async (transaction) => {
     const storedSession = (await transaction.get(reference)).data();

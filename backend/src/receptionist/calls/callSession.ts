@@ -7,6 +7,7 @@ export interface CallSession {
   orgId: string;
   from: string;
   startedAt: EpochMs;
+  recordingKey: string;
   isVoicemail: boolean;
   businessName: string;
   services: string[];

@@ -2,7 +2,7 @@ import { formatCallTranscript, recordCallerTurn } from '@gablebid/domain';
 import * as logger from 'firebase-functions/logger';
 
 import { getCallSessions, type CallSession } from './callSession';
-import { buildRecordingKey, type CallEvent } from './jambonzProtocol';
+import type { CallEvent } from './jambonzProtocol';
 import { receiveFinishedCall } from './receiveFinishedCall';
 import type { BackendContext } from '../../context';
 import { readQuery } from '../../database';
@@ -16,14 +16,14 @@ const SESSION_TIMEOUT_MS = 30 * 60 * 1000;
 async function finishSession(
   context: BackendContext,
   session: CallSession,
-  durationSeconds: number | null,
+  { durationSeconds, wasAnswered }: { durationSeconds: number | null; wasAnswered: boolean },
 ): Promise<void> {
   const { callId, orgId, from, startedAt, isVoicemail, conversation, pendingSpeech } = session;
   await writeLead(context, await readCallRecipient(context.db, orgId), {
     callId,
     from,
     transcript: formatCallTranscript(recordCallerTurn(conversation, pendingSpeech).utterances),
-    recordingKey: buildRecordingKey(callId, startedAt),
+    recordingKey: wasAnswered ? session.recordingKey : null,
     durationSeconds,
     isVoicemail,
     receivedAt: startedAt,
@@ -33,12 +33,16 @@ async function finishSession(
 
 export async function finishCall(
   context: BackendContext,
-  { call_sid: callId, from, to, duration }: CallEvent,
+  { call_sid: callId, call_status: status, from, to, duration }: CallEvent,
 ): Promise<void> {
   const session = (await getCallSessions(context.db).doc(callId).get()).data();
-  // A call that ended before it was answered has no session, and neither has a repeated status.
-  if (session) await finishSession(context, session, duration ?? null);
-  else await receiveFinishedCall(context, { callId, from, to, durationSeconds: duration });
+  const durationSeconds = duration ?? null;
+  if (session) {
+    await finishSession(context, session, { durationSeconds, wasAnswered: status === 'completed' });
+  } else {
+    // The call hook has not succeeded, or the status is a repeated one.
+    await receiveFinishedCall(context, { callId, from, to, durationSeconds });
+  }
 }
 
 /** Writes the leads of calls whose final status never arrived. */
@@ -48,8 +52,8 @@ export async function finishStaleCalls(context: BackendContext): Promise<void> {
     getCallSessions(db).where('startedAt', '<', getNow() - SESSION_TIMEOUT_MS),
   );
   for (const session of sessions) {
-    await finishSession(context, session, null).catch((error) =>
-      logger.error(`Finishing callId ${session.callId} failed.`, error),
+    await finishSession(context, session, { durationSeconds: null, wasAnswered: true }).catch(
+      (error) => logger.error(`Finishing callId ${session.callId} failed.`, error),
     );
   }
 }

@@ -40,7 +40,8 @@ async function placeCall(context, speeches, from) {
 
 async function startCall(context) {
   const call = { call_sid: randomUUID(), from: '+13035550142', to: context.receptionistNumber };
-  const sendStatus = (status) => handleCallEvent(context, { ...call, call_status: status });
+  const sendStatus = (status, fields) =>
+    handleCallEvent(context, { ...call, call_status: status, ...fields });
   const sendFirstTurn = (transcript) =>
     handleCallEvent(context, {
       ...call,
@@ -158,6 +159,21 @@ test('makes a lead of a call that ended before it was answered', async () => {
   expect(await listLeads(context)).toMatchObject([{ callId: 'call-1', recordingKey: null }]);
 });
 
+test('has no recording of a call that was canceled after the call hook', async () => {
+  const context = await createReceptionistContext();
+  const { sendStatus } = await startCall(context);
+
+  await sendStatus('no-answer');
+
+  expect(await listLeads(context)).toMatchObject([{ recordingKey: null }]);
+});
+
+test('does not treat the status that reports a failed hook as a turn', async () => {
+  const { sendStatus } = await startCall(await createReceptionistContext());
+
+  expect(await sendStatus('in-progress', { reason: 'Headers Timeout Error' })).toEqual([]);
+});
+
 test('answers retried hooks as before, without repeating their effect', async () => {
   const context = await createReceptionistContext();
   const { sendStatus, sendFirstTurn } = await startCall(context);
@@ -196,7 +212,7 @@ test('makes a lead of a call whose final status never arrives, and leaves a call
   await finishStaleCalls(createContextAt('2020-01-08T00:30Z'));
 
   expect(await listLeads(context)).toMatchObject([
-    { callId, recordingKey: `2020/01/07/${callId}.mp3` },
+    { callId, recordingKey: `${context.member.orgId}/recordings/${callId}.mp3` },
   ]);
   expect((await getCallSessions(context.db).doc(callId).get()).exists).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { answerCall } from './answerCall';
 import { finishCall } from './finishCall';
-import { FINAL_CALL_STATUSES, type CallEvent, type Verb } from './jambonzProtocol';
+import { FINAL_CALL_STATUSES, TURN_REASONS, type CallEvent, type Verb } from './jambonzProtocol';
 import { replyToTurn } from './replyToTurn';
 import type { BackendContext } from '../../context';
 
@@ -9,7 +9,7 @@ import type { BackendContext } from '../../context';
  * cold start, and they are told apart by the body because the URL is not signed.
  */
 export async function handleCallEvent(context: BackendContext, event: CallEvent): Promise<Verb[]> {
-  if (event.reason) return replyToTurn(context, event);
+  if (TURN_REASONS.includes(event.reason ?? '')) return replyToTurn(context, event);
   if (event.call_status === 'trying') return answerCall(context, event);
   if (FINAL_CALL_STATUSES.includes(event.call_status)) await finishCall(context, event);
   return [];

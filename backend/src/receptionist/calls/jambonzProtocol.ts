@@ -7,6 +7,11 @@ export const JAMBONZ_SIGNATURE_HEADER = 'Jambonz-Signature';
 
 export const FINAL_CALL_STATUSES = ['completed', 'failed', 'busy', 'no-answer'];
 
+/** After a failed turn hook, jambonz also sends a status hook whose `reason` is an error message. */
+export const TURN_REASONS = ['speechDetected', 'stt-low-confidence', 'timeout', 'error'];
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const SILENCE_TIMEOUT_SECONDS = 8;
 
 /** Two retries, after a connection timeout or a 5xx status. */
@@ -15,7 +20,7 @@ const HOOK_RETRY_POLICY = '#rc=2&rp=ct,5xx';
 const HOOK_FAILURE_REPLY =
   'Sorry, we’re having trouble on our end. The team will see that you called. Goodbye.';
 
-/** The fields of the call, turn and status hooks that are used. Only a turn has `reason`. */
+/** The fields of the call, turn and status hooks that are used. */
 export const callEventSchema = z.object({
   call_sid: idSchema,
   call_status: z.string(),
@@ -75,7 +80,13 @@ export function buildVerbs(settings: Settings, conversation: Conversation): Verb
   ];
 }
 
-/** Where jambonz uploads an MP3 recording when its clock is set to UTC. */
-export function buildRecordingKey(callId: string, startedAt: EpochMs): string {
-  return `${new Date(startedAt).toISOString().slice(0, 10).replaceAll('-', '/')}/${callId}.mp3`;
+/**
+ * The keys that jambonz may give an MP3 recording. It uses its local date when the audio starts,
+ * which can be a day before or after the UTC date of `startedAt`.
+ */
+export function listRecordingKeys(callId: string, startedAt: EpochMs): string[] {
+  return [0, 1, -1].map((dayOffset) => {
+    const isoDate = new Date(startedAt + dayOffset * DAY_MS).toISOString().slice(0, 10);
+    return `${isoDate.replaceAll('-', '/')}/${callId}.mp3`;
+  });
 }

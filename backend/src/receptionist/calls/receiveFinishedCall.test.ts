@@ -22,7 +22,12 @@ test('writes the number, transcript and recording key', async () => {
   });
 
   expect(await listLeads(context)).toMatchObject([
-    { ...fields, callerNumber: '+13035550142', status: 'new' },
+    {
+      transcript: fields.transcript,
+      recordingKey: `${context.member.orgId}/${fields.recordingKey}`,
+      callerNumber: '+13035550142',
+      status: 'new',
+    },
   ]);
 });
 

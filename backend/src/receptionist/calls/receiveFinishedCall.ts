@@ -3,11 +3,20 @@ import { z } from 'zod';
 
 import type { BackendContext } from '../../context';
 import { findCallRecipient } from '../callRecipient';
-import { uploadedRecordingKeySchema } from '../leads/recordings';
+import { registerRecording } from '../leads/pendingRecording';
 import { writeLead, type LeadWriteResult } from '../leads/writeLead';
 
 const MAX_TRANSCRIPT_LENGTH = 100_000;
 const MAX_DURATION_SECONDS = 24 * 60 * 60;
+
+/** No organization's media prefix matches, so a call cannot claim another organization's file. */
+const uploadedRecordingKeySchema = z
+  .string()
+  .max(500)
+  .regex(
+    /^(?:recordings|\d{4})(?:\/[\w-]+)+\.(?:mp3|wav)$/,
+    'Expected an .mp3 or .wav key under recordings/ or YYYY/MM/DD/.',
+  );
 
 /** A call that another system answered. docs/calls.md describes the fields. */
 export const finishedCallSchema = z.object({
@@ -27,11 +36,14 @@ export async function receiveFinishedCall(
   body: FinishedCallBody,
 ): Promise<LeadWriteResult> {
   const recipient = await findCallRecipient(context.db, body.to);
+  const recordingKey = body.recordingKey
+    ? await registerRecording(context, recipient.organization.id, body.recordingKey)
+    : null;
   return writeLead(context, recipient, {
     callId: body.callId,
     from: body.from ?? '',
     transcript: body.transcript ?? '',
-    recordingKey: body.recordingKey ?? null,
+    recordingKey,
     durationSeconds: body.durationSeconds ?? null,
     isVoicemail: !isReceptionistAnswering(recipient.config, recipient.organization.planStatus),
     receivedAt: body.startedAt

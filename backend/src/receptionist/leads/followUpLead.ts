@@ -3,7 +3,6 @@ import { delay } from 'es-toolkit';
 import { extractLeadDetails } from './extractLeadDetails';
 import { getFollowUpReference } from './followUpRecord';
 import { listEmailRecipients, sendLeadEmail } from './leadAlerts';
-import { moveRecording } from './recordings';
 import type { BackendContext } from '../../context';
 import { getCollection } from '../../database';
 import { readCallRecipient } from '../callRecipient';
@@ -17,14 +16,13 @@ export async function followUpLead(context: BackendContext, leadId: string): Pro
 
   const recipient = await readCallRecipient(db, storedLead.orgId);
   const lead = await extractLeadDetails(context, recipient, storedLead);
-  // Meanwhile running apps acknowledge their alerts, and the call server finishes uploading the recording.
+  // Meanwhile running apps acknowledge their alerts.
   await delay(Math.max(0, followUp.emailAt - getNow()));
 
   const members = await listEmailRecipients(db, lead);
-  const results = await Promise.allSettled([
-    moveRecording(context, lead),
-    ...members.map((member) => sendLeadEmail(context, recipient.organization, lead, member)),
-  ]);
+  const results = await Promise.allSettled(
+    members.map((member) => sendLeadEmail(context, recipient.organization, lead, member)),
+  );
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
   if (errors.length > 0) {
     throw new AggregateError(

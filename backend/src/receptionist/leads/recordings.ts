@@ -1,47 +1,85 @@
-import path from 'node:path';
+import type { CallableInput, CallableOutput } from '@gablebid/domain';
+import { chunk } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 
 import {
-  buildOrganizationMediaPrefix,
-  type CallableInput,
-  type CallableOutput,
-  type Lead,
-} from '@gablebid/domain';
-import { z } from 'zod';
-
+  getPendingRecordingReference,
+  getPendingRecordings,
+  type PendingRecording,
+} from './pendingRecording';
+import type { ObjectStore } from '../../adapters/objectStore';
 import type { BackendContext, MemberContext } from '../../context';
-import { getCollection, readOwnedDocument } from '../../database';
+import { getCollection, readOwnedDocument, readQuery } from '../../database';
 
-/** Where a call server uploads. No organization's media prefix matches, so a call cannot claim such a file. */
-export const uploadedRecordingKeySchema = z
-  .string()
-  .max(500)
-  .regex(
-    /^(?:recordings|\d{4})(?:\/[\w-]+)+\.(?:mp3|wav)$/,
-    'Expected an .mp3 or .wav key under recordings/ or YYYY/MM/DD/.',
-  );
+const UPLOAD_TIMEOUT_MS = 30 * 24 * 60 * 60 * 1000;
+const MOVE_CONCURRENCY = 5;
 
-/** Moves the recording under the organization's prefix, so that it is deleted with the organization. */
-export async function moveRecording(
-  { db, objectStore }: BackendContext,
-  { id, orgId, recordingKey: sourceKey }: Lead,
-): Promise<void> {
-  if (!sourceKey) return;
-  const extension = path.extname(sourceKey);
-  const recordingKey = `${buildOrganizationMediaPrefix(orgId)}leads/${id}/recording${extension}`;
-  if (sourceKey === recordingKey || !(await objectStore.hasObject(sourceKey))) return;
-
-  const contentType = extension === '.wav' ? 'audio/wav' : 'audio/mpeg';
-  await objectStore.putObject(recordingKey, await objectStore.getObject(sourceKey), contentType);
-  await getCollection(db, 'leads').doc(id).update({ recordingKey });
-  await objectStore.deleteObject(sourceKey);
+/** Copies the upload to `recordingKey` unless it is there already. False while there is no upload. */
+async function copyRecording(
+  objectStore: ObjectStore,
+  sourceKeys: readonly string[],
+  recordingKey: string,
+): Promise<boolean> {
+  if (await objectStore.hasObject(recordingKey)) return true;
+  const contentType = recordingKey.endsWith('.wav') ? 'audio/wav' : 'audio/mpeg';
+  for (const sourceKey of sourceKeys) {
+    if (await objectStore.hasObject(sourceKey)) {
+      await objectStore.putObject(
+        recordingKey,
+        await objectStore.getObject(sourceKey),
+        contentType,
+      );
+      return true;
+    }
+  }
+  return false;
 }
 
+async function moveRecording(
+  { db, objectStore, getNow }: BackendContext,
+  { ownerOrgId, sourceKeys, recordingKey, createdAt }: PendingRecording,
+): Promise<void> {
+  const reference = getPendingRecordingReference(db, recordingKey);
+  const isCopied = await copyRecording(objectStore, sourceKeys, recordingKey);
+  const ageMs = getNow() - createdAt;
+  if (!isCopied && ageMs < UPLOAD_TIMEOUT_MS) {
+    // Exponential backoff, because a call server that does not record never uploads.
+    await reference.update({ nextCheckAt: getNow() + ageMs });
+    return;
+  }
+
+  // Read after the copy: an organization that is deleted any later deletes the copy itself.
+  const organization = await getCollection(db, 'organizations').doc(ownerOrgId).get();
+  const obsoleteKeys = organization.exists ? sourceKeys : [...sourceKeys, recordingKey];
+  for (const key of obsoleteKeys) await objectStore.deleteObject(key);
+  await reference.delete();
+}
+
+/** Moves uploaded recordings under their organization's prefix, and deletes those of deleted organizations. */
+export async function moveRecordings(context: BackendContext): Promise<void> {
+  const recordings = await readQuery(
+    getPendingRecordings(context.db).where('nextCheckAt', '<=', context.getNow()),
+  );
+  for (const batch of chunk(recordings, MOVE_CONCURRENCY)) {
+    await Promise.all(
+      batch.map((recording) =>
+        moveRecording(context, recording).catch((error) =>
+          logger.error(`Moving to recordingKey ${recording.recordingKey} failed.`, error),
+        ),
+      ),
+    );
+  }
+}
+
+/** Signs the copy under the organization's prefix, so that `moveRecordings` cannot invalidate the URL. */
 export async function createRecordingUrl(
   context: MemberContext,
   { leadId }: CallableInput<'createRecordingUrl'>,
 ): Promise<CallableOutput<'createRecordingUrl'>> {
-  const { objectStore } = context;
+  const { db, objectStore } = context;
   const { recordingKey } = await readOwnedDocument(context, 'leads', leadId);
-  if (!recordingKey || !(await objectStore.hasObject(recordingKey))) return { url: null };
-  return { url: await objectStore.createDownloadUrl(recordingKey) };
+  if (!recordingKey) return { url: null };
+  const pending = (await getPendingRecordingReference(db, recordingKey).get()).data();
+  const isCopied = await copyRecording(objectStore, pending?.sourceKeys ?? [], recordingKey);
+  return { url: isCopied ? await objectStore.createDownloadUrl(recordingKey) : null };
 }

@@ -42,6 +42,5 @@ export function RecordingPlayer({ lead }: { lead: Lead }): ReactNode {
     );
   }
   if (!isOnline) return <OfflineNotice detail="The recording plays when you have signal." />;
-  // The server moves a recording shortly after the call, which invalidates its URL.
-  return <SignedRecordingPlayer key={lead.recordingKey} lead={lead} />;
+  return <SignedRecordingPlayer key={lead.id} lead={lead} />;
 }
