@@ -8,12 +8,14 @@ import {
 
 import type { MemberContext } from '../context';
 import { getCollection } from '../database';
+import { deleteMedia } from '../media/deleteMedia';
 
 /** Succeeds for an absent capture, so that a request can be repeated after a lost reply. */
 export async function deleteCapture(
-  { db, member, objectStore }: MemberContext,
+  context: MemberContext,
   { captureId }: CallableInput<'deleteCapture'>,
 ): Promise<CallableOutput<'deleteCapture'>> {
+  const { db, member } = context;
   const reference = getCollection(db, 'captures').doc(captureId);
   const capture = (await reference.get()).data();
   if (capture?.orgId !== member.orgId) return {};
@@ -24,7 +26,7 @@ export async function deleteCapture(
     );
   }
   // Files go first: after an interruption the capture is still listed and can be deleted again.
-  await objectStore.deleteByPrefix(buildDocumentMediaPrefix('captures', capture));
+  await deleteMedia(context, reference.path, buildDocumentMediaPrefix('captures', capture));
   const measurements = await getCollection(db, 'measurements')
     .where('orgId', '==', member.orgId)
     .where('captureId', '==', captureId)

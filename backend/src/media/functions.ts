@@ -1,7 +1,10 @@
+import { onDocumentDeleted } from 'firebase-functions/firestore';
+
 import { authenticateMember } from '../callables/authenticate';
-import { defineCallable } from '../callables/defineCallable';
+import { DEFAULT_RUNTIME_OPTIONS, defineCallable } from '../callables/defineCallable';
 import type { BackendContext, FunctionGroup } from '../context';
 import { createDownloadUrls } from './createDownloadUrls';
+import { deleteLateUploads, type MediaTombstone } from './deleteMedia';
 import { createUploadUrl, removeUpload } from './uploads';
 
 export function createMediaFunctions(context: BackendContext): FunctionGroup {
@@ -16,5 +19,9 @@ export function createMediaFunctions(context: BackendContext): FunctionGroup {
       handle: createDownloadUrls,
     }),
     ...defineCallable(context, 'removeUpload', { authenticate, handle: removeUpload }),
+    onMediaTombstoneExpired: onDocumentDeleted(
+      { ...DEFAULT_RUNTIME_OPTIONS, document: 'mediaTombstones/{tombstoneId}', retry: true },
+      ({ data }) => data && deleteLateUploads(context, data.data() as MediaTombstone),
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import { createCaptureContext } from '@gablebid/dev/testing/backend/captureContext';
-import { parseMediaKey } from '@gablebid/domain';
+import { CAPTURE_FILE_TYPES, parseMediaKey } from '@gablebid/domain';
 
-import { removeUpload } from './uploads';
+import { createUploadUrl, removeUpload } from './uploads';
 
 async function createStoredCapture(fields = {}) {
   const context = await createCaptureContext(fields);
@@ -9,6 +9,20 @@ async function createStoredCapture(fields = {}) {
   await context.objectStore.putObject(storageKey, Buffer.from('photo'), 'image/jpeg');
   return { context, storageKey, input: { ...parseMediaKey(storageKey), projectId } };
 }
+
+test.each([
+  ['another contentType', { contentType: 'text/html', sizeBytes: 1 }],
+  [
+    'sizeBytes over the limit',
+    { contentType: 'image/jpeg', sizeBytes: CAPTURE_FILE_TYPES.jpg.maxBytes + 1 },
+  ],
+])('signs no upload URL for %s', async (_description, fields) => {
+  const { context, input } = await createStoredCapture({ uploadState: 'queued' });
+
+  await expect(createUploadUrl(context, { ...input, ...fields })).rejects.toMatchObject({
+    errorCode: 'upload_refused',
+  });
+});
 
 test('removes the file of a deleted capture', async () => {
   const { context, storageKey, input } = await createStoredCapture();
