@@ -41,6 +41,9 @@ test.each([
   ['a part without its host', 'handyman', 'material', 'Cabinet hinges', 'Hinge'],
   ['a product without its noun', 'remodeling', 'material', '3x6 subway tile', 'Subway 3x6'],
   ['a near synonym', 'exteriors', 'task', 'Seal gutters', 'Caulk gutters'],
+  ['work that is always a surcharge', 'roofing', 'task', 'Steep roof surcharge', 'Steep pitch'],
+  ['a color after a product', 'roofing', 'material', 'Shingles', 'LANDMARK MOIRE BLACK'],
+  ['a material for its object', 'exteriors', 'task', 'Install vinyl siding', 'Hang vinyl'],
   ['a qualifier used as a verb', 'cleaning', 'task', 'Clear dryer vent', 'Dryer vent cleaning'],
 ])('tolerates %s', (_title, trade, kind, description, name) => {
   expect(matchLine({ description, trade, kind }, [name]).priceItemId).toBe(name);
@@ -90,6 +93,15 @@ test.each([
     'Gutter hangers',
     'Gutter hangers, box of 50',
   ],
+  ['a surcharge against the work', 'painting', 'task', 'Paint ceiling', 'Vaulted ceiling add-on'],
+  ['the work against a surcharge', 'painting', 'task', 'High ceiling surcharge', 'Paint ceiling'],
+  ['a surcharge in the context', 'flooring', 'task', 'Install tile', 'Tile labor on slab upcharge'],
+  ['an upgrade against the product', 'roofing', 'material', 'Shingles', 'Shingle upgrade'],
+  ['a fee against the product', 'landscaping', 'material', 'Mulch', 'Mulch handling fee'],
+  ['an unstated surface', 'flooring', 'task', 'Install floor tile', 'Install tile on walls'],
+  ['coats as a multiplier', 'painting', 'task', 'Paint walls, 1 coat', 'Paint walls x2'],
+  ['an unknown tier', 'cleaning', 'task', 'Clean gutters, 2 story', 'Gutter cleaning - ranch'],
+  ['a cover against its object', 'handyman', 'material', 'Faucet', 'Faucet cover'],
   ['an included part', 'handyman', 'task', 'Replace door, hinges included', 'Replace hinge'],
   ['two objects against one', 'landscaping', 'task', 'Install fence and gate', 'Install gate'],
   ['two tasks against one', 'tree_services', 'task', 'Remove tree and grind stump', 'Grind stump'],
@@ -185,6 +197,17 @@ test('a painting rate per square foot does not price gallons of paint', () => {
     coverage: { qty: 350, unit: 'sqft' },
   };
   expect(matchLine(line, [{ name: 'Paint walls', unit: 'sqft' }]).priceItemId).toBeNull();
+});
+
+test('an unknown liquid does not price paint', () => {
+  const line = { description: 'Wall paint', trade: 'painting', unit: 'gallon' };
+  expect(matchLine(line, ['Acetone']).priceItemId).toBeNull();
+});
+
+test('an item whose name has no known object is suggested by its unit', () => {
+  const line = { description: 'Joint compound', trade: 'remodeling', unit: 'pail' };
+  const items = ['Proform Blue', { name: 'Strait-Flex', unit: 'roll' }, 'Tile adhesive'];
+  expect(matchLine(line, items).suggestedPriceItemIds).toEqual(['Proform Blue']);
 });
 
 test('every assembly line matches its own item in a book set up from those lines', () => {

@@ -43,13 +43,14 @@ export function createPriceMatcher(priceItems: readonly MatchablePriceItem[]): P
 
   function searchItems(line: MatchableLine): Search {
     const features = extractLineFeatures(parseName(line.description, line.trade), line);
-    const hits = getTradeIndex(line.trade)(line.description, features);
+    const { findHits, unrecognizedItems } = getTradeIndex(line.trade);
+    const hits = findHits(line.description, features);
     const candidates: Candidate[] = [];
     for (const indexedItem of hits.keys()) {
       const comparison = compareItem(features, indexedItem);
       if (comparison) candidates.push({ comparison, ...indexedItem });
     }
-    return { features, hits, candidates };
+    return { features, hits, candidates, unrecognizedItems };
   }
 
   /** "Clear gutters" is read with "clear" as a verb only when no item fits it as a qualifier. */

@@ -3,8 +3,9 @@ import { memoize, union } from 'es-toolkit';
 import { compareSizes } from './comparison/compareSizes';
 import type { Features } from './comparison/features';
 import { providesTerm } from './comparison/termLookup';
+import type { IndexedItem } from './indexedItem';
 import { convertLine } from './lineConversion';
-import { findTerm } from './parsing/lexicon';
+import { findTerm, isVerb, type Term } from './parsing/lexicon';
 import { splitWords } from './parsing/splitWords';
 import { COMPATIBLE_SCOPES } from './priceScope';
 import type { Candidate } from './selectMatch';
@@ -16,12 +17,16 @@ export interface Search {
   hits: SearchHits;
   /** The hits that mean the same as the line. */
   candidates: Candidate[];
+  unrecognizedItems: IndexedItem[];
 }
 
 const SUGGESTION_COUNT = 3;
 
 /** Multiplies the relevance once for each of unit, subject, scope and size that conflicts. */
 const CONFLICT_PENALTY = 0.6;
+
+/** Ranks an unrecognized name below a hit with one conflict, and above a hit with several. */
+const UNRECOGNIZED_ITEM_SCORE = 1;
 
 const MIN_SHARED_WORD_LENGTH = 4;
 
@@ -41,22 +46,28 @@ function sortByScore(
     .map(({ item }) => item);
 }
 
-function rankSearchHits(
-  line: MatchableLine,
-  lineFeatures: Features,
-  hits: SearchHits,
-): MatchablePriceItem[] {
+/** Ranks the hits, and the unrecognized items whose unit, scope and verbs fit the line. */
+function rankRelatedItems(line: MatchableLine, search: Search): MatchablePriceItem[] {
   const isConvertible = memoize((unit: string) => convertLine(line, unit) !== null);
-  return sortByScore(
-    [...hits].map(([{ item, unit, features }, relevance]) => {
-      const conflictCount =
-        Number(!isConvertible(unit)) +
-        Number(!features.requiredTerms.every((term) => providesTerm(lineFeatures, term))) +
-        Number(!COMPATIBLE_SCOPES[lineFeatures.scope].includes(features.scope)) +
-        Number(!compareSizes(lineFeatures.sizes, features.sizes));
-      return { item, score: relevance * CONFLICT_PENALTY ** conflictCount };
-    }),
-  );
+  const isProvided = (term: Term): boolean => providesTerm(search.features, term);
+  const compatibleScopes = COMPATIBLE_SCOPES[search.features.scope];
+  const scoredHits = [...search.hits].map(([{ item, unit, features }, relevance]) => {
+    const conflictCount =
+      Number(!isConvertible(unit)) +
+      Number(!features.requiredTerms.every(isProvided)) +
+      Number(!compatibleScopes.includes(features.scope)) +
+      Number(!compareSizes(search.features.sizes, features.sizes));
+    return { item, score: relevance * CONFLICT_PENALTY ** conflictCount };
+  });
+  const scoredUnrecognizedItems = search.unrecognizedItems
+    .filter(
+      ({ unit, features }) =>
+        compatibleScopes.includes(features.scope) &&
+        isConvertible(unit) &&
+        features.requiredTerms.filter(isVerb).every(isProvided),
+    )
+    .map(({ item }) => ({ item, score: UNRECOGNIZED_ITEM_SCORE }));
+  return sortByScore([...scoredHits, ...scoredUnrecognizedItems]);
 }
 
 /**
@@ -85,10 +96,11 @@ function findBySharedWords(
 /** The best items for a line that none prices automatically, starting with `preferredItems`. */
 export function suggestItems(
   line: MatchableLine,
-  { features, hits, candidates }: Search,
+  search: Search,
   preferredItems: MatchablePriceItem[],
   priceItems: readonly MatchablePriceItem[],
 ): MatchablePriceItem[] {
+  const { candidates } = search;
   const rankedCandidates = sortByScore(
     candidates.map(({ item, comparison }) => ({
       item,
@@ -96,7 +108,7 @@ export function suggestItems(
     })),
   );
   let items = union(preferredItems, rankedCandidates);
-  if (items.length < SUGGESTION_COUNT) items = union(items, rankSearchHits(line, features, hits));
+  if (items.length < SUGGESTION_COUNT) items = union(items, rankRelatedItems(line, search));
   if (items.length < SUGGESTION_COUNT && candidates.length === 0) {
     items = union(items, findBySharedWords(line, priceItems));
   }

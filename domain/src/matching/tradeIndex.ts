@@ -10,6 +10,12 @@ import type { MatchablePriceItem } from './types';
 /** The relevance of each item that shares a term with the line. Rare terms weigh more. */
 export type SearchHits = Map<IndexedItem, number>;
 
+export interface TradeIndex {
+  findHits: (description: string, line: Features) => SearchHits;
+  /** The items whose names have no known object, such as a bare product name. */
+  unrecognizedItems: IndexedItem[];
+}
+
 function indexByKeys(
   indexedItems: IndexedItem[],
   listKeys: (features: Features) => Iterable<string>,
@@ -36,11 +42,11 @@ function listUnknownWords({ coreTerms }: Features): string[] {
   return coreTerms.filter(({ type }) => type === 'unknown').map(({ words }) => words.join(' '));
 }
 
-/** Builds an inverted index of one trade's items, and returns its search function. */
+/** Builds an inverted index of one trade's items. */
 export function createTradeIndex(
   priceItems: MatchablePriceItem[],
   parseName: NameParser,
-): (description: string, line: Features) => SearchHits {
+): TradeIndex {
   const indexedItems = priceItems.map((item) => buildIndexedItem(item, parseName));
   const itemsBySearchKey = indexByKeys(indexedItems, listSearchKeys);
   const itemsByUnknownWord = indexByKeys(indexedItems, listUnknownWords);
@@ -58,7 +64,7 @@ export function createTradeIndex(
     return { ...buildIndexedItem({ ...item, name }, parseName), item };
   }
 
-  return (description, line) => {
+  function findHits(description: string, line: Features): SearchHits {
     const hits: SearchHits = new Map();
     for (const key of listSearchKeys(line)) {
       // Half of a price book says "install", so that term retrieves only when nothing else can.
@@ -75,5 +81,8 @@ export function createTradeIndex(
       hits.delete(item);
     }
     return hits;
-  };
+  }
+
+  const unrecognizedItems = indexedItems.filter(({ features }) => features.objectIds.length === 0);
+  return { findHits, unrecognizedItems };
 }

@@ -1,6 +1,6 @@
 import { difference, uniq } from 'es-toolkit';
 
-import { compareSizes } from './compareSizes';
+import { compareSizes, type SizeComparison } from './compareSizes';
 import type { Features } from './features';
 import { haveSameMeaning } from './haveSameMeaning';
 import type { IndexedItem } from '../indexedItem';
@@ -52,6 +52,42 @@ function listExtraKeys(line: LineFeatures, item: Features, extraSizes: Size[]): 
   ];
 }
 
+/** What only one of two names with the same meaning states. "Extra" is in the item's name. */
+interface Differences {
+  missingTerms: Term[];
+  extraTerms: Term[];
+  extraKeys: string[];
+  sizes: SizeComparison;
+}
+
+function needsConfirmation(
+  line: LineFeatures,
+  item: Features,
+  { missingTerms, extraTerms, extraKeys, sizes }: Differences,
+): boolean {
+  if (line.scope === 'material') return extraKeys.includes('fee');
+  const hasExtraSizeClass =
+    sizes.matchCount === 0 && extraTerms.some(({ group }) => group === 'sizeClass');
+  // An unknown word may be another value of the line's qualifier or tier: "ranch" for "2 story".
+  const hasUnknownVariant =
+    extraTerms.some(({ type }) => type === 'unknown') &&
+    (sizes.hasMissingTier || missingTerms.some(({ group }) => group && group !== 'room'));
+  const hasOtherSite = !item.siteTerms.every((term) => providesTerm(line, term));
+  // "Nylon plush carpet" reads as a product for sale, not as the price of "Install carpet".
+  const isProductForTask =
+    extraKeys.length > 0 &&
+    item.scope === 'unstated' &&
+    line.scope === 'work' &&
+    line.coreTerms.some(({ id }) => id === 'install');
+  return (
+    sizes.hasUnconfirmedTier ||
+    hasExtraSizeClass ||
+    hasUnknownVariant ||
+    hasOtherSite ||
+    isProductForTask
+  );
+}
+
 function compareFeatures(line: LineFeatures, item: Features): Comparison | null {
   const sizes = haveSameMeaning(line, item) ? compareSizes(line.sizes, item.sizes) : null;
   if (!sizes) return null;
@@ -67,24 +103,15 @@ function compareFeatures(line: LineFeatures, item: Features): Comparison | null 
   }
 
   const extraKeys = listExtraKeys(line, item, sizes.extraSizes);
-  const hasExtraSizeClass =
-    sizes.matchCount === 0 && extraTerms.some(({ group }) => group === 'sizeClass');
-  // An unknown word may be another value of the line's qualifier: "crown reduction", "fruit pruning".
-  const hasUnknownVariant =
-    extraTerms.some(({ type }) => type === 'unknown') &&
-    missingTerms.some(({ group }) => group && group !== 'room');
-  // "Nylon plush carpet" reads as a product for sale, not as the price of "Install carpet".
-  const isProductForTask =
-    extraKeys.length > 0 &&
-    item.scope === 'unstated' &&
-    line.scope === 'work' &&
-    line.coreTerms.some(({ id }) => id === 'install');
   return {
     sharedCount: countSharedTerms(line, item) + sizes.matchCount,
     extraKeys,
-    needsConfirmation:
-      line.scope !== 'material' &&
-      (sizes.hasUnconfirmedTier || hasExtraSizeClass || hasUnknownVariant || isProductForTask),
+    needsConfirmation: needsConfirmation(line, item, {
+      missingTerms,
+      extraTerms,
+      extraKeys,
+      sizes,
+    }),
   };
 }
 

@@ -7,6 +7,8 @@ export interface SizeComparison {
   extraSizes: Size[];
   /** True when only one of the names states a tier of the price: "up to 30 ft", "2 layers". */
   hasUnconfirmedTier: boolean;
+  /** True when the line states a tier and the item states none. */
+  hasMissingTier: boolean;
 }
 
 const EPSILON = 1e-6;
@@ -69,5 +71,6 @@ export function compareSizes(lineSizes: Size[], itemSizes: Size[]): SizeComparis
     extraSizes,
     hasUnconfirmedTier:
       extraSizes.some(isTier) || missingSizes.some(repeatsWork) || itemSizes.some(spansLayers),
+    hasMissingTier: missingSizes.some(isTier),
   };
 }

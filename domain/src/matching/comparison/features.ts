@@ -22,6 +22,7 @@ export interface Features {
   providedIds: Set<string>;
   /** Terms that make one compatible item a better match than another. */
   rankedTerms: Term[];
+  siteTerms: Term[];
   negatedIds: string[];
   sizes: Size[];
 }
@@ -51,6 +52,29 @@ function listCategoryVerbs(categoryTerms: Term[]): Term[] {
   return verbs.length > 1 ? [] : verbs.filter(({ id }) => id !== 'install' && COMMON_VERBS.has(id));
 }
 
+/** The object that the trade reads into a name without one: "Hang vinyl" hangs siding. */
+function listImpliedObjects(terms: Term[], trade: Trade, isWork: boolean): Term[] {
+  if (terms.some(({ type }) => type === 'object')) return [];
+  const { objectsByTerm, defaultObject } = TRADE_PROFILES[trade];
+  const head = terms
+    .filter(
+      ({ id, type }) => type === 'unknown' || type === 'genericNoun' || objectsByTerm?.has(id),
+    )
+    .at(-1);
+  const id =
+    objectsByTerm?.get(head?.id ?? '') ?? (isWork && terms.some(isVerb) ? defaultObject : null);
+  return id ? [{ id, words: [id], type: 'object' }] : [];
+}
+
+/** By the gallon, a painter's "Ceiling flat white" is paint, but "Acetone" is not. */
+function describesPaint(terms: Term[], unit: string): boolean {
+  return (
+    'liquid' in parseUnit(unit).sizes &&
+    listObjectIds(terms).every((id) => PAINTED_SURFACES.includes(id)) &&
+    terms.some(({ type, group }) => type === 'object' || group === 'sheen' || group === 'side')
+  );
+}
+
 /** Adds the verb or noun that the name leaves to its category or its trade. */
 function listStatedTerms(
   { terms, categoryTerms }: ParsedName,
@@ -58,19 +82,10 @@ function listStatedTerms(
   unit: string,
   isWork: boolean,
 ): Term[] {
-  const { defaultObject } = TRADE_PROFILES[trade];
-  if (terms.some(isVerb)) {
-    const needsObject = isWork && defaultObject && listObjectIds(terms).length === 0;
-    return needsObject
-      ? [...terms, { id: defaultObject, words: [defaultObject], type: 'object' }]
-      : terms;
-  }
-  if (isWork) return [...terms, ...listCategoryVerbs(categoryTerms)];
-  const isPaint =
-    trade === 'painting' &&
-    'liquid' in parseUnit(unit).sizes &&
-    listObjectIds(terms).every((id) => PAINTED_SURFACES.includes(id));
-  return isPaint ? [...terms, PAINT] : terms;
+  const statedTerms = terms.concat(listImpliedObjects(terms, trade, isWork));
+  if (terms.some(isVerb)) return statedTerms;
+  if (isWork) return statedTerms.concat(listCategoryVerbs(categoryTerms));
+  return trade === 'painting' && describesPaint(terms, unit) ? [...terms, PAINT] : statedTerms;
 }
 
 /** "Clean oven to remove grease" removes no oven, and "by the exterior door" is not outdoors. */
@@ -105,6 +120,7 @@ export function extractFeatures(
     requiredTerms: listRequiredTerms(name, statedTerms, trade, scope),
     providedIds,
     rankedTerms: coreTerms.concat(contextTerms).filter(({ type }) => type !== 'genericNoun'),
+    siteTerms: name.siteTerms,
     negatedIds: name.negatedTerms.map(getId),
     sizes: name.sizes,
   };

@@ -41,6 +41,9 @@ const NUMBER_WORD_PATTERN = new RegExp(
   'g',
 );
 
+/** "2 cts", or "2x" or "x2" after the last word. */
+const COAT_COUNT_PATTERN = /\b([1-3]) ?cts?\b|\b(?:([1-3])x|x([1-3]))(?=\)?$)/;
+
 function parseNumber(text: string): number {
   if (!text.includes('/')) return Number(text);
   const [first = 0, second = 1, third] = text.split(/[-/ ]/).map(Number);
@@ -88,7 +91,7 @@ function normalizeNumbers(text: string): string {
     .replace(/\b3[- ]?tab/, 'three tab')
     .replace(/\b1\/4 (round|rnd|rd)\b/, 'quarter round')
     .replace(/\bno\.? ?(?=\d)/, '#')
-    .replace(/\b([1-3]) ?cts?\b/, '$1 coat')
+    .replace(COAT_COUNT_PATTERN, '$1$2$3 coat')
     .replace(/~|(\d),(?=\d{3})/g, '$1')
     .replace(
       /\b(?:box|bag|case|pack|set) of (\d+)|(\d+) ?(?:\/|per) ?(?:box|bx|bag|case|pack|pk)\b/,

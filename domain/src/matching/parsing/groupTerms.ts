@@ -9,6 +9,8 @@ export interface TermGroups {
   categoryTerms: Term[];
   /** The terms after a preposition ("for the north slope") or in a note ("(existing wiring)"). */
   contextTerms: Term[];
+  /** Those of `contextTerms` that name the object where work is done: "on stairs". */
+  siteTerms: Term[];
   /** The terms after "without". */
   negatedTerms: Term[];
   scopeMarkers: string[];
@@ -19,6 +21,8 @@ interface Clause {
   separator: string;
   terms: Term[];
 }
+
+const SITE_PREPOSITIONS = ['on', 'in', 'for'];
 
 function splitClauses(terms: Term[]): Clause[] {
   const clauses: Clause[] = [{ separator: '', terms: [] }];
@@ -84,6 +88,7 @@ export function groupTerms(terms: Term[]): TermGroups {
     segments: [],
     categoryTerms: terms.slice(0, categoryTermCount).filter(isContentTerm),
     contextTerms: [],
+    siteTerms: [],
     negatedTerms: [],
     scopeMarkers: terms.filter(({ type }) => type === 'scopeMarker').map(({ id }) => id),
   };
@@ -93,19 +98,23 @@ export function groupTerms(terms: Term[]): TermGroups {
     const segment: Term[] = [];
     const noteTerms = listNoteTerms(clause, groups.terms);
     let negationId: string | null = null;
+    let isSite = false;
     // A comma continues the context: "in the kitchen, hall and stairs".
     if (clause.separator !== ',') isContext = false;
     for (const term of clause.terms.filter(isContentTerm)) {
       if (term.type === 'negation') negationId = term.id;
       else if (term.type === 'preposition') {
         negationId = null;
+        isSite = SITE_PREPOSITIONS.includes(term.words.join(' '));
         const opensLaterClause = segment.length === 0 && groups.terms.length > 0;
         isContext ||= opensLaterClause || startsContext(term, groups.terms);
       } else if (negationId) {
         groups.negatedTerms.push(term);
         if (negationId === 'no') negationId = null;
-      } else if (isContext || noteTerms.includes(term)) groups.contextTerms.push(term);
-      else {
+      } else if ((isContext && term.group !== 'adjustment') || noteTerms.includes(term)) {
+        groups.contextTerms.push(term);
+        if (isSite && term.type === 'object') groups.siteTerms.push(term);
+      } else {
         segment.push(term);
         groups.terms.push(term);
       }

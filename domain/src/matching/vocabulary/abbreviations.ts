@@ -240,7 +240,6 @@ export const ABBREVIATIONS = `
   sty, storey => story;
   subflr, sub flr => subfloor;
   svc, serv, srvc => service;
-  sw => switch;
   syn, synth => synthetic;
   t and g => tongue groove;
   t o => remove;

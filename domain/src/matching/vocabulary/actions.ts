@@ -93,7 +93,8 @@ export const ACTIONS = `
   split;
   stack;
   start up, activate, activation;
-  steep, steep slope, steep pitch, high pitch, pitch charge, pitch surcharge;
+  steep, steep slope, steep pitch, high pitch, pitch charge, pitch surcharge, pitch upcharge,
+    non walkable;
   stretch, restretch, re stretch, power stretch;
   stripe;
   test;
@@ -154,6 +155,7 @@ export const LEADING_VERBS = new Map(
     sweep: 'clean',
     tile: 'install tile',
     trim: 'install trim',
+    upgrade: 'replace',
     waterproof: 'waterproofing',
   }),
 );

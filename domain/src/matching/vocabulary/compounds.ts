@@ -1,7 +1,6 @@
 /** Phrases whose words mean something else alone, as `spellings => words`. */
 export const COMPOUNDS = `
   acoustic ceiling texture, acoustic texture, cottage cheese, stipple => popcorn;
-  additional charge, extra charge => charge;
   air duct => duct;
   and sweep => and clean;
   attic stair, attic ladder, pull down attic stair, pull down attic ladder,
@@ -155,7 +154,6 @@ export const COMPOUNDS = `
   sodding => install sod;
   soft clean => soft wash;
   spar urethane, spar varnish => varnish;
-  spray head => spray style head;
   stain block, stain blocking, stain blocker => stainblocking;
   stain removal, remove stain => remove discoloration;
   stain sealer, stain and sealer => stain;
@@ -165,6 +163,7 @@ export const COMPOUNDS = `
   stretch in, top off, dig and install => install;
   strip flooring, floor covering => floor;
   suspended acoustic ceiling, acoustic ceiling grid => drop ceiling;
+  sw => switch;
   sweep and => clean and;
   sweeping, sweep out => clean;
   synthetic turf, synthetic grass => artificial turf;

@@ -45,6 +45,7 @@ export const DESCRIPTORS = `
   dwarf;
   evergreen;
   fanfold, fan fold;
+  fee, charge, flat fee;
   fine;
   finger joint, finger jointed;
   finished > finish;

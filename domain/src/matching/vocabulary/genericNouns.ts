@@ -1,4 +1,7 @@
-/** Nouns that identify a name only when it has no object or material. */
+/**
+ * Nouns that identify a name only when it has no object or material. `!a` always does, because it
+ * makes another product of an object: a "faucet cover" is no faucet.
+ */
 export const GENERIC_NOUNS = `
   air;
   apartment, condo;
@@ -10,7 +13,7 @@ export const GENERIC_NOUNS = `
   channel;
   coil;
   construction;
-  cover;
+  !cover;
   debris, waste;
   dirt;
   eave;
@@ -18,7 +21,8 @@ export const GENERIC_NOUNS = `
   gap;
   grease;
   ground;
-  guard;
+  !guard;
+  !gun;
   hip;
   hole;
   house, home, residence, property, building, townhouse;

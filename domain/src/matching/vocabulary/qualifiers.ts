@@ -60,7 +60,6 @@ export const QUALIFIER_GROUPS = {
     inside and outside, inside outside, inside out, in and out, in out`,
   hand: `left hand; right hand`,
   cabinetStyle: `shaker; raised panel; flat panel`,
-  headType: `rotor, rotary; spray style`,
   cabinetTier: `base, lower; upper; tall`,
   sheen: `flat, matte; eggshell; satin; semi gloss; gloss, high gloss`,
   opacity: `transparent, clear; semi transparent, semi trans; semi solid; solid color, opaque`,
@@ -85,13 +84,16 @@ export const QUALIFIER_GROUPS = {
   insulationType: `batt; blown, blown in, loose fill; rigid; !insulated; open cell; closed cell`,
   method: `
     pressure; soft; steam, hot water extraction, extraction; dry; hand, manual; spray, airless;
-    machine`,
+    rotor, rotary; machine`,
   serviceLevel: `
     standard, regular, basic, routine, general, recurring; deep, heavy, detailed;
-    premium, deluxe, high end, upgrade, upgraded, high grade, high grd, premium grade;
+    premium, deluxe, high end, upgraded, high grade, high grd, premium grade;
     economy, budget, builder grade, contractor grade, stock; !custom; mid grade, mid range`,
   urgency: `
     !emergency, after hour, overtime, rush, weekend, same day; !temporary; !hazardous, hazard`,
+  adjustment: `
+    !surcharge, upcharge, up charge, upchg, add on, adder, additional charge, extra charge;
+    !upgrade, upsell, upsize; !credit, deduct, deduction, rebate`,
   increment: `!additional, extra; first, initial`,
   frequency: `
     weekly, every week, once a week;

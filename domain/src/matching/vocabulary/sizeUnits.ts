@@ -28,7 +28,6 @@ export const SIZE_UNITS: [dimension: string, scale: number, spellings: string][]
   ['workers', 1, 'man, person'],
   ['zones', 1, 'zone, station'],
   ['seats', 1, 'seat, seater'],
-
   ['gangs', 1, 'gang'],
   ['grit', 1, 'grit'],
   ['airflow', 1, 'cfm'],

@@ -10,7 +10,7 @@ const GRAMMAR = `
   left over, lightly, like, located, make, manufacturer, many, match, matching, meet, misc,
   miscellaneous, more, most, multiple, neatly, necessary, need, needed, newly, next, nine,
   no longer, not working, note, noted, number, observed, off, once, one, original, other, our,
-  out, own, perform, portion, possible, prevent, previous, previously, prior, professionally,
+  out, own, perform, portion, possible, pre, prevent, previous, previously, prior, professionally,
   proper, properly, proposed, purpose, quantity, re, ready, recommended, related, remaining,
   rent, request, requested, required, requirement, rest, result, row, safely, same, securely,
   selected, series, seven, several, shown, similar, six, some, spec, specification, specified,
@@ -50,13 +50,12 @@ const POSITIONS = `
   top to bottom, upper floor, upper level, upper story, upstairs, vicinity, west, western, wing`;
 
 const BILLING = `
-  add, add on, adder, administration, agreement, allowance, appointment, average, billed,
-  certified, charge, client, color, compliance, contract, coordination, cost, crew, customer,
-  delivered, each way, fee, filing, flat fee, flat rate, handling, homeowner, item, kit,
-  licensed, line item, method, option, optional, owner, package, plan, practice, price, priced,
-  pricing, pro, processing, professional, program, project, pulling, punch list, quality, quote,
-  rate, rental, series, service, session, size, special order, style, surcharge, system, tech,
-  technician, tenant, time, type, unit, upcharge, upchg, upsell, work`;
+  add, administration, agreement, allowance, appointment, average, billed, certified, client,
+  color, compliance, contract, coordination, cost, crew, customer, delivered, each way, epa, filing,
+  flat rate, handling, homeowner, item, kit, licensed, line item, method, option, optional, owner,
+  package, plan, practice, price, priced, pricing, pro, processing, professional, program,
+  project, pulling, punch list, quality, rate, rental, series, service, session, size,
+  special order, style, system, tech, technician, tenant, time, type, unit, work`;
 
 const PACKAGES_AND_MEASURES = `
   aerosol, bag, bagged, bale, bottle, box, boxed, bucket, bulk, bundle, bx, cal, caliper, can,

@@ -13,12 +13,13 @@ export const INCIDENTAL_STEPS = parseRelations(`
   caulk: seal;
   chipping: limb, haul;
   clean: haul, prep, detergent, dust, vacuum, degrease, disinfect, deodorize, polish, brighten,
-    debris, leaf, dirt, grease, inspect;
+    debris, leaf, dirt, grease, inspect, flush;
   cleanup: haul, debris;
   cricket: frame;
   dumpster: haul, delivery;
-  excavate: haul, topsoil;
+  excavate: haul, topsoil, spoil;
   fertilizer: treat;
+  finish: tape, compound, sand;
   haul: debris;
   herbicide: treat, weed;
   install: delivery, test, fabricate, compaction, stake, level, shim, assemble, adjust, bore;
@@ -37,7 +38,7 @@ export const INCIDENTAL_STEPS = parseRelations(`
   rebuild: repair;
   recoat: buff, hardwood;
   refinish: sand, hardwood, finish, stain, varnish;
-  regrade: prep, level, topsoil;
+  regrade: prep, level, topsoil, rake;
   regrout: tile, grout, remove;
   rekey: key;
   relevel: reset;
@@ -65,14 +66,16 @@ export const INCIDENTAL_STEPS = parseRelations(`
 /** Parts that are worked on together with the main object: "Remove carpet and pad". */
 export const ACCESSORIES = parseRelations(`
   carpet: pad, tack strip;
-  door: frame;
+  door: frame, jamb;
   gutter: downspout, hanger;
+  railing: baluster;
   tile: grout, thinset;
   tree: plant;
   trim: baseboard`);
 
 /** What a part belongs to, which a name may leave out: "Deck railing" is a "Railing". */
 export const HOST_OBJECTS = parseRelations(`
+  additional: surcharge;
   adhesive: hardwood, bonding;
   armchair: upholstery;
   backer board: tile;
@@ -99,6 +102,7 @@ export const HOST_OBJECTS = parseRelations(`
   deadbolt: door, lockset, exterior;
   deadwood: tree, limb;
   deck: exterior;
+  deep: first;
   detector: ceiling;
   detergent: exterior;
   dimmer: light;
@@ -108,6 +112,7 @@ export const HOST_OBJECTS = parseRelations(`
   dripline: irrigation;
   duct: hvac;
   dumpster: junk;
+  emergency: surcharge;
   epdm: low slope;
   extension: gutter;
   fascia: exterior;
@@ -119,9 +124,10 @@ export const HOST_OBJECTS = parseRelations(`
   finish: hardwood;
   flagstone: patio;
   flower: plant;
-  foam: window, door, insulation;
+  foam: window, door, insulation, gun;
   french: sliding, patio;
   french drain: pipe, gravel;
+  fuel: surcharge;
   gate: fence;
   glass: window;
   grab bar: shower, tub;
@@ -132,6 +138,7 @@ export const HOST_OBJECTS = parseRelations(`
   head: irrigation;
   hose bib: exterior;
   ice barrier: underlayment;
+  lead safe: surcharge;
   light: ceiling;
   lint: dryer;
   lockset: exterior;
@@ -146,6 +153,7 @@ export const HOST_OBJECTS = parseRelations(`
   niche: recessed, tile;
   organizer: closet;
   outlet: electrical, wall;
+  oven: surcharge;
   overhead style: exterior;
   palm: tree;
   partition: wall;
@@ -163,6 +171,7 @@ export const HOST_OBJECTS = parseRelations(`
   quartz: countertop;
   railing: deck, porch, stair, exterior, metal;
   rain sensor: irrigation;
+  refrigerator: surcharge;
   report: inspect;
   retaining wall: wall;
   ridge cap: ridge;
@@ -174,6 +183,7 @@ export const HOST_OBJECTS = parseRelations(`
   screen: window, sliding;
   sectional: sofa;
   seed: lawn;
+  shake: cedar;
   shelf: closet;
   showerhead: shower;
   shrub: plant;
@@ -188,7 +198,9 @@ export const HOST_OBJECTS = parseRelations(`
   solid surface: countertop;
   stain: deck, hardwood;
   stall: parking;
+  steep: surcharge, additional;
   storm: exterior;
+  stretch: carpet;
   stucco: exterior;
   stud: wall, lumber;
   stump: root;
@@ -238,6 +250,7 @@ export const NEAR_SYNONYMS = parseGroups(`
   fill, backfill;
   fill, spackle;
   flower, annual flower;
+  flush, unclog;
   frame, jamb;
   gravel, stone;
   inspect, test;

@@ -21,7 +21,7 @@ export const COATINGS = [
   'wax',
 ];
 
-/** By the gallon, a painter's "Ceiling flat white" is paint. */
+/** Objects that a paint is named after. */
 export const PAINTED_SURFACES = ['wall', 'ceiling', 'trim', 'door', 'cabinet'];
 
 /** Qualifier groups that, after a preposition, describe the surroundings: "over the concrete slab". */

@@ -9,9 +9,19 @@ export interface TradeProfile {
   defaultAction?: string;
   /** The object of a task that names none: an arborist's "Remove 18 in oak". */
   defaultObject?: string;
+  /** The object that a term stands for in a name without one: a tiler's "Demo ceramic". */
+  objectsByTerm?: Map<string, string>;
   /** Qualifiers and generic nouns that both names must have in this trade. */
   distinctiveTerms?: string[];
 }
+
+function invertTermLists(termsByObject: Record<string, string[]>): Map<string, string> {
+  return new Map(
+    Object.entries(termsByObject).flatMap(([objectId, ids]) => ids.map((id) => [id, objectId])),
+  );
+}
+
+const GRASSES = ['fescue', 'bermuda', 'zoysia', 'st augustine', 'bluegrass', 'rye', 'centipede'];
 
 const GROUNDS_REWRITES = `
   board batten => balled and burlapped;
@@ -29,14 +39,14 @@ const GROUNDS_REWRITES = `
 export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   roofing: {
     rewrites: `
-      architectural, arch, dimensional, laminate, duration, heritage, cambridge, dynasty,
-        laminated => architectural shingle;
+      architectural, dimensional, laminate, laminated => architectural shingle;
       attic fan, power vent, attic ventilator => powered attic vent;
       cu => copper;
       cut in => install;
       decking, deck, sheeting => sheathing;
       drip cap => drip edge;
       dry in => install underlayment;
+      duration, heritage, cambridge, dynasty => architectural shingle,;
       felt, tar paper, felt paper => felt underlayment;
       lead roofer => foreman;
       louver vent, louver => box vent style vent;
@@ -46,11 +56,13 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
       peel and stick => ice barrier;
       plywood, plywd, cdx => plywood sheathing;
       polyiso, iso => polyiso insulation;
-      redeck, re deck => replace sheathing;
+      redeck, re deck, re sheet => replace sheathing;
+      rip => remove;
       standing seam => standing seam metal panel;
       three tab => three tab shingle;
       turbine => turbine vent`,
     impliedTerms: ['roof', 'shingle'],
+    objectsByTerm: invertTermLists({ shingle: ['asphalt'], vent: ['box vent style'] }),
     distinctiveTerms: ['panel', 'cedar', 'corrugated'],
   },
   exteriors: {
@@ -63,14 +75,18 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
       foam insulation board, foam board => insulation board;
       gutter inside corner, inside gutter corner => inside miter;
       gutter outside corner, outside gutter corner => outside miter;
+      j => j channel;
       lap => lap siding;
       shake => shake siding;
       waterproof => waterproofing`,
+    objectsByTerm: invertTermLists({ siding: ['vinyl', 'fiber cement'], gutter: ['k style'] }),
     distinctiveTerms: ['cedar', 'stucco', 'stone', 'brick', 'engineered'],
   },
   painting: {
     rewrites: `
+      advance, proclassic => trim paint;
       base => baseboard;
+      base and casing => trim;
       cut in, cut and roll, brush and roll, back roll, backroll => paint;
       duration, emerald, cashmere, aura, marquee => premium paint;
       poly, polyurethane => varnish;
@@ -107,6 +123,7 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
       single hung, sh => single hung window;
       slab => slab only;
       trim => casing`,
+    objectsByTerm: invertTermLists({ lockset: ['passage', 'keyed', 'dummy'] }),
     distinctiveTerms: ['sliding', 'exterior', 'double', 'triple'],
   },
   flooring: {
@@ -123,11 +140,17 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
       tile grout => grout;
       wood => hardwood`,
     impliedTerms: ['floor'],
+    objectsByTerm: invertTermLists({
+      tile: ['ceramic', 'porcelain'],
+      carpet: ['plush', 'berber'],
+      pad: ['rebond'],
+    }),
     distinctiveTerms: ['hardwood'],
   },
   landscaping: {
     rewrites: GROUNDS_REWRITES,
     impliedTerms: ['lawn', 'yard'],
+    objectsByTerm: invertTermLists({ sod: GRASSES }),
     distinctiveTerms: ['rubber', 'vinyl', 'aluminum'],
   },
   tree_services: {
@@ -149,17 +172,18 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
   },
   cleaning: {
     rewrites: `
-      house siding => house`,
+      house siding => house;
+      maintenance => standard`,
     impliedTerms: ['house', 'apartment'],
     defaultAction: 'clean',
-    distinctiveTerms: ['roof', 'deep'],
+    distinctiveTerms: ['roof', 'deep', 'first'],
   },
   handyman: {
     rewrites: `
       cut in => install;
       disposal install, install disposal => install disposer;
       disposal repair, repair disposal, unjam disposal => repair disposer;
-      disposal replacement, replace disposal => replace disposer;
+      disposal replacement, disposal swap, replace disposal, swap disposal => replace disposer;
       wall patch, wall repair => drywall repair`,
   },
   remodeling: {
@@ -173,6 +197,14 @@ export const TRADE_PROFILES: Record<Trade, TradeProfile> = {
       upper => upper cabinet;
       wall tile, tile wall, shower wall tile => vertical tile;
       waterproof => waterproofing`,
+    objectsByTerm: invertTermLists({
+      countertop: ['quartz', 'granite', 'top'],
+      drywall: ['board'],
+    }),
   },
-  property_maintenance: { rewrites: GROUNDS_REWRITES, impliedTerms: ['lawn', 'yard', 'house'] },
+  property_maintenance: {
+    rewrites: GROUNDS_REWRITES,
+    impliedTerms: ['lawn', 'yard', 'house'],
+    objectsByTerm: invertTermLists({ seed: GRASSES }),
+  },
 };

@@ -17,7 +17,8 @@ function isTermId(id) {
 
 test('every rule refers to a term by its id', () => {
   const profileIds = Object.values(TRADE_PROFILES).flatMap(
-    ({ impliedTerms = [], distinctiveTerms = [] }) => [...impliedTerms, ...distinctiveTerms],
+    ({ impliedTerms = [], distinctiveTerms = [], objectsByTerm = [] }) =>
+      [impliedTerms, distinctiveTerms, ...objectsByTerm].flat(),
   );
   const ids = [
     ...relations.flat(),

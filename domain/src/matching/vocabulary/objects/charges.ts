@@ -7,7 +7,7 @@ export const CHARGES = `
   compactor;
   compressor;
   crane;
-  delivery, deliver, freight, shipping;
+  delivery, deliver, freight, shipping, trucking;
   deposit;
   discount;
   drawing, blueprint;
@@ -16,11 +16,12 @@ export const CHARGES = `
     roll off dumpster, dumpster bin, disposal bin;
   engineering, engineer;
   equipment;
+  estimate, quote;
   excavator;
   foreman, crew lead, crew leader, lead hand;
   fuel;
   helper, laborer, apprentice, groundsman, groundman, ground worker;
-  lead safe, rrp, lead paint, lead containment;
+  lead safe, rrp, lead paint, lead containment, lead paint containment;
   loader;
   minimum;
   mobilization, mobilize;
@@ -29,9 +30,10 @@ export const CHARGES = `
   permit, building permit;
   porta potty, portable toilet, porta john, portable restroom;
   report;
+  sample;
   scaffold, scaffolding, staging;
   service call, trip charge, trip fee, trip, call out, dispatch, house call, truck charge,
-    service fee;
+    service fee, service charge;
   skid steer, bobcat, skid loader, track loader;
   supervision, supervisor, management, project manager;
   survey;

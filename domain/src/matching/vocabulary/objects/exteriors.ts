@@ -13,7 +13,7 @@ export const EXTERIORS = `
   deck;
   decking;
   diverter;
-  downspout, down spout, leader, downpipe;
+  downspout, down spout, leader, leader pipe, downpipe;
   drip cap, z flashing, z bar;
   elbow, downspout elbow, gutter elbow;
   end cap, gutter end cap;
@@ -26,6 +26,7 @@ export const EXTERIORS = `
   frieze > trim;
   gable;
   gutter, eavestrough, eave trough, guttering;
+  gutter coil;
   gutter guard, leaf guard, gutter screen, gutter cover, gutter protection, leaf protection,
     leaf screen, gutter leaf guard, debris guard;
   gutter outlet, drop outlet, downspout outlet, downspout drop outlet, gutter drop, outlet tube;
