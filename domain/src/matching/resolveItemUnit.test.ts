@@ -7,6 +7,8 @@ test.each([
   ['Shingles (3 bundles per square)', 'each', 'each'],
   ['Shingles, 33.3 sq ft per bundle', 'each', 'bundle'],
   ['Sod, 450 sqft per pallet', 'sqft', 'sqft'],
+  ['Timberline HDZ 3 BD/SQ', 'each', 'each'],
+  ['Vanity top w/ square sink', 'each', 'each'],
   ['Kitchen/Bath faucet', 'each', 'each'],
 ])('"%s" with the unit %s is priced per %s', (name, unit, expectedUnit) => {
   expect(resolveItemUnit({ name, unit })).toBe(expectedUnit);

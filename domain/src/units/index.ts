@@ -1,4 +1,5 @@
 export * from './convertUnit';
+export * from './findStatedUnit';
 export * from './formatQuantity';
 export * from './parseUnit';
 export * from './quantity';

@@ -10,6 +10,8 @@ test.each([
   ['cubic yards', 'cuyd'],
   ['yd³', 'cuyd'],
   ['ea.', 'each'],
+  ['square (sq)', 'square'],
+  ['Bag (50 lb)', '50 lb bag'],
   ['tn', 'ton'],
   ['Boxes', 'box'],
   ['LS', 'job'],

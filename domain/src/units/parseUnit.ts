@@ -11,6 +11,7 @@ export interface Unit {
 
 /** A quantity, a unit and optionally a package: "1,000 sqft", "5 gal", "50 lb bag". */
 const MULTIPLE_PATTERN = /^(\d[\d,.]*)(k\b)?[\s-]*(\D.*)$/;
+const ANNOTATED_PATTERN = /^(.+?) ?\((.+)\)$/;
 
 function buildSpellingKey(spelling: string): string {
   return spelling
@@ -57,6 +58,15 @@ function parseMultiple(text: string): Unit | undefined {
   };
 }
 
+/** A unit followed by its abbreviation, as in QuickBooks' "each (ea)", or by its size: "bag (50 lb)". */
+function parseAnnotatedUnit(text: string): Unit | undefined {
+  const [, unitText = '', annotation = ''] = ANNOTATED_PATTERN.exec(text) ?? [];
+  const unit = findUnit(unitText);
+  return unit?.name === findUnit(annotation)?.name
+    ? unit
+    : parseMultiple(`${annotation} ${unitText}`);
+}
+
 /** Reads a unit as a price book writes it. An unknown unit converts only to itself. */
 export const parseUnit = memoize((text: string): Unit => {
   const name = text
@@ -66,7 +76,11 @@ export const parseUnit = memoize((text: string): Unit => {
     .trim()
     .replace(/^(\$? ?(per |\/ ?))+/, '');
   const sizes = { [`unknown ${name}`]: 1 };
-  return findUnit(name) ?? parseMultiple(name) ?? { name, sizes, category: 'unknown' };
+  return (
+    findUnit(name) ??
+    parseMultiple(name) ??
+    parseAnnotatedUnit(name) ?? { name, sizes, category: 'unknown' }
+  );
 });
 
 /** The standard spelling of a unit: "SQ" is "square", "ft²" is "sqft", "per tree" is "tree". */

@@ -6,7 +6,7 @@ const MAX_TITLE_LENGTH = 80;
 
 /** Titles that contain a price word but do not hold the current price of one unit. */
 const EXCLUDED_TITLE =
-  /^(?:sales )?(?:tax|vat|gst)\b|\b(?:ext|extended|account|date|updated|discount|old|previous|tier|level|production|coverage|spread|application|waste|commission|(?:cost|price|rate|markup) (?:code|type|category|group))\b/;
+  /^(?:sales )?(?:tax|vat|gst)\b|\b(?:ext|extended|account|date|updated|discount|old|previous|tier|level|production|coverage|spread|application|waste|commission|shipping|freight|(?:cost|price|rate|markup) (?:code|type|category|group))\b/;
 
 /** In order of precedence. A column takes the first pattern that matches an unclaimed title. */
 const TITLE_PATTERNS: [PriceColumn, RegExp][] = [
@@ -32,7 +32,7 @@ const TITLE_PATTERNS: [PriceColumn, RegExp][] = [
   ['description', /^(?:memo|details|scope(?: of work)?|bezeichnung|designation|concepto)$/],
   [
     'unit',
-    /^(?:(?:price|pricing|sales|sell|order) )?(?:unit|uom|u m|um|u o m|units? of measure(?:ment)?)$/,
+    /^(?:(?:pricing|sales|sell|order) )?(?:unit|uom|u m|um|u o m|units? of measure(?:ment)?)$/,
   ],
   ['unit', /^(?:units|unit (?:type|name)|measure|per|sold (?:by|per)|unidad|unite|einheit)$/],
   ['markup', /^(?:default )?mark ?up(?: percent(?:age)?| pct| rate)?$|^percent mark ?up$/],
@@ -46,6 +46,7 @@ const TITLE_PATTERNS: [PriceColumn, RegExp][] = [
   ['cost', /^(?:materials?|mat l?)(?: unit)? (?:cost|price|rate)(?: per .+| unit)?$/],
   ['cost', /\b(?:cost|costo|cout|kosten)\b/],
   ['price', /^(?:sales?|sell|selling|customer|client)\b.*\b(?:price|rate)$|^(?:unit )?price$/],
+  ['price', /^(?:unit |each |hourly )?(?:price|rate)(?: each| per .+)?$/],
   [
     'price',
     /\b(?:prices?|unitprice|rates?|retail|sell|charge|fee|msrp|precio|prix|(?:einzel)?preis)\b/,
@@ -63,6 +64,7 @@ function normalizeTitle(title: string): string {
     .toLowerCase()
     .replace('#', ' number')
     .replace('%', ' percent ')
+    .replace(/^[$€£] ?\//, 'price per ')
     .replace(/(mark.?up|margin)\W*[$€£]/, '$1 amount')
     .replace(/\(.*\)|\[.*\]|[^a-z]/g, ' ')
     .replace(/\b(?:usd|cad|aud|eur|gbp)\b/, '')
@@ -74,7 +76,9 @@ function normalizeTitle(title: string): string {
 export function normalizeTitles(row: Row): string[] {
   const titles = row.map((cell) => (cell.length > MAX_TITLE_LENGTH ? '' : normalizeTitle(cell)));
   // Beside a quantity, a total or an amount covers the whole line and not one unit.
-  const hasQuantity = titles.some((title) => /^(?:est )?(?:qty|quantity|hours)$/.test(title));
+  const hasQuantity = titles.some((title) =>
+    /\b(?:qty|quantity)\b|^(?:est )?(?:hours|count)$/.test(title),
+  );
   return titles.map((title) =>
     EXCLUDED_TITLE.test(title) || (hasQuantity && /total|amount/.test(title)) ? 'excluded' : title,
   );

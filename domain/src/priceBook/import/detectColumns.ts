@@ -28,10 +28,19 @@ function resolveAmountColumns(
   columnIndexes.cost ??= findAmountIndex(/^materials?$/);
   if (columnIndexes.name === columnIndexes.cost) columnIndexes.name = undefined;
 
+  if (findAmountIndex(/^equip/) !== undefined) {
+    columnIndexes.cost = findAmountIndex(/^total(?: cost)?$/) ?? columnIndexes.cost;
+  }
+
   // Any cost other than the material's already includes the labor.
   const hasFullCost = !(titles[columnIndexes.cost ?? -1] ?? 'material').startsWith('mat');
   const isLaborText = profiles[columnIndexes.laborCost ?? -1]?.contentType === 'text';
-  if (hasFullCost || isLaborText) columnIndexes.laborCost = undefined;
+  // Beside hours, a labor rate is per hour and cannot be added to a material's cost per unit.
+  const isLaborHourly =
+    columnIndexes.cost !== undefined &&
+    titles[columnIndexes.laborCost ?? -1]?.includes('rate') &&
+    titles.some((title) => /\b(?:hours?|hrs?)\b/.test(title));
+  if (hasFullCost || isLaborText || isLaborHourly) columnIndexes.laborCost = undefined;
 
   if (!hasAmountColumn(columnIndexes)) {
     columnIndexes.price = findAmountIndex(/^(?:amount|total|each|unit|per .+|)$/);
@@ -42,11 +51,14 @@ function resolveAmountColumns(
 
 function resolveTextColumns(
   titledIndexes: ColumnIndexes,
+  titles: readonly string[],
   profiles: readonly ColumnProfile[],
 ): ColumnIndexes {
   const getContentType = (index = -1): string => profiles[index]?.contentType ?? '';
   const claimedIndexes = Object.values(titledIndexes);
-  const unclaimedProfiles = profiles.filter(({ index }) => !claimedIndexes.includes(index));
+  const unclaimedProfiles = profiles.filter(
+    ({ index }) => !claimedIndexes.includes(index) && titles[index] !== 'excluded',
+  );
   const columnIndexes = { ...titledIndexes };
   const { name, description } = titledIndexes;
 
@@ -59,6 +71,13 @@ function resolveTextColumns(
   }
   // Line numbers used as SKUs would make the next file overwrite unrelated items.
   if (getContentType(columnIndexes.sku) === 'sequence') columnIndexes.sku = undefined;
+
+  // A supplier may sell by the bundle and price by the square.
+  const priceUnitProfile = unclaimedProfiles.find(
+    ({ index, contentType }) =>
+      contentType === 'unit' && /^(?:pric|per$)/.test(titles[index] ?? ''),
+  );
+  if (priceUnitProfile) columnIndexes.unit = priceUnitProfile.index;
 
   // Jobber's "Category" holds "Service" or "Product".
   if (getContentType(columnIndexes.trade) === 'kind') {
@@ -78,6 +97,7 @@ export function detectColumns(rows: readonly Row[], headerRowIndex: number): Col
   const titles = normalizeTitles(header);
   return resolveTextColumns(
     resolveAmountColumns(matchColumnTitles(header), titles, profiles),
+    titles,
     profiles,
   );
 }

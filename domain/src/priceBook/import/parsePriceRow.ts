@@ -1,10 +1,10 @@
 import { isPlaceholder, splitAmountCell } from './numberCells';
 import { parseRowPricing } from './parseRowPricing';
 import { getCell, type SheetContext } from './sheetContext';
-import { findStatedUnit, parseKind, parseTrade } from './textCells';
+import { parseKind, parseTrade } from './textCells';
 import { AMOUNT_COLUMNS, type ImportedItem, type Rejection, type Row } from './types';
 import { LIMITS, type Trade } from '../../core';
-import { normalizeUnit } from '../../units';
+import { findStatedUnit, normalizeUnit } from '../../units';
 
 const DEFAULT_UNIT = 'each';
 /** Any other "per" in a description is incidental, as in "serviced once per month". */
@@ -84,6 +84,7 @@ export function parsePriceRow(
   const defaultedFields: ImportedItem['defaultedFields'] = [];
   if (unit === null) defaultedFields.push('unit');
   if (trade === null) defaultedFields.push('trade');
+  if (!pricing.statesCost) defaultedFields.push('unitCostCents');
   if (pricing.markupPct === null) defaultedFields.push('markupPct');
   return {
     name,

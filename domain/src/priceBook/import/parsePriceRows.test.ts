@@ -96,6 +96,17 @@ test.each([
   'Description,Unit,Material,Labor\nDrip edge,lf,10.00,3.75',
   'Name,Unit,Unit Cost,Material Cost,Labor Cost\nDrip edge,lf,13.75,10.00,3.75',
   'Item,Unit,Production Rate,Unit Cost\nDrip edge,lf,150,13.75',
+  'Product,Order UOM,Price,Price UOM\nDrip edge,PC,13.75,LF',
+  'Item,UOM,Price,Per\nDrip edge,PC,13.75,LF',
+  'Item,U/M,Price\nDrip edge,linear foot (lf),13.75',
+  'Service,Minimum charge,Rate,Unit\nDrip edge,150,13.75,lf',
+  'Item,Unit,Shipping Cost,Price\nDrip edge,lf,5,13.75',
+  'Item,Unit,Material Cost,Labor Cost,Equipment Cost,Total Cost\nDrip edge,lf,9,4,0.75,13.75',
+  'Item,Unit,Material Cost,Labor Hours,Labor Rate\nDrip edge,lf,13.75,0.02,55',
+  'Item,Price/Unit,Unit\nDrip edge,13.75,lf',
+  'Item,$/Unit,Unit\nDrip edge,13.75,lf',
+  'Item,Price,Price Unit\nDrip edge,13.75,lf',
+  'Item,Unit,Qty Ordered,Unit Price,Total Cost\nDrip edge,lf,0.5,13.75,6.88',
   'name,unit,unitCostCents\nDrip edge,lf,1375',
 ])('reads one drip edge from %j', (text) => {
   expect(parseLines(text)).toMatchObject({ items: [DRIP_EDGE], rejectedRows: [] });
@@ -110,12 +121,14 @@ test.each([
   expect(parseLines('Name,Unit,Price', `Sod,${cell},5`).items[0].unit).toBe(expected);
 });
 
-test.each(['Shingles (3 bundles per square)', 'Nails 7200 per box', 'Diagnostic / service call'])(
-  'takes no unit from the name %s',
-  (name) => {
-    expect(parseLines('Name,Price', `${name},40`).items[0].unit).toBe('each');
-  },
-);
+test.each([
+  'Shingles (3 bundles per square)',
+  'Shingles 3 bdl per square',
+  'Nails 7200 per box',
+  'Diagnostic / service call',
+])('takes no unit from the name %s', (name) => {
+  expect(parseLines('Name,Price', `${name},40`).items[0].unit).toBe('each');
+});
 
 test.each([
   ['Priced per square foot.', 'sqft'],
@@ -124,6 +137,12 @@ test.each([
   expect(parseLines('Name,Description,Price', `Lawn,${description},40`).items[0].unit).toBe(
     expected,
   );
+});
+
+test('reads an hourly rate as a price per hour', () => {
+  expect(parseLines('Service,Setup fee,Hourly rate', 'Handyman,25,85').items).toMatchObject([
+    { unit: 'hour', unitCostCents: 8500 },
+  ]);
 });
 
 test('keeps names with inch marks and a leading #', () => {
@@ -206,6 +225,12 @@ test('does not read a quantity as a price', () => {
     items: [],
     rejectedRows: [{ rowNumber: 2, reason: 'No column of prices was found.' }],
   });
+});
+
+test('does not take names from a column of dates', () => {
+  expect(parseLines('Unit,Cost,Updated', 'box,12,2026-03-14').rejectedRows).toMatchObject([
+    { reason: 'This row has no name.' },
+  ]);
 });
 
 test('returns nothing for empty text', () => {

@@ -14,6 +14,8 @@ interface RowPricing {
   unitCostCents: number;
   /** Null when the row has only a cost. */
   markupPct: number | null;
+  /** False when the row has only a selling price. */
+  statesCost: boolean;
 }
 
 type Amounts = Partial<Record<PriceColumn, number>>;
@@ -66,18 +68,16 @@ export function parseRowPricing(row: Row, context: SheetContext): RowPricing | R
 
   const markup = parseMarkup(row, context);
   if (amounts.price !== undefined) {
-    return resolvePricing(
-      convertToCents(cost),
-      baseCents,
-      typeof markup === 'number' ? markup : null,
-    );
+    const statedMarkupPct = typeof markup === 'number' ? markup : null;
+    const pricing = resolvePricing(convertToCents(cost), baseCents, statedMarkupPct);
+    return { ...pricing, statesCost: cost > 0 };
   }
-  if (markup === null) return { unitCostCents: baseCents, markupPct: null };
+  if (markup === null) return { unitCostCents: baseCents, markupPct: null, statesCost: true };
   if (typeof markup !== 'number') return markup;
 
   const priceCents = calculateSellingPrice({ unitCostCents: baseCents, markupPct: markup });
   if (priceCents === null || priceCents < 0) {
     return { reason: `A markup of ${markup}% gives no usable price.` };
   }
-  return resolvePricing(baseCents, priceCents, markup);
+  return { ...resolvePricing(baseCents, priceCents, markup), statesCost: true };
 }

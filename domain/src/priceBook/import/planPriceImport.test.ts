@@ -65,6 +65,20 @@ test('a file without units updates an item whose unit was corrected', () => {
   ]);
 });
 
+test('a row with only the current selling price keeps the cost and markup', () => {
+  const existing = buildPriceItem({ sku: 'A-1', unitCostCents: 4000, markupPct: 20 });
+
+  expect(planCsv('SKU,Name,Price\nA-1,Shingle bundle,48', [existing]).counts.keep).toBe(1);
+});
+
+test('a row that states a new cost at the current selling price updates the cost', () => {
+  const existing = buildPriceItem({ sku: 'A-1', unitCostCents: 4000, markupPct: 20 });
+
+  expect(planCsv('SKU,Name,Cost,Price\nA-1,Felt,48,48', [existing]).plannedItems).toMatchObject([
+    { fields: { unitCostCents: 4800, markupPct: 0 } },
+  ]);
+});
+
 test('applies the default markup only to rows without a selling price', () => {
   const { plannedItems } = planCsv('Name,Cost,Price\nFelt,30,\nNails,,48', [], 25);
 

@@ -2,7 +2,12 @@ import { pick } from 'es-toolkit';
 
 import { LIMITS } from '../../core';
 import { normalizeUnit } from '../../units';
-import { PRICE_BOOK_LIMIT_MESSAGE, type PriceItem, type PriceItemFields } from '../priceItem';
+import {
+  calculateSellingPrice,
+  PRICE_BOOK_LIMIT_MESSAGE,
+  type PriceItem,
+  type PriceItemFields,
+} from '../priceItem';
 import { matchExistingItems } from './matchExistingItems';
 import type { ImportedItem, ParsedPrices, RejectedRow } from './types';
 
@@ -36,12 +41,16 @@ function planCreate(item: ImportedItem, defaultMarkupPct: number): PlannedItem {
 function planUpdate(item: ImportedItem, existing: PriceItem): PlannedItem {
   const { rowNumber, defaultedFields } = item;
   const keepsUnit = defaultedFields.includes('unit') || normalizeUnit(existing.unit) === item.unit;
+  const keepsPricing =
+    defaultedFields.includes('unitCostCents') &&
+    calculateSellingPrice(existing) === item.unitCostCents;
+  const { unitCostCents, markupPct } = keepsPricing ? existing : item;
   const fields: PriceItemFields = {
     name: item.name,
-    unitCostCents: item.unitCostCents,
+    unitCostCents,
     unit: keepsUnit ? existing.unit : item.unit,
     trade: defaultedFields.includes('trade') ? existing.trade : item.trade,
-    markupPct: defaultedFields.includes('markupPct') ? existing.markupPct : item.markupPct,
+    markupPct: defaultedFields.includes('markupPct') ? existing.markupPct : markupPct,
     kind: item.kind ?? existing.kind,
     sku: item.sku ?? existing.sku,
     aliases: existing.aliases,

@@ -4,7 +4,6 @@ import { matchColumnTitles } from './columnTitles';
 import { detectColumns, listSampleRows } from './detectColumns';
 import { detectDecimalSeparators, type DecimalSeparator } from './numberCells';
 import { detectPercentNotation, type PercentNotation } from './percentCells';
-import { findStatedUnit } from './textCells';
 import {
   AMOUNT_COLUMNS,
   type ColumnIndexes,
@@ -12,6 +11,7 @@ import {
   type Row,
   type SheetLayout,
 } from './types';
+import { findStatedUnit } from '../../units';
 
 /** What the sheet as a whole says about how to read each of its rows. */
 export interface SheetContext {
@@ -40,7 +40,9 @@ export function buildSheetContext(rows: readonly Row[], layout: SheetLayout): Sh
       ? []
       : dataRows.map((row) => getCell(row, columnIndexes[column]));
   const getTitle = (column: PriceColumn): string =>
-    getCell(header ?? [], columnIndexes[column]).replaceAll('_', ' ');
+    getCell(header ?? [], columnIndexes[column])
+      .replaceAll('_', ' ')
+      .replace(/hourly/i, 'per hour');
   const rowCountsByCellCount = Object.entries(countBy(dataRows, (row) => row.length));
 
   return {

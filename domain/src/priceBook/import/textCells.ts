@@ -2,7 +2,6 @@ import { memoize, once } from 'es-toolkit';
 
 import { TRADES, type Trade } from '../../core';
 import type { LineKind } from '../../estimates';
-import { parseUnit } from '../../units';
 
 const NEEDS_CLEANING = /[^ -~]| {2}|^[ '=]| $/;
 
@@ -57,20 +56,4 @@ export function parseKind(text: string): LineKind | null {
   return /^(?:material|product|part|supplie|(?:non.?)?inventory(?: part)?)s?$/i.test(text)
     ? 'material'
     : null;
-}
-
-const STATED_UNIT = /(?:\bper |(?:^|price|cost|rate|[$(]) ?\/ ?)([^(),;:]+(?:,\d[^(),;:]*)?)/i;
-/** "3 bundles per square" is not the unit of the price. */
-const STATED_COVERAGE = /(?:^|[\s(])\d[\d,.]* (?:[a-z.]+s |sq\.? ?ft\.? |sf |lf )?per /i;
-const MAX_UNIT_WORD_COUNT = 3;
-
-/** Finds the unit in text such as "Gutters (per linear foot)" or "Price/SF". */
-export function findStatedUnit(text: string): string | null {
-  const words = STATED_UNIT.exec(text)?.[1]?.split(' ', MAX_UNIT_WORD_COUNT) ?? [];
-  if (words.length === 0 || STATED_COVERAGE.test(text)) return null;
-  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
-    const unit = parseUnit(words.slice(0, wordCount).join(' '));
-    if (unit.category !== 'unknown') return unit.name;
-  }
-  return null;
 }

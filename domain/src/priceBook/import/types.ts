@@ -51,8 +51,8 @@ export interface ImportOptions {
 export interface ImportedItem extends Omit<PriceItemFields, 'aliases'> {
   /** One-based, as a spreadsheet shows it: a multi-line cell does not add rows. */
   rowNumber: number;
-  /** Fields that the row did not state. An existing item keeps its own values for them. */
-  defaultedFields: ('unit' | 'trade' | 'markupPct')[];
+  /** Fields that the row did not state. */
+  defaultedFields: ('unit' | 'trade' | 'unitCostCents' | 'markupPct')[];
 }
 
 export interface RejectedRow {
