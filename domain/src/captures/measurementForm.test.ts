@@ -20,6 +20,7 @@ test('reads twelfths as a pitch when the unit is a count', () => {
 test.each([
   ['abc', /^Enter a number like/],
   ['0', /^Enter more than 0/],
+  ['0.00001', /^Enter more than 0/],
   ['2000 x 2000', /^Enter 1,000,000 or less/],
 ])('reports %s at the value field', (value, expectedMessage) => {
   const { error } = measurementFormSchema.safeParse({ label: 'Lot', value, unit: 'ft' });

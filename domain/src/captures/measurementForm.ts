@@ -98,7 +98,7 @@ export const measurementFormSchema = inputSchema
     inputSchema.extend({
       value: z
         .number('Enter a number like 24, a length like 10\'6" or an area like 12 x 14.')
-        .positive('Enter more than 0.')
+        .min(1 / 10 ** LIMITS.qtyDecimalCount, 'Enter more than 0.')
         .max(LIMITS.maxQty, `Enter ${formatNumber(LIMITS.maxQty)} or less.`),
     }),
   );

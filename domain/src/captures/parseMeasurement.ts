@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import { LIMITS } from '../core';
-import { parseDecimal, roundDecimal } from '../numbers';
+import { parseDecimal } from '../numbers';
 import type { MeasuredValue, MeasurementUnit } from './measurement';
 
 const METERS_PER_FOOT = 0.3048;
@@ -13,6 +12,9 @@ const UNITS_PER_FOOT: Partial<Record<MeasurementUnit, number>> = {
   in: 12,
   m: METERS_PER_FOOT,
 };
+
+// Removes only floating-point error. Rounding 16'8" to 16.6667 ft can add a box to a takeoff.
+const SIGNIFICANT_DIGIT_COUNT = 15;
 
 const MAX_TEXT_LENGTH = 100;
 const NUMBER = String.raw`[.,]?[\d¼-¾⅐-⅞][\d.,¼-¾⅐-⅞/⁄\s-]*`;
@@ -132,5 +134,5 @@ export function parseMeasurement(
   const unit = terms[0]?.unit;
   if (!unit || terms.some((term) => term?.unit !== unit)) return null;
   const value = sumBy(terms, (term) => term?.value ?? 0);
-  return { value: roundDecimal(value, LIMITS.qtyDecimalCount), unit };
+  return { value: Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)), unit };
 }

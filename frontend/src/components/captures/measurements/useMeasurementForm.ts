@@ -1,5 +1,6 @@
 import {
   formatMeasuredValue,
+  formatNumber,
   measurementFormSchema,
   type Measurement,
   type MeasurementFields,
@@ -32,7 +33,7 @@ export function useMeasurementForm(
     resolver: zodResolver(measurementFormSchema),
     defaultValues: {
       label: measurement?.label ?? '',
-      value: String(measurement?.value ?? ''),
+      value: measurement ? formatNumber(measurement.value) : '',
       unit: measurement?.unit ?? 'ft',
     },
   });

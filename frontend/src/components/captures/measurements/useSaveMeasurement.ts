@@ -1,4 +1,9 @@
-import { CAPTURE_DEFAULTS, type Measurement, type MeasurementFields } from '@gablebid/domain';
+import {
+  CAPTURE_DEFAULTS,
+  formatNumber,
+  type Measurement,
+  type MeasurementFields,
+} from '@gablebid/domain';
 
 import { useCreateProjectChild, useWrite } from '@/hooks/useWrite';
 import { buildCreate, buildUpdate } from '@/store/writes';
@@ -12,7 +17,10 @@ export function useSaveMeasurement(
 
   return function saveMeasurement(fields, existing) {
     if (existing) {
-      write(`Edit ${fields.label}`, [buildUpdate('measurements', existing, fields)]);
+      // The form shows a rounded value, which must not replace the exact one.
+      const { value } =
+        formatNumber(fields.value) === formatNumber(existing.value) ? existing : fields;
+      write(`Edit ${fields.label}`, [buildUpdate('measurements', existing, { ...fields, value })]);
       return;
     }
     const child = createProjectChild(projectId);
