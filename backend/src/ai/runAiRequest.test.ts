@@ -11,59 +11,77 @@ async function setUpRequest(options = {}) {
   return {
     context,
     input,
-    run: (handle = succeed) => runAiRequest(context, 'testCallable', input, handle),
+    runRequest: (handle = handleSuccessfully) =>
+      runAiRequest(context, 'testCallable', input, handle),
     readRequest: async () => (await context.db.doc(`aiRequests/${input.requestId}`).get()).data(),
   };
 }
 
-async function succeed() {
+async function handleSuccessfully() {
   return async () => 'result-1';
 }
 
 test('records the result of a finished request', async () => {
-  const { run, readRequest } = await setUpRequest();
+  const { runRequest, readRequest } = await setUpRequest();
 
-  await run();
+  await runRequest();
 
   expect(await readRequest()).toMatchObject({ state: 'done', resultId: 'result-1' });
 });
 
 test('runs the handler once for a repeated request id', async () => {
-  const { run } = await setUpRequest();
-  const handle = jest.fn(succeed);
+  const { runRequest } = await setUpRequest();
+  const handle = jest.fn(handleSuccessfully);
 
-  await Promise.all([run(handle), run(handle)]);
+  await Promise.all([runRequest(handle), runRequest(handle)]);
 
   expect(handle).toHaveBeenCalledTimes(1);
 });
 
 test('records the error code of a failed request', async () => {
-  const { run, readRequest } = await setUpRequest();
+  const { runRequest, readRequest } = await setUpRequest();
 
   await expect(
-    run(() => Promise.reject(new AppError('model_unavailable', 'HTTP 503'))),
+    runRequest(() => Promise.reject(new AppError('model_unavailable', 'HTTP 503'))),
   ).rejects.toThrow();
 
   expect(await readRequest()).toMatchObject({ state: 'failed', errorCode: 'model_unavailable' });
 });
 
-test.each(['past_due', 'canceled'])('refuses planStatus %s', async (planStatus) => {
-  const { run } = await setUpRequest({ organization: { planStatus } });
+test('keeps a committed request done when the reply to its commit is lost', async () => {
+  const { context, runRequest, readRequest } = await setUpRequest();
 
-  await expect(run()).rejects.toMatchObject({ errorCode: 'plan_inactive' });
+  const result = runRequest(async () => {
+    jest.spyOn(context.db, 'runTransaction').mockImplementationOnce(async (update) => {
+      await context.db.runTransaction(update);
+      throw new Error('DEADLINE_EXCEEDED');
+    });
+    return handleSuccessfully();
+  });
+
+  await expect(result).rejects.toThrow('DEADLINE_EXCEEDED');
+  expect(await readRequest()).toMatchObject({ state: 'done' });
+});
+
+test.each(['past_due', 'canceled'])('refuses planStatus %s', async (planStatus) => {
+  const { runRequest } = await setUpRequest({ organization: { planStatus } });
+
+  await expect(runRequest()).rejects.toMatchObject({ errorCode: 'plan_inactive' });
 });
 
 test("refuses another organization's project", async () => {
   const { input } = await setUpRequest();
   const otherContext = await createProjectContext();
 
-  await expect(runAiRequest(otherContext, 'testCallable', input, succeed)).rejects.toMatchObject({
+  await expect(
+    runAiRequest(otherContext, 'testCallable', input, handleSuccessfully),
+  ).rejects.toMatchObject({
     errorCode: 'not_found',
   });
 });
 
 test("refuses a request over the limit of the organization's local day", async () => {
-  const { context, run } = await setUpRequest({
+  const { context, runRequest } = await setUpRequest({
     organization: { planStatus: 'trial', timeZone: 'America/Los_Angeles' },
     getNow: () => Date.parse('2027-01-08T00:30Z'),
   });
@@ -71,27 +89,27 @@ test("refuses a request over the limit of the organization's local day", async (
     .doc(`aiUsage/${context.member.orgId}_2027-01-07`)
     .set({ requestCount: LIMITS.dailyAiRequestCount.trial });
 
-  await expect(run()).rejects.toMatchObject({ errorCode: 'daily_limit_reached' });
+  await expect(runRequest()).rejects.toMatchObject({ errorCode: 'daily_limit_reached' });
 });
 
 test('discards a result that arrives after the deadline', async () => {
   let now = 0;
-  const { run } = await setUpRequest({ getNow: () => now });
+  const { runRequest } = await setUpRequest({ getNow: () => now });
 
-  const result = run(async () => {
+  const result = runRequest(async () => {
     now += AI_REQUEST_TIMEOUT_MS + 1;
-    return succeed();
+    return handleSuccessfully();
   });
 
   await expect(result).rejects.toMatchObject({ errorCode: 'ai_timeout' });
 });
 
 test('discards the result when the project was deleted meanwhile', async () => {
-  const { context, run } = await setUpRequest();
+  const { context, runRequest } = await setUpRequest();
 
-  const result = run(async () => {
+  const result = runRequest(async () => {
     await context.db.doc(`projects/${context.project.id}`).delete();
-    return succeed();
+    return handleSuccessfully();
   });
 
   await expect(result).rejects.toMatchObject({ errorCode: 'not_found' });

@@ -145,8 +145,8 @@ export async function runAiRequest<Input extends AiRequestInput>(
     const error = signal.aborted
       ? new AppError('ai_timeout', `requestId ${request.id} timed out.`, { cause })
       : cause;
-    // The request document is absent if its project was deleted meanwhile.
-    if ((await reference.get()).exists) {
+    // The request is absent if its project was deleted, and done if only the commit's reply was lost.
+    if ((await reference.get()).data()?.state === 'running') {
       await reference.update({ state: 'failed', errorCode: getErrorCode(error) });
     }
     throw error;
