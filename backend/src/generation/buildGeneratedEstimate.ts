@@ -1,4 +1,5 @@
 import {
+  ADJUSTMENT_FIELDS,
   AppError,
   buildDraftEstimate,
   LIMITS,
@@ -42,8 +43,9 @@ export function buildGeneratedEstimate(
   validateLimits(pricedScope);
   const estimate = {
     ...buildDraftEstimate(createProjectChild(context), context.organization.taxPct),
-    ...(carriedEstimate && pick(carriedEstimate, ['taxPct', 'discountCents', 'depositPct'])),
-    ...pick(pricedScope, ['scopeItems', 'generatedWork']),
+    ...(carriedEstimate && pick(carriedEstimate, ADJUSTMENT_FIELDS)),
+    scopeItems: pricedScope.scopeItems,
+    generatedWork: { ...pricedScope.generatedWork, isCarriedOver: Boolean(carriedEstimate) },
   };
   const lineItems = pricedScope.lines.map((line, sort) => ({
     ...line,

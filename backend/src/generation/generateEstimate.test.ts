@@ -8,7 +8,7 @@ import {
   buildFinding,
   buildPriceItem,
 } from '@gablebid/dev/testing/builders/coreBuilders';
-import { calculateTakeoff } from '@gablebid/domain';
+import { calculateTakeoff, hasMemberChanges } from '@gablebid/domain';
 
 import { deleteQueryResults, readOwnedDocument } from '../database';
 import { queryLineItems } from '../estimates/queryLineItems';
@@ -118,6 +118,22 @@ test.each([
     expect(second.lineItems).toHaveLength(first.lineItems.length);
     expect(findShingles(second)).toMatchObject({ qty, scopeItemId: editedLine.scopeItemId });
     expect(await readOwnedDocument(context, 'lineItems', editedLine.id)).toEqual(editedLine);
+  },
+);
+
+test.each([true, false])(
+  'hasMemberChanges of a regenerated version equals shouldCarryOver %s',
+  async (shouldCarryOver) => {
+    const context = await setUpRoof();
+    const { estimate, lineItems } = await generateAndRead(context);
+    await context.db.doc(`lineItems/${lineItems[0].id}`).delete();
+
+    const next = await generateAndRead(context, {
+      previousEstimateId: estimate.id,
+      shouldCarryOver,
+    });
+
+    expect(hasMemberChanges(next)).toBe(shouldCarryOver);
   },
 );
 

@@ -17,4 +17,6 @@ export type LineDescriptor = Pick<LineItemFields, (typeof LINE_DESCRIPTOR_FIELDS
 export interface GeneratedWork {
   scopeItems: StoredScopeItem[];
   customLines: LineDescriptor[];
+  /** True when the estimate was generated with the members' changes to an earlier version. */
+  isCarriedOver?: boolean;
 }

@@ -68,11 +68,7 @@ export function applyScopeItemEdits(
 export function hasMemberChanges({ estimate, lineItems }: EstimateContent): boolean {
   return (
     estimate.updatedAt !== estimate.createdAt ||
-    estimate.discountCents > 0 ||
-    estimate.depositPct > 0 ||
-    lineItems.some(isMemberAuthored) ||
-    Object.values(estimate.scopeItems).some(
-      (scopeItem) => listEditedInputNames(scopeItem).length > 0,
-    )
+    Boolean(estimate.generatedWork?.isCarriedOver) ||
+    lineItems.some(isMemberAuthored)
   );
 }
