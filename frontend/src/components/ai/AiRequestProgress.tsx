@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ActionButton, AppText, FieldRow, Icon, SurfaceCard } from '@/components/ui';
+import { ActionButton, AppText, ButtonRow, Icon, SurfaceCard } from '@/components/ui';
 import type { AiRequestStatus } from '@/hooks/useAiRequest';
 import { useIsAiAvailable } from '@/hooks/usePlanStatus';
 import { spacing, useColors } from '@/theme';
@@ -30,16 +30,17 @@ export function AiRequestProgress({
           That did not finish
         </AppText>
         <AppText role="alert">{request.errorMessage}</AppText>
-        <FieldRow>
-          <ActionButton label="Dismiss" variant="secondary" isCompact onPress={request.dismiss} />
+        <ButtonRow>
+          <ActionButton label="Dismiss" variant="text" isCompact onPress={request.dismiss} />
           <ActionButton
             label="Retry"
             icon="refresh-cw"
+            variant="secondary"
             isCompact
             disabled={!isAiAvailable}
             onPress={request.retry}
           />
-        </FieldRow>
+        </ButtonRow>
       </SurfaceCard>
     );
   }

@@ -29,7 +29,7 @@ export function FindingRow({
     <PressableScale onPress={onPress} style={styles.row}>
       <AppText>{finding.text}</AppText>
       <View style={styles.details}>
-        <AppText variant="small" color="textMuted" numberOfLines={1} style={styles.sources}>
+        <AppText variant="small" color="textMuted" style={styles.sources}>
           {finding.aiGenerated ? sourceSummary : 'Added by hand'}
         </AppText>
         {finding.aiGenerated ? (

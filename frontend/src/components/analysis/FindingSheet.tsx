@@ -14,9 +14,9 @@ import {
   ActionButton,
   AppText,
   buildOptions,
+  ButtonRow,
   ControlledChips,
   ControlledField,
-  FieldRow,
   Sheet,
 } from '@/components/ui';
 import { useProjectChildren } from '@/hooks/useDocuments';
@@ -80,7 +80,7 @@ export function FindingSheet({ finding, onClose }: FindingSheetProps): ReactNode
           />
         </>
       ) : null}
-      <FieldRow>
+      <ButtonRow>
         {finding ? (
           <ActionButton
             label="Delete"
@@ -93,11 +93,11 @@ export function FindingSheet({ finding, onClose }: FindingSheetProps): ReactNode
           />
         ) : null}
         <ActionButton label="Save" disabled={formState.isSubmitting} onPress={submitForm} />
-      </FieldRow>
+      </ButtonRow>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 84, maxHeight: 160 },
+  text: { minHeight: 120, maxHeight: 200 },
 });

@@ -70,8 +70,9 @@ export function SelectableCaptureTile({
 }
 
 const useStyles = createStyles((colors) => ({
-  tile: { width: TILE_SIZE, marginRight: spacing.sm },
+  tile: { minWidth: TILE_SIZE, marginRight: spacing.sm },
   thumbnail: {
+    width: TILE_SIZE,
     height: TILE_SIZE,
     marginBottom: spacing.xs,
     borderRadius: radius.field,
@@ -82,7 +83,7 @@ const useStyles = createStyles((colors) => ({
   checkbox: {
     position: 'absolute',
     top: 6,
-    right: 6,
+    left: 6,
     width: 22,
     height: 22,
     alignItems: 'center',
