@@ -1,14 +1,14 @@
 import { FINDING_CATEGORIES } from '@gablebid/domain';
 import { z } from 'zod';
 
-import { JOBSITE_INSTRUCTIONS } from './modelSources';
+import { JOBSITE_INSTRUCTIONS, sourceIdSchema } from './modelSources';
 
 export const analysisAnswerSchema = z.object({
   findings: z.array(
     z.object({
       category: z.enum(FINDING_CATEGORIES),
       text: z.string(),
-      sourceIds: z.array(z.string()),
+      sourceIds: z.array(sourceIdSchema),
     }),
   ),
 });

@@ -65,6 +65,29 @@ test('links a finding to its sources and drops unknown ids', async () => {
   ]);
 });
 
+test('merges a repeated finding with the sources of both', async () => {
+  const { context, voiceNote, generateObject, runAnalysis } = await setUpAnalysis();
+  const { captureId } = await saveMeasurement(context);
+  generateObject.mockResolvedValue({
+    findings: ['c1', 'm1'].map((id) => ({
+      category: 'area',
+      text: 'Steep roof.',
+      sourceIds: [id],
+    })),
+  });
+
+  expect(await runAnalysis()).toMatchObject([{ sourceCaptureIds: [voiceNote.id, captureId] }]);
+});
+
+test("removes source ids from a finding's text", async () => {
+  const { generateObject, runAnalysis } = await setUpAnalysis();
+  generateObject.mockResolvedValue({
+    findings: [{ category: 'issue', text: 'Boots (all 3) leak (c1, m2).', sourceIds: [] }],
+  });
+
+  expect(await runAnalysis()).toMatchObject([{ text: 'Boots (all 3) leak.' }]);
+});
+
 test('sends only the selected captures, with every measurement', async () => {
   const { context, runAnalysis, listModelRequests } = await setUpAnalysis();
   await Promise.all([saveVoiceNote(context, 'Not selected.'), saveMeasurement(context)]);
@@ -132,10 +155,18 @@ describe('analyzing again', () => {
     const finding = await saveFinding({ aiGenerated: true });
     generateObject.mockImplementation(async () => {
       await saveFinding({ ...finding, edited: true });
-      return { findings: [] };
+      return { findings: [{ category: 'issue', text: DETECTED_TEXT, sourceIds: [] }] };
     });
 
-    expect(await runAnalysis()).toMatchObject([{ id: finding.id, edited: true }]);
+    expect(await runAnalysis()).toContainEqual({ ...finding, edited: true });
+  });
+
+  test('keeps the findings when the answer is empty', async () => {
+    const { generateObject, saveFinding, runAnalysis } = await setUpAnalysis();
+    const finding = await saveFinding({ aiGenerated: true });
+    generateObject.mockResolvedValue({ findings: [] });
+
+    expect(await runAnalysis()).toEqual([finding]);
   });
 });
 

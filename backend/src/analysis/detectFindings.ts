@@ -16,6 +16,9 @@ import type { Jobsite } from './readJobsite';
 import { readMaxImageCount } from '../adapters/languageModel';
 import type { AiContext } from '../ai/runAiRequest';
 
+/** Such as " (c2, m1)", which models append although the instructions forbid it. */
+const INLINE_CITATION = / ?[([](?:[cmf]\d+[, ]*)+[)\]]/g;
+
 /** A later request adds only images. It lists the findings so far, so that the model does not repeat them. */
 function buildFollowUpInput(
   input: JobsiteInput,
@@ -57,7 +60,7 @@ export async function detectFindings(
     });
     return answer.findings.map(({ category, text, sourceIds }) => ({
       category,
-      text: fitText(text, LIMITS.maxFindingLength),
+      text: fitText(text.replace(INLINE_CITATION, ''), LIMITS.maxFindingLength),
       sourceCaptureIds: resolveCaptureIds(sourceIds, sourcesById),
     }));
   }

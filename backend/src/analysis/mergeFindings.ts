@@ -1,19 +1,9 @@
-import { isMemberAuthored, type Finding } from '@gablebid/domain';
-import { compact, partition } from 'es-toolkit';
+import { isMemberAuthored, MAX_SOURCE_CAPTURE_COUNT, type Finding } from '@gablebid/domain';
+import { compact, union } from 'es-toolkit';
 
-import { tokenizeText } from './modelText';
+import { buildFingerprint } from './modelText';
 
 export type DetectedFinding = Pick<Finding, 'text' | 'category' | 'sourceCaptureIds'>;
-
-const STOP_WORDS = new Set('a an the is are was there has have of on in at and'.split(' '));
-
-/** Equal for texts that differ only in case, punctuation, word order, plurals or stop words. */
-function buildFingerprint(text: string): string {
-  const tokens = tokenizeText(text).filter((token) => !STOP_WORDS.has(token));
-  // Numbers keep their order: "2 doors, 3 windows" is not "3 doors, 2 windows".
-  const [numbers, words] = partition(tokens, (token) => /^\d/.test(token));
-  return [...numbers, ...words.map((word) => word.replace(/s$/, '')).sort()].join(' ');
-}
 
 /** An analysis replaces only unedited AI findings, and only those whose captures it looked at again. */
 export function isReplaceable(
@@ -26,15 +16,30 @@ export function isReplaceable(
   );
 }
 
+function mergeDuplicates(findings: readonly DetectedFinding[]): Map<string, DetectedFinding> {
+  const findingsByFingerprint = new Map<string, DetectedFinding>();
+  for (const finding of findings) {
+    const fingerprint = buildFingerprint(finding.text);
+    if (!fingerprint) continue;
+    const original = findingsByFingerprint.get(fingerprint) ?? finding;
+    const captureIds = union(original.sourceCaptureIds, finding.sourceCaptureIds);
+    findingsByFingerprint.set(fingerprint, {
+      ...original,
+      sourceCaptureIds: captureIds.slice(0, MAX_SOURCE_CAPTURE_COUNT),
+    });
+  }
+  return findingsByFingerprint;
+}
+
 /** A finding that is detected again keeps its document, so that a teammate's queued edit still applies. */
 export function mergeFindings(
   existingFindings: readonly Finding[],
   detectedFindings: readonly DetectedFinding[],
   unselectedCaptureIds: ReadonlySet<string>,
 ): { added: DetectedFinding[]; removed: Finding[] } {
-  const detectedByFingerprint = new Map(
-    detectedFindings.map((finding) => [buildFingerprint(finding.text), finding]),
-  );
+  const detectedByFingerprint = mergeDuplicates(detectedFindings);
+  // An empty answer is more likely a fault of the model than proof that every finding was wrong.
+  if (detectedByFingerprint.size === 0) return { added: [], removed: [] };
   const existingFingerprints = new Set(
     existingFindings.flatMap(({ text, generatedText }) =>
       compact([text, generatedText]).map(buildFingerprint),
@@ -42,7 +47,7 @@ export function mergeFindings(
   );
   return {
     added: [...detectedByFingerprint]
-      .filter(([fingerprint]) => fingerprint && !existingFingerprints.has(fingerprint))
+      .filter(([fingerprint]) => !existingFingerprints.has(fingerprint))
       .map(([, finding]) => finding),
     removed: existingFindings.filter(
       (finding) =>

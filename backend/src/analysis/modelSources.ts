@@ -6,6 +6,7 @@ import {
   type Measurement,
 } from '@gablebid/domain';
 import { pick, uniq } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { Jobsite } from './readJobsite';
 
@@ -47,6 +48,8 @@ Transcripts are unedited speech. When speakers correct themselves ("nine windows
 export function buildSourceId(type: Source['type'], index: number): string {
   return `${type.charAt(0)}${index + 1}`;
 }
+
+export const sourceIdSchema = z.string().trim().toLowerCase();
 
 export function buildModelSources({
   project,

@@ -1,9 +1,9 @@
-import { formatNumber, getUnitFactor, type InputSource } from '@gablebid/domain';
+import { convertToUnit, formatNumber, type InputSource } from '@gablebid/domain';
 import { compact, sumBy } from 'es-toolkit';
 
 import { listCitedIds, type Term } from './quantityTerms';
-import { verifyCitation, type Evidence, type VerifiedQuantity } from './verifyCitation';
-import { resolveCaptureIds } from '../analysis/modelSources';
+import { verifyCitation, type Evidence, type VerifiedValue } from './verifyCitation';
+import { resolveCaptureIds, type Source } from '../analysis/modelSources';
 
 /** Indexed by the power of length. */
 const BASE_UNITS = ['count', 'lf', 'sqft', 'cuft'];
@@ -15,31 +15,31 @@ const OPERATIONS: Record<Term['operation'], { multiplier: number; prefix: string
   subtract: { multiplier: -1, prefix: '−' },
 };
 
+interface EvaluatedTerm extends VerifiedValue {
+  formula: string;
+  /** The type of the first factor's source. */
+  sourceType?: Source['type'];
+}
+
 export interface EvaluatedTerms extends InputSource {
   /** The signed value of each term, in `unit`. */
   values: number[];
   /** One of count, lf, sqft and cuft. */
   unit: string;
   formula: string;
+  /** True when one value comes from two types of source, so a sum may count one size twice. */
+  hasRestatedValue: boolean;
 }
 
-function convertToBaseUnit({
-  qty,
-  unit,
-}: VerifiedQuantity): { value: number; power: number } | null {
-  // In a price book "M" means thousand, so the unit vocabulary does not read it as meter.
-  const unitName = unit === 'm' ? 'meter' : unit;
+function convertToBaseUnit(quantity: VerifiedValue): { value: number; power: number } | null {
   for (const [power, baseUnit] of BASE_UNITS.entries()) {
-    const factor = getUnitFactor(unitName, baseUnit);
-    if (factor !== null) return { value: qty * factor, power };
+    const value = convertToUnit(quantity, baseUnit);
+    if (value !== null) return { value, power };
   }
   return null;
 }
 
-function evaluateTerm(
-  { operation, factors }: Term,
-  evidence: Evidence,
-): (VerifiedQuantity & { formula: string }) | null {
+function evaluateTerm({ operation, factors }: Term, evidence: Evidence): EvaluatedTerm | null {
   const quantities = compact(factors.map((citation) => verifyCitation(citation, evidence)));
   const baseValues = compact(quantities.map(convertToBaseUnit));
   const unit = BASE_UNITS[sumBy(baseValues, ({ power }) => power)];
@@ -48,15 +48,22 @@ function evaluateTerm(
   const { multiplier, prefix } = OPERATIONS[operation];
   const factorTexts = quantities.map((quantity) =>
     quantity.unit === 'count'
-      ? formatNumber(quantity.qty)
-      : `${formatNumber(quantity.qty)} ${quantity.unit}`,
+      ? formatNumber(quantity.value)
+      : `${formatNumber(quantity.value)} ${quantity.unit}`,
   );
   return {
-    qty: baseValues.reduce((product, { value }) => product * value, multiplier),
+    value: baseValues.reduce((product, { value }) => product * value, multiplier),
     unit,
     isEstimated: quantities.some(({ isEstimated }) => isEstimated),
     formula: `${prefix} ${factorTexts.join(' × ')}`,
+    sourceType: evidence.sourcesById.get(factors[0]?.sourceId ?? '')?.type,
   };
+}
+
+function hasRestatedValue(products: readonly EvaluatedTerm[]): boolean {
+  return products.some(({ value, sourceType }) =>
+    products.some((other) => other.value === value && other.sourceType !== sourceType),
+  );
 }
 
 /**
@@ -75,12 +82,13 @@ export function evaluateTerms(terms: readonly Term[], evidence: Evidence): Evalu
   }
 
   return {
-    values: products.map(({ qty }) => qty),
+    values: products.map(({ value }) => value),
     unit,
     formula: products
       .map(({ formula }) => formula)
       .join(' ')
       .replace(/^\+ /, ''),
+    hasRestatedValue: hasRestatedValue(products),
     captureIds: resolveCaptureIds(listCitedIds(terms), evidence.sourcesById),
     isEstimated: products.some(({ isEstimated }) => isEstimated),
   };

@@ -1,18 +1,11 @@
-import {
-  findAssembly,
-  markAsGenerated,
-  type EstimateContent,
-  type StoredScopeItem,
-  type Trade,
-} from '@gablebid/domain';
-import { lowerCase, pick, uniqBy } from 'es-toolkit';
+import { markAsGenerated, type EstimateContent, type StoredScopeItem } from '@gablebid/domain';
+import { pick } from 'es-toolkit';
 
-import { assignScopeItemIds, type ScopeItemCandidate } from './assignScopeItemIds';
+import { assignScopeItemIds } from './assignScopeItemIds';
 import { listDeletedWork } from './deletedWork';
-import { listCitedIds } from './quantityTerms';
-import { resolveCustomLine, type CustomLine } from './resolveCustomLine';
-import { resolveScopeItem } from './resolveScopeItem';
-import { scopeAnswerSchema, type CustomLineAnswer, type ScopeItemAnswer } from './scopeAnswer';
+import type { CustomLine } from './resolveCustomLine';
+import { resolveScopeAnswer } from './resolveScopeAnswer';
+import { scopeAnswerSchema } from './scopeAnswer';
 import { SCOPE_INSTRUCTIONS, type ScopeInput } from './scopePrompt';
 import type { AiContext } from '../ai/runAiRequest';
 import type { CaptureImage } from '../analysis/modelImages';
@@ -28,24 +21,6 @@ interface ScopeSources {
   jobsite: Jobsite;
   images: CaptureImage[];
   previous: EstimateContent | null;
-}
-
-/** An assembly that is not in the catalog still names work, which must not be dropped. */
-function convertToCustomLine(
-  { assemblyId, section, isOptional, quantities }: ScopeItemAnswer,
-  trade: Trade,
-): CustomLineAnswer {
-  const sourceIds = listCitedIds(quantities.flatMap(({ terms }) => terms));
-  return {
-    description: lowerCase(assemblyId),
-    section,
-    trade,
-    kind: 'task',
-    isOptional,
-    sourceIds,
-    unit: 'job',
-    terms: [],
-  };
 }
 
 /** Asks the model what work is needed, and keeps only the values that its sources support. */
@@ -81,22 +56,9 @@ export async function identifyScope(
   });
 
   const evidence = { sourcesById, imageSourceIds: new Set(images.map(({ sourceId }) => sourceId)) };
-  const candidates: ScopeItemCandidate[] = [];
-  // A model that repeats an entry must not double the bill.
-  const lineAnswers = uniqBy(answer.customLines, (line) => JSON.stringify(line));
-  for (const itemAnswer of uniqBy(answer.scopeItems, (item) => JSON.stringify(item))) {
-    const assembly = findAssembly(itemAnswer.assemblyId);
-    if (assembly) {
-      candidates.push({
-        scopeItem: resolveScopeItem(assembly, itemAnswer, evidence),
-        previousId: itemAnswer.previousId,
-      });
-    } else lineAnswers.push(convertToCustomLine(itemAnswer, jobsite.project.trade));
-  }
+  const { candidates, customLines } = resolveScopeAnswer(answer, evidence, jobsite.project.trade);
   return {
     scopeItems: assignScopeItemIds(candidates, previousItems).map(markAsGenerated),
-    customLines: lineAnswers
-      .map((line) => resolveCustomLine(line, evidence))
-      .filter(({ description }) => description),
+    customLines,
   };
 }

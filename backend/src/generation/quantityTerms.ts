@@ -1,10 +1,22 @@
 import { z } from 'zod';
 
+import { sourceIdSchema } from '../analysis/modelSources';
+
 /** `count` is any plain number: things, coats, a pitch or a percentage. */
-const STATED_UNITS = ['ft', 'in', 'm', 'sqft', 'sqyd', 'sqm', 'square', 'acre', 'count'] as const;
+export const STATED_UNITS = [
+  'ft',
+  'in',
+  'm',
+  'sqft',
+  'sqyd',
+  'sqm',
+  'square',
+  'acre',
+  'count',
+] as const;
 
 const citationSchema = z.object({
-  sourceId: z.string(),
+  sourceId: sourceIdSchema,
   quote: z.string().nullable(),
   value: z.number().nullable(),
   unit: z.enum(STATED_UNITS).nullable(),

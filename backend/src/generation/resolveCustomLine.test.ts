@@ -30,6 +30,18 @@ test.each([
     { qty: 20, unit: 'lf' },
   ],
   [
+    'a count that is not taken for a length',
+    'lf',
+    [citeQuote('3', 3, 'count')],
+    { qty: 3, unit: 'each' },
+  ],
+  [
+    'an area that is not taken for cubic yards',
+    'yard',
+    [LENGTH, LENGTH],
+    { qty: 400, unit: 'sqft' },
+  ],
+  [
     'one estimated job when the quantity is unsupported',
     'lf',
     [citeQuote('90 feet', 90, 'ft')],

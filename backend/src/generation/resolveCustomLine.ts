@@ -15,7 +15,7 @@ import type { Evidence } from './verifyCitation';
 import { resolveCaptureIds } from '../analysis/modelSources';
 import { fitText, normalizeText } from '../analysis/modelText';
 
-const DEFAULT_SECTION = 'Other work';
+export const DEFAULT_SECTION = 'Other work';
 const MAX_FORMULA_LENGTH = 500;
 
 type LineQuantity = Pick<TakeoffLine, 'qty' | 'unroundedQty' | 'unit' | 'formula' | 'isEstimated'>;
@@ -39,18 +39,28 @@ export interface CustomLine extends TakeoffLine {
   isOptional: boolean;
 }
 
+/** The number of `salesUnit` in one `baseUnit`, or null when the line cannot be sold that way. */
+function findSalesUnitFactor(baseUnit: string, salesUnit: string): number | null {
+  // A "yard" is an area of carpet but a volume of gravel, so an area does not convert into it.
+  if (salesUnit === 'yard' && baseUnit !== 'cuft') return baseUnit === 'count' ? 1 : null;
+  if (baseUnit !== 'count') return getUnitFactor(baseUnit, salesUnit);
+  // A plain number counts hours or loads, but "3 boards" are not 3 lf.
+  return ['lf', 'sqft'].some((sizeUnit) => getUnitFactor(sizeUnit, salesUnit)) ? null : 1;
+}
+
 function calculateQuantity(
   { terms, unit: unitText, kind }: CustomLineAnswer,
   evidence: Evidence,
 ): LineQuantity {
   if (terms.length === 0) return LUMP_SUM;
   const evaluated = evaluateTerms(terms, evidence);
-  if (!evaluated || sum(evaluated.values) <= 0) return UNVERIFIED_LUMP_SUM;
+  if (!evaluated || evaluated.hasRestatedValue || sum(evaluated.values) <= 0) {
+    return UNVERIFIED_LUMP_SUM;
+  }
 
   const requestedUnit = fitText(normalizeUnit(unitText), LIMITS.maxUnitLength) || 'each';
-  // A plain number counts whatever the line is sold by, such as hours or loads.
-  const factor = evaluated.unit === 'count' ? 1 : getUnitFactor(evaluated.unit, requestedUnit);
-  const unit = factor === null ? evaluated.unit : requestedUnit;
+  const factor = findSalesUnitFactor(evaluated.unit, requestedUnit);
+  const unit = factor === null ? normalizeUnit(evaluated.unit) : requestedUnit;
   const unroundedQty = sum(evaluated.values) * (factor ?? 1);
   const qty = roundQuantity({ qty: unroundedQty, unit }, kind);
   const result = `${formatNumber(qty)} ${unit}`;

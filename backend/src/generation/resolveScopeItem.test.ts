@@ -44,11 +44,11 @@ function resolveAnswer(termsByName, fields = {}) {
 }
 
 test.each([
-  ['converts a metric measurement', [buildTerm([citeMeasurement('m1')])], 215.2782],
+  ['converts a metric measurement', [buildTerm([citeMeasurement('m1')])], 215.278208334194],
   [
     'takes a measurement from the record, not the answer',
-    [buildTerm([citeQuote(null, 9, 'sqft', 'm1')])],
-    215.2782,
+    [buildTerm([citeQuote(null, 20, 'sqft', 'm1')])],
+    215.278208334194,
   ],
   ['converts quoted squares', [buildTerm([ROOF_CITATION])], 2800],
   [
@@ -170,4 +170,62 @@ test('uses the default of an input that the model left empty', () => {
   );
 
   expect(calculateTakeoff([scopeItem]).missingInputs).toEqual([]);
+});
+
+describe('an input that is given several times', () => {
+  const repeatedEvidence = buildEvidence({
+    media: [
+      buildCapture({ transcript: '24 square, six twelve. Sides of 16 feet 8 inches and 30 feet.' }),
+    ],
+    measurements: [
+      buildMeasurement(),
+      buildMeasurement(),
+      buildMeasurement({ value: 6, unit: 'count' }),
+    ],
+  });
+  const SIXTEEN_FEET = citeQuote('16 feet', 16, 'ft');
+
+  function resolveEntries(name, ...entries) {
+    const quantities = entries.map((citations) => ({
+      name,
+      terms: citations.map((citation) => buildTerm([citation])),
+    }));
+    const answer = buildScopeItemAnswer({}, { quantities });
+    return resolveScopeItem(findAssembly(answer.assemblyId), answer, repeatedEvidence);
+  }
+
+  test.each([
+    ['two equal measurements', 'roofArea', [citeMeasurement('m1'), citeMeasurement('m2')], 4800],
+    [
+      'one pitch from two sources',
+      'pitch',
+      [citeMeasurement('m3'), citeQuote('six twelve', 6, 'count')],
+      6,
+    ],
+    ['feet and inches', 'footprintLength', [SIXTEEN_FEET, citeQuote('8 inches', 8, 'in')], 50 / 3],
+  ])('is calculated from %s', (_title, name, citations, expected) => {
+    expect(resolveEntries(name, citations).inputs[name]).toBeCloseTo(expected, 12);
+  });
+
+  test.each([
+    [
+      'one area that is measured and spoken',
+      'roofArea',
+      [[citeMeasurement('m1'), citeQuote('24 square', 24, 'square')]],
+    ],
+    [
+      'the sides of two buildings',
+      'footprintLength',
+      [[SIXTEEN_FEET, citeQuote('30 feet', 30, 'ft')]],
+    ],
+    ['two different entries', 'eaveLength', [[SIXTEEN_FEET], [citeQuote('30 feet', 30, 'ft')]]],
+  ])('is asked for when it has %s', (_title, name, entries) => {
+    expect(resolveEntries(name, ...entries).unverifiedInputNames).toEqual([name]);
+  });
+
+  test('is asked for when it is an option with two values', () => {
+    const options = ['gable', 'hip'].map((value) => ({ name: 'roofShape', value }));
+
+    expect(resolveAnswer({}, { options }).unverifiedInputNames).toEqual(['roofShape']);
+  });
 });

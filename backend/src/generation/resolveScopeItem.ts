@@ -1,26 +1,22 @@
 import {
-  getUnitFactor,
   LIMITS,
+  WASTE_OVERRIDE,
   type Assembly,
   type InputDefinition,
-  type InputDimension,
   type InputSource,
   type InputValue,
   type ScopeItem,
 } from '@gablebid/domain';
-import { intersection, isEqual, partition, round, sum, uniqWith } from 'es-toolkit';
+import { intersection, partition, uniqBy } from 'es-toolkit';
 
-import { evaluateTerms } from './evaluateTerms';
+import { resolveQuantity } from './resolveQuantity';
 import type { ScopeItemAnswer } from './scopeAnswer';
 import type { Evidence } from './verifyCitation';
 import { fitText, normalizeText } from '../analysis/modelText';
 
-/** Every other numeric dimension is a plain number. */
-const UNITS_BY_DIMENSION: Partial<Record<InputDimension, string>> = {
-  area: 'sqft',
-  length: 'lf',
-  inches: 'in',
-};
+const BOOLEANS_BY_SPELLING = new Map(
+  Object.entries({ true: true, yes: true, false: false, no: false }),
+);
 
 export function isOptionInput({ dimension }: InputDefinition): boolean {
   return dimension === 'boolean' || dimension === 'choice' || dimension === 'text';
@@ -30,39 +26,13 @@ function resolveOption(
   { name, dimension, choices }: InputDefinition,
   { options }: ScopeItemAnswer,
 ): InputValue | null {
-  const text = options.find((option) => option.name === name)?.value ?? '';
+  const texts = options.flatMap((option) => (option.name === name ? option.value : []));
+  const [text = '', conflictingText] = uniqBy(texts, normalizeText);
+  if (conflictingText) return null;
   if (dimension === 'text') return fitText(text, LIMITS.maxNameLength) || null;
   const spelling = normalizeText(text);
-  if (dimension === 'boolean') {
-    return ['true', 'false'].includes(spelling) ? spelling === 'true' : null;
-  }
+  if (dimension === 'boolean') return BOOLEANS_BY_SPELLING.get(spelling) ?? null;
   return choices?.find(({ value }) => normalizeText(value) === spelling)?.value ?? null;
-}
-
-function resolveQuantity(
-  { name, dimension, isList }: Pick<InputDefinition, 'name' | 'dimension' | 'isList'>,
-  { quantities }: ScopeItemAnswer,
-  evidence: Evidence,
-): { value: number | number[]; source: InputSource } | null {
-  // A model may give each room's share under the same name, or repeat an entry.
-  const entries = uniqWith(
-    quantities.filter((quantity) => quantity.name === name),
-    isEqual,
-  );
-  const evaluated = evaluateTerms(
-    entries.flatMap(({ terms }) => terms),
-    evidence,
-  );
-  const factor =
-    evaluated && getUnitFactor(evaluated.unit, UNITS_BY_DIMENSION[dimension] ?? 'count');
-  if (!factor) return null;
-
-  const { values, captureIds, isEstimated } = evaluated;
-  const convertValue = (value: number): number => round(value * factor, LIMITS.qtyDecimalCount);
-  return {
-    value: isList ? values.map(convertValue) : convertValue(sum(values)),
-    source: { captureIds, isEstimated },
-  };
 }
 
 function listAnsweredNames({ quantities, options }: ScopeItemAnswer): string[] {
@@ -91,10 +61,10 @@ export function resolveScopeItem(
     inputs[definition.name] = quantity.value;
     inputSources[definition.name] = quantity.source;
   }
-  const waste = resolveQuantity({ name: 'wastePct', dimension: 'percent' }, answer, evidence);
+  const waste = resolveQuantity(WASTE_OVERRIDE, answer, evidence);
   const unresolvedNames = [
     ...assembly.inputs.map(({ name }) => name).filter((name) => !(name in inputs)),
-    ...(waste ? [] : ['wastePct']),
+    ...(waste ? [] : [WASTE_OVERRIDE.name]),
   ];
   return {
     assemblyId: assembly.id,

@@ -1,14 +1,12 @@
-import { isMemberAuthored, type Quantity } from '@gablebid/domain';
+import { convertToUnit, isMemberAuthored, type UnitValue } from '@gablebid/domain';
+import { compact, pick } from 'es-toolkit';
 
-import { listStatedNumbers } from './listStatedNumbers';
+import { listQuotedNumbers } from './listQuotedNumbers';
 import type { Citation } from './quantityTerms';
-import type { ModelSources, Source } from '../analysis/modelSources';
-import { normalizeText } from '../analysis/modelText';
+import type { ModelSources } from '../analysis/modelSources';
 
 /** Allows 10.33 for "10 feet 4". */
 const VALUE_TOLERANCE = 0.01;
-
-const SQUARE_FEET = /sq(?:uare)?\W*f(?:ee|oo)?t/i;
 
 /** What the model was given, against which its citations are checked. */
 export interface Evidence extends Pick<ModelSources, 'sourcesById'> {
@@ -16,48 +14,61 @@ export interface Evidence extends Pick<ModelSources, 'sourcesById'> {
   imageSourceIds: ReadonlySet<string>;
 }
 
-export interface VerifiedQuantity extends Quantity {
+export interface VerifiedValue extends UnitValue {
   isEstimated: boolean;
 }
 
-function containsQuote(source: Exclude<Source, { type: 'measurement' }>, quote: string): boolean {
-  const texts =
-    source.type === 'finding'
-      ? [source.finding.text]
-      : [source.capture.caption, source.capture.transcript];
-  const normalizedQuote = normalizeText(quote);
-  return (
-    normalizedQuote !== '' &&
-    texts.some((text) => ` ${normalizeText(text ?? '')} `.includes(` ${normalizedQuote} `))
-  );
+function isEquivalent(recorded: UnitValue, cited: UnitValue): boolean {
+  const value = convertToUnit(recorded, cited.unit);
+  return value !== null && Math.abs(value - cited.value) < VALUE_TOLERANCE;
 }
 
-/** Returns the cited quantity, or null when the source does not support it. */
+/** True for 2 and "the oven and the fridge", and for 0 and "no windows". */
+function impliesCount(quote: string, { value, unit }: UnitValue): boolean {
+  if (unit !== 'count') return false;
+  if (value === 0) return /\b(?:no|not|none|without)\b|n['’]t\b/i.test(quote);
+  return value <= quote.split(/[,&]|\band\b/i).length;
+}
+
+function verifyQuote(sourceTexts: string[], quote: string, cited: UnitValue): VerifiedValue | null {
+  const readingLists = compact(sourceTexts.map((text) => listQuotedNumbers(text, quote)));
+  if (readingLists.length === 0) return null;
+  const readings = readingLists.flat();
+  for (const { value, units } of readings) {
+    const unit = units.length === 1 ? units[0] : units.find((name) => name === cited.unit);
+    if (unit && isEquivalent({ value, unit }, cited)) return { value, unit, isEstimated: false };
+  }
+  const isImpliedCount = readings.every(({ value }) => value === 1) && impliesCount(quote, cited);
+  return isImpliedCount ? { ...cited, isEstimated: true } : null;
+}
+
+/** Returns the cited value as its source has it, or null when the source does not support it. */
 export function verifyCitation(
   { sourceId, quote, value, unit }: Citation,
   { sourcesById, imageSourceIds }: Evidence,
-): VerifiedQuantity | null {
+): VerifiedValue | null {
   const source = sourcesById.get(sourceId);
   if (source?.type === 'measurement') {
-    return { qty: source.measurement.value, unit: source.measurement.unit, isEstimated: false };
+    const recorded = pick(source.measurement, ['value', 'unit']);
+    // Another value means that the model cited the wrong id.
+    const isConsistent =
+      !value ||
+      value === recorded.value ||
+      isEquivalent(recorded, { value, unit: unit ?? recorded.unit });
+    return isConsistent ? { ...recorded, isEstimated: false } : null;
   }
   if (!source || value === null || value < 0 || unit === null) return null;
-
-  const estimatedQuantity = { qty: value, unit, isEstimated: true };
-  if (!quote) return imageSourceIds.has(sourceId) ? estimatedQuantity : null;
-  if (!containsQuote(source, quote)) return null;
-  // Taking "square feet" for roofing squares would multiply the job by 100.
-  if (unit === 'square' && SQUARE_FEET.test(quote)) return null;
-
-  const isStated = listStatedNumbers(quote).some(
-    (number) => Math.abs(number - value) < VALUE_TOLERANCE,
-  );
-  // Words can imply a count, as in "the oven and the fridge", but never a size.
-  if (!isStated) return unit === 'count' ? estimatedQuantity : null;
+  if (!quote) {
+    // A zero omits its lines, so no line could show it as estimated.
+    return imageSourceIds.has(sourceId) && value > 0 ? { value, unit, isEstimated: true } : null;
+  }
+  if (source.type === 'capture') {
+    const { caption, transcript } = source.capture;
+    return verifyQuote(compact([caption, transcript]), quote, { value, unit });
+  }
+  const verified = verifyQuote([source.finding.text], quote, { value, unit });
   // A finding that no member confirmed may itself have been judged from a photo.
-  return {
-    qty: value,
-    unit,
-    isEstimated: source.type === 'finding' && !isMemberAuthored(source.finding),
-  };
+  return verified && !isMemberAuthored(source.finding)
+    ? { ...verified, isEstimated: true }
+    : verified;
 }

@@ -1,88 +1,119 @@
 import { tokenizeText } from '@gablebid/backend/src/analysis/modelText';
-import type { Citation } from '@gablebid/backend/src/generation/quantityTerms';
+import { listQuotedNumbers } from '@gablebid/backend/src/generation/listQuotedNumbers';
+import { normalizeNumbers } from '@gablebid/backend/src/generation/normalizeNumbers';
+import { STATED_UNITS, type Citation } from '@gablebid/backend/src/generation/quantityTerms';
 import type { ScopeItemAnswer } from '@gablebid/backend/src/generation/scopeAnswer';
 import type { ScopeInput } from '@gablebid/backend/src/generation/scopePrompt';
-import {
-  convertMeasurement,
-  parseDecimal,
-  type Assembly,
-  type InputDefinition,
-  type MeasurementUnit,
-} from '@gablebid/domain';
-import { groupBy, intersection, maxBy } from 'es-toolkit';
+import { convertMeasurement, type Assembly, type InputDefinition } from '@gablebid/domain';
+import { intersection, maxBy } from 'es-toolkit';
 
-/** Matches "3 pipe boots", "40 feet of ridge vent" and "6/12 pitch". */
-const STATEMENT =
-  /(\d+(?:[.,]\d+)*)(?:\/12)?(?: ?(sqft|square feet|squares?|feet|ft|lf|inches))?\b((?: (?!and|with)[a-z]+){0,3})/gi;
-
-const SPOKEN_UNITS: Record<string, Exclude<MeasurementUnit, 'lf'>> = {
-  sqft: 'sqft',
-  'square feet': 'sqft',
-  square: 'square',
-  squares: 'square',
-  feet: 'ft',
-  ft: 'ft',
-  lf: 'ft',
-  inches: 'in',
-};
+/** A number or "12 x 14", with the words after it. */
+const STATEMENT = /(\d+(?:\.\d+)?)(?:(?:'| ?ft)? ?(?:x|by) ?(\d+(?:\.\d+)?)|[/ ]12\b)?\D*/g;
+const CLAUSE_END = /[,;!?]|\.(?!\d)| and | with /;
+const SIDE_NAME = /^(?:room|footprint|patio)(?:Length|Width)$|^(?:width|height)Inches$/;
+const GENERIC_STEMS = ['area', 'leng', 'how', 'many'];
 
 interface Mention {
   label: string;
-  unit: MeasurementUnit;
-  citation: Citation;
+  unit: string;
+  factors: Citation[];
 }
 
-function listStatements(sourceId: string, text: string): Mention[] {
-  return [...text.matchAll(STATEMENT)].map(([quote, digits = '', unitWord = '', label = '']) => {
-    const unit = SPOKEN_UNITS[unitWord.toLowerCase()] ?? 'count';
-    return { label, unit, citation: { sourceId, quote, value: parseDecimal(digits), unit } };
-  });
+function listStatements(sourceId: string, text: string, inputs: InputDefinition[]): Mention[] {
+  const sideInputs = inputs.filter(({ name }) => SIDE_NAME.test(name)).slice(0, 2);
+  const clauses = normalizeNumbers(text.replace(/sq\./gi, 'sq')).split(CLAUSE_END);
+  return clauses.flatMap((clause) =>
+    [...clause.matchAll(STATEMENT)].flatMap(([quote, first, second], _index, statements) => {
+      const label = statements.length === 1 ? clause : quote;
+      const statedUnits = listQuotedNumbers(clause, quote)?.[0]?.units ?? [];
+      function citeNumber(
+        digits: string | undefined,
+        defaultUnit: 'ft' | 'in' | 'count',
+      ): Citation & { unit: string } {
+        const unit = [defaultUnit, ...STATED_UNITS].find((name) => statedUnits.includes(name));
+        return { sourceId, quote, value: Number(digits), unit: unit ?? defaultUnit };
+      }
+
+      if (!second) {
+        const citation = citeNumber(first, 'count');
+        return { label, unit: citation.unit, factors: [citation] };
+      }
+      if (sideInputs.length === 0) {
+        return {
+          label,
+          unit: 'sqft',
+          factors: [citeNumber(first, 'ft'), citeNumber(second, 'ft')],
+        };
+      }
+      return sideInputs.map((input, index) => ({
+        label: input.label,
+        unit: 'ft',
+        factors: [citeNumber([first, second][index], input.dimension === 'inches' ? 'in' : 'ft')],
+      }));
+    }),
+  );
 }
 
 function listStems(text: string): string[] {
-  return tokenizeText(text).map((word) => word.replace(/s$/, '').slice(0, 4));
+  const catalogWording = text
+    .replace(/\b(?:tall|high|(?<=\d (?:ft|foot) )ceiling)/, 'height')
+    .replace('deep', 'depth')
+    .replace(/faucet|\bfan/i, 'fixture');
+  return tokenizeText(catalogWording).map((word) => word.replace(/s$/, '').slice(0, 4));
 }
 
-/** The input whose label is most like the mention's; an unlabelled size goes to the required input. */
-function findInput({ inputs }: Assembly, { label, unit }: Mention): InputDefinition | undefined {
+/** The input whose label is most like the mention's; an unlabelled size goes to a required input. */
+function findInput(
+  inputs: InputDefinition[],
+  { label, unit }: Mention,
+): InputDefinition | undefined {
   const candidates = inputs.filter(
     ({ dimension }) =>
       convertMeasurement({ value: 1, unit }, dimension === 'pitch' ? 'count' : dimension) !== null,
   );
   function getScore(input: InputDefinition): number {
-    const stems = listStems(input.label);
-    return intersection(stems, listStems(label)).length ** 2 / stems.length;
+    const stems = listStems(input.dimension === 'count' ? input.question : input.label);
+    const sharedStems = intersection(stems, listStems(label));
+    const isSpecific =
+      SIDE_NAME.test(input.name) || sharedStems.some((stem) => !GENERIC_STEMS.includes(stem));
+    return isSpecific ? sharedStems.length ** 2 / stems.length : 0;
   }
   const bestInput = maxBy(candidates.filter(getScore), getScore);
   return bestInput ?? candidates.find(({ isRequired }) => isRequired && unit !== 'count');
 }
 
-/** A contractor's finding overrides the measurements, which are summed; otherwise the last statement holds. */
+/**
+ * The quantities of `assembly`, one of the job's `assemblies`. The last number in a contractor's
+ * finding overrides the measurements, which are summed and override the last number in a capture.
+ */
 export function deriveQuantities(
   assembly: Assembly,
+  assemblies: Assembly[],
   { captures, measurements, findings }: ScopeInput,
 ): ScopeItemAnswer['quantities'] {
-  const getInputName = (mention: Mention): string => findInput(assembly, mention)?.name ?? 'unused';
-  const pickLastByInput = (mentions: Mention[]): Record<string, Mention[]> =>
-    Object.fromEntries(mentions.map((mention) => [getInputName(mention), [mention]]));
+  const inputs = assemblies.flatMap((candidate) => candidate.inputs);
+  const notedMentions = findings.flatMap(({ id, text, author }) =>
+    author === 'contractor' ? listStatements(id, text, inputs) : [],
+  );
   const measuredMentions = measurements.map(({ id, label, unit }) => ({
     label,
     unit,
-    citation: { sourceId: id, quote: null, value: null, unit: null },
+    factors: [{ sourceId: id, quote: null, value: null, unit: null }],
   }));
-  const mentionsByInput = {
-    ...pickLastByInput(
-      captures.flatMap(({ id, transcript, caption }) => listStatements(id, transcript ?? caption)),
-    ),
-    ...groupBy(measuredMentions, getInputName),
-    ...pickLastByInput(
-      findings.flatMap(({ id, text, author }) =>
-        author === 'contractor' ? listStatements(id, text) : [],
-      ),
-    ),
-  };
-  return Object.entries(mentionsByInput).map(([name, mentions]) => ({
-    name,
-    terms: mentions.map(({ citation }) => ({ operation: 'add', factors: [citation] })),
-  }));
+  const capturedMentions = captures.flatMap(({ id, caption, transcript }) =>
+    listStatements(id, `${transcript ?? ''}; ${caption}`, inputs),
+  );
+
+  return assembly.inputs.map((input) => {
+    const isForInput = (mention: Mention): boolean => findInput(inputs, mention) === input;
+    const mentions = [
+      notedMentions.filter(isForInput).slice(-1),
+      measuredMentions.filter(isForInput),
+      capturedMentions.filter(isForInput).slice(-1),
+    ].find(({ length }) => length > 0);
+    return {
+      name: input.name,
+      terms: (mentions ?? []).map(({ factors }) => ({ operation: 'add', factors })),
+    };
+  });
 }

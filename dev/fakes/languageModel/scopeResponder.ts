@@ -1,86 +1,114 @@
 import type { ScopeAnswer } from '@gablebid/backend/src/generation/scopeAnswer';
 import type { ScopeInput } from '@gablebid/backend/src/generation/scopePrompt';
-import { ASSEMBLIES } from '@gablebid/domain';
-import { uniq } from 'es-toolkit';
+import { ASSEMBLIES, findAssembly, type Assembly, type Trade } from '@gablebid/domain';
+import { compact } from 'es-toolkit';
 
 import { deriveQuantities } from './scopeQuantities';
 
-const FIXTURE = /faucet|ceiling fan|light fixture|toilet/i;
-const PRODUCT = /architectural shingles|luxury vinyl plank|laminate|cedar pickets/i;
 const CUSTOM_WORK =
-  /(?:remove|replace|repair|install) (?:the |a )?(?:satellite dish|skylight|chimney cap|fascia|mailbox)/gi;
+  /(?:remove|replace|repair|install) (?:the |a )?(?:satellite dish|skylight|chimney cap|fascia|mailbox)|\b(?:mount|assemble|caulk)(?: (?!and\b)[a-z]+){1,3}/gi;
 
-/** The first assembly of the project's trade applies when no keyword of that trade appears. */
-const ASSEMBLY_KEYWORDS: Record<string, RegExp> = {
-  roof_repair: /roof repair|repair area/i,
-  gutter_replacement: /gutter/i,
-  exterior_painting: /exterior|siding/i,
-  deck_staining: /\bdeck\b/i,
-  window_replacement: /window/i,
-  door_replacement: /door/i,
-  tile_flooring: /\btile/i,
-  carpet_installation: /new carpet|install carpet/i,
-  mulch_installation: /mulch/i,
-  sod_installation: /\bsod\b|lawn/i,
-  paver_patio: /paver|patio/i,
-  wood_fence: /fence/i,
-  tree_work: /\btrees?\b/i,
-  stump_grinding: /stump/i,
-  pressure_washing: /wash/i,
-  drywall_patch: /drywall|patch/i,
-  fixture_replacement: FIXTURE,
-  wall_tile: /\btile|backsplash/i,
-  kitchen_cabinets: /cabinet/i,
-  gutter_cleaning: /gutter/i,
-  lawn_care: /lawn|\bmow/i,
+/** Without a keyword, the trade's first assembly in the catalog applies. */
+const ASSEMBLY_KEYWORDS: Record<Trade, Record<string, RegExp>> = {
+  roofing: { roof_repair: /(?:roof|leak) repair|repair area/i },
+  exteriors: { vinyl_siding: /siding|wall area/i, gutter_replacement: /gutter/i },
+  painting: { exterior_painting: /exterior|siding/i, deck_staining: /\bdeck\b/i },
+  windows_doors: { window_replacement: /window/i, door_replacement: /door/i },
+  flooring: {
+    tile_flooring: /\btile/i,
+    carpet_installation: /^(?!.*(?:laminate|plank|lvp|\btile)).*carpet/is,
+  },
+  landscaping: {
+    mulch_installation: /mulch|\bbed/i,
+    sod_installation: /\bsod\b|lawn/i,
+    paver_patio: /paver|patio/i,
+    wood_fence: /fence/i,
+  },
+  tree_services: { tree_work: /\btrees?\b/i, stump_grinding: /stump/i },
+  cleaning: {
+    house_cleaning: /floor area|house clean|deep clean|move.out/i,
+    pressure_washing: /\bwash|surface area/i,
+    gutter_cleaning: /gutter/i,
+  },
+  handyman: {
+    drywall_patch: /drywall|patch/i,
+    fixture_replacement: /fixture|faucet|\bfan|toilet/i,
+  },
+  remodeling: {
+    drywall_installation: /drywall|^(?!.*(?:\btile|backsplash)).*(?:wall|ceiling|surface) area/is,
+    wall_tile: /\btile|backsplash/i,
+    kitchen_cabinets: /cabinet/i,
+    plank_flooring: /floor area|flooring/i,
+  },
+  property_maintenance: {
+    gutter_cleaning: /gutter/i,
+    lawn_care: /lawn|\bmow/i,
+    pressure_washing: /\bwash|surface area/i,
+  },
+};
+
+const PRODUCT_KEYWORDS: Record<string, RegExp> = {
+  roof_replacement: /architectural shingles/i,
+  plank_flooring: /luxury vinyl plank|lvp|laminate/i,
+  wood_fence: /cedar pickets/i,
 };
 
 const OPTION_KEYWORDS = {
   treeAction: /remove|prune/i,
-  cleaningLevel: /deep|move-out/i,
-  fixtureName: FIXTURE,
+  cleaningLevel: /deep|move.out/i,
+  fixtureName: /faucet|ceiling fan|light fixture|toilet/i,
 };
+
+function selectAssemblies(trade: Trade, text: string): Assembly[] {
+  const namedAssemblies = compact(
+    Object.entries(ASSEMBLY_KEYWORDS[trade]).map(
+      ([id, pattern]) => pattern.test(text) && findAssembly(id),
+    ),
+  );
+  if (namedAssemblies.length > 0) return namedAssemblies;
+  return ASSEMBLIES.filter((assembly) => assembly.trade === trade).slice(0, 1);
+}
 
 export function respondWithScope(input: ScopeInput): ScopeAnswer {
   const { project, captures, measurements, findings } = input;
   const notes = [
-    ...captures.map(({ id, caption, transcript }) => ({ id, text: transcript ?? caption })),
+    ...captures.map(({ id, caption, transcript }) => ({
+      id,
+      text: `${caption}\n${transcript ?? ''}`,
+    })),
     ...findings,
   ];
   const allText = [
-    project.title,
+    project.title.replace(/removal/i, 'remove').replace(/pruning|trimming/i, 'prune'),
     ...notes.map(({ text }) => text),
     ...measurements.map(({ label }) => label),
   ].join('\n');
-  const tradeAssemblies = ASSEMBLIES.filter(({ trade }) => trade === project.trade);
-  const namedAssemblies = tradeAssemblies.filter(({ id }) => ASSEMBLY_KEYWORDS[id]?.test(allText));
+  const assemblies = selectAssemblies(project.trade, allText);
 
   return {
-    scopeItems: (namedAssemblies.length > 0 ? namedAssemblies : tradeAssemblies.slice(0, 1)).map(
-      (assembly) => ({
-        assemblyId: assembly.id,
-        section: null,
-        previousId: null,
-        product: PRODUCT.exec(allText)?.[0] ?? null,
-        isOptional: false,
-        quantities: deriveQuantities(assembly, input),
-        options: Object.entries(OPTION_KEYWORDS).map(([name, pattern]) => ({
-          name,
-          value: pattern.exec(allText)?.[0] ?? '',
-        })),
-      }),
-    ),
-    customLines: uniq(allText.toLowerCase().match(CUSTOM_WORK) ?? []).map((description) => ({
-      description,
+    scopeItems: assemblies.map((assembly) => ({
+      assemblyId: assembly.id,
       section: null,
-      trade: project.trade,
-      kind: 'task',
+      previousId: null,
+      product: PRODUCT_KEYWORDS[assembly.id]?.exec(allText)?.[0] ?? null,
       isOptional: false,
-      sourceIds: notes
-        .filter(({ text }) => text.toLowerCase().includes(description))
-        .map(({ id }) => id),
-      unit: 'job',
-      terms: [],
+      quantities: deriveQuantities(assembly, assemblies, input),
+      options: Object.entries(OPTION_KEYWORDS).map(([name, pattern]) => ({
+        name,
+        value: pattern.exec(allText)?.[0] ?? '',
+      })),
     })),
+    customLines: notes.flatMap(({ id, text }) =>
+      (text.match(CUSTOM_WORK) ?? []).map((description) => ({
+        description,
+        section: null,
+        trade: project.trade,
+        kind: 'task',
+        isOptional: false,
+        sourceIds: [id],
+        unit: 'job',
+        terms: [],
+      })),
+    ),
   };
 }

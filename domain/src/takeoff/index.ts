@@ -10,11 +10,8 @@ export * from './form/listFormFields';
 export { parseInputText } from './form/parseInputText';
 export * from './form/scopeItemForm';
 export * from './inputs/convertMeasurement';
-export {
-  DIMENSION_UNITS,
-  type InputDefinition,
-  type InputDimension,
-} from './inputs/inputDefinition';
+export type { InputDefinition, InputDimension } from './inputs/inputDefinition';
+export { WASTE_OVERRIDE } from './inputs/validateScopeItem';
 export { SHARED_SECTION } from './lines/buildLine';
 export { getSectionName } from './lines/expandScopeItem';
 export * from './listAssemblyLines';

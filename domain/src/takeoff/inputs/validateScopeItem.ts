@@ -1,10 +1,11 @@
 import type { Assembly, InputProblem } from '../assembly';
 import type { ScopeItem } from '../types';
-import { defineInput } from './inputDefinition';
+import { defineInput, NON_ADDITIVE } from './inputDefinition';
 import { createInputReader } from './inputReader';
 import { validateInput } from './validateInput';
 
 export const WASTE_OVERRIDE = defineInput('wastePct', 'Waste', 'percent', {
+  ...NON_ADDITIVE,
   question: 'How much waste should be added?',
   range: [0, 100],
 });

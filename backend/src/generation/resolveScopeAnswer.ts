@@ -1,0 +1,106 @@
+import {
+  ASSEMBLIES,
+  calculateTakeoff,
+  findAssembly,
+  WASTE_OVERRIDE,
+  type CalculatedTakeoff,
+  type Trade,
+} from '@gablebid/domain';
+import { lowerCase, uniq, uniqBy } from 'es-toolkit';
+
+import type { ScopeItemCandidate } from './assignScopeItemIds';
+import { listCitedIds, type Term } from './quantityTerms';
+import { DEFAULT_SECTION, resolveCustomLine, type CustomLine } from './resolveCustomLine';
+import { resolveScopeItem } from './resolveScopeItem';
+import type { CustomLineAnswer, ScopeAnswer, ScopeItemAnswer } from './scopeAnswer';
+import type { Evidence } from './verifyCitation';
+import { buildFingerprint, normalizeText } from '../analysis/modelText';
+
+/** Inputs that describe a job, such as `yearBuilt`, and so never stand for work of their own. */
+const PROPERTY_NAMES = ASSEMBLIES.flatMap(({ inputs }) => inputs)
+  .concat(WASTE_OVERRIDE)
+  .flatMap(({ name, isNonAdditive }) => (isNonAdditive ? name : []));
+
+/** An assembly or a quantity that is not in the catalog still names work, which must not be dropped. */
+function listUnknownWork(
+  { assemblyId, section, isOptional, quantities }: ScopeItemAnswer,
+  trade: Trade,
+): CustomLineAnswer[] {
+  const line = { section, isOptional, trade, kind: 'task', unit: 'each' } as const;
+  const assembly = findAssembly(assemblyId);
+  if (!assembly) {
+    const sourceIds = listCitedIds(quantities.flatMap(({ terms }) => terms));
+    return [{ ...line, description: lowerCase(assemblyId), sourceIds, terms: [] }];
+  }
+  const knownNames = [...assembly.inputs.map(({ name }) => name), ...PROPERTY_NAMES];
+  return quantities
+    .filter(({ name, terms }) => terms.length > 0 && !knownNames.includes(name))
+    .map(({ name, terms }) => ({
+      ...line,
+      description: `Check ${lowerCase(name)}`,
+      sourceIds: [],
+      terms,
+    }));
+}
+
+/** Equal sizes from different sources are different work, such as two rooms of one size. */
+function buildDuplicateKey(
+  names: (string | null | undefined)[],
+  values: unknown,
+  terms: Term[],
+): string {
+  const normalizedNames = names.map((name) => normalizeText(name ?? ''));
+  return JSON.stringify([normalizedNames, values, uniq(listCitedIds(terms)).sort()]);
+}
+
+function resolveScopeItems(answers: ScopeItemAnswer[], evidence: Evidence): ScopeItemCandidate[] {
+  const candidates = answers.flatMap((answer) => {
+    const assembly = findAssembly(answer.assemblyId);
+    return assembly ? { ...answer, scopeItem: resolveScopeItem(assembly, answer, evidence) } : [];
+  });
+  return uniqBy(candidates, ({ scopeItem, quantities }) =>
+    buildDuplicateKey(
+      [scopeItem.assemblyId, scopeItem.section, scopeItem.product],
+      [scopeItem.inputs, scopeItem.isOptional],
+      quantities.flatMap(({ terms }) => terms),
+    ),
+  );
+}
+
+function resolveCustomLines(answers: CustomLineAnswer[], evidence: Evidence): CustomLine[] {
+  const entries = answers.map((answer) => ({
+    ...answer,
+    line: resolveCustomLine(answer, evidence),
+  }));
+  return uniqBy(entries, ({ line, terms }) =>
+    buildDuplicateKey([line.lineKey, line.section], [line.qty, line.unit, line.isOptional], terms),
+  ).flatMap(({ line }) => (line.description ? line : []));
+}
+
+/** A line with its own wording, section or quantity may be further work, as "Electrical permit" is. */
+function repeatsTakeoffLine(line: CustomLine, takeoffLines: CalculatedTakeoff['lines']): boolean {
+  const fingerprint = buildFingerprint(line.description);
+  return takeoffLines.some(
+    ({ description, section, qty, unit, isOptional }) =>
+      isOptional === line.isOptional &&
+      [DEFAULT_SECTION, section].includes(line.section) &&
+      (line.unit === 'job' || (line.unit === unit && line.qty === qty)) &&
+      buildFingerprint(description) === fingerprint,
+  );
+}
+
+/** Keeps the values that `evidence` supports, and drops what the answer would bill twice. */
+export function resolveScopeAnswer(
+  answer: ScopeAnswer,
+  evidence: Evidence,
+  trade: Trade,
+): { candidates: ScopeItemCandidate[]; customLines: CustomLine[] } {
+  const candidates = resolveScopeItems(answer.scopeItems, evidence);
+  const { lines } = calculateTakeoff(candidates.map(({ scopeItem }) => scopeItem));
+  const unknownWork = answer.scopeItems.flatMap((item) => listUnknownWork(item, trade));
+  const customLines = resolveCustomLines([...answer.customLines, ...unknownWork], evidence);
+  return {
+    candidates,
+    customLines: customLines.filter((line) => !repeatsTakeoffLine(line, lines)),
+  };
+}
