@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { delay } from 'es-toolkit';
+import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { BackendContext } from '../../context';
 import { getCollection } from '../../database';
@@ -11,6 +12,18 @@ interface CredentialReset {
   email: string;
   /** Omitted to leave the account without a usable password. */
   password?: string;
+}
+
+/** Exists while a reset has the account disabled, which tells it from one that an operator disabled. */
+function getResetMarker({ db }: BackendContext, userId: string): DocumentReference {
+  return db.collection('credentialResets').doc(userId);
+}
+
+export async function hasUnfinishedReset(
+  context: BackendContext,
+  userId: string,
+): Promise<boolean> {
+  return (await getResetMarker(context, userId).get()).exists;
 }
 
 /** Resolves with the next Unix second once it has begun. Auth compares with the real clock. */
@@ -43,6 +56,8 @@ export async function resetCredentials(
   const { auth } = context;
   // Unlinking the password provider can delete the address too, so a random password replaces it.
   const { userId, email, password = randomBytes(32).toString('base64') } = reset;
+  const marker = getResetMarker(context, userId);
+  await marker.set({ startedAt: context.getNow() });
 
   // Revocation has a resolution of one second. The account is disabled until that second is over,
   // so that nobody can obtain a token that outlives it or change the credentials again.
@@ -62,5 +77,6 @@ export async function resetCredentials(
     });
   } finally {
     await auth.updateUser(userId, { disabled: false });
+    await marker.delete();
   }
 }

@@ -144,6 +144,38 @@ describe('after the owner of an address signs in to an account that someone else
   );
 });
 
+describe('after a credential reset that stopped while the account was disabled', () => {
+  let account;
+
+  beforeEach(async () => {
+    account = await createSignedInMember({ emailVerified: false });
+    const updateUser = context.auth.updateUser.bind(context.auth);
+    const updateUserSpy = jest
+      .spyOn(context.auth, 'updateUser')
+      .mockImplementationOnce(updateUser)
+      .mockRejectedValue(new Error('Interrupted.'));
+    await expect(signInWithCode(account.email)).rejects.toThrow('Interrupted.');
+    updateUserSpy.mockRestore();
+  });
+
+  test('the next code signs in', async () => {
+    expect(await signInWithCode(account.email)).toMatchObject({
+      uid: account.userId,
+      email_verified: true,
+    });
+  });
+
+  test('the recovered account can be disabled by an operator', async () => {
+    await signInWithCode(account.email);
+
+    await context.auth.updateUser(account.userId, { disabled: true });
+
+    await expect(signInWithCode(account.email)).rejects.toMatchObject({
+      errorCode: 'account_disabled',
+    });
+  });
+});
+
 describe('after a password reset', () => {
   let account;
 

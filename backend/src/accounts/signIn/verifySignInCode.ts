@@ -2,7 +2,7 @@ import { AppError, type CallableInput, type CallableOutput } from '@gablebid/dom
 import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 
 import { consumeCode } from './codeRecord';
-import { resetCredentials } from './resetCredentials';
+import { hasUnfinishedReset, resetCredentials } from './resetCredentials';
 import type { BackendContext } from '../../context';
 
 /** Consumes the code and returns the account of `email`, which is created if there is none. */
@@ -14,7 +14,9 @@ async function redeemCode(
   await consumeCode(context, email, code);
   const { users } = await context.auth.getUsers([{ email }]);
   const user = users[0] ?? (await context.auth.createUser({ email, emailVerified: true }));
-  if (user.disabled) throw new AppError('account_disabled', `uid ${user.uid} is disabled.`);
+  if (user.disabled && !(await hasUnfinishedReset(context, user.uid))) {
+    throw new AppError('account_disabled', `uid ${user.uid} is disabled.`);
+  }
   return user;
 }
 
@@ -27,8 +29,9 @@ export async function verifySignInCode(
   { email, code }: CallableInput<'verifySignInCode'>,
 ): Promise<CallableOutput<'verifySignInCode'>> {
   const { auth, token } = context;
-  const { uid: userId, emailVerified } = await redeemCode(context, email, code);
-  const isPasswordRemoved = !emailVerified && token?.uid !== userId;
+  const { uid: userId, emailVerified, disabled } = await redeemCode(context, email, code);
+  // `redeemCode` returns a disabled account only when its reset has to be repeated.
+  const isPasswordRemoved = disabled || (!emailVerified && token?.uid !== userId);
   if (isPasswordRemoved) {
     await resetCredentials(context, { userId, email });
   } else if (!emailVerified) {
