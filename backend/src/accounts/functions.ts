@@ -1,6 +1,7 @@
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { allowAnyone, authenticateUser } from '../callables/authenticate';
+import { parseClientNetwork } from '../callables/clientNetwork';
 import { DEFAULT_RUNTIME_OPTIONS, defineCallable } from '../callables/defineCallable';
 import type { BackendContext, FunctionGroup } from '../context';
 import { refreshClaims } from './claims';
@@ -14,7 +15,10 @@ import { resetPassword, verifySignInCode } from './signIn/verifySignInCode';
 export function createAccountFunctions(context: BackendContext): FunctionGroup {
   return {
     ...defineCallable(context, 'requestSignInCode', {
-      authenticate: allowAnyone,
+      authenticate: async (_context, _token, request) => ({
+        ...context,
+        clientNetwork: parseClientNetwork(request.get('X-Forwarded-For')),
+      }),
       handle: requestSignInCode,
     }),
     ...defineCallable(context, 'verifySignInCode', {

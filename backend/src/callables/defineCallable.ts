@@ -12,6 +12,7 @@ import {
   onCall,
   type CallableOptions,
   type FunctionsErrorCode,
+  type Request,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
@@ -26,11 +27,16 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   admin_required: 'permission-denied',
   invalid_input: 'invalid-argument',
   not_found: 'not-found',
+  rate_limited: 'resource-exhausted',
   daily_limit_reached: 'resource-exhausted',
 };
 
 interface CallableDefinition<Name extends CallableName, Context> {
-  authenticate: (context: BackendContext, token: DecodedIdToken | undefined) => Promise<Context>;
+  authenticate: (
+    context: BackendContext,
+    token: DecodedIdToken | undefined,
+    request: Request,
+  ) => Promise<Context>;
   handle: (context: Context, input: CallableInput<Name>) => Promise<CallableOutput<Name>>;
   options?: CallableOptions;
 }
@@ -64,7 +70,7 @@ export function defineCallable<Name extends CallableName, Context>(
     { ...DEFAULT_RUNTIME_OPTIONS, ...options },
     async (request) => {
       try {
-        const callerContext = await authenticate(context, request.auth?.token);
+        const callerContext = await authenticate(context, request.auth?.token, request.rawRequest);
         return await handle(callerContext, parseInput(name, request.data));
       } catch (error) {
         throw convertToHttpsError(name, error);

@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
+import { fetchOk } from '@gablebid/dev/fetchOk';
+import { FUNCTIONS_URL } from '@gablebid/dev/stackConfig';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
 import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
 import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { readMail } from '@gablebid/dev/testing/mailbox';
 
+import { hashValues } from './codeRecord';
 import { requestSignInCode } from './requestSignInCode';
 
 test('sends six digits by SMTP without looking up the account', async () => {
@@ -22,6 +28,29 @@ test('sends no sixth code within the rate limit window', async () => {
     errorCode: 'rate_limited',
   });
   expect(await readMail(email)).toHaveLength(5);
+});
+
+test('sends at most 30 codes an hour for one client network', async () => {
+  const sendMail = jest.fn();
+  const context = createBackendContext({ mailer: { sendMail }, clientNetwork: randomUUID() });
+  const requestCode = () => requestSignInCode(context, { email: buildEmail() });
+  for (let index = 0; index < 30; index += 1) await requestCode();
+
+  await expect(requestCode()).rejects.toMatchObject({ errorCode: 'rate_limited' });
+  expect(sendMail).toHaveBeenCalledTimes(30);
+});
+
+test('counts an HTTP request against its forwarded address', async () => {
+  const context = createEmulatorContext();
+
+  await fetchOk(`${FUNCTIONS_URL}/requestSignInCode`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': '203.0.113.7' },
+    body: JSON.stringify({ data: { email: buildEmail() } }),
+  });
+
+  const counter = context.db.doc(`rateLimits/codeClient_${hashValues(context, '203.0.113.7')}`);
+  expect((await counter.get()).exists).toBe(true);
 });
 
 test('names the cause when the secret is not set', async () => {

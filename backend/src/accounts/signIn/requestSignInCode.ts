@@ -9,17 +9,27 @@ import { hashValues, storeCode } from './codeRecord';
 const { codeLength, codeLifetimeMinutes } = SIGN_IN_LIMITS;
 
 // A lock voids the code, so the daily limit also caps an address at 100 guesses a day.
-const SEND_LIMITS: RateLimit[] = [
+const RECIPIENT_LIMITS: RateLimit[] = [
   { maxCount: 5, windowMinutes: 15 },
   { maxCount: 20, windowMinutes: 24 * 60 },
 ];
 
+// An office or a mobile carrier puts many users on one network.
+const CLIENT_LIMITS: RateLimit[] = [
+  { maxCount: 30, windowMinutes: 60 },
+  { maxCount: 150, windowMinutes: 24 * 60 },
+];
+
 /** Never looks up the account, so neither the response nor its timing reveals whether one exists. */
 export async function requestSignInCode(
-  context: BackendContext,
+  context: BackendContext & { clientNetwork?: string },
   { email }: CallableInput<'requestSignInCode'>,
 ): Promise<CallableOutput<'requestSignInCode'>> {
-  await consumeRateLimit(context, `signInCode_${hashValues(context, email)}`, SEND_LIMITS);
+  if (context.clientNetwork) {
+    const clientHash = hashValues(context, context.clientNetwork);
+    await consumeRateLimit(context, `codeClient_${clientHash}`, CLIENT_LIMITS);
+  }
+  await consumeRateLimit(context, `codeRecipient_${hashValues(context, email)}`, RECIPIENT_LIMITS);
   const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
   await storeCode(context, email, code);
   await context.mailer.sendMail({
