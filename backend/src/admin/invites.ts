@@ -37,6 +37,7 @@ function buildInviteMail(
     text: [
       `${invitedByName} (${senderEmail}) invited you to join ${organizationName} on Gablebid${role === 'admin' ? ' as an admin' : ''}.`,
       `Open the Gablebid app on your phone, enter ${email} and choose "Email me a code". Your invite is waiting once you are signed in.`,
+      'An account belongs to one business. If this address already has one on Gablebid, first use Settings > Delete account, or ask for an invite to another address.',
       'If you were not expecting this, you can ignore this email.',
     ].join('\n\n'),
   };
