@@ -38,10 +38,12 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The pattern is that of idSchema: ids go into storage keys, and callables refuse any other.
     function isNewOrganizationChild(id, fields) {
       let data = request.resource.data;
       return isMemberOf(data.orgId)
         && data.id == id
+        && id.matches('[A-Za-z0-9_-]{1,128}')
         && data.keys().hasOnly(fields.concat(['id', 'orgId']));
     }
 
@@ -193,8 +195,7 @@ service cloud.firestore {
       }
 
       function isValidNewCapture(data) {
-        return id.matches('[A-Za-z0-9_-]{1,128}')
-          && data.uploadState == (data.kind == 'measurement' ? 'done' : 'queued')
+        return data.uploadState == (data.kind == 'measurement' ? 'done' : 'queued')
           && isText(data.caption, 0, 200)
           && isOptionalText(data.parentCaptureId, 128)
           && isOptionalText(data.fileName, 1024)
@@ -251,6 +252,7 @@ service cloud.firestore {
         && changesOnly(['label', 'value', 'unit'])
         && isValidMeasurement(request.resource.data);
     }
+
     match /aiRequests/{id} {
       allow read: if isInOrganization();
     }
@@ -301,13 +303,14 @@ service cloud.firestore {
 
     match /estimates/{id} {
       function getEstimateFields() {
-        return ['taxPct', 'discountCents', 'depositPct', 'scopeItems', 'updatedAt'];
+        return ['taxPct', 'discountCents', 'discountPct', 'depositPct', 'scopeItems', 'updatedAt'];
       }
 
       function isValidDraft(data) {
         return data.status == 'draft'
           && isInRange(data.taxPct, 0, 100)
           && isCents(data.discountCents)
+          && isInRange(data.get('discountPct', 0), 0, 100)
           && isInRange(data.depositPct, 0, 100)
           && data.scopeItems is map
           && data.scopeItems.size() <= 500
@@ -359,13 +362,15 @@ service cloud.firestore {
           && isInRange(data.sort, -9007199254740991, 9007199254740991);
       }
 
+      // The server sets mergedEstimateId on a duplicate that it merged, and forwards late edits of it.
       function isInDraft(data) {
-        let estimate = getAfter(getPath('estimates', data.estimateId)).data;
+        let estimate = getAfter(getPath('estimates', data.get('mergedEstimateId', data.estimateId))).data;
         return estimate.orgId == data.orgId && estimate.projectId == data.projectId && estimate.status == 'draft';
       }
 
       allow read: if isInOrganization();
-      allow create: if isNewProjectChild(id, getLineItemFields().concat(['estimateId', 'aiGenerated']))
+      allow create: if isNewProjectChild(id, getLineItemFields().concat(['estimateId', 'aiGenerated', 'baseValues']))
+        && request.resource.data.get('baseValues', {}) is map
         && isInDraft(request.resource.data)
         && isValidLineItem(request.resource.data);
       allow update: if isInOrganization()

@@ -3,16 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { buildMember, buildOrganization } from '@gablebid/dev/testing/builders/coreBuilders';
 import { LIMITS } from '@gablebid/domain';
 
+import { testOwnership, testServerOnly } from './collectionTests';
 import {
   attemptCreate,
   attemptDelete,
   attemptRead,
   attemptUpdate,
+  createClient,
   getClient,
   getDecision,
   MEMBERS,
 } from './environment';
-import { testOwnership, testServerOnly } from './testOwnership';
 
 const NO_WRITERS = { creators: [], editors: [], deleters: [] };
 
@@ -32,7 +33,9 @@ testOwnership('members', {
 
 testServerOnly('invites');
 testServerOnly('signInCodes');
+testServerOnly('credentialResets');
 testServerOnly('rateLimits');
+testServerOnly('operatorUpdates');
 
 test.each([{ planStatus: 'active' }, { receptionistNumber: '+13035550100' }])(
   'denies an admin setting %j',
@@ -40,6 +43,12 @@ test.each([{ planStatus: 'active' }, { receptionistNumber: '+13035550100' }])(
     expect(await attemptUpdate('admin', 'organizations', organization, changes)).toBe('denied');
   },
 );
+
+test('denies a token whose orgId claim names a former organization', async () => {
+  const client = createClient({ ...MEMBERS.otherOrganization, orgId: 'org-1' });
+
+  expect(await getDecision(client.doc('projects/project-1').get())).toBe('denied');
+});
 
 describe("the caller's own member document", () => {
   const updateOwnMember = (changes, caller = 'owner') =>
@@ -115,6 +124,10 @@ describe('idempotency records', () => {
     await reference.set(record);
 
     expect(await getDecision(reference.set(record))).toBe('denied');
+  });
+
+  test('denies an expiresAt that the TTL policy would ignore', async () => {
+    expect(await getDecision(getRecord('owner').set({ expiresAt: 1 }))).toBe('denied');
   });
 
   test('denies a field other than expiresAt', async () => {

@@ -1,8 +1,16 @@
 import { buildFinding, buildProjectChild } from '@gablebid/dev/testing/builders/coreBuilders';
 import { FINDING_CATEGORIES, LIMITS, MAX_SOURCE_CAPTURE_COUNT } from '@gablebid/domain';
 
+import {
+  ALL_MEMBERS,
+  buildList,
+  buildText,
+  testLimits,
+  testOwnership,
+  testProjectParent,
+  testServerOnly,
+} from './collectionTests';
 import { attemptCreate, attemptDelete, attemptUpdate } from './environment';
-import { ALL_MEMBERS, testOwnership, testProjectParent, testServerOnly } from './testOwnership';
 
 testOwnership('findings', {
   buildDocument: buildFinding,
@@ -18,24 +26,17 @@ test.each(FINDING_CATEGORIES)('allows a finding of category %s', async (category
   expect(await attemptCreate('owner', 'findings', buildFinding({ category }))).toBe('allowed');
 });
 
+testLimits('findings', buildFinding, [
+  ['text', LIMITS.maxFindingLength, buildText],
+  ['generatedText', LIMITS.maxFindingLength, buildText],
+  ['sourceCaptureIds', MAX_SOURCE_CAPTURE_COUNT, buildList],
+]);
+
 test.each([
-  ['the longest text', { text: 'a'.repeat(LIMITS.maxFindingLength) }, 'allowed'],
-  ['too long a text', { text: 'a'.repeat(LIMITS.maxFindingLength + 1) }, 'denied'],
-  ['no text', { text: '' }, 'denied'],
-  ['an unknown category', { category: 'price' }, 'denied'],
-  ['the most sources', { sourceCaptureIds: Array(MAX_SOURCE_CAPTURE_COUNT).fill('c') }, 'allowed'],
-  [
-    'too many sources',
-    { sourceCaptureIds: Array(MAX_SOURCE_CAPTURE_COUNT + 1).fill('c') },
-    'denied',
-  ],
-  ['the provenance that Undo restores', { aiGenerated: true, generatedText: 'Worn.' }, 'allowed'],
-  [
-    'too long a generatedText',
-    { generatedText: 'a'.repeat(LIMITS.maxFindingLength + 1) },
-    'denied',
-  ],
-])('a finding with %s is checked', async (_name, fields, expected) => {
+  [{ text: '' }, 'denied'],
+  [{ category: 'price' }, 'denied'],
+  [{ aiGenerated: true, generatedText: 'Worn.' }, 'allowed'],
+])('a finding with %j is %s', async (fields, expected) => {
   expect(await attemptCreate('owner', 'findings', buildFinding(fields))).toBe(expected);
 });
 

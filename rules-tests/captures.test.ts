@@ -11,8 +11,14 @@ import {
 } from '@gablebid/domain';
 import { range } from 'es-toolkit';
 
+import {
+  ALL_MEMBERS,
+  buildText,
+  testLimits,
+  testOwnership,
+  testProjectParent,
+} from './collectionTests';
 import { attemptCreate, attemptUpdate, saveAsServer } from './environment';
-import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';
 
 const FOREIGN_KEY = 'org-2/projects/foreign-project/captures/capture-9/original.jpg';
 
@@ -52,6 +58,18 @@ describe('captures', () => {
     const storageKey = buildMediaKey('captures', capture, `original.${extension}`);
 
     expect(await attemptCreate('owner', 'captures', { ...capture, storageKey })).toBe('allowed');
+  });
+
+  test('allows a measurement, which has no file to upload', async () => {
+    const capture = buildCaptureWithKeys({ kind: 'measurement', uploadState: 'done' });
+
+    expect(await attemptCreate('owner', 'captures', capture)).toBe('allowed');
+  });
+
+  test('allows the owner to finish an upload', async () => {
+    expect(
+      await attemptUpdate('owner', 'captures', buildQueuedCapture(), { uploadState: 'done' }),
+    ).toBe('allowed');
   });
 
   test.each([
@@ -130,6 +148,11 @@ describe('measurements', () => {
       'captures',
       buildCaptureWithKeys({ id: 'capture-1', kind: 'measurement' }),
       buildCaptureWithKeys({ id: 'photo-1' }),
+      buildCaptureWithKeys({
+        id: 'other-project-capture',
+        kind: 'measurement',
+        projectId: 'project-2',
+      }),
     ),
   );
 
@@ -142,6 +165,7 @@ describe('measurements', () => {
     deleters: [],
   });
   testProjectParent('measurements', buildMeasurement);
+  testLimits('measurements', buildMeasurement, [['label', LIMITS.maxNameLength, buildText]]);
 
   test.each([...MEASUREMENT_UNITS.map((unit) => ({ unit })), { value: LIMITS.maxQty }])(
     'allows %j',
@@ -160,6 +184,7 @@ describe('measurements', () => {
     { label: '' },
     { captureId: 'absent' },
     { captureId: 'photo-1' },
+    { captureId: 'other-project-capture' },
   ])('denies %j', async (fields) => {
     expect(await attemptCreate('owner', 'measurements', buildMeasurement(fields))).toBe('denied');
   });

@@ -7,8 +7,8 @@ import {
   VALID_DAY_COUNTS,
 } from '@gablebid/domain';
 
+import { ALL_MEMBERS, testOwnership, testServerOnly } from './collectionTests';
 import { attemptUpdate, saveAsServer } from './environment';
-import { ALL_MEMBERS, testOwnership, testServerOnly } from './testOwnership';
 
 const attemptEdit = (changes, fields = {}) =>
   attemptUpdate('admin', 'documents', buildDocument(fields), changes);

@@ -26,6 +26,11 @@ export const MEMBERS = {
 let environment;
 const clients = {};
 
+export function createClient({ userId, orgId, role }) {
+  const claims = { orgId, role, email: `${userId}@example.com`, auth_time: AUTH_TIME };
+  return environment.authenticatedContext(userId, claims).firestore();
+}
+
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
@@ -37,16 +42,7 @@ beforeAll(async () => {
     },
   });
   clients.signedOut = environment.unauthenticatedContext().firestore();
-  for (const [caller, { userId, orgId, role }] of Object.entries(MEMBERS)) {
-    clients[caller] = environment
-      .authenticatedContext(userId, {
-        orgId,
-        role,
-        email: `${userId}@example.com`,
-        auth_time: AUTH_TIME,
-      })
-      .firestore();
-  }
+  for (const [caller, member] of Object.entries(MEMBERS)) clients[caller] = createClient(member);
   await saveAsServer('members', ...Object.values(MEMBERS));
   await saveAsServer('organizations', buildOrganization({ id: 'org-1', planStatus: 'trial' }));
   await saveAsServer(

@@ -1,7 +1,14 @@
 import { buildEstimate } from '@gablebid/dev/testing/builders/coreBuilders';
+import { LIMITS } from '@gablebid/domain';
 
+import {
+  ALL_MEMBERS,
+  buildList,
+  testLimits,
+  testOwnership,
+  testProjectParent,
+} from './collectionTests';
 import { attemptCreate, attemptUpdate } from './environment';
-import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';
 
 const buildDraft = (fields) => buildEstimate({ version: null, ...fields });
 
@@ -14,6 +21,10 @@ testOwnership('estimates', {
 });
 
 testProjectParent('estimates', buildDraft);
+
+testLimits('estimates', buildDraft, [
+  ['scopeItems', LIMITS.maxLineItemCount, (count) => ({ ...buildList(count) })],
+]);
 
 describe.each([{ version: 7 }, { status: 'final' }, { subtotalCents: 1 }, { totalCents: 1 }])(
   'the server’s field %j',
@@ -40,6 +51,9 @@ test.each([
   [{ taxPct: 100.001 }, 'denied'],
   [{ taxPct: -1 }, 'denied'],
   [{ depositPct: 101 }, 'denied'],
+  [{ discountPct: 100 }, 'allowed'],
+  [{ discountPct: 100.001 }, 'denied'],
+  [{ discountPct: -1 }, 'denied'],
   [{ discountCents: -1 }, 'denied'],
   [{ discountCents: 0.5 }, 'denied'],
 ])('an update with %j is %s', async (changes, expected) => {

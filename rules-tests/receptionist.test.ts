@@ -5,8 +5,8 @@ import {
 } from '@gablebid/dev/testing/builders/leadBuilders';
 import { LEAD_STATUSES, MINUTES_PER_DAY, RECEPTIONIST_LIMITS } from '@gablebid/domain';
 
+import { ALL_MEMBERS, testOwnership, testServerOnly } from './collectionTests';
 import { attemptCreate, attemptUpdate } from './environment';
-import { ALL_MEMBERS, testOwnership, testServerOnly } from './testOwnership';
 
 const {
   maxGreetingLength,
@@ -65,6 +65,10 @@ test('allows a config at its limits', async () => {
   expect(await attemptConfigUpdate(changes)).toBe('allowed');
 });
 
+test('allows a closed day', async () => {
+  expect(await attemptConfigUpdate({ 'hours.friday': null })).toBe('allowed');
+});
+
 test.each([
   ['an empty greeting', { greeting: '' }],
   ['a long greeting', { greeting: 'a'.repeat(maxGreetingLength + 1) }],
@@ -75,6 +79,9 @@ test.each([
   ['a question that is not text', { questions: ['Why?', 7] }],
   ['a missing weekday', { hours: { monday: null } }],
   ['a minute outside the day', { 'hours.friday.closeMinute': MINUTES_PER_DAY }],
+  ['a negative minute', { 'hours.friday.openMinute': -1 }],
+  ['a fraction of a minute', { 'hours.friday.openMinute': 0.5 }],
+  ['an unknown field in a day', { 'hours.friday.lunchMinute': 720 }],
   ['a receptionist number', { receptionistNumber: '+13035550100' }],
 ])('denies a config with %s', async (_name, changes) => {
   expect(await attemptConfigUpdate(changes)).toBe('denied');

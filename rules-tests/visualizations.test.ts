@@ -6,8 +6,8 @@ import {
 } from '@gablebid/dev/testing/builders/visualizationBuilders';
 import { MAX_MASK_SHAPE_COUNT, SURFACES } from '@gablebid/domain';
 
+import { ALL_MEMBERS, testOwnership, testProjectParent } from './collectionTests';
 import { attemptCreate, attemptUpdate, saveAsServer } from './environment';
-import { ALL_MEMBERS, testOwnership, testProjectParent } from './testOwnership';
 
 beforeAll(() =>
   saveAsServer(

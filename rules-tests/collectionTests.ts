@@ -6,7 +6,10 @@ import {
   getClient,
   getDecision,
   MEMBERS,
+  saveAsServer,
 } from './environment';
+
+export const ALL_MEMBERS = ['owner', 'teammate', 'admin'];
 
 const OUTSIDERS = [
   'signedOut',
@@ -15,6 +18,51 @@ const OUTSIDERS = [
   'revokedToken',
   'changedAddress',
 ];
+
+/** The fields of `document` for which `attemptWrite` accepts a timestamp, which is no field's type. */
+async function listUncheckedFields(document, attemptWrite) {
+  const fields = [];
+  for (const field of Object.keys(document)) {
+    if ((await attemptWrite({ [field]: new Date() })) === 'allowed') fields.push(field);
+  }
+  return fields;
+}
+
+function testCreateValidation(collection, buildDocument) {
+  test(`${collection} checks the type of every field in a create`, async () => {
+    const document = buildDocument();
+    const reference = getClient('owner').doc(`${collection}/${document.id}`);
+
+    expect(
+      await listUncheckedFields(document, (fields) =>
+        getDecision(reference.set({ ...document, ...fields })),
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
+    { id: 'not an id' },
+    { orgId: 'org-2' },
+    { createdBy: 'teammate' },
+    { unknownField: 1 },
+  ])(`${collection} denies a create with %j`, async (fields) => {
+    expect(await attemptCreate('owner', collection, { ...buildDocument(), ...fields })).toBe(
+      'denied',
+    );
+  });
+}
+
+function testUpdateValidation(collection, buildDocument) {
+  test(`${collection} checks the type of every field in an update`, async () => {
+    const document = buildDocument();
+    const reference = getClient('owner').doc(`${collection}/${document.id}`);
+    await saveAsServer(collection, document);
+
+    expect(
+      await listUncheckedFields(document, (fields) => getDecision(reference.update(fields))),
+    ).toEqual([]);
+  });
+}
 
 /**
  * The tests that every collection needs. `buildDocument(fields)` returns a valid document of `owner`,
@@ -62,6 +110,13 @@ export function testOwnership(collection, { buildDocument, changes, creators, ed
     });
   });
 
+  const expectedRepeat = deleters.length > 0 ? 'allowed' : 'denied';
+  test(`${collection}: a delete of an absent document is ${expectedRepeat}`, async () => {
+    expect(await getDecision(getClient('owner').doc(`${collection}/absent`).delete())).toBe(
+      expectedRepeat,
+    );
+  });
+
   test.each(['orgId', 'projectId', 'createdBy', 'unknownField'])(
     `${collection} denies a change of %s`,
     async (field) => {
@@ -70,22 +125,33 @@ export function testOwnership(collection, { buildDocument, changes, creators, ed
       );
     },
   );
+
+  if (creators.length > 0) testCreateValidation(collection, buildDocument);
+  if (editors.length > 0) testUpdateValidation(collection, buildDocument);
 }
 
-export const ALL_MEMBERS = ['owner', 'teammate', 'admin'];
+export const buildText = (length) => 'é'.repeat(length);
+
+export const buildList = (count) => Array(count).fill('item');
+
+/** Each row of `limits` is a field, its limit, and a function that builds a value of a given size. */
+export function testLimits(collection, buildDocument, limits) {
+  test.each(limits)(`${collection} limits %s to %i`, async (field, limit, buildValue) => {
+    const attemptSize = (size) =>
+      attemptCreate('owner', collection, buildDocument({ [field]: buildValue(size) }));
+
+    expect([await attemptSize(limit), await attemptSize(limit + 1)]).toEqual(['allowed', 'denied']);
+  });
+}
 
 /** For a collection whose documents members create under a project. */
 export function testProjectParent(collection, buildDocument) {
-  test.each([
-    { projectId: 'foreign-project' },
-    { projectId: 'absent-project' },
-    { createdBy: 'teammate' },
-    { unknownField: 1 },
-  ])(`${collection} denies a create with %j`, async (fields) => {
-    expect(await attemptCreate('owner', collection, { ...buildDocument(), ...fields })).toBe(
-      'denied',
-    );
-  });
+  test.each(['foreign-project', 'absent-project'])(
+    `${collection} denies a create in %s`,
+    async (projectId) => {
+      expect(await attemptCreate('owner', collection, buildDocument({ projectId }))).toBe('denied');
+    },
+  );
 }
 
 /** For a collection that no client may read or write. */

@@ -1,3 +1,0 @@
-import { testServerOnly } from './testOwnership';
-
-testServerOnly('operatorUpdates');
