@@ -8,15 +8,16 @@ import {
   tradeSchema,
   TRADES,
 } from '../core';
+import { currencySchema } from './currencies';
 import { diagnosticsReportSchema } from './diagnostics';
 import { ROLES } from './member';
-import { currencySchema, timeZoneSchema } from './regions';
 import {
   codeRequestSchema,
   newCredentialsSchema,
   SIGN_IN_LIMITS,
   signInCodeSchema,
 } from './signIn';
+import { timeZoneSchema } from './timeZones';
 
 export const profileSchema = z.object({
   displayName: buildRequiredTextSchema('Enter your name.', LIMITS.maxNameLength),

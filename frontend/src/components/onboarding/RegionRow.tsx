@@ -1,10 +1,8 @@
 import {
-  CURRENCY_LABELS,
-  currencySchema,
   formatCurrencyName,
   formatTimeZoneName,
-  TIME_ZONE_LABELS,
-  timeZoneSchema,
+  searchCurrencies,
+  searchTimeZones,
 } from '@gablebid/domain';
 import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
@@ -14,19 +12,19 @@ import { Icon, ListRow, Notice, RowGroup, SearchField, Sheet } from '@/component
 const SETTINGS = {
   currency: {
     title: 'Currency',
+    subtitle: 'Cannot be changed later',
     icon: 'dollar-sign',
-    suggestions: Object.keys(CURRENCY_LABELS),
-    schema: currencySchema,
+    searchOptions: searchCurrencies,
     formatValue: formatCurrencyName,
     searchHint: 'Type its three-letter code, like CHF.',
   },
   timeZone: {
     title: 'Time zone',
+    subtitle: 'For your business hours',
     icon: 'clock',
-    suggestions: Object.keys(TIME_ZONE_LABELS),
-    schema: timeZoneSchema,
+    searchOptions: searchTimeZones,
     formatValue: formatTimeZoneName,
-    searchHint: 'Type its full name, like Australia/Perth.',
+    searchHint: 'Type the largest city in your time zone, like Perth.',
   },
 } as const;
 
@@ -42,15 +40,12 @@ function RegionSheet({
   onChange,
   onClose,
 }: RegionRowProps & { onClose: () => void }): ReactNode {
-  const { title, suggestions, schema, formatValue, searchHint } = SETTINGS[setting];
+  const { title, subtitle, searchOptions, formatValue, searchHint } = SETTINGS[setting];
   const [searchText, setSearchText] = useState('');
-  const matches = union([value], suggestions).filter((option) =>
-    `${option} ${formatValue(option)}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
-  const typedValue = schema.safeParse(searchText).data;
-  const options = matches.length === 0 && typedValue ? [typedValue] : matches;
+  const matches = searchOptions(searchText);
+  const options = searchText ? matches : union([value], matches);
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
       {options.length === 0 ? (
         <Notice tone="neutral" icon="info" message="Not in the list" detail={searchHint} />

@@ -1,15 +1,7 @@
+import { deburr, startCase, union } from 'es-toolkit';
 import { z } from 'zod';
 
-/** The suggested currencies. Any ISO 4217 code is accepted. */
-export const CURRENCY_LABELS: Record<string, string> = {
-  USD: 'US dollar',
-  CAD: 'Canadian dollar',
-  GBP: 'British pound',
-  EUR: 'Euro',
-  AUD: 'Australian dollar',
-  NZD: 'New Zealand dollar',
-  MXN: 'Mexican peso',
-};
+const AREAS = ['America', 'Europe', 'Australia', 'Pacific', 'Asia', 'Africa', 'Atlantic', 'Indian'];
 
 /** The suggested time zones; Hermes cannot list them. Any IANA name is accepted. */
 export const TIME_ZONE_LABELS: Record<string, string> = {
@@ -36,22 +28,23 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const currencySchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Enter a code like USD.');
-
-export const timeZoneSchema = z
-  .string()
-  .trim()
-  .refine(isTimeZone, 'Enter a time zone like America/Chicago.');
-
-export function formatCurrencyName(currency: string): string {
-  return CURRENCY_LABELS[currency] ?? currency;
-}
+export const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a time zone.');
 
 /** Formats a zone that has no label, such as "America/Mexico_City", as "Mexico City". */
 export function formatTimeZoneName(timeZone: string): string {
   return TIME_ZONE_LABELS[timeZone] ?? timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+}
+
+/**
+ * The suggested zones that contain `searchText`, then the zone of the city that it names. An
+ * abbreviation finds nothing, because the IANA zones EST and MST have no daylight saving time.
+ */
+export function searchTimeZones(searchText: string): string[] {
+  const query = searchText.trim().toLowerCase();
+  const suggestions = Object.keys(TIME_ZONE_LABELS).filter((timeZone) =>
+    `${timeZone} ${formatTimeZoneName(timeZone)}`.toLowerCase().includes(query),
+  );
+  const city = startCase(deburr(query).replace(/^.*\//, '')).replaceAll(' ', '_');
+  const cityZone = AREAS.map((area) => `${area}/${city}`).find(isTimeZone);
+  return cityZone ? union(suggestions, [cityZone]) : suggestions;
 }
