@@ -34,9 +34,6 @@ function findVolunteeredDetails(
 }
 
 function answerQuestion(question: string, services: string[]): string {
-  if (/how much|cost|price|when|how soon/.test(question)) {
-    return 'The team can go over pricing and scheduling.';
-  }
   const service = services.find((name) => question.includes(name.toLowerCase()));
   return service ? `Yes, we offer ${service.toLowerCase()}.` : 'The team can confirm that.';
 }
@@ -47,10 +44,15 @@ function respondToTurn({ services, utterances, remainingSteps }: TurnInput): Tur
   if (!speech.endsWith('?')) {
     return {
       answeredStepIds: [...volunteeredStepIds, ...remainingSteps.slice(0, 1).map(({ id }) => id)],
+      isPriceOrTimeQuestion: false,
       remark: 'Thank you.',
     };
   }
-  return { answeredStepIds: volunteeredStepIds, remark: answerQuestion(speech, services) };
+  return {
+    answeredStepIds: volunteeredStepIds,
+    isPriceOrTimeQuestion: /how much|cost|price|when|how soon/.test(speech),
+    remark: answerQuestion(speech, services),
+  };
 }
 
 function respondWithDetails({ utterances, trades }: ExtractionInput): ExtractionAnswer {

@@ -33,6 +33,7 @@ test('filters by status', () => {
 
 test.each([
   ["jose o'neil", 'oldUrgent'],
+  ['O’Neil, José', 'oldUrgent'],
   ['(720) 555-0126', 'newerNew'],
   ['020 7946', 'olderNew'],
   ['warranty', 'spam'],

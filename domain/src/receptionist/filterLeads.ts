@@ -19,7 +19,7 @@ function splitSearchTerms(text: string): string[] {
   return deburr(text)
     .toLowerCase()
     .replace(/['’]/g, '')
-    .split(/[\s().+-]+/)
+    .split(/[\s(),.+-]+/)
     .filter(Boolean);
 }
 

@@ -1,5 +1,6 @@
 export * from './businessHours';
 export * from './callerHistory';
+export * from './callerSpeech';
 export * from './callTranscript';
 export * from './contracts';
 export * from './conversation/callScript';

@@ -1,7 +1,20 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  findPhoneNumbersInText,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
 
-function getCallingCode(number: string | null): string | undefined {
-  return parsePhoneNumberFromString(number ?? '')?.countryCallingCode;
+import { convertSpokenDigits } from './callerSpeech';
+
+/** Some carriers send a withheld caller ID as zeros, or as UNAVAILABLE in keypad digits. */
+const WITHHELD_DIGITS_PATTERN = /^(?:1?0*|86282452253)$/;
+
+function getDialingDefaults(homeNumber: string | null): {
+  defaultCountry?: CountryCode;
+  defaultCallingCode?: string;
+} {
+  const number = parsePhoneNumberFromString(homeNumber ?? '');
+  return { defaultCountry: number?.country, defaultCallingCode: number?.countryCallingCode };
 }
 
 /**
@@ -9,10 +22,9 @@ function getCallingCode(number: string | null): string | undefined {
  * "anonymous". A national number is read in the country of `homeNumber`, which is in E.164.
  */
 export function normalizePhoneNumber(text: string, homeNumber: string | null): string | null {
-  // Some carriers send a withheld caller ID as zeros.
-  if (!/[1-9]/.test(text)) return null;
+  if (WITHHELD_DIGITS_PATTERN.test(text.replace(/\D/g, ''))) return null;
   const candidates = [
-    parsePhoneNumberFromString(text, { defaultCallingCode: getCallingCode(homeNumber) }),
+    parsePhoneNumberFromString(text, getDialingDefaults(homeNumber)),
     // SIP trunks often omit the plus sign of an international number.
     parsePhoneNumberFromString(`+${text}`),
   ];
@@ -22,11 +34,20 @@ export function normalizePhoneNumber(text: string, homeNumber: string | null): s
   return match?.number ?? null;
 }
 
+/** The first complete number in recognized speech, in E.164. Unlike a caller ID, it is never guessed to be foreign. */
+export function findSpokenPhoneNumber(speech: string, homeNumber: string | null): string | null {
+  const [match] = findPhoneNumbersInText(
+    convertSpokenDigits(speech),
+    getDialingDefaults(homeNumber),
+  );
+  return match?.number.number ?? null;
+}
+
 /** Formats an E.164 number, with its country code only if that differs from `homeNumber`'s. */
 export function formatPhoneNumber(number: string, homeNumber: string | null): string {
   const parsedNumber = parsePhoneNumberFromString(number);
   if (!parsedNumber) return number;
-  return parsedNumber.countryCallingCode === getCallingCode(homeNumber)
+  return parsedNumber.countryCallingCode === getDialingDefaults(homeNumber).defaultCallingCode
     ? parsedNumber.formatNational()
     : parsedNumber.formatInternational();
 }

@@ -1,23 +1,37 @@
+import { removeHesitations } from './callerSpeech';
 import { listCallerTexts } from './callTranscript';
 import type { Lead, LeadUrgency } from './lead';
 
-const ADJECTIVE = 'big|huge|real|major|true|actual|total|dire|urgent|immediate|serious';
-const FILLER = `${ADJECTIVE}|an?|any|really|exactly|quite|necessarily|yet|like|much|kind|sort|of|uh|um`;
-const OPINION =
-  "(?:really )?(?:think|believe|say|call|consider|like)(?: (?:it|this|that)(?:'?s| is)?){1,2}";
+/** "Can't" and "won't" are absent because they stress the urgency, as does "if it wasn't". */
+const NEGATION =
+  "(?:not|nothing|hardly|far from|by no means|in no way|no need for|(?<!if (?:it|this) )(?:is|was|are|ai|do|does|would)n'?t)";
 
-/** Only fillers may follow the negation, so "no it's an emergency" and "not kidding, an emergency" do not match. */
-const NEGATED_EMERGENCY_PATTERN = new RegExp(
+const ADJECTIVE =
+  'big|huge|real|major|true|actual|total|dire|urgent|immediate|serious|super|911|life[ -]or[ -]death';
+
+/** Words that keep a negation in scope. Any other word ends it, as in "not kidding" or "not working". */
+const LINKING_WORD = [
+  ADJECTIVE,
+  'an?|any|some|such|of|as|to|be|about|with|for|urgent or',
+  String.raw`(?!only)\w+ly|quite|even|yet|much|at all|that (?:big|bad|much)|kind|sort|in any way`,
+  "have|having|need|calling|seem|look|feel|sound|qualif(?:y|ies)|counts?|considered|what (?:i|you)(?:'d| would)",
+  // "I don't think it's an emergency" carries the negation into the next clause.
+  "(?:think|believe|say|saying|call|consider|like)(?: that)?(?: (?:it|this|that|there)(?:'?s| is)?)?",
+].join('|');
+
+const NON_EMERGENCY_PATTERN = new RegExp(
   [
-    String.raw`\b(?:no|non)(?: (?:${ADJECTIVE}|(?:rush|hurry) or))?[ -]emergency`,
-    String.raw`(?:\b(?:not|hardly|nothing|isnt|dont)|n't)(?: ${OPINION}| urgent or)?(?:,? (?:${FILLER})){0,5},? emergency`,
+    String.raw`\b${NEGATION}(?: (?:${LINKING_WORD})){0,7}(?: emergency)+`,
+    String.raw`(?<!\boh )\b(?:no|non)(?: (?:${ADJECTIVE}|(?:rush|hurry) or))?[ -]emergency`,
+    'emergency exit',
   ].join('|'),
   'g',
 );
 
+/** A missed emergency costs more than a false one, so an unrecognized negation counts as an emergency. */
 export function statesEmergency(callerText: string): boolean {
-  const text = callerText.toLowerCase().replaceAll('’', "'");
-  return /\bemergency\b/.test(text.replace(NEGATED_EMERGENCY_PATTERN, ''));
+  const text = removeHesitations(callerText).toLowerCase().replaceAll('’', "'");
+  return /\bemergency\b/.test(text.replace(NON_EMERGENCY_PATTERN, ''));
 }
 
 /** Outside business hours only the caller's word "emergency" counts; within them, so does `modelUrgency`. */

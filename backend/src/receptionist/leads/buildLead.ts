@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import {
+  findSpokenPhoneNumber,
   isPlanActive,
   isWithinBusinessHours,
   LIMITS,
@@ -31,7 +32,7 @@ export function normalizeLeadDetails(details: LeadDetails, homeNumber: string | 
     callerName: fitText(details.callerName, LIMITS.maxNameLength) || null,
     need: fitText(details.need, LIMITS.maxNameLength) || null,
     address: fitText(details.address, LIMITS.maxAddressLength) || null,
-    callbackNumber: normalizePhoneNumber(details.callbackNumber ?? '', homeNumber),
+    callbackNumber: findSpokenPhoneNumber(details.callbackNumber ?? '', homeNumber),
     answers: details.answers.map(({ question, answer }) => ({
       question,
       answer: fitText(answer, MAX_ANSWER_LENGTH),

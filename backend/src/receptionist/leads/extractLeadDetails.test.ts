@@ -80,13 +80,16 @@ test('drops a question, trade and number that were not in the input', async () =
   });
 });
 
-test('keeps a callback number that the caller stated', async () => {
-  const lead = await runExtraction(createModel({ callbackNumber: '7205550199' }), {
-    transcript: 'Caller: My cell is 720-555-0199.',
-  });
+test.each(['720-555-0199', 'seven two oh, five five five, oh one double nine'])(
+  'keeps a callback number that the caller stated as %s',
+  async (speech) => {
+    const lead = await runExtraction(createModel({ callbackNumber: '7205550199' }), {
+      transcript: `Caller: My cell is ${speech}.`,
+    });
 
-  expect(lead.callbackNumber).toBe('+17205550199');
-});
+    expect(lead.callbackNumber).toBe('+17205550199');
+  },
+);
 
 test('keeps a status that a member set meanwhile', async () => {
   expect(await runExtraction(createModel({}), {}, { status: 'contacted' })).toMatchObject({

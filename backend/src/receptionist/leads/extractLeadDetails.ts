@@ -1,4 +1,5 @@
 import {
+  convertSpokenDigits,
   listCallerTexts,
   parseCallTranscript,
   resolveLeadUrgency,
@@ -25,7 +26,7 @@ const SUBSCRIBER_DIGIT_COUNT = 7;
 function isNumberStated(number: string | null, transcript: string): boolean {
   const digits = number?.replace(/\D/g, '').slice(-SUBSCRIBER_DIGIT_COUNT);
   return listCallerTexts(transcript).some(
-    (text) => digits && text.replace(/\D/g, '').includes(digits),
+    (text) => digits && convertSpokenDigits(text).replace(/\D/g, '').includes(digits),
   );
 }
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { AI_DISCLOSURE, buildCallScript, CALL_PROMPTS } from './callScript';
 import { advanceConversation, MAX_CALL_TURN_COUNT, startConversation } from './conversation';
-import { PRICE_AND_TIME_REFERRAL } from './sanitizeRemark';
 
 const GOODBYE = expect.stringMatching(/Goodbye\.$/);
 
@@ -54,12 +53,31 @@ test('asks an unanswered question twice, then moves on', () => {
 });
 
 test('does not speak a price from the model', () => {
-  const turn = ['How much?', { answeredStepIds: [], remark: 'About $400.' }];
+  const turn = [
+    'How much?',
+    { answeredStepIds: [], isPriceOrTimeQuestion: true, remark: 'About $400.' },
+  ];
 
   expect(listReplies(startCall(), [turn])).toEqual([
-    `${PRICE_AND_TIME_REFERRAL} ${CALL_PROMPTS.name}`,
+    `The team can go over pricing and scheduling with you directly. ${CALL_PROMPTS.name}`,
   ]);
 });
+
+test.each(['Thanks, April.', 'Got it, 12 Oak Street.', 'About $400.'])(
+  'drops the remark "%s" when the caller asked no question',
+  (remark) => {
+    const turn = ['April, at 12 Oak Street', { answeredStepIds: ['name'], remark }];
+
+    expect(listReplies(startCall(), [turn])).toEqual([CALL_PROMPTS.need]);
+  },
+);
+
+test.each(['Hello?', 'Um.', 'Sorry, what?', 'can you repeat that please', 'Yeah, hold on'])(
+  'repeats the question after "%s" without a model',
+  (speech) => {
+    expect(listReplies(startCall(), [speech])).toEqual([CALL_PROMPTS.name]);
+  },
+);
 
 test('repeats the question after silence and ends after a second silence', () => {
   expect(listReplies(startCall(), ['', ' '])).toEqual([
@@ -89,11 +107,14 @@ test('acknowledges an emergency once', () => {
   ]);
 });
 
-test('still takes the message of a caller who says only "emergency"', () => {
-  expect(listReplies(startCall({ isAfterHours: true }), ['Emergency!'])).toEqual([
-    expect.stringContaining(CALL_PROMPTS.message),
-  ]);
-});
+test.each(['Emergency!', 'Yes, it’s an emergency'])(
+  'still takes the message of a caller who says only "%s"',
+  (speech) => {
+    expect(listReplies(startCall({ isAfterHours: true }), [speech])).toEqual([
+      expect.stringContaining(CALL_PROMPTS.message),
+    ]);
+  },
+);
 
 test('listens to a voicemail across pauses until the caller is silent', () => {
   expect(

@@ -2,7 +2,8 @@ import { compact } from 'es-toolkit';
 
 import { collapseWhitespace, type CallUtterance } from '../callTranscript';
 import { statesEmergency } from '../urgency';
-import type { CallScript, CallStep } from './callScript';
+import { hasDetail, isAnswer } from './callerReplies';
+import { CALL_PROMPTS, type CallScript, type CallStep } from './callScript';
 import { sanitizeRemark } from './sanitizeRemark';
 
 export const MAX_CALL_TURN_COUNT = 20;
@@ -14,6 +15,7 @@ const REPLIES = {
   notHeard: 'Sorry, I didn’t catch that.',
   emergency:
     'I’m marking this as urgent. If anyone is in danger, hang up and call emergency services.',
+  priceOrTime: 'The team can go over pricing and scheduling with you directly.',
   completed: 'I’m passing your details to the team. Thanks for calling. Goodbye.',
   silence: 'I can’t hear you, so I’m letting the team know you called. Goodbye.',
   voicemailEnd: 'Thank you. Goodbye.',
@@ -33,9 +35,11 @@ export interface Conversation {
   hasEnded: boolean;
 }
 
-/** The language model's reading of the conversation so far. Both fields are untrusted. */
+/** The language model's reading of the conversation so far. Every field is untrusted. */
 export interface TurnInterpretation {
   answeredStepIds: string[];
+  /** Whether the caller's last turn asked about cost or timing. */
+  isPriceOrTimeQuestion: boolean;
   /** Spoken before the next question. */
   remark: string | null;
 }
@@ -59,7 +63,8 @@ function endConversation(
 /** Asks the first step that is neither answered nor out of attempts. */
 function askNextStep(
   conversation: Conversation,
-  { answeredStepIds, remark }: TurnInterpretation,
+  answeredStepIds: readonly string[],
+  remark: string | null,
 ): Conversation {
   const { attemptCount, turnCount } = conversation;
   const [currentStep] = conversation.remainingSteps;
@@ -92,12 +97,10 @@ function hasStatedEmergency({ utterances }: Conversation): boolean {
   return utterances.some(({ speaker, text }) => speaker === 'caller' && statesEmergency(text));
 }
 
-/** Without a model, any speech answers the current step, except the bare keyword "emergency". */
-function buildDefaultInterpretation(currentStep: CallStep, speech: string): TurnInterpretation {
-  return {
-    answeredStepIds: /^\W*emergency\W*$/i.test(speech) ? [] : [currentStep.id],
-    remark: null,
-  };
+/** Without a model, speech answers only the current step. An organization's question may take a plain "yes". */
+function buildDefaultInterpretation({ id }: CallStep, speech: string): TurnInterpretation {
+  const isAnswered = id in CALL_PROMPTS ? hasDetail(speech) : isAnswer(speech);
+  return { answeredStepIds: isAnswered ? [id] : [], isPriceOrTimeQuestion: false, remark: null };
 }
 
 export function startConversation({ opening, steps }: CallScript): Conversation {
@@ -140,15 +143,13 @@ export function advanceConversation(
   if (conversation.silentTurnCount >= MAX_SILENT_TURN_COUNT) {
     return endConversation(conversation, REPLIES.silence);
   }
-  if (conversation.silentTurnCount > 0) {
-    return askNextStep(conversation, { answeredStepIds: [], remark: REPLIES.notHeard });
-  }
+  if (conversation.silentTurnCount > 0) return askNextStep(conversation, [], REPLIES.notHeard);
 
-  const { answeredStepIds, remark } =
+  const { answeredStepIds, isPriceOrTimeQuestion, remark } =
     interpretation ?? buildDefaultInterpretation(currentStep, speech);
-  const isNewEmergency = hasStatedEmergency(conversation) && !hasStatedEmergency(previous);
-  return askNextStep(conversation, {
-    answeredStepIds,
-    remark: isNewEmergency ? REPLIES.emergency : sanitizeRemark(remark),
-  });
+  if (hasStatedEmergency(conversation) && !hasStatedEmergency(previous)) {
+    return askNextStep(conversation, answeredStepIds, REPLIES.emergency);
+  }
+  const spokenRemark = isPriceOrTimeQuestion ? REPLIES.priceOrTime : sanitizeRemark(remark);
+  return askNextStep(conversation, answeredStepIds, spokenRemark);
 }

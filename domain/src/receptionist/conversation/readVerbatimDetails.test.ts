@@ -11,6 +11,15 @@ function readDetails(exchanges, questions = []) {
 test.each([
   ['Yeah, hi, this is Rachel Donovan.', 'Rachel Donovan'],
   ['Hilary Umber', 'Hilary Umber'],
+  ['Hi there, um, my name is, uh, Tom Reilly', 'Tom Reilly'],
+  ['my name is John Smith and my roof is leaking', 'John Smith'],
+  ['This is Karen from Oakwood HOA', 'Karen'],
+  ['Dr. J. Patel speaking', 'Dr. J. Patel'],
+  ['José Peña. I have a leak.', 'José Peña'],
+  ['John and Mary Smith', 'John and Mary Smith'],
+  ['Hi, I’m calling about gutters', null],
+  ['is this a robot', null],
+  ['okay', null],
   ['I’d rather not say', null],
   ['Hello?', null],
   ['Emergency', null],
@@ -20,6 +29,8 @@ test.each([
 
 test.each([
   ['We’re at 12 Oak Street.', '12 Oak Street'],
+  ['Um, I live at, uh, 12 Oak Street', '12 Oak Street'],
+  ['twelve oak street', 'twelve oak street'],
   ['I’ll tell you later', null],
 ])('reads the address in "%s" as %s', (speech, expected) => {
   expect(readDetails([[CALL_PROMPTS.address, speech]]).address).toBe(expected);
@@ -27,7 +38,7 @@ test.each([
 
 test('takes the later reply to a repeated question, and omits unasked questions', () => {
   const exchanges = [
-    ['Do you own it?', 'Pardon?'],
+    ['Do you own it?', 'Why do you ask?'],
     ['Do you own it?', 'Yes'],
   ];
 
@@ -46,5 +57,15 @@ test('finds no need when the caller gave only a name', () => {
   expect(readDetails([[CALL_PROMPTS.name, 'It’s Ada.']])).toMatchObject({
     callerName: 'Ada',
     need: null,
+  });
+});
+
+test('reads the name, number and need of a voicemail', () => {
+  const transcript = 'Hi, this is Helen Brooks.\nMy number is 303 555 0142.\nI need a fence.';
+
+  expect(readVerbatimDetails(transcript, [])).toMatchObject({
+    callerName: 'Helen Brooks',
+    callbackNumber: 'My number is 303 555 0142.',
+    need: 'I need a fence.',
   });
 });

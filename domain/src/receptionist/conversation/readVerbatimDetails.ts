@@ -1,28 +1,22 @@
-import { maxBy } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 
+import { convertSpokenDigits } from '../callerSpeech';
 import { collapseWhitespace, listCallerTexts, parseCallTranscript } from '../callTranscript';
 import type { LeadDetails } from '../lead';
+import { isAnswer, readName, stripLeadIn } from './callerReplies';
 import { CALL_PROMPTS } from './callScript';
 
-const MAX_NAME_WORD_COUNT = 4;
+/** The capital letter tells "this is Helen" from "this is ridiculous". */
+const INTRODUCTION_PATTERN = /\b(?:[Mm]y name(?: is|['’]s) |[Tt]his is [A-Z])/;
 
-const LEAD_IN_PATTERN =
-  /^(?:(?:hi|hello|hey|yes|yeah|sure|okay|ok|oh|uh|um)[,.!]? )*(?:(?:my name is|my name['’]s|the address is|this is|it is|it['’]s|i am|i['’]m|we['’]re) )?(?:at )?/i;
+const ADDRESS_PATTERN =
+  /\d|\b(?:street|avenue|road|drive|lane|court|boulevard|circle|corner of)\b/i;
 
-/** Short replies that are a refusal, a question or a request instead of a name. */
-const NOT_A_NAME_PATTERN =
-  /[\d?]|\b(?:hi|hello|yes|no|not|what|why|who|how|i|my|you|the|need|want|emergency|operator|human|person|representative)\b/i;
+const PHONE_NUMBER_PATTERN = /(?:\d[ ().-]*){10}/;
 
-function stripLeadIn(answer: string): string {
-  return answer.replace(LEAD_IN_PATTERN, '').replace(/[.!]$/, '');
-}
-
-function isPlausibleName(text: string): boolean {
-  return text.split(' ').length <= MAX_NAME_WORD_COUNT && !NOT_A_NAME_PATTERN.test(text);
-}
-
+/** Digits are not counted, because a phone number does not describe the job. */
 function findLongest(texts: string[]): string | undefined {
-  return maxBy(texts, (text) => text.length);
+  return maxBy(texts, (text) => convertSpokenDigits(text).replace(/[\d -]/g, '').length);
 }
 
 /** Pairs the scripted questions with the replies to them, so that a lead is useful without a language model. */
@@ -36,20 +30,32 @@ export function readVerbatimDetails(transcript: string, questions: readonly stri
     return utterances
       .filter(({ speaker }, index) => speaker === 'caller' && isAsked(index - 1))
       .map(({ text }) => text)
+      .filter(isAnswer)
       .reverse();
   }
 
+  const callerTexts = listCallerTexts(transcript).filter(isAnswer);
   const needReplies = [CALL_PROMPTS.need, CALL_PROMPTS.message].flatMap(listReplies);
-  const callerName = listReplies(CALL_PROMPTS.name).map(stripLeadIn).find(isPlausibleName) ?? null;
-  const otherTexts = listCallerTexts(transcript).filter((text) => stripLeadIn(text) !== callerName);
+  const introductions = callerTexts.filter((text) => INTRODUCTION_PATTERN.test(text));
+  const [callerName = null] = compact(
+    [...listReplies(CALL_PROMPTS.name), ...introductions].map(readName),
+  );
+  // A voicemail has no questions, so all of it is the message.
+  const messages =
+    needReplies.length > 0
+      ? needReplies
+      : callerTexts.filter((text) => stripLeadIn(text) !== callerName);
   return {
     callerName,
-    need: findLongest(needReplies) ?? findLongest(otherTexts) ?? null,
+    need: findLongest(messages) ?? null,
     address:
       listReplies(CALL_PROMPTS.address)
         .map(stripLeadIn)
-        .find((text) => /\d/.test(text)) ?? null,
-    callbackNumber: listReplies(CALL_PROMPTS.callbackNumber)[0] ?? null,
+        .find((text) => ADDRESS_PATTERN.test(text)) ?? null,
+    callbackNumber:
+      [...listReplies(CALL_PROMPTS.callbackNumber), ...messages].find((text) =>
+        PHONE_NUMBER_PATTERN.test(convertSpokenDigits(text)),
+      ) ?? null,
     answers: questions.flatMap((question) => {
       const [answer] = listReplies(collapseWhitespace(question));
       return answer ? { question, answer } : [];

@@ -1,4 +1,4 @@
-import { PRICE_AND_TIME_REFERRAL, sanitizeRemark } from './sanitizeRemark';
+import { sanitizeRemark } from './sanitizeRemark';
 
 test.each([
   'Thanks, José.',
@@ -16,8 +16,8 @@ test.each([
   'We’ll take care of it.',
   'A technician is on the way.',
   'Dana calls back within the hour.',
-])('replaces "%s" with a referral to the team', (remark) => {
-  expect(sanitizeRemark(remark)).toBe(PRICE_AND_TIME_REFERRAL);
+])('drops the price or promise "%s"', (remark) => {
+  expect(sanitizeRemark(remark)).toBeNull();
 });
 
 test.each([

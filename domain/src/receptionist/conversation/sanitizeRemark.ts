@@ -4,9 +4,6 @@ import { collapseWhitespace } from '../callTranscript';
 
 const MAX_REMARK_LENGTH = 160;
 
-export const PRICE_AND_TIME_REFERRAL =
-  'The team can go over pricing and scheduling with you directly.';
-
 const NUMBER_WORDS =
   'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|[a-z]+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundreds?|thousands?|millions?|dozens?|grand|half|couple';
 const PRICE_WORDS =
@@ -17,21 +14,22 @@ const COMMITMENT_WORDS =
   "will|won't|shall|[a-z]+'ll|going to|gonna|expect|guarantee[a-z]*|promise[a-z]*|book[a-z]*|schedul[a-z]+|appointment|dispatch[a-z]*|arriv[a-z]+|sending|coming (?:out|over)|head(?:ed|ing)|be there";
 
 const PRICE_OR_TIME_PATTERN = new RegExp(
-  String.raw`[\d$€£%]|\b(?:${NUMBER_WORDS}|${PRICE_WORDS}|${TIME_WORDS}|${COMMITMENT_WORDS})\b`,
+  String.raw`\b(?:${NUMBER_WORDS}|${PRICE_WORDS}|${TIME_WORDS}|${COMMITMENT_WORDS})\b`,
   'i',
 );
 
-/** Statements in plain words: no question, markup, link or other script. */
+/** Statements in plain words: no digit, question, markup, link or other script. */
 const PLAIN_STATEMENT_PATTERN = /^(?:[a-z ,'–—-]+[.!](?: |$))+$/i;
 
 /**
  * Returns what may be spoken of a remark by the language model. The script works without remarks, so
- * the check is deliberately broad: any number, price word, time word or future commitment is replaced.
+ * the check is deliberately broad: any number, price word, time word or future commitment drops it.
  */
 export function sanitizeRemark(remark: string | null): string | null {
   const text = collapseWhitespace(remark ?? '');
   if (text.length > MAX_REMARK_LENGTH) return null;
   const asciiText = deburr(text).replaceAll('’', "'");
-  if (PRICE_OR_TIME_PATTERN.test(asciiText)) return PRICE_AND_TIME_REFERRAL;
-  return PLAIN_STATEMENT_PATTERN.test(asciiText) ? text : null;
+  return PLAIN_STATEMENT_PATTERN.test(asciiText) && !PRICE_OR_TIME_PATTERN.test(asciiText)
+    ? text
+    : null;
 }
