@@ -7,16 +7,16 @@ const NEGATION =
   "(?:not|nothing|hardly|far from|by no means|in no way|no need for|(?<!if (?:it|this) )(?:is|was|are|ai|do|does|would)n'?t)";
 
 const ADJECTIVE =
-  'big|huge|real|major|true|actual|total|dire|urgent|immediate|serious|super|911|life[ -]or[ -]death';
+  'big|huge|real|major|true|actual|total|dire|urgent|immediate|serious|super|crazy|911|life[ -]or[ -]death';
 
 /** Words that keep a negation in scope. Any other word ends it, as in "not kidding" or "not working". */
 const LINKING_WORD = [
   ADJECTIVE,
-  'an?|any|some|such|of|as|to|be|about|with|for|urgent or',
-  String.raw`(?!only)\w+ly|quite|even|yet|much|at all|that (?:big|bad|much)|kind|sort|in any way`,
+  'an?|any|some|such|of|as|to|be|in|about|with|for|urgent or',
+  String.raw`(?!only)\w+ly|quite|even|yet|much|at all|that (?:big|bad|much)|kind|sort|way`,
   "have|having|need|calling|seem|look|feel|sound|qualif(?:y|ies)|counts?|considered|what (?:i|you)(?:'d| would)",
   // "I don't think it's an emergency" carries the negation into the next clause.
-  "(?:think|believe|say|saying|call|consider|like)(?: that)?(?: (?:it|this|that|there)(?:'?s| is)?)?",
+  "(?:think|believe|say|saying|call|consider|describe|like)(?: that)?(?: (?:it|this|that|there)(?:'?s| is)?)?",
 ].join('|');
 
 const NON_EMERGENCY_PATTERN = new RegExp(
