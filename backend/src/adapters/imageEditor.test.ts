@@ -1,54 +1,21 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { buffer } from 'node:stream/consumers';
-
+import { buildJsonReply, startModelServer } from '@gablebid/dev/testing/backend/modelServer';
 import sharp from 'sharp';
 
 import { createOpenAiImageEditor } from './imageEditor';
 
 const EDITED_IMAGE = Buffer.from('edited image');
+const IMAGE_REPLY = buildJsonReply(200, { data: [{ b64_json: EDITED_IMAGE.toString('base64') }] });
 
 let server;
-let received;
-let sendResponse;
 
-function respondWith(status, body) {
-  sendResponse = (response) =>
-    response
-      .writeHead(status, { 'Content-Type': 'application/json', 'Retry-After-Ms': '1' })
-      .end(JSON.stringify(body));
-}
+afterEach(() => server.close());
 
-beforeAll(async () => {
-  server = createServer(async (request, response) => {
-    const form = await new Response(await buffer(request), { headers: request.headers }).formData();
-    received = {
-      url: request.url,
-      authorization: request.headers.authorization,
-      ...Object.fromEntries(form),
-    };
-    sendResponse(response);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-});
-
-afterAll(() => {
-  server.closeAllConnections();
-  server.close();
-});
-
-beforeEach(() => respondWith(200, { data: [{ b64_json: EDITED_IMAGE.toString('base64') }] }));
-
-async function editImage(settings = {}, fields = {}) {
+async function editImage({ reply = IMAGE_REPLY, settings, ...fields } = {}) {
+  server = await startModelServer([reply]);
   const maskPng = await sharp(Buffer.from([255, 0]), { raw: { width: 2, height: 1, channels: 1 } })
     .png()
     .toBuffer();
-  const imageEditor = createOpenAiImageEditor({
-    IMAGE_EDITOR_BASE_URL: `http://127.0.0.1:${server.address().port}/v1`,
-    IMAGE_EDITOR_NAME: 'edit-model',
-    IMAGE_EDITOR_API_KEY: 'test-key',
-    ...settings,
-  });
+  const imageEditor = createOpenAiImageEditor({ ...server.settings, ...settings });
   const { signal } = new AbortController();
   return imageEditor.editImage({
     png: Buffer.from('photo'),
@@ -71,41 +38,48 @@ async function readRgbaBytes(file) {
 }
 
 test('requests one base64 image of an explicit size', async () => {
-  expect(await editImage()).toEqual(EDITED_IMAGE);
-  expect(received).toMatchObject({
-    url: '/v1/images/edits',
-    authorization: 'Bearer test-key',
-    model: 'edit-model',
+  expect(await editImage({ settings: { IMAGE_EDITOR_API_KEY: 'test-key' } })).toEqual(EDITED_IMAGE);
+
+  const [{ url, headers }] = server.requests;
+  expect([url, headers.authorization]).toEqual(['/v1/images/edits', 'Bearer test-key']);
+  expect(server.requestBodies[0]).toMatchObject({
+    model: 'test-model',
     prompt: 'Brick',
     n: '1',
     size: '1024x768',
     response_format: 'b64_json',
   });
-  expect(await received.image.text()).toBe('photo');
+  expect(await server.requestBodies[0].image.text()).toBe('photo');
 });
 
 test('sends an opaque mask that is white where the image may change', async () => {
   await editImage();
 
-  expect(await readRgbaBytes(received.mask)).toEqual([255, 255, 255, 255, 0, 0, 0, 255]);
+  expect(await readRgbaBytes(server.requestBodies[0].mask)).toEqual([
+    255, 255, 255, 255, 0, 0, 0, 255,
+  ]);
 });
 
 test('makes the editable area transparent when configured', async () => {
-  await editImage({ IMAGE_EDITOR_MASK_CONVENTION: 'transparent' });
+  await editImage({ settings: { IMAGE_EDITOR_MASK_CONVENTION: 'transparent' } });
 
-  expect(await readRgbaBytes(received.mask)).toEqual([255, 255, 255, 0, 0, 0, 0, 255]);
+  expect(await readRgbaBytes(server.requestBodies[0].mask)).toEqual([
+    255, 255, 255, 0, 0, 0, 0, 255,
+  ]);
 });
 
 test('sends the mask in the configured field', async () => {
-  await editImage({ IMAGE_EDITOR_MASK_FIELD: 'mask_image' });
+  await editImage({ settings: { IMAGE_EDITOR_MASK_FIELD: 'mask_image' } });
 
-  expect(Object.keys(received).filter((name) => name.startsWith('mask'))).toEqual(['mask_image']);
+  expect(Object.keys(server.requestBodies[0]).filter((name) => name.startsWith('mask'))).toEqual([
+    'mask_image',
+  ]);
 });
 
 test('sends no mask without a marked area', async () => {
-  await editImage({}, { maskPng: null });
+  await editImage({ maskPng: null });
 
-  expect(received).not.toHaveProperty('mask');
+  expect(server.requestBodies[0]).not.toHaveProperty('mask');
 });
 
 test.each([
@@ -114,27 +88,15 @@ test.each([
   [200, { error: 'out of memory' }, 'model_output_invalid'],
   [200, { data: [] }, 'model_output_invalid'],
 ])('reports status %i with %j as %s', async (status, body, errorCode) => {
-  respondWith(status, body);
-
-  await expect(editImage()).rejects.toMatchObject({ errorCode });
-});
-
-test('stops waiting for a stalled body when the signal aborts', async () => {
-  const controller = new AbortController();
-  sendResponse = (response) =>
-    response
-      .writeHead(200, { 'Content-Type': 'application/json' })
-      .write('{', () => controller.abort());
-
-  await expect(editImage({}, { signal: controller.signal })).rejects.toMatchObject({
-    errorCode: 'model_unavailable',
+  await expect(editImage({ reply: buildJsonReply(status, body) })).rejects.toMatchObject({
+    errorCode,
   });
 });
 
 test.each([{ IMAGE_EDITOR_NAME: '' }, { IMAGE_EDITOR_MASK_CONVENTION: 'black' }])(
   'refuses setting %j',
   async (settings) => {
-    await expect(editImage(settings)).rejects.toMatchObject({
+    await expect(editImage({ settings })).rejects.toMatchObject({
       errorCode: 'image_editor_not_configured',
     });
   },

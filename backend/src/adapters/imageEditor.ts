@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { z } from 'zod';
 
 import type { Settings } from '../settings';
-import { createOpenAiClient, throwModelUnavailable } from './openAiClient';
+import { sendModelRequest, type ModelService } from './openAiClient';
 
 export interface ImageEditInput {
   png: Buffer;
@@ -24,6 +24,12 @@ export interface ImageEditor {
   /** Resolves with an encoded image, or rejects with an AppError. */
   editImage(request: ImageEditRequest): Promise<Buffer>;
 }
+
+const SERVICE: ModelService = {
+  settingPrefix: 'IMAGE_EDITOR',
+  notConfiguredErrorCode: 'image_editor_not_configured',
+  rejectedErrorCode: 'model_unavailable',
+};
 
 const maskSettingsSchema = z.object({
   IMAGE_EDITOR_MASK_FIELD: z.enum(['', 'mask', 'mask_image']).optional(),
@@ -54,15 +60,10 @@ async function buildMaskFields(settings: Settings, maskPng: Buffer): Promise<Rec
 export function createOpenAiImageEditor(settings: Settings): ImageEditor {
   return {
     async editImage({ png, maskPng, width, height, prompt, signal }) {
-      const { client, model } = createOpenAiClient(
-        settings,
-        'IMAGE_EDITOR',
-        'image_editor_not_configured',
-      );
       const image = await toFile(png, 'image.png', { type: 'image/png' });
       const maskFields = maskPng && (await buildMaskFields(settings, maskPng));
-      const response = await client.images
-        .edit(
+      const response = await sendModelRequest(settings, SERVICE, signal, (client, model) =>
+        client.images.edit(
           {
             image,
             ...maskFields,
@@ -73,8 +74,8 @@ export function createOpenAiImageEditor(settings: Settings): ImageEditor {
             response_format: 'b64_json',
           },
           { signal },
-        )
-        .catch(throwModelUnavailable);
+        ),
+      );
       const body = responseSchema.safeParse(response).data;
       if (!body) {
         throw new AppError('model_output_invalid', 'The response has no data[0].b64_json.');

@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-
 import { AppError } from '@gablebid/domain';
-import OpenAI from 'openai';
 import type { z } from 'zod';
 
 import type { Settings } from '../settings';
 import { buildCompletionParams, parseCompletion } from './languageModelProtocol';
-import { createOpenAiClient, throwModelUnavailable } from './openAiClient';
+import { sendModelRequest, type ModelService } from './openAiClient';
 
 export interface ModelImage {
   /** Sent as text before the image, so that the answer can cite it. */
@@ -36,11 +33,11 @@ export interface LanguageModel {
 
 const DEFAULT_MAX_IMAGE_COUNT = 10;
 
-/** Servers answer a context overflow or an oversized body with these. */
-const REJECTED_REQUEST_STATUSES = [400, 413, 422];
-
-/** A wrong API key, base URL or model name. */
-const MISCONFIGURATION_STATUSES = [401, 403, 404];
+const SERVICE: ModelService = {
+  settingPrefix: 'LANGUAGE_MODEL',
+  notConfiguredErrorCode: 'language_model_not_configured',
+  rejectedErrorCode: 'model_request_rejected',
+};
 
 /** The number of images that the model accepts in one request; 0 for a text-only model. */
 export function readMaxImageCount(settings: Settings): number {
@@ -55,41 +52,16 @@ export function readMaxImageCount(settings: Settings): number {
   return Number(text);
 }
 
-function throwRequestError(cause: unknown): never {
-  if (cause instanceof OpenAI.APIError) {
-    const message = `The model server returned HTTP ${cause.status}.`;
-    if (REJECTED_REQUEST_STATUSES.includes(cause.status)) {
-      throw new AppError('model_request_rejected', message, { cause });
-    }
-    if (MISCONFIGURATION_STATUSES.includes(cause.status)) {
-      throw new AppError('language_model_not_configured', message, { cause });
-    }
-  }
-  return throwModelUnavailable(cause);
-}
-
-async function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  await once(signal, 'abort');
-  throw signal.reason;
-}
-
 export function createOpenAiLanguageModel(settings: Settings): LanguageModel {
   return {
     async generateObject(request) {
       const { signal, maxRetryCount = 2 } = request;
-      const { client, model } = createOpenAiClient(
-        settings,
-        'LANGUAGE_MODEL',
-        'language_model_not_configured',
-      );
-      const completion = await Promise.race([
+      const completion = await sendModelRequest(settings, SERVICE, signal, (client, model) =>
         client.chat.completions.create(buildCompletionParams(model, request), {
           signal,
           maxRetries: maxRetryCount,
         }),
-        // The client ignores `signal` while it waits out a Retry-After header.
-        rejectOnAbort(signal),
-      ]).catch(throwRequestError);
+      );
       return parseCompletion(completion, request);
     },
   };

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createBackendContext } from '@gablebid/dev/testing/backend/backendContext';
+import { startModelServer } from '@gablebid/dev/testing/backend/modelServer';
 import { LIMITS } from '@gablebid/domain';
 import { chunk, range } from 'es-toolkit';
 
@@ -23,6 +24,49 @@ const sendFile = (url, body, contentType) =>
 
 test('names the missing setting when S3 is not configured', async () => {
   await expect(createS3ObjectStore({}).createDownloadUrl('key')).rejects.toThrow('S3_BUCKET_URL');
+});
+
+describe('S3 adapter', () => {
+  let server;
+
+  afterEach(() => server.close());
+
+  async function createScriptedStore(replies) {
+    server = await startModelServer(replies);
+    return createS3ObjectStore({
+      S3_BUCKET_URL: `${server.origin}/bucket`,
+      S3_REGION: 'test',
+      S3_ACCESS_KEY_ID: 'test',
+      S3_SECRET_ACCESS_KEY: 'test',
+    });
+  }
+
+  const buildListingReply = (xml) => (response) =>
+    response.end(`<ListBucketResult>${xml}</ListBucketResult>`);
+
+  test('deletes the objects that follow an empty listing page', async () => {
+    const store = await createScriptedStore([
+      buildListingReply('<NextContinuationToken>a+b=</NextContinuationToken>'),
+      buildListingReply('<Contents><Key>org/a.jpg</Key></Contents>'),
+      (response) => response.writeHead(204).end(),
+    ]);
+
+    await store.deleteByPrefix('org/');
+
+    expect(server.requests.slice(1).map(({ method, url }) => `${method} ${url}`)).toEqual([
+      'GET /bucket/?list-type=2&prefix=org%2F&continuation-token=a%2Bb%3D',
+      'DELETE /bucket/org/a.jpg',
+    ]);
+  });
+
+  test('retries after a reset connection', async () => {
+    const store = await createScriptedStore([
+      (response) => response.destroy(),
+      (response) => response.end(BODY),
+    ]);
+
+    expect(await store.getObject('org/a.jpg')).toEqual(BODY);
+  });
 });
 
 describe.each(stores)('%s object store', (_name, store) => {

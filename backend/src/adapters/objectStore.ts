@@ -1,13 +1,13 @@
 import { SIGNED_URL_LIFETIME_SECONDS } from '@gablebid/domain';
 import { AwsClient } from 'aws4fetch';
-import { chunk } from 'es-toolkit';
+import { chunk, retry } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
 import { requireSetting, type Settings } from '../settings';
 
 export interface ObjectStore {
-  /** The URL accepts one PUT request with exactly this content type and length. */
+  /** The URL accepts only PUT requests with exactly this content type and length. */
   createUploadUrl(key: string, file: { contentType: string; sizeBytes: number }): Promise<string>;
   createDownloadUrl(key: string): Promise<string>;
   hasObject(key: string): Promise<boolean>;
@@ -20,11 +20,15 @@ export interface ObjectStore {
 }
 
 const DELETE_CONCURRENCY = 25;
+const RETRY_COUNT = 3;
 
 const listingParser = new XMLParser({ isArray: (tag) => tag === 'Contents', parseTagValue: false });
 
 const listingSchema = z.object({
-  ListBucketResult: z.object({ Contents: z.array(z.object({ Key: z.string() })).default([]) }),
+  ListBucketResult: z.object({
+    Contents: z.array(z.object({ Key: z.string() })).default([]),
+    NextContinuationToken: z.string().optional(),
+  }),
 });
 
 export function createS3ObjectStore(settings: Settings): ObjectStore {
@@ -37,7 +41,7 @@ export function createS3ObjectStore(settings: Settings): ObjectStore {
       region: readSetting('S3_REGION'),
       accessKeyId: readSetting('S3_ACCESS_KEY_ID'),
       secretAccessKey: readSetting('S3_SECRET_ACCESS_KEY'),
-      retries: 3,
+      retries: RETRY_COUNT,
     });
   }
 
@@ -64,9 +68,13 @@ export function createS3ObjectStore(settings: Settings): ObjectStore {
     init: RequestInit,
     acceptedErrorStatus?: number,
   ): Promise<Response> {
-    const response = await createClient().fetch(url, init);
+    const client = createClient();
+    // aws4fetch retries statuses 429 and 5xx, but not a reset connection. Every request is idempotent.
+    const response = await retry(() => client.fetch(url, init), RETRY_COUNT);
     if (!response.ok && response.status !== acceptedErrorStatus) {
-      throw new Error(`S3 ${init.method} ${url} returned HTTP ${response.status}.`);
+      throw new Error(
+        `S3 ${init.method} ${url} returned HTTP ${response.status}: ${await response.text()}`,
+      );
     }
     return response;
   }
@@ -75,12 +83,18 @@ export function createS3ObjectStore(settings: Settings): ObjectStore {
     await sendRequest(buildUrl(key), { method: 'DELETE' }, 404);
   }
 
-  async function listFirstPage(prefix: string): Promise<string[]> {
-    const response = await sendRequest(buildUrl('', { 'list-type': '2', prefix }), {
-      method: 'GET',
-    });
-    const listing = listingSchema.parse(listingParser.parse(await response.text()));
-    return listing.ListBucketResult.Contents.map((object) => object.Key);
+  /** Follows the continuation token, because a page can be empty without being the last. */
+  async function listKeys(prefix: string): Promise<string[]> {
+    const keys: string[] = [];
+    let token: string | undefined;
+    do {
+      const query = { 'list-type': '2', prefix, ...(token && { 'continuation-token': token }) };
+      const response = await sendRequest(buildUrl('', query), { method: 'GET' });
+      const page = listingSchema.parse(listingParser.parse(await response.text())).ListBucketResult;
+      keys.push(...page.Contents.map((object) => object.Key));
+      token = page.NextContinuationToken;
+    } while (token);
+    return keys;
   }
 
   return {
@@ -101,12 +115,8 @@ export function createS3ObjectStore(settings: Settings): ObjectStore {
     },
     deleteObject,
     async deleteByPrefix(prefix) {
-      let keys = await listFirstPage(prefix);
-      while (keys.length > 0) {
-        for (const batch of chunk(keys, DELETE_CONCURRENCY)) {
-          await Promise.all(batch.map(deleteObject));
-        }
-        keys = await listFirstPage(prefix);
+      for (const keys of chunk(await listKeys(prefix), DELETE_CONCURRENCY)) {
+        await Promise.all(keys.map(deleteObject));
       }
     },
   };

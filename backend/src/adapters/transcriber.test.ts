@@ -1,39 +1,30 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { buffer } from 'node:stream/consumers';
-
-import { buildJsonReply } from '@gablebid/dev/testing/backend/modelServer';
+import { buildJsonReply, startModelServer } from '@gablebid/dev/testing/backend/modelServer';
 
 import { createOpenAiTranscriber } from './transcriber';
 
 const SPEECH = { start: 0.5, end: 2, text: 'Two layers.' };
 
-/** Runs the adapter against a loopback server. `reply` receives the response and the posted form. */
-async function transcribeWith(reply, signal = new AbortController().signal) {
-  const server = createServer(async (request, response) => {
-    const body = new Response(await buffer(request), { headers: request.headers });
-    reply(response, { url: request.url, ...Object.fromEntries(await body.formData()) });
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const transcriber = createOpenAiTranscriber({
-    TRANSCRIBER_BASE_URL: `http://127.0.0.1:${server.address().port}/v1`,
-    TRANSCRIBER_NAME: 'whisper',
+let server;
+
+afterEach(() => server.close());
+
+async function transcribeWith(reply) {
+  server = await startModelServer([reply]);
+  const { signal } = new AbortController();
+  return createOpenAiTranscriber(server.settings).transcribeAudio({
+    m4a: Buffer.from('audio'),
+    signal,
   });
-  return transcriber
-    .transcribeAudio({ m4a: Buffer.from('audio'), signal })
-    .finally(() => server.close().closeAllConnections());
 }
 
 test('posts an M4A file and asks for segment timestamps', async () => {
-  const reply = jest.fn(buildJsonReply(200, { text: '', segments: [] }));
+  await transcribeWith(buildJsonReply(200, { text: '', segments: [] }));
 
-  await transcribeWith(reply);
-
-  const { file, ...fields } = reply.mock.calls[0][1];
+  const [{ file, ...fields }] = server.requestBodies;
+  expect(server.requests[0].url).toBe('/v1/audio/transcriptions');
   expect([file.name, await file.text()]).toEqual(['audio.m4a', 'audio']);
   expect(fields).toEqual({
-    url: '/v1/audio/transcriptions',
-    model: 'whisper',
+    model: 'test-model',
     response_format: 'verbose_json',
     'timestamp_granularities[]': 'segment',
   });
@@ -67,16 +58,4 @@ test.each([
   await expect(
     transcribeWith(buildJsonReply(status, { error: 'failed to read audio' })),
   ).rejects.toMatchObject({ errorCode });
-});
-
-test('stops waiting for a stalled body when the signal aborts', async () => {
-  const controller = new AbortController();
-  const reply = (response) =>
-    response
-      .writeHead(200, { 'Content-Type': 'application/json' })
-      .write('{"text":', () => controller.abort());
-
-  await expect(transcribeWith(reply, controller.signal)).rejects.toMatchObject({
-    errorCode: 'model_unavailable',
-  });
 });

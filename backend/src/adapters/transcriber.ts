@@ -3,11 +3,17 @@ import { toFile } from 'openai';
 import { z } from 'zod';
 
 import type { Settings } from '../settings';
-import { createOpenAiClient, throwModelUnavailable } from './openAiClient';
+import { sendModelRequest, type ModelService } from './openAiClient';
 
 export interface Transcriber {
   transcribeAudio(request: { m4a: Buffer; signal: AbortSignal }): Promise<TranscriptSegment[]>;
 }
+
+const SERVICE: ModelService = {
+  settingPrefix: 'TRANSCRIBER',
+  notConfiguredErrorCode: 'transcriber_not_configured',
+  rejectedErrorCode: 'model_unavailable',
+};
 
 const segmentSchema = z.object({
   start: z.number(),
@@ -27,18 +33,13 @@ function isSilence(segment: z.infer<typeof segmentSchema>): boolean {
 export function createOpenAiTranscriber(settings: Settings): Transcriber {
   return {
     async transcribeAudio({ m4a, signal }) {
-      const { client, model } = createOpenAiClient(
-        settings,
-        'TRANSCRIBER',
-        'transcriber_not_configured',
-      );
       const file = await toFile(m4a, 'audio.m4a', { type: 'audio/mp4' });
-      const body = await client.audio.transcriptions
-        .create(
+      const body = await sendModelRequest(settings, SERVICE, signal, (client, model) =>
+        client.audio.transcriptions.create(
           { file, model, response_format: 'verbose_json', timestamp_granularities: ['segment'] },
           { signal },
-        )
-        .catch(throwModelUnavailable);
+        ),
+      );
       // whisper.cpp reports some errors with status 200.
       const response = responseSchema.safeParse(body);
       if (!response.success) {

@@ -1,5 +1,5 @@
 import { AppError, type EpochMs, type ErrorCode } from '@gablebid/domain';
-import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/https';
+import { onRequest, type Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
@@ -29,7 +29,6 @@ interface WebhookDefinition<Body> {
   bodySchema: z.ZodType<Body>;
   /** Resolves with the JSON body of the response. */
   handle: (context: WebhookContext, body: Body) => Promise<object>;
-  options?: HttpsOptions;
 }
 
 function handleRequest<Body>(
@@ -54,24 +53,21 @@ export function defineSignedWebhook<Body>(
   name: string,
   definition: WebhookDefinition<Body>,
 ): FunctionGroup {
-  const webhook = onRequest(
-    { ...DEFAULT_RUNTIME_OPTIONS, ...definition.options },
-    async (request, response) => {
-      try {
-        response.json(await handleRequest(context, definition, request));
-      } catch (error) {
-        if (error instanceof AppError) {
-          const { errorCode, message } = error;
-          logger.warn(`${name} refused the request: ${message}`, { errorCode });
-          response
-            .status(STATUS_BY_ERROR_CODE[errorCode] ?? CONFLICT_STATUS)
-            .json({ errorCode, message });
-        } else {
-          logger.error(`${name} failed.`, error);
-          response.status(500).json({ errorCode: 'internal', message: `${name} failed.` });
-        }
+  const webhook = onRequest(DEFAULT_RUNTIME_OPTIONS, async (request, response) => {
+    try {
+      response.json(await handleRequest(context, definition, request));
+    } catch (error) {
+      if (error instanceof AppError) {
+        const { errorCode, message } = error;
+        logger.warn(`${name} refused the request: ${message}`, { errorCode });
+        response
+          .status(STATUS_BY_ERROR_CODE[errorCode] ?? CONFLICT_STATUS)
+          .json({ errorCode, message });
+      } else {
+        logger.error(`${name} failed.`, error);
+        response.status(500).json({ errorCode: 'internal', message: `${name} failed.` });
       }
-    },
-  );
+    }
+  });
   return { [name]: webhook };
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
+import { buffer, json } from 'node:stream/consumers';
 
 import type { Settings } from '@gablebid/backend/src/settings';
 
@@ -10,8 +10,11 @@ import { LOOPBACK_HOST } from '../../stackConfig';
 type Reply = (response: ServerResponse) => void;
 
 interface ModelServer {
-  /** Points the production language model adapter at this server. */
+  origin: string;
+  /** Points the production model adapters at this server. */
   settings: Settings;
+  requests: IncomingMessage[];
+  /** Parsed JSON, or the fields of a form. */
   requestBodies: unknown[];
   close: () => void;
 }
@@ -34,20 +37,36 @@ export function buildCompletionReply(content: string, finishReason = 'stop'): Re
   });
 }
 
-/** Serves chat completions on a free loopback port: `replies` in order, then the last one repeatedly. */
+async function readBody(request: IncomingMessage): Promise<unknown> {
+  const contentType = request.headers['content-type'];
+  if (!contentType) return null;
+  if (contentType === 'application/json') return json(request);
+  const body = new Response(new Uint8Array(await buffer(request)), {
+    headers: { 'Content-Type': contentType },
+  });
+  // React Native's global FormData type, which is not iterable, shadows Node's.
+  return Object.fromEntries((await body.formData()) as unknown as Iterable<[string, unknown]>);
+}
+
+/** Serves `replies` in order on a free loopback port, then the last one repeatedly. */
 export async function startModelServer(replies: readonly Reply[]): Promise<ModelServer> {
+  const requests: IncomingMessage[] = [];
   const requestBodies: unknown[] = [];
   const server = createServer(async (request, response) => {
-    const requestCount = requestBodies.push(await json(request));
+    requestBodies.push(await readBody(request));
+    const requestCount = requests.push(request);
     replies[Math.min(requestCount, replies.length) - 1]?.(response);
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
-  const { port } = server.address() as AddressInfo;
+  const origin = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  const settingEntries = ['LANGUAGE_MODEL', 'TRANSCRIBER', 'IMAGE_EDITOR'].flatMap((prefix) => [
+    [`${prefix}_BASE_URL`, `${origin}/v1`],
+    [`${prefix}_NAME`, 'test-model'],
+  ]);
   return {
-    settings: {
-      LANGUAGE_MODEL_BASE_URL: `http://${LOOPBACK_HOST}:${port}/v1`,
-      LANGUAGE_MODEL_NAME: 'test-model',
-    },
+    origin,
+    settings: Object.fromEntries(settingEntries),
+    requests,
     requestBodies,
     close: () => server.close().closeAllConnections(),
   };
