@@ -1,6 +1,6 @@
 import { createProjectContext } from '@gablebid/dev/testing/backend/backendContext';
 import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
-import { recalculateLines } from '@gablebid/domain';
+import { pickLineValues, recalculateLines } from '@gablebid/domain';
 
 import { readOwnedDocument } from '../database';
 import { finalizeEstimate } from './finalizeEstimate';
@@ -15,9 +15,9 @@ async function saveTwoAnswers() {
   const lines = answers
     .map((scopeChanges) => recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, []))
     .flatMap(({ createdLines }) => createdLines)
-    .map((line) => ({ ...line, unitPriceCents: 100, needsPrice: false }));
-  const { estimate } = await saveEstimateWithLines(context, lines, { scopeItems: answers[1] });
-  return { context, estimate };
+    .map((line) => ({ ...line, unitPriceCents: 100, needsPrice: false }))
+    .map((line) => ({ ...line, baseValues: pickLineValues(line) }));
+  return { context, ...(await saveEstimateWithLines(context, lines, { scopeItems: answers[1] })) };
 }
 
 test('the trigger bills only the last answer', async () => {
@@ -27,6 +27,18 @@ test('the trigger bills only the last answer', async () => {
 
   const { summary } = await readOwnedDocument(context, 'projects', estimate.projectId);
   expect(summary.totalCents).toBe(12_000);
+});
+
+test('edits of both copies that arrive after the merge are both billed', async () => {
+  const { context, estimate, lineItems } = await saveTwoAnswers();
+  await handleEstimateWrite(context, estimate);
+  await context.db.doc(`lineItems/${lineItems[0].id}`).update({ unitPriceCents: 200 });
+  await context.db.doc(`lineItems/${lineItems[1].id}`).update({ markupPct: 50 });
+
+  await handleEstimateWrite(context, estimate);
+
+  const { summary } = await readOwnedDocument(context, 'projects', estimate.projectId);
+  expect(summary.totalCents).toBe(36_000);
 });
 
 test('a total with both answers cannot be finalized before the trigger runs', async () => {

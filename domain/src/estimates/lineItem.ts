@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+
 import type { ProjectChild, Trade } from '../core';
 import type { Quantity } from '../units';
 
@@ -38,8 +40,16 @@ export interface LineItemFields {
 }
 
 export interface LineItem extends ProjectChild, LineItemFields {
+  /** Empty on a line that has a `mergedEstimateId`, so that no list or total includes it. */
   estimateId: string;
   sort: number;
+  /** The values that a phone calculated. A difference from them is a change that a merge keeps. */
+  baseValues?: LineValues;
+  /**
+   * Set by the server on a duplicate that it merged into another line of this estimate. The
+   * duplicate is detached, not deleted, because an offline phone may still send edits of it.
+   */
+  mergedEstimateId?: string;
 }
 
 /** The values of a line that a member adds by hand. */
@@ -80,6 +90,12 @@ export const LINE_VALUE_FIELDS = [
 ] as const;
 
 export type LineValueField = (typeof LINE_VALUE_FIELDS)[number];
+
+export type LineValues = Pick<LineItemFields, LineValueField>;
+
+export function pickLineValues(line: LineItemFields): LineValues {
+  return pick(line, LINE_VALUE_FIELDS);
+}
 
 export function listChangedFields(before: LineItemFields, after: LineItemFields): LineValueField[] {
   return LINE_VALUE_FIELDS.filter((field) => before[field] !== after[field]);

@@ -1,11 +1,12 @@
-import { buildLineItem } from '@gablebid/dev/testing/builders/coreBuilders';
+import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { difference, isEqual, pickBy } from 'es-toolkit';
 
 import { recalculateLines } from './recalculateLines';
 import { reconcileLines } from './reconcileLines';
+import { applyLineEdit, choosePriceItem, pickLineValues } from '../../estimates';
 
 const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
-const TYPED_QTY = { edited: true, formula: null, unroundedQty: null };
+const TYPED_PRICE = { unitPriceCents: 4500, needsPrice: false };
 
 const buildScope = (id, assemblyId, inputs) => ({ [id]: { id, section: id, assemblyId, inputs } });
 const buildRoof = (roofArea) => buildScope('roof', 'roof_replacement', { roofArea });
@@ -18,7 +19,9 @@ function applyConcurrently(draft, ...changesByMember) {
   );
   const linesById = new Map(draft.lineItems.map((line) => [line.id, { ...line }]));
   for (const { createdLines, updates, deletedLines } of results) {
-    for (const line of createdLines.map(buildLineItem)) linesById.set(line.id, line);
+    for (const line of createdLines.map(buildLineItem)) {
+      linesById.set(line.id, { ...line, baseValues: pickLineValues(line) });
+    }
     for (const { id } of deletedLines) linesById.delete(id);
     for (const { lineItem, nextLine } of updates) {
       const patch = pickBy(nextLine, (value, field) => !isEqual(value, lineItem[field]));
@@ -31,11 +34,24 @@ function applyConcurrently(draft, ...changesByMember) {
   };
 }
 
-function listReconciledLines({ scopeItems, lineItems }, lineKeyPattern) {
-  const { updates, deletedLines } = reconcileLines(scopeItems, lineItems);
-  return difference(lineItems, deletedLines)
-    .map((line) => ({ ...line, ...updates.find(({ lineItem }) => lineItem === line)?.changes }))
-    .filter(({ lineKey }) => lineKeyPattern.test(lineKey));
+/** Changes `draft` and its lines in place, as the server would. */
+function reconcileDraft(draft) {
+  const { updates, deletedLines } = reconcileLines(draft.scopeItems, draft.lineItems);
+  for (const { lineItem, changes } of updates) Object.assign(lineItem, changes);
+  draft.lineItems = difference(draft.lineItems, deletedLines);
+}
+
+function listLines({ lineItems }, lineKeyPattern) {
+  return lineItems.filter(({ estimateId, lineKey }) => estimateId && lineKeyPattern.test(lineKey));
+}
+
+function listReconciledLines(draft, lineKeyPattern) {
+  reconcileDraft(draft);
+  return listLines(draft, lineKeyPattern);
+}
+
+function editLine(line, values) {
+  Object.assign(line, applyLineEdit(line, values));
 }
 
 test('changes nothing after sequential edits', () => {
@@ -56,7 +72,7 @@ test('keeps one set of lines, for the last of two answers', () => {
 test('keeps the duplicate that a member edited', () => {
   const draft = applyConcurrently(EMPTY_DRAFT, buildRoof(2400), buildRoof(2400));
   const duplicate = draft.lineItems.findLast(({ lineKey }) => lineKey === 'shingles');
-  Object.assign(duplicate, TYPED_QTY, { qty: 85 });
+  editLine(duplicate, { qty: 85 });
 
   expect(listReconciledLines(draft, /shingles/)).toMatchObject([{ qty: 85 }]);
 });
@@ -98,7 +114,97 @@ test.each([
 
 test('adds another member’s room to a typed quantity of paint', () => {
   const draft = applyConcurrently(EMPTY_DRAFT, buildRoom('Den'), buildRoom('Hall'));
-  Object.assign(draft.lineItems.at(-1), TYPED_QTY, { qty: 4 });
+  editLine(draft.lineItems.at(-1), { qty: 4 });
 
   expect(listReconciledLines(draft, /wallPaint/)).toMatchObject([{ qty: 7, edited: true }]);
+});
+
+test('adds to the sum what was typed into one room’s paint after the merge', () => {
+  const draft = applyConcurrently(EMPTY_DRAFT, buildRoom('Den'), buildRoom('Hall'));
+  const [, hallPaint] = listLines(draft, /wallPaint/);
+  reconcileDraft(draft);
+  editLine(hallPaint, { qty: hallPaint.qty + 1 });
+
+  expect(listReconciledLines(draft, /wallPaint/)).toMatchObject([{ qty: 6 }]);
+});
+
+test('keeps apart the paint of two rooms when a typed unit cannot be summed', () => {
+  const draft = applyConcurrently(EMPTY_DRAFT, buildRoom('Den'), buildRoom('Hall'));
+  editLine(draft.lineItems.at(-1), { qty: 1, unit: 'lot' });
+
+  expect(listReconciledLines(draft, /wallPaint/)).toMatchObject([{ qty: 3 }, { unit: 'lot' }]);
+});
+
+test('describes an edited copy by the last of two answers', () => {
+  const answers = [1, 2].map((layerCount) =>
+    buildScope('roof', 'roof_replacement', { roofArea: 2400, layerCount }),
+  );
+  const draft = applyConcurrently(EMPTY_DRAFT, ...answers);
+  editLine(listLines(draft, /tearOff/)[0], TYPED_PRICE);
+
+  expect(listReconciledLines(draft, /tearOff/)).toMatchObject([
+    { ...TYPED_PRICE, description: 'Tear off shingles, per layer' },
+  ]);
+});
+
+describe.each([
+  ['before', () => {}],
+  ['after', reconcileDraft],
+])('two edited copies, with the second edit arriving %s the first merge', (_name, runBetween) => {
+  function editCopies(firstValues, editSecondCopy) {
+    const draft = applyConcurrently(EMPTY_DRAFT, buildRoof(2400), buildRoof(3000));
+    const [firstCopy, secondCopy] = listLines(draft, /shingles/);
+    editLine(firstCopy, firstValues);
+    runBetween(draft);
+    editSecondCopy(secondCopy);
+    reconcileDraft(draft);
+    return draft;
+  }
+
+  test.each([
+    [{ qty: 85 }, TYPED_PRICE],
+    [TYPED_PRICE, { qty: 85 }],
+    [TYPED_PRICE, { markupPct: 35 }],
+    [{ description: 'Timberline' }, { taxable: false, optional: true }],
+  ])('keep both %j and %j', (firstValues, secondValues) => {
+    const draft = editCopies(firstValues, (copy) => editLine(copy, secondValues));
+
+    expect(listLines(draft, /shingles/)).toMatchObject([
+      { qty: 99, ...firstValues, ...secondValues },
+    ]);
+  });
+
+  test('convert a typed quantity into the unit of a chosen price', () => {
+    const priceItem = buildPriceItem({ name: 'HDZ', unit: 'square', unitCostCents: 12_000 });
+
+    const draft = editCopies({ qty: 90 }, (copy) =>
+      Object.assign(copy, choosePriceItem(copy, priceItem).line),
+    );
+
+    expect(listLines(draft, /shingles/)).toMatchObject([
+      { qty: 30, unit: 'square', unitPriceCents: 12_000, priceItemId: priceItem.id },
+    ]);
+  });
+
+  test('do not overwrite a later edit of the merged line', () => {
+    const draft = editCopies({ qty: 85 }, (copy) => editLine(copy, TYPED_PRICE));
+    editLine(listLines(draft, /shingles/)[0], { unitPriceCents: 5000 });
+
+    expect(reconcileLines(draft.scopeItems, draft.lineItems)).toEqual({
+      updates: [],
+      deletedLines: [],
+    });
+  });
+});
+
+test('deletes the detached copies of a deleted line', () => {
+  const draft = applyConcurrently(EMPTY_DRAFT, buildRoof(2400), buildRoof(3000));
+  const permitLines = listReconciledLines(draft, /permit/);
+
+  const { deletedLines } = reconcileLines(
+    draft.scopeItems,
+    difference(draft.lineItems, permitLines),
+  );
+
+  expect(deletedLines).toMatchObject([{ lineKey: 'permit', estimateId: '' }]);
 });

@@ -21,6 +21,14 @@ export function hasTypedQty({ formula }: LineItemFields): boolean {
   return formula === null;
 }
 
+/** Returns the quantity of `lineItem` in `unit`; null when the units do not convert. */
+export function convertQuantity(lineItem: LineItem, unit: string): Partial<LineItemFields> | null {
+  const { id, trade, description: name } = lineItem;
+  const conversion =
+    lineItem.unit === unit ? {} : applyPriceItem(lineItem, { id, trade, name, unit });
+  return conversion && pick({ ...lineItem, ...conversion }, QUANTITY_FIELDS);
+}
+
 /** Returns the quantity of `line` in the unit of `lineItem`; null when that is typed or inconvertible. */
 export function requantifyLine(
   lineItem: LineItem,
@@ -28,12 +36,7 @@ export function requantifyLine(
 ): Partial<LineItemFields> | null {
   if (hasTypedQty(lineItem)) return null;
   const quantity = { ...pick(line, QUANTITY_FIELDS), coverage: line.coverage ?? null };
-  if (lineItem.unit === line.unit) return quantity;
-  const conversion = applyPriceItem(
-    { ...lineItem, ...quantity },
-    { ...pick(lineItem, ['id', 'trade', 'unit']), name: lineItem.description },
-  );
-  return conversion && pick({ ...quantity, ...conversion }, QUANTITY_FIELDS);
+  return convertQuantity({ ...lineItem, ...quantity }, lineItem.unit);
 }
 
 /** Reduces a typed quantity to `fraction` of it: to whole units, unless that would not reduce it. */

@@ -1,5 +1,6 @@
 import {
   getNextSort,
+  pickLineValues,
   recalculateLines,
   SHARED_SECTION,
   type Estimate,
@@ -58,6 +59,7 @@ export function useScopeWrite(
           ...createChild(projectId),
           estimateId,
           sort: nextSort++,
+          baseValues: pickLineValues(line),
         }),
       ),
       ...updates.map(({ lineItem, nextLine }) => {
