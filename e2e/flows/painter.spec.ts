@@ -87,7 +87,7 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
 
   await test.step('give a discount and finalize', async () => {
     await openAdjustments(app);
-    await app.pressControl('10% off');
+    await app.fillField('Percent off', '10');
     await app.pressControl('Save');
     await app.pressControl('Customer view');
     await expect(app.getText('-$178.80')).toBeVisible();
@@ -101,8 +101,8 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
     await app.pressControl(/Office.* section/);
     await app.pressControl('Include in the total');
 
-    // The discount is stored as an amount: $2,412.00 − $178.80.
-    await finalizeEstimate(app, '$2,233.20');
+    // $2,412.00 − 10%
+    await finalizeEstimate(app, '$2,170.80');
   });
 
   await test.step('compare the versions', async () => {
@@ -110,7 +110,7 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
     await expect(app.getControl(/^Version 1 · Final/)).toContainText('$1,609.20');
     await app.pressControl('Compare');
 
-    await expect(app.getText('+$624.00')).toBeVisible();
+    await expect(app.getText('+$561.60')).toBeVisible();
     for (const lineDifference of ['+$142.50', '+$427.50', '+$54.00']) {
       await expect(app.getText(lineDifference)).toBeVisible();
     }

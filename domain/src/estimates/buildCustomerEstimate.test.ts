@@ -5,7 +5,12 @@ import {
 } from '@gablebid/dev/testing/builders/estimateBuilders';
 import { sumBy } from 'es-toolkit';
 
-import { buildCustomerEstimate, formatTaxLabel } from './buildCustomerEstimate';
+import {
+  buildCustomerEstimate,
+  formatAddOnNote,
+  formatDiscountLabel,
+  formatTaxLabel,
+} from './buildCustomerEstimate';
 
 function buildForLines(lines, estimateFields = {}) {
   return buildCustomerEstimate(buildEstimateWithLines(buildProject(), lines, estimateFields));
@@ -57,4 +62,20 @@ test.each([
   [false, 'Tax (8.25%, taxable items)'],
 ])('labels the tax when a line has taxable %p', (taxable, expected) => {
   expect(formatTaxLabel(buildForLines([{}, { taxable }], { taxPct: 8.25 }))).toBe(expected);
+});
+
+test.each([
+  [{ discountPct: 10 }, 'Discount (10%)'],
+  [{ discountCents: 4800 }, 'Discount'],
+  [{ discountPct: 10, discountCents: 100 }, 'Discount'],
+])('labels the discount %j as %p', (estimateFields, expected) => {
+  expect(formatDiscountLabel(buildForLines([{}], estimateFields))).toBe(expected);
+});
+
+test.each([
+  [{ discountCents: 100 }, 'Not included in the total.'],
+  [{ taxPct: 8 }, 'Not included in the total. Prices are before tax.'],
+  [{ taxPct: 8, discountPct: 5 }, 'Not included in the total. Prices are before discount and tax.'],
+])('explains add-on prices under %j', (estimateFields, expected) => {
+  expect(formatAddOnNote(buildForLines([{}], estimateFields))).toBe(expected);
 });

@@ -1,6 +1,11 @@
-import { partition, pick, sumBy } from 'es-toolkit';
+import { compact, partition, pick, sumBy } from 'es-toolkit';
 
-import { calculateEstimateTotals, calculateLineTotal, calculateSellingRate } from '../money';
+import {
+  calculateEstimateTotals,
+  calculateLineTotal,
+  calculatePercentCents,
+  calculateSellingRate,
+} from '../money';
 import { formatPercent } from '../numbers';
 import type { EstimateContent } from './estimate';
 import type { LineItem } from './lineItem';
@@ -29,6 +34,8 @@ export interface CustomerEstimate {
   /** Optional work, outside every total. */
   addOns: CustomerSection[];
   subtotalCents: number;
+  discountPct: number;
+  /** The whole discount, including the part from `discountPct`. */
   discountCents: number;
   taxPct: number;
   taxCents: number;
@@ -65,7 +72,7 @@ export function buildCustomerEstimate({ estimate, lineItems }: EstimateContent):
   return {
     sections: sections.map(buildCustomerSection),
     addOns: addOns.map(buildCustomerSection),
-    ...pick(estimate, ['taxPct', 'depositPct']),
+    ...pick(estimate, ['taxPct', 'discountPct', 'depositPct']),
     ...pick(totals, [
       'subtotalCents',
       'discountCents',
@@ -83,4 +90,24 @@ export function formatTaxLabel({
   hasUntaxedLines,
 }: Pick<CustomerEstimate, 'taxPct' | 'hasUntaxedLines'>): string {
   return `Tax (${formatPercent(taxPct)}${hasUntaxedLines && taxPct > 0 ? ', taxable items' : ''})`;
+}
+
+/** States the percentage only when it accounts for the whole discount. */
+export function formatDiscountLabel({
+  subtotalCents,
+  discountPct,
+  discountCents,
+}: Pick<CustomerEstimate, 'subtotalCents' | 'discountPct' | 'discountCents'>): string {
+  return discountCents === calculatePercentCents(subtotalCents, discountPct)
+    ? `Discount (${formatPercent(discountPct)})`
+    : 'Discount';
+}
+
+/** Names what makes an accepted add-on change the total by more or less than its listed price. */
+export function formatAddOnNote({
+  discountPct,
+  taxPct,
+}: Pick<CustomerEstimate, 'discountPct' | 'taxPct'>): string {
+  const adjustments = compact([discountPct > 0 && 'discount', taxPct > 0 && 'tax']).join(' and ');
+  return `Not included in the total.${adjustments && ` Prices are before ${adjustments}.`}`;
 }

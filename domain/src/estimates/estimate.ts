@@ -10,6 +10,8 @@ export interface Estimate extends ProjectChild {
   version: number | null;
   status: 'draft' | 'final';
   taxPct: number;
+  /** A percentage of the subtotal. It follows the lines, and `discountCents` is added to it. */
+  discountPct: number;
   discountCents: number;
   depositPct: number;
   /** A map by id, so that concurrent edits of different scope items merge. */
@@ -23,7 +25,7 @@ export interface Estimate extends ProjectChild {
   updatedAt: EpochMs;
 }
 
-export const ADJUSTMENT_FIELDS = ['taxPct', 'discountCents', 'depositPct'] as const;
+export const ADJUSTMENT_FIELDS = ['taxPct', 'discountPct', 'discountCents', 'depositPct'] as const;
 
 export type AdjustmentField = (typeof ADJUSTMENT_FIELDS)[number];
 
@@ -38,6 +40,7 @@ export function buildDraftEstimate(base: ProjectChild, taxPct: number): Estimate
     version: null,
     status: 'draft',
     taxPct,
+    discountPct: 0,
     discountCents: 0,
     depositPct: 0,
     scopeItems: {},

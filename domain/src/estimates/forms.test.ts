@@ -54,6 +54,7 @@ test('the preview has no price while the quantity is unreadable', () => {
 test('refuses a percentage as the discount amount', () => {
   const { error } = adjustmentsFormSchema.safeParse({
     taxPct: '',
+    discountPct: '',
     discountCents: '10%',
     depositPct: '',
     taxScope: 'all',

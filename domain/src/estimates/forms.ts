@@ -68,6 +68,7 @@ const optionalPercentSchema = allowBlank(percentTextSchema).transform((pct) => p
 
 export const adjustmentsFormSchema = z.object({
   taxPct: optionalPercentSchema,
+  discountPct: optionalPercentSchema,
   discountCents: allowBlank(centsTextSchema).transform((cents) => cents ?? 0),
   depositPct: optionalPercentSchema,
   taxScope: z.enum(TAX_SCOPES),

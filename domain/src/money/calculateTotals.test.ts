@@ -26,6 +26,12 @@ test('reduces the taxable amount in proportion to the discount', () => {
   expect(calculateTotals(lineItems, { taxPct: 10, discountCents: 100000 }).taxCents).toBe(36000);
 });
 
+test('adds a percentage of the subtotal to the fixed discount', () => {
+  const totals = calculateTotals([buildLine(12345)], { discountPct: 10, discountCents: 500 });
+
+  expect(totals.discountCents).toBe(1735);
+});
+
 test('limits the discount to the subtotal', () => {
   const totals = calculateTotals([buildLine(1000)], { taxPct: 10, discountCents: 5000 });
 
@@ -65,10 +71,11 @@ describe('against integer arithmetic', () => {
       0n,
     );
 
-  function calculateExpected({ lines, tax, discount, deposit }) {
+  function calculateExpected({ lines, tax, fixedDiscount, discountRate, deposit }) {
     const includedLines = lines.filter(({ optional }) => !optional);
     const subtotal = sumTotals(includedLines);
     const taxable = sumTotals(includedLines.filter((line) => line.taxable));
+    const discount = fixedDiscount + divideHalfUp(subtotal * discountRate, PERCENT_SCALE);
     const net = subtotal > discount ? subtotal - discount : 0n;
     const taxAmount = net && divideHalfUp(taxable * net * tax, subtotal * PERCENT_SCALE);
     if (sumTotals(lines) > MAX_CENTS || net + taxAmount > MAX_CENTS) return null;
@@ -100,7 +107,8 @@ describe('against integer arithmetic', () => {
       lines: fc.array(line),
       tax: percent,
       deposit: percent,
-      discount: fc.bigInt(0n, maxCents),
+      discountRate: fc.oneof(fc.constant(0n), percent),
+      fixedDiscount: fc.bigInt(0n, maxCents),
     });
 
     fc.assert(
@@ -117,7 +125,8 @@ describe('against integer arithmetic', () => {
           ),
           taxPct: Number(input.tax) / 1000,
           depositPct: Number(input.deposit) / 1000,
-          discountCents: Number(input.discount),
+          discountPct: Number(input.discountRate) / 1000,
+          discountCents: Number(input.fixedDiscount),
         });
 
         expect(totals).toEqual(expected && expect.objectContaining(expected));

@@ -5,6 +5,7 @@ import { calculateLineAmounts, type LineAmounts, type PricedLine } from './calcu
 export interface EstimateAdjustments {
   taxPct: number;
   discountCents: number;
+  discountPct?: number;
   depositPct?: number;
 }
 
@@ -18,7 +19,7 @@ export interface EstimateTotals {
   /** Profit after the discount as a share of the price before tax; null when that price is 0. */
   marginPct: number | null;
   subtotalCents: number;
-  /** The discount that was applied: never more than the subtotal. */
+  /** The percentage and the fixed discount together: never more than the subtotal. */
   discountCents: number;
   taxCents: number;
   /** True when the tax applies to less than the whole subtotal. */
@@ -48,7 +49,12 @@ export function calculatePercentCents(cents: number, pct: number): number {
  */
 export function sumLineAmounts(
   lines: readonly LineAmounts[],
-  { taxPct, depositPct = 0, discountCents: requestedDiscountCents }: EstimateAdjustments,
+  {
+    taxPct,
+    depositPct = 0,
+    discountPct = 0,
+    discountCents: fixedDiscountCents,
+  }: EstimateAdjustments,
 ): EstimateTotals | null {
   let costCents = 0;
   let subtotalCents = 0;
@@ -65,7 +71,10 @@ export function sumLineAmounts(
   }
   if (!Number.isSafeInteger(subtotalCents + optionalCents)) return null;
 
-  const discountCents = Math.min(requestedDiscountCents, subtotalCents);
+  const discountCents = Math.min(
+    calculatePercentCents(subtotalCents, discountPct) + fixedDiscountCents,
+    subtotalCents,
+  );
   const netCents = subtotalCents - discountCents;
   const net = new Big(netCents);
   const taxCents =

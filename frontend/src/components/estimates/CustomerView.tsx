@@ -1,11 +1,13 @@
 import {
   buildCustomerEstimate,
   ERROR_MESSAGES,
+  formatAddOnNote,
   formatQuantity,
   formatSectionTitle,
   type CustomerEstimate,
   type Estimate,
 } from '@gablebid/domain';
+import { lowerFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,11 +49,6 @@ function CustomerEstimateList({
   const totals = (
     <View style={styles.totals}>
       <SellingTotals totals={customerEstimate} />
-      {addOns.length > 0 ? (
-        <AppText variant="small" color="textMuted">
-          Optional items are not included in the total.
-        </AppText>
-      ) : null}
     </View>
   );
 
@@ -86,7 +83,15 @@ function CustomerEstimateList({
           </AppText>
         </SurfaceCard>
       }
-      ListFooterComponent={addOns.length === 0 ? totals : null}
+      ListFooterComponent={
+        addOns.length === 0 ? (
+          totals
+        ) : (
+          <AppText variant="small" color="textMuted" style={styles.note}>
+            Optional items: {lowerFirst(formatAddOnNote(customerEstimate))}
+          </AppText>
+        )
+      }
     />
   );
 }
@@ -107,5 +112,6 @@ export function CustomerView({ estimate }: { estimate: Estimate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  totals: { gap: spacing.sm, marginTop: spacing.page },
+  totals: { marginTop: spacing.page },
+  note: { marginTop: spacing.compact },
 });

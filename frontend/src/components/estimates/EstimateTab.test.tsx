@@ -112,15 +112,16 @@ describe('totals', () => {
     await expectTotal('$10,330.00');
   });
 
-  test('fills in the discount from a percentage of the subtotal', async () => {
+  test('a percentage discount follows a later change of a line', async () => {
     await renderEstimate([labor, paint]);
 
     await pressControl(/show breakdown/);
     await pressControl('Tax, discount and deposit');
-    await pressControl('10% off');
-    await saveSheet({});
+    await saveSheet({ 'Percent off': '10' });
+    await openLine('Paint');
+    await saveSheet({ Quantity: '2' });
 
-    await expectTotal('$9,000.00');
+    await expectTotal('$12,600.00');
   });
 
   test('sets one markup for all tasks', async () => {

@@ -13,6 +13,7 @@ import { useForm } from 'react-hook-form';
 
 import {
   ActionButton,
+  AppText,
   buildOptions,
   ControlledChips,
   ControlledField,
@@ -28,7 +29,6 @@ import { selectTotals } from '../estimateSelectors';
 import type { EstimateSheetProps } from '../sheetRequest';
 import { useEstimateWrite } from '../useEstimateWrite';
 import { useLineItems } from '../useLineItems';
-import { DiscountPresets } from './DiscountPresets';
 
 const TAX_SCOPE_OPTIONS = buildOptions(TAX_SCOPES, TAX_SCOPE_LABELS);
 
@@ -39,10 +39,11 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
   const totals = useAppSelector((state) => selectTotals(state, estimate));
   // Only what differs from these values is written, so a teammate's concurrent change is kept.
   const [initial] = useState({ estimate, taxScope: getTaxScope(lineItems) });
-  const { control, handleSubmit, setError, setValue, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(adjustmentsFormSchema),
     defaultValues: {
       taxPct: formatPercent(initial.estimate.taxPct),
+      discountPct: formatPercent(initial.estimate.discountPct),
       discountCents: formatMoneyInput(initial.estimate.discountCents, currency),
       depositPct: formatPercent(initial.estimate.depositPct),
       taxScope: initial.taxScope,
@@ -64,15 +65,13 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
     if (isSaved) onClose();
   });
 
-  function setDiscount(discountCents: number): void {
-    setValue('discountCents', formatMoneyInput(discountCents, currency), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
-
   return (
-    <Sheet title="Tax, discount and deposit" isDirty={formState.isDirty} onClose={onClose}>
+    <Sheet
+      title="Tax, discount and deposit"
+      isDirty={formState.isDirty}
+      footer={<ActionButton label="Save" onPress={submitForm} />}
+      onClose={onClose}
+    >
       <ControlledField control={control} name="taxPct" label="Tax rate" {...DECIMAL_FIELD_PROPS} />
       <ControlledChips
         control={control}
@@ -80,26 +79,30 @@ export function AdjustmentsSheet({ estimate, onClose }: EstimateSheetProps): Rea
         label="Charge tax on"
         options={TAX_SCOPE_OPTIONS}
       />
+      <AppText variant="small" color="textMuted">
+        Discount, before tax
+      </AppText>
       <FieldRow>
         <ControlledField
           control={control}
-          name="discountCents"
-          label="Discount"
-          hint="Amount off before tax"
+          name="discountPct"
+          label="Percent off"
           {...DECIMAL_FIELD_PROPS}
         />
         <ControlledField
           control={control}
-          name="depositPct"
-          label="Deposit"
-          hint="Percent of the total"
+          name="discountCents"
+          label="Amount off"
           {...DECIMAL_FIELD_PROPS}
         />
       </FieldRow>
-      {totals ? (
-        <DiscountPresets subtotalCents={totals.subtotalCents} onSelect={setDiscount} />
-      ) : null}
-      <ActionButton label="Save" onPress={submitForm} />
+      <ControlledField
+        control={control}
+        name="depositPct"
+        label="Deposit"
+        hint="Percent of the total"
+        {...DECIMAL_FIELD_PROPS}
+      />
     </Sheet>
   );
 }

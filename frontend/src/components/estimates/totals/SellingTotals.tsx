@@ -1,4 +1,9 @@
-import { formatPercent, formatTaxLabel, type CustomerEstimate } from '@gablebid/domain';
+import {
+  formatDiscountLabel,
+  formatPercent,
+  formatTaxLabel,
+  type CustomerEstimate,
+} from '@gablebid/domain';
 import type { ReactNode } from 'react';
 
 import { SurfaceCard } from '@/components/ui';
@@ -17,7 +22,10 @@ export function SellingTotals({
     <SurfaceCard>
       <AmountRow label="Subtotal" amount={formatCents(totals.subtotalCents)} />
       {totals.discountCents > 0 ? (
-        <AmountRow label="Discount" amount={formatCents(-totals.discountCents)} />
+        <AmountRow
+          label={formatDiscountLabel(totals)}
+          amount={formatCents(-totals.discountCents)}
+        />
       ) : null}
       {totals.taxPct > 0 ? (
         <AmountRow label={formatTaxLabel(totals)} amount={formatCents(totals.taxCents)} />

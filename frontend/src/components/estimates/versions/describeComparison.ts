@@ -54,8 +54,9 @@ const LINE_FORMATS: Record<LineValueField, FieldFormat<LineItem>> = {
 
 const ADJUSTMENT_FORMATS: Record<AdjustmentField, FieldFormat<Estimate>> = {
   taxPct: ['Tax rate', (estimate) => formatPercent(estimate.taxPct)],
+  discountPct: ['Percent off', (estimate) => formatPercent(estimate.discountPct)],
   discountCents: [
-    'Discount',
+    'Amount off',
     (estimate, currency) => formatMoney(estimate.discountCents, currency),
   ],
   depositPct: ['Deposit', (estimate) => formatPercent(estimate.depositPct)],
