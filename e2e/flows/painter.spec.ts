@@ -98,11 +98,11 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
   await test.step('include the office in a revised version', async () => {
     await app.pressControl('Revise');
     await expect(app.getControl('Version 2 · Draft')).toBeVisible();
-    await app.pressControl(/Office.* section/);
+    await app.pressControl('Optional · Office section, $678.00');
     await app.pressControl('Include in the total');
 
-    // $2,412.00 − 10%
-    await finalizeEstimate(app, '$2,170.80');
+    // $1,788.00 + $678.00 − 10%
+    await finalizeEstimate(app, '$2,219.40');
   });
 
   await test.step('compare the versions', async () => {
@@ -110,8 +110,8 @@ test('a painter estimates three rooms, previews colors and revises', async ({ ap
     await expect(app.getControl(/^Version 1 · Final/)).toContainText('$1,609.20');
     await app.pressControl('Compare');
 
-    await expect(app.getText('+$561.60')).toBeVisible();
-    for (const lineDifference of ['+$142.50', '+$427.50', '+$54.00']) {
+    await expect(app.getText('+$610.20')).toBeVisible();
+    for (const lineDifference of ['+$142.50', '+$427.50', '+$108.00']) {
       await expect(app.getText(lineDifference)).toBeVisible();
     }
   });

@@ -46,6 +46,14 @@ test('lists optional lines as add-ons outside the total', () => {
   });
 });
 
+test('says when a charge that several add-ons share applies', () => {
+  const { addOns } = buildForLines([
+    { description: 'Permit', section: 'Whole job', optional: true },
+  ]);
+
+  expect(addOns).toMatchObject([{ name: 'Charged once if a chosen add-on needs it' }]);
+});
+
 test('its sections, discount and tax add up to the total', () => {
   const { sections, discountCents, taxCents, totalCents } = buildForLines(buildNumberedLines(60), {
     taxPct: 9.975,

@@ -10,6 +10,10 @@ import { formatPercent } from '../numbers';
 import type { EstimateContent } from './estimate';
 import type { LineItem } from './lineItem';
 import { groupIntoSections, sortLineItems, type LineSection } from './sections';
+import { SHARED_SECTION } from '../takeoff/lines/buildLine';
+
+/** A permit or dumpster that several add-ons need is not an add-on that can be declined alone. */
+const SHARED_ADD_ON_NAME = 'Charged once if a chosen add-on needs it';
 
 export interface CustomerLine extends Pick<
   LineItem,
@@ -54,9 +58,13 @@ function buildCustomerLine(lineItem: LineItem): CustomerLine {
   };
 }
 
-function buildCustomerSection({ name, lineItems }: LineSection): CustomerSection {
+function buildCustomerSection({ name, isOptional, lineItems }: LineSection): CustomerSection {
   const lines = lineItems.map(buildCustomerLine);
-  return { name, lines, subtotalCents: sumBy(lines, (line) => line.totalCents) };
+  return {
+    name: isOptional && name === SHARED_SECTION ? SHARED_ADD_ON_NAME : name,
+    lines,
+    subtotalCents: sumBy(lines, (line) => line.totalCents),
+  };
 }
 
 /**

@@ -20,6 +20,15 @@ export function separateMaterials(scopeItem: StoredScopeItem, lineKeys: string[]
   return { ...scopeItem, separateLineKeys: union(scopeItem.separateLineKeys ?? [], lineKeys) };
 }
 
+/** An add-on that is included keeps its own materials, so that it costs what it was offered at. */
+function markIncludedAddOns({ scopeItems, scopeChanges }: ScopeEdit): ScopeChanges {
+  return mapValues(scopeChanges, (scopeItem, id) =>
+    scopeItem && !scopeItem.isOptional && scopeItems[id]?.isOptional
+      ? { ...scopeItem, wasOptional: true }
+      : scopeItem,
+  );
+}
+
 /** A typed quantity or a deleted line cannot take part in a sum, so `scopeItem` keeps that material apart. */
 function separateFromFixedLines(
   scopeItem: StoredScopeItem,
@@ -43,11 +52,9 @@ function separateFromFixedLines(
 }
 
 /** Calculates the takeoff before and after an edit, and pairs their lines with the estimate's. */
-export function compareTakeoffs({
-  scopeItems,
-  scopeChanges,
-  lineItems,
-}: ScopeEdit): LinePairing & { scopeChanges: ScopeChanges } {
+export function compareTakeoffs(edit: ScopeEdit): LinePairing & { scopeChanges: ScopeChanges } {
+  const { scopeItems, lineItems } = edit;
+  const scopeChanges = markIncludedAddOns(edit);
   const beforeLines = calculateTakeoff(Object.values(scopeItems)).lines;
   function pairAfter(changes: ScopeChanges): LinePairing {
     const { lines } = calculateTakeoff(compact(Object.values({ ...scopeItems, ...changes })));

@@ -1,9 +1,10 @@
 import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
-import { pickBy } from 'es-toolkit';
+import { pickBy, sumBy } from 'es-toolkit';
 
 import { deriveScopeChanges } from './deriveScopeChanges';
 import { recalculateLines } from './recalculateLines';
 import { addAlias, applyPriceItem } from '../../matching';
+import { calculateLineTotal } from '../../money';
 
 const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
 const CHOSEN_PRICE = {
@@ -183,15 +184,21 @@ describe('rooms that share paint', () => {
     ]);
   });
 
-  test.each(['Den', 'Loft'])('sums the paint again when %s is included again', (section) => {
-    const result = setSectionOptional(
-      setSectionOptional(threeRooms, section, true),
-      section,
-      false,
-    );
+  test.each(['Den', 'Loft'])(
+    'bills the paint that %s was offered with once it is included',
+    (section) => {
+      const result = setSectionOptional(
+        setSectionOptional(threeRooms, section, true),
+        section,
+        false,
+      );
 
-    expect(listLines(result, 'wallPaint')).toMatchObject([{ qty: 7, optional: false }]);
-  });
+      expect(listLines(result, 'wallPaint')).toMatchObject([
+        { qty: 5, optional: false },
+        { qty: 3, optional: false, section },
+      ]);
+    },
+  );
 
   test.each(['Den', 'Loft'])('removes %s once its own lines are all deleted', (id) => {
     const lineItems = threeRooms.lineItems.filter(({ section }) => section !== id);
@@ -224,7 +231,7 @@ describe('rooms that share paint', () => {
   });
 
   test.each([
-    ['price', { edited: true }, [7]],
+    ['price', { edited: true }, [5, 3]],
     ['quantity', { ...TYPED_QTY, qty: 8 }, [6, 2]],
   ])('bills paint with a typed %s once after a room was optional', (_name, edit, expected) => {
     const draft = setSectionOptional(changeLine(threeRooms, 'wallPaint', edit), 'Den', true);
@@ -276,5 +283,32 @@ describe('rooms that share paint', () => {
     expect(
       listLines(changeScope(changeLine(oneRoom, 'wallPaint', null), buildRoom('Den')), 'wallPaint'),
     ).toMatchObject([{ section: 'Den', qty: 3 }]);
+  });
+});
+
+describe('including an add-on raises the subtotal by its offered price', () => {
+  const room = { assemblyId: 'interior_painting', inputs: { wallArea: 400 } };
+  const floor = { assemblyId: 'plank_flooring', inputs: { floorArea: 210 } };
+  const roof = { assemblyId: 'roof_replacement', inputs: { roofArea: 450 } };
+  const sumLines = ({ lineItems }, optional) =>
+    sumBy(lineItems, (line) =>
+      line.optional === optional ? calculateLineTotal({ ...line, ...CHOSEN_PRICE }) : 0,
+    );
+
+  test.each([
+    ['it uses the paint of the required work', room, [room]],
+    ['its two rooms share paint', room, [room, room]],
+    ['the required work has its permit and dumpster', roof, [roof]],
+    ['it brings a dumpster to a job with a disposal charge', floor, [roof]],
+  ])('when %s', (_name, requiredWork, addOnWork) => {
+    const scopeItems = { main: { ...requiredWork, id: 'main', section: 'Main' } };
+    addOnWork.forEach((work, index) => {
+      scopeItems[index] = { ...work, id: String(index), section: 'Extra', isOptional: true };
+    });
+    const offer = changeScope(EMPTY_DRAFT, scopeItems);
+
+    const accepted = setSectionOptional(offer, 'Extra', false);
+
+    expect(sumLines(accepted, false) - sumLines(offer, false)).toBe(sumLines(offer, true));
   });
 });

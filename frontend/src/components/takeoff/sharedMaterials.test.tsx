@@ -43,6 +43,17 @@ test('takes a room’s paint out of the total when its section becomes optional'
   ]);
 });
 
+test('Undo sums the paint of a room that was made optional again', async () => {
+  const { member } = await renderTwoRooms();
+  await pressControl(/Den/);
+  await pressControl(/^Make optional/);
+  await waitForPaint(member, [{ optional: true }, { optional: false }]);
+
+  await pressControl('Undo');
+
+  await waitForPaint(member, [{ section: 'Whole job', qty: 5 }]);
+});
+
 test('removes a room’s paint with its last line, and Undo restores it', async () => {
   const { member, estimate } = await renderTwoRooms();
 

@@ -16,6 +16,7 @@ import { buildUpdate } from '@/store/writes';
 import { selectSections } from '../estimateSelectors';
 import type { EstimateSheetProps } from '../sheetRequest';
 import { useEstimateWrite } from '../useEstimateWrite';
+import { useUndoableEdit } from '../useUndoableEdit';
 import { useReorder } from './useReorder';
 
 const MOVES: (Pick<MenuAction, 'title' | 'icon'> & { offset: MoveOffset })[] = [
@@ -38,6 +39,7 @@ export function SectionMenu({
   const writeEstimate = useEstimateWrite();
   const reorderLines = useReorder(estimate);
   const syncScope = useScopeSync(estimate);
+  const runUndoableEdit = useUndoableEdit(estimate);
   const sections = useAppSelector((state) => selectSections(state, estimate));
   const lineItems = listSectionLineItems(sections, section);
   const title = formatSectionTitle(section);
@@ -49,8 +51,10 @@ export function SectionMenu({
     const writes = lineItems.map((lineItem) =>
       buildUpdate('lineItems', lineItem, { optional: !section.isOptional }),
     );
-    writeEstimate(`Edit section ${title}`, estimate, writes);
-    syncScope(lineItems);
+    runUndoableEdit(section.isOptional ? 'Included in the total' : 'Made optional', () => {
+      writeEstimate(`Edit section ${title}`, estimate, writes);
+      syncScope(lineItems);
+    });
   }
 
   return (
