@@ -7,6 +7,7 @@ export * from './copyEstimate';
 export * from './estimate';
 export * from './findFinalizeError';
 export * from './findMentionSeconds';
+export * from './findRepeatedWork';
 export * from './formatLine';
 export * from './forms';
 export * from './lineItem';

@@ -6,6 +6,7 @@ import {
   buildMeasuredFieldValue,
   buildScopeFormSchema,
   buildScopeFormValues,
+  formatScopeInputs,
 } from './scopeItemForm';
 
 function parseForm(assemblyId, texts, storedFields = {}) {
@@ -105,4 +106,14 @@ test.each([
     buildMeasuredFieldValue({ name: 'input', dimension }, buildMeasurement({ value: 20, unit }))
       ?.text,
   ).toBe(expected);
+});
+
+test.each([
+  [{ roofArea: 2400 }, 'Roof area: 2,400 sqft'],
+  [
+    { footprintLength: 42.5, footprintWidth: 28, pitch: 6 },
+    'Footprint: 42.5 x 28 ft · Roof pitch: 6',
+  ],
+])('formats the inputs %j', (inputs, expected) => {
+  expect(formatScopeInputs(findAssembly('roof_replacement'), { inputs })).toBe(expected);
 });

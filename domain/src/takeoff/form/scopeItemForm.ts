@@ -6,6 +6,7 @@ import { formatNumber } from '../../numbers';
 import type { Assembly } from '../assembly';
 import { calculateTakeoff } from '../calculateTakeoff';
 import { convertMeasurement } from '../inputs/convertMeasurement';
+import { DIMENSION_UNITS } from '../inputs/inputDefinition';
 import type { Validation } from '../inputs/validateInput';
 import type { InputSource, InputValue, StoredScopeItem } from '../types';
 import { listFormFields, type ScopeField } from './listFormFields';
@@ -64,6 +65,18 @@ export function buildScopeFormValues(
       return [field.name, { text: formatFieldText(field, values), values, sources }];
     }),
   );
+}
+
+/** Formats the main measurements as "Room perimeter: 12 x 14 ft · Doors: 1". */
+export function formatScopeInputs(assembly: Assembly, scopeItem: StoredScopeItem): string {
+  return listFormFields(assembly)
+    .filter(({ group, dimension }) => group === 'basic' && dimension !== 'boolean')
+    .flatMap((field) => {
+      const text = formatFieldText(field, pick(scopeItem.inputs, listInputNames(field)));
+      const unit = field.name in scopeItem.inputs ? field.unit : DIMENSION_UNITS.length;
+      return text ? `${field.label}: ${text} ${unit ?? ''}`.trim() : [];
+    })
+    .join(' · ');
 }
 
 /** Returns null when `measurement` cannot be converted into the unit of `field`. */

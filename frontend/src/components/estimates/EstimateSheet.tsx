@@ -10,6 +10,7 @@ import { EditLineSheet } from './line/EditLineSheet';
 import { FinalLineSheet } from './line/FinalLineSheet';
 import { PriceReview } from './line/PriceReview';
 import { RenameSectionSheet } from './list/RenameSectionSheet';
+import { RepeatedWorkMenu } from './list/RepeatedWorkMenu';
 import { SectionMenu } from './list/SectionMenu';
 import type { EstimateSheetProps, SheetRequest } from './sheetRequest';
 import { AdjustmentsSheet } from './totals/AdjustmentsSheet';
@@ -44,6 +45,8 @@ export function EstimateSheet({
       return <FinalLineSheet lineItem={request.lineItem} onClose={props.onClose} />;
     case 'review':
       return <PriceReview {...props} />;
+    case 'repeatedWork':
+      return <RepeatedWorkMenu {...props} />;
     case 'scopeItem':
       return (
         <ScopeItemSheet

@@ -1,4 +1,5 @@
 import {
+  findRepeatedWork,
   groupIntoSections,
   sortEstimates,
   sumLineAmounts,
@@ -35,6 +36,12 @@ const sumLineItems = weakMapMemoize((lineItems: readonly LineItem[], estimate: E
 /** Null when a total is beyond the safe integer range. */
 export function selectTotals(state: RootState, estimate: Estimate): EstimateTotals | null {
   return sumLineItems(selectLineItems(state, estimate), estimate);
+}
+
+/** Says which work is in the total more than once; null when there is none. */
+export function selectRepeatedWorkMessage(state: RootState, estimate: Estimate): string | null {
+  const [copy] = findRepeatedWork({ estimate, lineItems: selectLineItems(state, estimate) });
+  return copy ? `${copy.sectionName} is in the total more than once` : null;
 }
 
 export function selectAreEstimatesLoading(state: RootState, projectId: string): boolean {

@@ -2,7 +2,7 @@ import type { Estimate, LineItem, SectionKey } from '@gablebid/domain';
 
 /** The sheets of the Estimate tab. One is open at a time. */
 export type SheetRequest =
-  | { type: 'versions' | 'review' | 'breakdown' | 'adjustments' | 'markup' }
+  | { type: 'versions' | 'review' | 'repeatedWork' | 'breakdown' | 'adjustments' | 'markup' }
   | { type: 'addMenu' | 'newLine' | 'priceBook'; section?: SectionKey }
   | { type: 'sectionMenu' | 'renameSection'; section: SectionKey }
   | { type: 'line' | 'finalLine'; lineItem: LineItem }

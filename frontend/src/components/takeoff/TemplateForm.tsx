@@ -2,6 +2,7 @@ import { getSectionName, type Assembly, type Estimate } from '@gablebid/domain';
 import { useState, type ReactNode } from 'react';
 
 import { BottomBar, ScrollContent, useDiscardGuard } from '@/components/ui';
+import { useMember } from '@/hooks/useSession';
 import { createId } from '@/services/createId';
 
 import { ScopeItemFields } from './ScopeItemFields';
@@ -17,11 +18,13 @@ interface TemplateFormProps {
 }
 
 export function TemplateForm({ estimate, assembly, onAdded }: TemplateFormProps): ReactNode {
+  const { userId } = useMember();
   // The id is fixed, so a double tap saves the same scope item again and adds nothing.
   const [emptyScopeItem] = useState(() => ({
     id: createId(),
     assemblyId: assembly.id,
     inputs: {},
+    addedBy: userId,
   }));
   const { form, preview } = useScopeItemForm(estimate, assembly, emptyScopeItem);
   const writeScope = useScopeWrite(estimate);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildChildOf,
   buildEstimate,
@@ -24,8 +26,13 @@ async function createRoofingProject() {
   return { member, project, priceItem, projectUrl: `/projects/${project.id}` };
 }
 
-async function saveDraft(project, scopeItems, lines) {
-  const estimate = buildEstimate({ ...buildChildOf(project), scopeItems });
+function calculateLines(scopeChanges, priceItem) {
+  return recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [priceItem])
+    .createdLines;
+}
+
+async function saveDraft(project, scopeItems, lines, id = randomUUID()) {
+  const estimate = buildEstimate({ ...buildChildOf(project), id, scopeItems });
   await saveOnServer(
     'lineItems',
     lines.map((line, sort) =>
@@ -47,10 +54,7 @@ async function openRoofDraft(inputs, unverifiedInputNames = []) {
       unverifiedInputNames,
     },
   };
-  const { createdLines } = recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [
-    priceItem,
-  ]);
-  await saveDraft(project, scopeChanges, createdLines);
+  await saveDraft(project, scopeChanges, calculateLines(scopeChanges, priceItem));
   await renderApp({ member, url: `${projectUrl}?tab=estimate` });
   return member;
 }
@@ -58,7 +62,9 @@ async function openRoofDraft(inputs, unverifiedInputNames = []) {
 async function waitForShingles({ orgId }, expected) {
   await waitFor(async () => {
     const lineItems = await listOnServer('lineItems', orgId);
-    expect(lineItems.filter(({ lineKey }) => lineKey === 'shingles')).toMatchObject(expected);
+    expect(
+      lineItems.filter(({ estimateId, lineKey }) => estimateId && lineKey === 'shingles'),
+    ).toMatchObject(expected);
   });
 }
 
@@ -77,6 +83,37 @@ test('makes a priced estimate from a template offline and syncs it later', async
   expect(await listOnServer('estimates', member.orgId)).toEqual([]);
   act(() => networkMonitor.setOnline(true));
   await waitForShingles(member, [{ qty: 44, unitPriceCents: 4000, aiGenerated: false }]);
+});
+
+test('points out a template that a teammate added meanwhile, and removes one copy', async () => {
+  const { member, project, priceItem, projectUrl } = await createRoofingProject();
+  const estimate = await saveDraft(project, {}, []);
+  const { networkMonitor } = await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+  await pressControl('Add items');
+  act(() => networkMonitor.setOnline(false));
+  await pressControl(/^Add from template/);
+  await pressControl(/^Roof replacement/);
+  await fillField('Roof area (sqft)', '3000');
+  await pressControl('Add to estimate');
+  const roof = {
+    id: 'roof',
+    assemblyId: 'roof_replacement',
+    inputs: { roofArea: 2400 },
+    addedBy: 'teammate',
+  };
+  await saveDraft(project, { roof }, calculateLines({ roof }, priceItem), estimate.id);
+  act(() => networkMonitor.setOnline(true));
+
+  await screen.findByText('Roof replacement is in the total more than once');
+  await waitForShingles(member, [{ qty: 179 }]);
+  await screen.findByText(/^179 bundle/);
+  await pressControl('Check');
+  await pressControl(/by a teammate/);
+  await pressControl('Remove this work');
+  await pressControl('Remove');
+
+  await waitForShingles(member, [{ qty: 99 }]);
+  expect(screen.queryByText(/more than once/)).toBeNull();
 });
 
 test('converts a chosen measurement and records it as the source', async () => {

@@ -9,7 +9,11 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useAppSelector } from '@/hooks/useStore';
 import { spacing } from '@/theme';
 
-import { selectEstimates, selectUnpricedLineItems } from '../estimateSelectors';
+import {
+  selectEstimates,
+  selectRepeatedWorkMessage,
+  selectUnpricedLineItems,
+} from '../estimateSelectors';
 import type { OpenSheet } from '../sheetRequest';
 import type { EstimateKey } from '../useLineItems';
 import { FailedChangesNotice } from '../versions/FailedChangesNotice';
@@ -32,6 +36,9 @@ export function EstimateNotices({ estimateKey, onOpenSheet }: EstimateNoticesPro
   const unpricedCount = useAppSelector(
     (state) => selectUnpricedLineItems(state, estimateKey).length,
   );
+  const repeatedWorkMessage = useAppSelector((state) =>
+    estimate?.status === 'draft' ? selectRepeatedWorkMessage(state, estimate) : null,
+  );
   if (!estimate) return null;
 
   return (
@@ -49,6 +56,13 @@ export function EstimateNotices({ estimateKey, onOpenSheet }: EstimateNoticesPro
       ) : (
         <MissingInputsNotice estimate={estimate} />
       )}
+      {repeatedWorkMessage ? (
+        <Notice
+          icon="copy"
+          message={repeatedWorkMessage}
+          action={{ label: 'Check', onPress: () => onOpenSheet({ type: 'repeatedWork' }) }}
+        />
+      ) : null}
       {unpricedCount > 0 ? (
         <Notice
           message={`${formatCount(unpricedCount, 'item needs', 'items need')} a price`}

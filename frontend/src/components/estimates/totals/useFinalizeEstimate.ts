@@ -1,4 +1,5 @@
 import { AppError, calculateTakeoff, findFinalizeError, type Estimate } from '@gablebid/domain';
+import { compact } from 'es-toolkit';
 import { toast } from 'sonner-native';
 
 import { useConfirm } from '@/components/ui';
@@ -8,6 +9,7 @@ import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { useAppStore } from '@/hooks/useStore';
 import { waitForOutbox } from '@/sync/waitForOutbox';
 
+import { selectRepeatedWorkMessage } from '../estimateSelectors';
 import { selectLineItems } from '../useLineItems';
 import { selectEstimateOperations } from '../versions/selectEstimateOperations';
 
@@ -33,11 +35,14 @@ export function useFinalizeEstimate(
     }
 
     const { missingInputs } = calculateTakeoff(Object.values(estimate.scopeItems));
-    const warning =
-      missingInputs.length > 0 ? 'Work that still needs a measurement is not in this total. ' : '';
+    const sentences = compact([
+      selectRepeatedWorkMessage(state, estimate),
+      missingInputs.length > 0 && 'Work that still needs a measurement is not in this total',
+      'A final version cannot be changed, but you can revise it as a new draft.',
+    ]);
     const isConfirmed = await confirm({
       title: `Finalize at ${formatCents(expectedTotalCents)}?`,
-      message: `${warning}A final version cannot be changed, but you can revise it as a new draft.`,
+      message: sentences.join('. '),
       confirmLabel: 'Finalize estimate',
     });
     if (!isConfirmed) return;
