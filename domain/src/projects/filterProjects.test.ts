@@ -6,6 +6,7 @@ const roof = buildProject({
   title: 'Maple roof',
   customerName: 'José O’Neil',
   customerPhone: '(555) 010-0142',
+  address: '14 Elm St Apt 2',
   updatedAt: 1,
 });
 const deck = buildProject({ title: 'Cedar deck', status: 'won', updatedAt: 2 });
@@ -20,9 +21,12 @@ test('filters by status', () => {
   expect(filterProjects(projects, '', 'won')).toEqual([deck]);
 });
 
-test.each(['ROOF maple', "jose o'neil", '555-010-0142'])('finds a project by %p', (searchText) => {
-  expect(filterProjects(projects, searchText, 'all')).toEqual([roof]);
-});
+test.each(['ROOF maple', "jose o'neil", '555-010-0142', '555.010.0142', 'Elm St., #2'])(
+  'finds a project by %p',
+  (searchText) => {
+    expect(filterProjects(projects, searchText, 'all')).toEqual([roof]);
+  },
+);
 
 test('includes archived projects in a search', () => {
   expect(filterProjects(projects, 'fence', 'all')).toEqual([fence]);

@@ -5,7 +5,7 @@ import type { Project, ProjectStatus } from './project';
 function normalizeText(text: string): string {
   return deburr(text)
     .toLowerCase()
-    .replace(/['’()+-]/g, '');
+    .replace(/['’().,#+-]/g, '');
 }
 
 function buildSearchText({
