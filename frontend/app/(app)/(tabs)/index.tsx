@@ -6,7 +6,7 @@ import { AiAvailabilityNotice } from '@/components/ai/AiAvailabilityNotice';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { QuickCapture } from '@/components/home/QuickCapture';
 import { RecentProjects } from '@/components/home/RecentProjects';
-import { useCurrentHour } from '@/components/home/useCurrentHour';
+import { useClockValue } from '@/components/home/useClockValue';
 import { useHomeState } from '@/components/home/useHomeState';
 import { TopLeadCard } from '@/components/leads/TopLeadCard';
 import { SyncButton } from '@/components/sync/SyncButton';
@@ -14,7 +14,7 @@ import { LoadingView, PageTitle, Screen, ScrollContent } from '@/components/ui';
 import { usePlanStatus } from '@/hooks/usePlanStatus';
 
 export default function HomeRoute(): ReactNode {
-  const currentHour = useCurrentHour();
+  const currentHour = useClockValue(() => dayjs().startOf('hour').valueOf());
   const homeState = useHomeState();
   const planStatus = usePlanStatus();
   const greeting = formatGreeting(currentHour);

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useClockValue } from '@/components/home/useClockValue';
 import { MediaImage } from '@/components/media/MediaImage';
 import { AppText, PressableScale, StatusBadge, SurfaceCard } from '@/components/ui';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
@@ -30,6 +31,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
   const hasFailedWrite = useAppSelector((state) =>
     selectHasFailedWrite(state, 'projects', project.id),
   );
+  const age = useClockValue(() => formatRelativeTime(project.updatedAt));
   const { coverKey, captureCount, totalCents } = project.summary;
   return (
     <PressableScale onPress={() => router.push(`/projects/${project.id}`)}>
@@ -40,8 +42,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
             {project.title}
           </AppText>
           <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {captureCount > 0 ? formatCount(captureCount, 'capture') : project.customerName} ·{' '}
-            {formatRelativeTime(project.updatedAt)}
+            {captureCount > 0 ? formatCount(captureCount, 'capture') : project.customerName} · {age}
           </AppText>
           <View style={styles.footer}>
             <StatusBadge

@@ -1,5 +1,3 @@
-import type { EpochMs } from '@gablebid/domain';
-import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -15,7 +13,7 @@ function subscribeToClock(onChange: () => void): () => void {
   };
 }
 
-/** The start of the current hour. Home stays mounted for days, so its date must follow the clock. */
-export function useCurrentHour(): EpochMs {
-  return useSyncExternalStore(subscribeToClock, () => dayjs().startOf('hour').valueOf());
+/** A value that depends on the time. Tabs stay mounted for days, so it must follow the clock. */
+export function useClockValue<Value extends string | number>(getValue: () => Value): Value {
+  return useSyncExternalStore(subscribeToClock, getValue);
 }
