@@ -78,6 +78,7 @@ export function buildNextLine(pair: LinePair, pricedLine: LineItemFields): LineI
       : refreshLine(lineItem, after, pricedLine)),
     scopeItemId: after.scopeItemId,
     // These follow the scope only when it changed them, so that a member's own choice stays.
+    ...(before?.description === lineItem.description && { description: after.description }),
     ...(before && before.section !== after.section && { section: after.section }),
     ...(before && before.isOptional !== after.isOptional && { optional: after.isOptional }),
   };

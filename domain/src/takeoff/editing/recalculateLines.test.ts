@@ -114,6 +114,30 @@ describe('one scope item', () => {
     ).toMatchObject([{ ...edit, qty: 99 }]);
   });
 
+  test('names the new product on a line with a typed price', () => {
+    const edit = { ...CHOSEN_PRICE, edited: true };
+
+    const result = changeScope(
+      changeLine(draft, 'shingles', edit),
+      buildRoof({ roofArea: 2400 }, { product: 'Designer' }),
+    );
+
+    expect(listLines(result, 'shingles')).toMatchObject([
+      { ...edit, description: 'Designer shingles' },
+    ]);
+  });
+
+  test('reports a typed price that is kept for another product', () => {
+    const scopeChanges = buildRoof({ roofArea: 2400 }, { product: 'Designer' });
+
+    const { keptLines } = recalculateLines(
+      { ...changeLine(draft, 'shingles', { edited: true }), scopeChanges },
+      [],
+    );
+
+    expect(keptLines).toMatchObject([{ lineKey: 'shingles' }]);
+  });
+
   test('does not restore a deleted line', () => {
     expect(
       listLines(changeScope(changeLine(draft, 'dumpster', null), largerRoof), 'dumpster'),

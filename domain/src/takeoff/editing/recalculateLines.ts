@@ -16,7 +16,7 @@ export interface Recalculation {
   createdLines: LineItemFields[];
   updates: { lineItem: LineItem; nextLine: LineItemFields }[];
   deletedLines: LineItem[];
-  /** Edited lines that stay as they are although their calculated quantity changed. */
+  /** Edited lines that keep a quantity or price although the work behind it changed. */
   keptLines: LineItem[];
 }
 
@@ -48,7 +48,14 @@ function buildOutcomes(
   }));
 }
 
-/** Works out which lines to create, update and delete when scope items are added, changed or removed. */
+/** True when an edited line keeps its quantity for another demand, or its price for other work. */
+function keepsOutdatedValue(lineItem: LineItem, { before, after, nextLine }: LineOutcome): boolean {
+  const isQuantityKept = nextLine.qty === lineItem.qty && nextLine.formula === lineItem.formula;
+  const isOtherWork = before !== undefined && before.description !== after.description;
+  return isOtherWork || (isQuantityKept && before?.qty !== after.qty);
+}
+
+/** Determines which lines to create, update and delete when scope items are added, changed or removed. */
 export function recalculateLines(edit: ScopeEdit, priceItems: readonly PriceItem[]): Recalculation {
   const { pairs, obsoleteLines, scopeChanges } = compareTakeoffs(edit);
   const outcomes = buildOutcomes(pairs, edit, priceItems);
@@ -71,7 +78,7 @@ export function recalculateLines(edit: ScopeEdit, priceItems: readonly PriceItem
   };
 
   for (const outcome of outcomes) {
-    const { before, after, lineItem, nextLine } = outcome;
+    const { lineItem, nextLine } = outcome;
     const wasIncluded = inclusions.listPreviousIds(outcome).length > 0;
     const isIncluded = inclusions.listNextIds(outcome).length > 0;
     if (!lineItem) {
@@ -82,8 +89,7 @@ export function recalculateLines(edit: ScopeEdit, priceItems: readonly PriceItem
       continue;
     } else {
       if (!isEqual(nextLine, lineItem)) result.updates.push({ lineItem, nextLine });
-      const isQuantityKept = nextLine.qty === lineItem.qty && nextLine.formula === lineItem.formula;
-      if (lineItem.edited && isQuantityKept && before?.qty !== after.qty) keptLines.push(lineItem);
+      if (lineItem.edited && keepsOutdatedValue(lineItem, outcome)) keptLines.push(lineItem);
     }
     result.nextLines.push(nextLine);
   }
