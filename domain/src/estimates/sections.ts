@@ -1,4 +1,6 @@
 import type { LineItem } from './lineItem';
+import { findAssembly } from '../takeoff/assemblies';
+import type { ScopeItem } from '../takeoff/types';
 
 export interface SectionKey {
   /** Empty for lines that have no section. */
@@ -53,4 +55,12 @@ export function listSectionLineItems(
 
 export function isInSection({ section, optional }: LineItem, key: SectionKey): boolean {
   return section === key.name && optional === key.isOptional;
+}
+
+export function isScopeItemInSection(
+  { assemblyId, section, isOptional = false }: ScopeItem,
+  key: SectionKey,
+): boolean {
+  const names = section?.trim() ? [section.trim()] : ['', findAssembly(assemblyId)?.label];
+  return names.includes(key.name) && isOptional === key.isOptional;
 }

@@ -1,6 +1,10 @@
-import { isInSection, sectionFormSchema, SHARED_SECTION, type SectionKey } from '@gablebid/domain';
+import {
+  isInSection,
+  isScopeItemInSection,
+  sectionFormSchema,
+  type SectionKey,
+} from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -17,9 +21,7 @@ export function RenameSectionSheet({
   onClose,
 }: EstimateSheetProps & { section: SectionKey }): ReactNode {
   const writeEstimate = useEstimateWrite();
-  const [sectionLineItems, otherLineItems] = partition(useLineItems(estimate), (lineItem) =>
-    isInSection(lineItem, section),
-  );
+  const sectionLineItems = useLineItems(estimate).filter((line) => isInSection(line, section));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(sectionFormSchema),
     defaultValues: { name: section.name },
@@ -27,12 +29,8 @@ export function RenameSectionSheet({
 
   const submitForm = handleSubmit(({ name }) => {
     // A recalculation takes the section from the scope item, so it is renamed with its lines.
-    const scopeItems = Object.values(estimate.scopeItems).filter(
-      ({ id }) =>
-        sectionLineItems.some(({ scopeItemId }) => scopeItemId === id) &&
-        !otherLineItems.some(
-          (other) => other.scopeItemId === id && !other.edited && other.section !== SHARED_SECTION,
-        ),
+    const scopeItems = Object.values(estimate.scopeItems).filter((scopeItem) =>
+      isScopeItemInSection(scopeItem, section),
     );
     writeEstimate('Rename estimate section', estimate, [
       ...sectionLineItems.map((lineItem) => buildUpdate('lineItems', lineItem, { section: name })),
