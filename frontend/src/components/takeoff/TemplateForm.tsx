@@ -1,4 +1,4 @@
-import { getSectionName, type Assembly, type Estimate } from '@gablebid/domain';
+import { getSectionName, type Assembly, type Estimate, type SectionKey } from '@gablebid/domain';
 import { useState, type ReactNode } from 'react';
 
 import { BottomBar, ScrollContent, useDiscardGuard } from '@/components/ui';
@@ -14,16 +14,24 @@ import { useScopeWrite } from './useScopeWrite';
 interface TemplateFormProps {
   estimate: Estimate;
   assembly: Assembly;
+  section: SectionKey;
   onAdded: () => void;
 }
 
-export function TemplateForm({ estimate, assembly, onAdded }: TemplateFormProps): ReactNode {
+export function TemplateForm({
+  estimate,
+  assembly,
+  section,
+  onAdded,
+}: TemplateFormProps): ReactNode {
   const { userId } = useMember();
   // The id is fixed, so a double tap saves the same scope item again and adds nothing.
   const [emptyScopeItem] = useState(() => ({
     id: createId(),
     assemblyId: assembly.id,
     inputs: {},
+    section: section.name || null,
+    isOptional: section.isOptional,
     addedBy: userId,
   }));
   const { form, preview } = useScopeItemForm(estimate, assembly, emptyScopeItem);

@@ -133,6 +133,22 @@ test('converts a chosen measurement and records it as the source', async () => {
   await waitForShingles(member, [{ qty: 80, sourceCaptureIds: [measurement.captureId] }]);
 });
 
+test('adds a template to the section whose menu it was started from', async () => {
+  const { member, project, projectUrl } = await createRoofingProject();
+  const sectionFields = { section: 'Shed & porch (50%)', optional: true };
+  await saveDraft(project, {}, [sectionFields]);
+  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+
+  await pressControl(/Shed & porch .* section/);
+  await pressControl('Add to this section');
+  await pressControl(/^Add from template/);
+  await pressControl(/^Roof replacement/);
+  await fillField('Roof area (sqft)', '200');
+  await pressControl('Add to estimate');
+
+  await waitForShingles(member, [sectionFields]);
+});
+
 test('finds a template by one of its materials', async () => {
   const { member, projectUrl } = await createRoofingProject();
   await renderApp({ member, url: `${projectUrl}/templates` });

@@ -14,9 +14,10 @@ interface AddTarget {
 
 /** The ways to add lines that need no connection. */
 export function buildAddActions(
-  { section, ...params }: AddTarget,
+  { section, ...ids }: AddTarget,
   onOpenSheet: OpenSheet,
 ): MenuAction[] {
+  const params = { ...ids, section: section?.name, optional: section?.isOptional.toString() };
   return [
     {
       title: 'Add from template',

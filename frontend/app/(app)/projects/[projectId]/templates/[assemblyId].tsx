@@ -2,25 +2,33 @@ import { buildDraftEstimate, findAssembly } from '@gablebid/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { selectAreEstimatesLoading } from '@/components/estimates/estimateSelectors';
 import { TemplateForm } from '@/components/takeoff/TemplateForm';
 import { EmptyView, LoadingView, Screen, TopBar } from '@/components/ui';
-import { useDocument, useIsLoading } from '@/hooks/useDocuments';
+import { useDocument } from '@/hooks/useDocuments';
 import { useProject } from '@/hooks/useProject';
 import { useOrganization } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
 import { useCreateProjectChild } from '@/hooks/useWrite';
 
 export default function TemplateRoute(): ReactNode {
   const { id: projectId, title } = useProject();
   const { taxPct } = useOrganization();
-  const { assemblyId, estimateId } = useLocalSearchParams<{
+  const {
+    assemblyId,
+    estimateId,
+    section = '',
+    optional,
+  } = useLocalSearchParams<{
     assemblyId: string;
     estimateId?: string;
+    section?: string;
+    optional?: string;
   }>();
   const createChild = useCreateProjectChild();
   const [newDraft] = useState(() => buildDraftEstimate(createChild(projectId), taxPct));
   const estimate = useDocument('estimates', estimateId, projectId) ?? newDraft;
-  const isEstimateLoading = useIsLoading('estimates', projectId);
-  const areLinesLoading = useIsLoading('lineItems', projectId);
+  const isLoading = useAppSelector((state) => selectAreEstimatesLoading(state, projectId));
   const assembly = findAssembly(assemblyId);
 
   function renderContent(): ReactNode {
@@ -33,7 +41,7 @@ export default function TemplateRoute(): ReactNode {
         />
       );
     }
-    if (estimateId && (isEstimateLoading || areLinesLoading)) return <LoadingView />;
+    if (estimateId && isLoading) return <LoadingView />;
     if (estimate.status === 'final') {
       return (
         <EmptyView
@@ -47,6 +55,7 @@ export default function TemplateRoute(): ReactNode {
       <TemplateForm
         estimate={estimate}
         assembly={assembly}
+        section={{ name: section, isOptional: optional === 'true' }}
         onAdded={() =>
           router.dismissTo({
             pathname: '/projects/[projectId]',

@@ -7,7 +7,7 @@ import { useProject } from '@/hooks/useProject';
 
 export default function TemplatesRoute(): ReactNode {
   const { id: projectId, title } = useProject();
-  const { estimateId } = useLocalSearchParams<{ estimateId?: string }>();
+  const params = useLocalSearchParams();
   return (
     <Screen>
       <TopBar title="Add from template" subtitle={title} />
@@ -15,7 +15,7 @@ export default function TemplatesRoute(): ReactNode {
         onSelect={({ id: assemblyId }) =>
           router.push({
             pathname: '/projects/[projectId]/templates/[assemblyId]',
-            params: { projectId, assemblyId, estimateId },
+            params: { ...params, projectId, assemblyId },
           })
         }
       />
