@@ -4,7 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { saveDocuments } from '../../seed/seedContext';
 import { buildEstimateWithLines } from '../builders/estimateBuilders';
 
-/** For handler tests and benchmarks; screen tests use `createEstimateOnServer`. */
+/** For handler tests and benchmarks; screen tests use `renderEstimate`. */
 export async function saveEstimateWithLines(
   { db, project }: { db: Firestore; project: Project },
   lines: Partial<LineItem>[],

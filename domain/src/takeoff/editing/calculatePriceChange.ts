@@ -1,20 +1,22 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Recalculation } from './recalculateLines';
-import { calculateLineTotal } from '../../money';
+import type { LineItemFields } from '../../estimates';
+import { calculateLineAmounts } from '../../money';
 
-/** The change in cents to the sum of the line totals, before discount and tax. */
-export function calculatePriceChange({
-  createdLines,
-  updates,
-  deletedLines,
-}: Recalculation): number {
-  return (
-    sumBy(createdLines, calculateLineTotal) +
-    sumBy(
-      updates,
-      ({ lineItem, nextLine }) => calculateLineTotal(nextLine) - calculateLineTotal(lineItem),
-    ) -
-    sumBy(deletedLines, calculateLineTotal)
-  );
+/**
+ * The change in cents to the sum of the included lines, or of the optional ones, before discount
+ * and tax. Null when it is beyond the safe integer range.
+ */
+export function calculatePriceChange(
+  { createdLines, updates, deletedLines }: Recalculation,
+  { optional }: Pick<LineItemFields, 'optional'>,
+): number | null {
+  const getCents = (line: LineItemFields): number =>
+    line.optional === optional ? calculateLineAmounts(line).totalCents : 0;
+  const changeCents =
+    sumBy(createdLines, getCents) +
+    sumBy(updates, ({ lineItem, nextLine }) => getCents(nextLine) - getCents(lineItem)) -
+    sumBy(deletedLines, getCents);
+  return Number.isSafeInteger(changeCents) ? changeCents : null;
 }

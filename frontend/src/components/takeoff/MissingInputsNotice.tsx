@@ -8,7 +8,7 @@ import { ScopeItemSheet } from './ScopeItemSheet';
 
 /** Asks the first open question of each scope item that could not be calculated. */
 export function MissingInputsNotice({ estimate }: { estimate: Estimate }): ReactNode {
-  const { scopeItems, status } = estimate;
+  const { scopeItems } = estimate;
   const [openScopeItemId, setOpenScopeItemId] = useState<string | null>(null);
   const missingInputs = useMemo(
     () =>
@@ -18,7 +18,6 @@ export function MissingInputsNotice({ estimate }: { estimate: Estimate }): React
       ),
     [scopeItems],
   );
-  if (status === 'final') return null;
 
   return (
     <>

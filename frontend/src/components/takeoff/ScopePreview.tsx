@@ -1,6 +1,6 @@
 import {
-  calculateLineTotal,
   formatCount,
+  formatLineTotal,
   formatNumber,
   SHARED_SECTION,
   type Recalculation,
@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineBadges } from '@/components/estimates/LineBadges';
 import { LineSummary } from '@/components/estimates/LineSummary';
 import { AppText, Notice, RowGroup, SectionLabel, StatusBadge, SurfaceCard } from '@/components/ui';
-import { useMoneyFormat } from '@/hooks/useMoneyFormat';
+import { useOrganization } from '@/hooks/useSession';
 import { spacing } from '@/theme';
 
 import { describeKeptLines } from './describeKeptLines';
@@ -32,7 +32,7 @@ export const ScopePreview = memo(function ScopePreview({
 }: {
   preview: Recalculation | null;
 }): ReactNode {
-  const formatCents = useMoneyFormat();
+  const { currency } = useOrganization();
   if (!preview) {
     return (
       <>
@@ -57,7 +57,7 @@ export const ScopePreview = memo(function ScopePreview({
           <View key={`${line.scopeItemId}/${line.lineKey}`}>
             <LineSummary
               title={line.description}
-              amount={line.needsPrice ? '—' : formatCents(calculateLineTotal(line))}
+              amount={formatLineTotal(line, currency)}
               detail={`${formatNumber(line.qty)} ${line.unit}`}
             >
               {line.section === SHARED_SECTION ? <StatusBadge label="whole job" /> : null}

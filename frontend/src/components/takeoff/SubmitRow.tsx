@@ -1,11 +1,27 @@
-import { calculatePriceChange, type Recalculation } from '@gablebid/domain';
+import { calculatePriceChange, formatTotal, type Recalculation } from '@gablebid/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { LabelledTotal } from '@/components/estimates/totals/LabelledTotal';
-import { ActionButton } from '@/components/ui';
-import { useMoneyFormat } from '@/hooks/useMoneyFormat';
-import { spacing } from '@/theme';
+import { TotalWithAction } from '@/components/estimates/totals/TotalWithAction';
+import { useOrganization } from '@/hooks/useSession';
+
+function describePriceChange(
+  preview: Recalculation | null,
+  currency: string,
+): { label: string; amount: string } {
+  if (!preview) return { label: 'Adds', amount: '—' };
+  const includedCents = calculatePriceChange(preview, { optional: false });
+  const optionalCents = calculatePriceChange(preview, { optional: true });
+  const isAddOn = includedCents === 0 && optionalCents !== 0;
+  const changeCents = isAddOn ? optionalCents : includedCents;
+  const increaseLabel = preview.createdLines.some(({ needsPrice }) => needsPrice)
+    ? 'Adds at least'
+    : 'Adds';
+  const label = changeCents && changeCents < 0 ? 'Takes off' : increaseLabel;
+  return {
+    label: isAddOn ? `${label} (optional)` : label,
+    amount: formatTotal(changeCents && Math.abs(changeCents), currency),
+  };
+}
 
 interface SubmitRowProps {
   preview: Recalculation | null;
@@ -14,27 +30,7 @@ interface SubmitRowProps {
 }
 
 /** The submit button beside the amount by which it changes the estimate. */
-export function SubmitRow({ preview, label, onPress }: SubmitRowProps): ReactNode {
-  const formatCents = useMoneyFormat();
-  const changeCents = preview ? calculatePriceChange(preview) : 0;
-  const increaseLabel = preview?.createdLines.some(({ needsPrice }) => needsPrice)
-    ? 'Adds at least'
-    : 'Adds';
-  return (
-    <View style={styles.row}>
-      <View style={styles.cell}>
-        <LabelledTotal
-          label={changeCents < 0 ? 'Takes off' : increaseLabel}
-          amount={preview ? formatCents(Math.abs(changeCents)) : '—'}
-        />
-      </View>
-      <ActionButton label={label} onPress={onPress} style={styles.button} />
-    </View>
-  );
+export function SubmitRow({ preview, ...action }: SubmitRowProps): ReactNode {
+  const { currency } = useOrganization();
+  return <TotalWithAction {...describePriceChange(preview, currency)} action={action} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
-  cell: { flex: 1 },
-  button: { minWidth: 140 },
-});

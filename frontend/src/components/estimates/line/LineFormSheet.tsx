@@ -24,7 +24,7 @@ import { PriceFields } from './PriceFields';
 import { PriceSuggestions } from './PriceSuggestions';
 import { useLineForm } from './useLineForm';
 import { usePriceBookUpdate } from './usePriceBookUpdate';
-import { LabelledTotal } from '../totals/LabelledTotal';
+import { TotalWithAction } from '../totals/TotalWithAction';
 
 interface LineFormSheetProps {
   estimate: Estimate;
@@ -68,7 +68,7 @@ export function LineFormSheet({
   const [shouldSaveToBook, setShouldSaveToBook] = useState(false);
 
   async function saveLine(line: LineItemFields): Promise<void> {
-    if (await onSubmit(shouldSaveToBook && !line.needsPrice ? saveLinePrice(line) : line)) {
+    if (await onSubmit(shouldSaveToBook && line.unitPriceCents > 0 ? saveLinePrice(line) : line)) {
       onSaved();
     }
   }
@@ -96,21 +96,15 @@ export function LineFormSheet({
         isDirty={isDirty}
         onClose={onClose}
         footer={
-          <View style={styles.row}>
-            <View style={styles.fill}>
-              <LabelledTotal label="Line total" amount={formatLineTotal(typedLine, currency)} />
-            </View>
-            {onSkip && !isDirty ? (
-              <ActionButton
-                label="Skip"
-                variant="secondary"
-                onPress={onSkip}
-                style={styles.button}
-              />
-            ) : (
-              <ActionButton label="Save" onPress={submitForm.run} style={styles.button} />
-            )}
-          </View>
+          <TotalWithAction
+            label="Line total"
+            amount={formatLineTotal(typedLine, currency)}
+            action={
+              onSkip && !isDirty
+                ? { label: 'Skip', variant: 'secondary', onPress: onSkip }
+                : { label: 'Save', onPress: submitForm.run }
+            }
+          />
         }
       >
         {isNew ? descriptionField : null}
@@ -149,5 +143,4 @@ export function LineFormSheet({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  button: { width: '46%' },
 });

@@ -43,7 +43,8 @@ export function PriceBookRow({
           }
         />
       ) : null}
-      {isBookPrice || line.needsPrice ? null : (
+      {/* In the price book, a cost of 0 means that the item needs a price. */}
+      {isBookPrice || line.unitPriceCents === 0 ? null : (
         <SwitchRow
           icon="save"
           title={isUpdate ? 'Update price book' : 'Save to price book'}
