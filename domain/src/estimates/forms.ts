@@ -19,7 +19,9 @@ const sectionNameSchema = buildOptionalTextSchema(LIMITS.maxNameLength).transfor
   (name) => name ?? '',
 );
 
-export const sectionFormSchema = z.object({ name: sectionNameSchema });
+export const sectionFormSchema = z.object({
+  name: buildRequiredTextSchema('Give the section a name.', LIMITS.maxNameLength),
+});
 
 /** A blank `unitPriceCents` means that the line needs a price; 0 makes it free. */
 const linePriceFormSchema = z.object({

@@ -5,7 +5,7 @@ test.each([
   [{ section: 'Den' }, 'Whole job', false],
   [{ section: 'Den', isOptional: true }, 'Den', false],
   [{ section: null }, 'Interior painting', true],
-  [{ section: '' }, '', true],
+  [{ section: null }, '', false],
 ])('a scope item with %j is in the included section %p: %p', (fields, name, expected) => {
   const scopeItem = { assemblyId: 'interior_painting', inputs: {}, ...fields };
 

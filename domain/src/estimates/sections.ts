@@ -1,5 +1,6 @@
 import type { LineItem } from './lineItem';
 import { findAssembly } from '../takeoff/assemblies';
+import { getSectionName } from '../takeoff/lines/expandScopeItem';
 import type { ScopeItem } from '../takeoff/types';
 
 export interface SectionKey {
@@ -57,10 +58,8 @@ export function isInSection({ section, optional }: LineItem, key: SectionKey): b
   return section === key.name && optional === key.isOptional;
 }
 
-export function isScopeItemInSection(
-  { assemblyId, section, isOptional = false }: ScopeItem,
-  key: SectionKey,
-): boolean {
-  const names = section?.trim() ? [section.trim()] : ['', findAssembly(assemblyId)?.label];
-  return names.includes(key.name) && isOptional === key.isOptional;
+export function isScopeItemInSection(scopeItem: ScopeItem, key: SectionKey): boolean {
+  const assembly = findAssembly(scopeItem.assemblyId);
+  const name = assembly && getSectionName(assembly, scopeItem);
+  return name === key.name && Boolean(scopeItem.isOptional) === key.isOptional;
 }

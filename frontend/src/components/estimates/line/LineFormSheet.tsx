@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PriceItemPicker } from '@/components/priceBook/PriceItemPicker';
 import { useUnitCorrection } from '@/components/priceBook/useUnitCorrection';
-import { ActionButton, ControlledField, PillChip, Sheet } from '@/components/ui';
+import { ControlledField, PillChip, Sheet } from '@/components/ui';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrganization } from '@/hooks/useSession';
 import { spacing } from '@/theme';
