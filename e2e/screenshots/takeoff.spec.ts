@@ -6,6 +6,7 @@ import {
 import { readFromServer, saveOnServer } from '@gablebid/dev/testing/server';
 
 import { expect, test } from '../fixtures';
+import { addTemplate, openAdjustments } from '../steps/estimateSteps';
 
 test('unverified input and unit correction', async ({ app, company }) => {
   const project = company.projects.gutters;
@@ -81,4 +82,31 @@ test('template screens', async ({ app, company, page }) => {
   await app.fillField('Roof area (sqft)', '480,000');
   await app.getControl('Recalculate').scrollIntoViewIfNeeded();
   await app.saveScreenshot('takeoff-scope-item');
+});
+
+test('work that was added twice, and add-ons', async ({ app, company, page }) => {
+  await app.signIn(company.member.email, `/projects/${company.projects.painting.id}?tab=estimate`);
+  await app.pressControl(/^Living room section/);
+  await app.pressControl('Add to this section');
+  await addTemplate(app, 'Interior painting', { 'Room perimeter (ft)': `15'6" by 13`, Doors: '2' });
+  await expect(app.getText('Living room is in the total more than once')).toBeVisible();
+  await app.saveScreenshot('takeoff-repeated');
+
+  await app.pressControl('Check');
+  await app.saveScreenshot('takeoff-repeated-copies');
+
+  await app.pressControl(/Living room, by/);
+  await app.fillField('Section name', 'Sunroom');
+  await app.pressControl(/^More details/);
+  await app.pressControl('Optional add-on', 'switch');
+  await app.saveScreenshot('takeoff-make-optional');
+
+  await app.pressControl('Recalculate');
+  await openAdjustments(app);
+  await app.fillField('Percent off', '7,5');
+  await app.pressControl('Save');
+  await app.pressControl('Customer view');
+  await expect(app.getText('Your estimate')).toBeVisible();
+  await page.mouse.wheel(0, 5000);
+  await app.saveScreenshot('takeoff-add-on-offer');
 });

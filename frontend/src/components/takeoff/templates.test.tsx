@@ -7,9 +7,10 @@ import {
   buildMeasurement,
   buildPriceItem,
 } from '@gablebid/dev/testing/builders/coreBuilders';
+import { openLine, saveSheet } from '@gablebid/dev/testing/jest/estimateScreen';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
-import { LIMITS, recalculateLines } from '@gablebid/domain';
+import { applyLineEdit, LIMITS, pickLineValues, recalculateLines } from '@gablebid/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function createRoofingProject() {
@@ -27,8 +28,9 @@ async function createRoofingProject() {
 }
 
 function calculateLines(scopeChanges, priceItem) {
-  return recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [priceItem])
-    .createdLines;
+  return recalculateLines({ scopeItems: {}, scopeChanges, lineItems: [] }, [
+    priceItem,
+  ]).createdLines.map((line) => ({ ...line, baseValues: pickLineValues(line) }));
 }
 
 async function saveDraft(project, scopeItems, lines, id = randomUUID()) {
@@ -114,6 +116,29 @@ test('points out a template that a teammate added meanwhile, and removes one cop
 
   await waitForShingles(member, [{ qty: 99 }]);
   expect(screen.queryByText(/more than once/)).toBeNull();
+});
+
+test('keeps the edits of two members who both answered one question', async () => {
+  const { member, project, priceItem, projectUrl } = await createRoofingProject();
+  const roof = { id: 'roof', assemblyId: 'roof_replacement', inputs: {} };
+  const estimate = await saveDraft(project, { roof }, []);
+  const { networkMonitor } = await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+  await pressControl('Answer');
+  await saveSheet({ 'Roof area (sqft)': '2400' }, 'Add to estimate');
+  await waitForShingles(member, [{ qty: 80 }]);
+  act(() => networkMonitor.setOnline(false));
+  await openLine('Shingles');
+  await saveSheet({ 'Unit price': '45' });
+  const answer = { roof: { ...roof, inputs: { roofArea: 2400 } } };
+  const teammateLines = calculateLines(answer, priceItem).map((line) =>
+    line.lineKey === 'shingles' ? applyLineEdit(line, { qty: 85 }) : line,
+  );
+  await saveDraft(project, answer, teammateLines, estimate.id);
+  await waitForShingles(member, [{ qty: 85, unitPriceCents: 4000 }]);
+
+  act(() => networkMonitor.setOnline(true));
+
+  expect(await screen.findByText('85 bundle × $45.00 + 20%')).toBeOnTheScreen();
 });
 
 test('converts a chosen measurement and records it as the source', async () => {
