@@ -10,6 +10,7 @@ import {
 
 import type { BackendContext, MemberContext } from '../context';
 import { deleteQueryResults, getCollection, queryProjectChildren } from '../database';
+import { deleteMedia } from '../media/deleteMedia';
 
 /** Deletes the project document, after which the rules refuse new children. A trigger deletes the rest. */
 export async function deleteProject(
@@ -31,13 +32,17 @@ export async function deleteProject(
 }
 
 export async function deleteProjectChildren(
-  { db, objectStore }: BackendContext,
+  context: BackendContext,
   project: OrganizationChild,
 ): Promise<void> {
   await Promise.all(
     PROJECT_COLLECTIONS.map((collection) =>
-      deleteQueryResults(queryProjectChildren(db, collection, project)),
+      deleteQueryResults(queryProjectChildren(context.db, collection, project)),
     ),
   );
-  await objectStore.deleteByPrefix(buildProjectMediaPrefix(project.orgId, project.id));
+  await deleteMedia(
+    context,
+    `projects/${project.id}`,
+    buildProjectMediaPrefix(project.orgId, project.id),
+  );
 }
