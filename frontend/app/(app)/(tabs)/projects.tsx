@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProjectList } from '@/components/projects/ProjectList';
 import { ActionButton, PageTitle, Screen } from '@/components/ui';
-import { useOrganization } from '@/hooks/useSession';
+import { useDocuments } from '@/hooks/useDocuments';
 import { spacing } from '@/theme';
 
 export default function ProjectsRoute(): ReactNode {
-  const organization = useOrganization();
+  const hasProjects = useDocuments('projects').length > 0;
   return (
     <Screen testID="projects-screen">
       <View style={styles.header}>
         <PageTitle
-          overline={organization.name}
+          overline="Your jobs"
           title="Projects"
           actions={
             <ActionButton
               label="New project"
               icon="plus"
+              variant={hasProjects ? 'primary' : 'secondary'}
               isCompact
               onPress={() => router.push('/projects/new')}
             />

@@ -38,9 +38,9 @@ export function LineSummary({ title, amount, detail, children }: LineSummaryProp
 
 const styles = StyleSheet.create({
   summary: { gap: 3, paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
-  titleRow: { flexDirection: 'row', gap: spacing.compact },
-  title: { flex: 1 },
-  amount: { maxWidth: '60%' },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.compact },
+  title: { flexGrow: 1, flexBasis: '45%' },
+  amount: { marginLeft: 'auto' },
   detailRow: {
     minHeight: 22,
     flexDirection: 'row',
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: 6,
+    rowGap: 3,
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
   detail: { flexGrow: 1, flexShrink: 1 },

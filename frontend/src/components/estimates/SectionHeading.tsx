@@ -29,5 +29,10 @@ export function SectionHeading({ title, amount, hasMenu }: SectionHeadingProps):
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  heading: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.compact,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,33 +17,34 @@ export function QuickCapture(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {TILES.map(({ mode, label, icon }) => (
-        <PressableScale
-          key={mode}
-          aria-label={`Quick capture: ${label}`}
-          onPress={() => router.push({ pathname: '/capture', params: { mode } })}
-          style={styles.tile}
-        >
-          <Icon name={icon} size={22} color="primary" />
-          <AppText
-            variant="caption"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.2}
-          >
-            {label}
-          </AppText>
-        </PressableScale>
+      {/* With large text the tiles wrap in pairs. */}
+      {chunk(TILES, 2).map((pair, index) => (
+        <View key={index} style={styles.pair}>
+          {pair.map(({ mode, label, icon }) => (
+            <PressableScale
+              key={mode}
+              aria-label={`Quick capture: ${label}`}
+              onPress={() => router.push({ pathname: '/capture', params: { mode } })}
+              style={styles.tile}
+            >
+              <Icon name={icon} size={22} color="primary" />
+              <AppText variant="caption">{label}</AppText>
+            </PressableScale>
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 70,
     minHeight: 72,
+    padding: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + 2,

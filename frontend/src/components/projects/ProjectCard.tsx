@@ -38,7 +38,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
       <SurfaceCard style={styles.card}>
         <MediaImage storageKey={coverKey} placeholderIcon="home" style={styles.cover} />
         <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {project.title}
           </AppText>
           <AppText variant="small" color="textMuted" numberOfLines={1}>

@@ -11,9 +11,9 @@ import type { ReactNode } from 'react';
 import {
   ActionButton,
   buildOptions,
+  ButtonRow,
+  ChoiceChips,
   FieldMessage,
-  FieldRow,
-  FilterChips,
   ListRow,
   RowGroup,
   Sheet,
@@ -98,9 +98,14 @@ export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): React
       subtitle={`${project.title} · ${TRADE_LABELS[project.trade]}`}
       onClose={onClose}
     >
-      <FilterChips options={STATUS_OPTIONS} value={project.status} onSelect={saveStatus} />
+      <ChoiceChips
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={project.status}
+        onSelect={saveStatus}
+      />
       <ContactRows />
-      <FieldRow>
+      <ButtonRow>
         {canDelete ? (
           <ActionButton
             label="Delete project"
@@ -111,7 +116,7 @@ export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): React
           />
         ) : null}
         <ActionButton label="Edit project" icon="edit-2" onPress={openEditor} />
-      </FieldRow>
+      </ButtonRow>
       {canDelete && !isOnline ? <FieldMessage hint="Needs connection to delete." /> : null}
     </Sheet>
   );

@@ -54,6 +54,13 @@ function ScopeItemEditor({
       title={question ?? sectionName}
       subtitle={question ? sectionName : assembly.description}
       isDirty={form.formState.isDirty}
+      footer={
+        <SubmitRow
+          preview={preview}
+          label={missingInputs.length > 0 ? 'Add to estimate' : 'Recalculate'}
+          onPress={submitForm}
+        />
+      }
       onClose={onClose}
     >
       <ScopeItemFields
@@ -61,18 +68,13 @@ function ScopeItemEditor({
         assembly={assembly}
         askedInputNames={askedInputNames}
       />
-      <SubmitRow
-        preview={preview}
-        label={missingInputs.length > 0 ? 'Add to estimate' : 'Recalculate'}
-        onPress={submitForm}
-      />
-      {preview ? <ScopePreview preview={preview} /> : null}
       <ActionButton
         label="Remove this work"
         variant="danger"
         icon="trash-2"
         onPress={removeScopeItem}
       />
+      {preview ? <ScopePreview preview={preview} /> : null}
     </Sheet>
   );
 }

@@ -126,9 +126,10 @@ test('keeps the edits of two members who both answered one question', async () =
   await pressControl('Answer');
   await saveSheet({ 'Roof area (sqft)': '2400' }, 'Add to estimate');
   await waitForShingles(member, [{ qty: 80 }]);
-  act(() => networkMonitor.setOnline(false));
   await openLine('Shingles');
-  await saveSheet({ 'Unit price': '45' });
+  await fillField('Unit price', '45');
+  act(() => networkMonitor.setOnline(false));
+  await saveSheet();
   const answer = { roof: { ...roof, inputs: { roofArea: 2400 } } };
   const teammateLines = calculateLines(answer, priceItem).map((line) =>
     line.lineKey === 'shingles' ? applyLineEdit(line, { qty: 85 }) : line,

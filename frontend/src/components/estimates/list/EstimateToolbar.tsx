@@ -28,7 +28,7 @@ export const EstimateToolbar = memo(function EstimateToolbar({
         onPress={() => onOpenSheet({ type: 'versions' })}
         style={styles.pill}
       >
-        <AppText variant="small" color="textSecondary">
+        <AppText variant="small" color="textSecondary" style={styles.label}>
           {versionLabel}
         </AppText>
         <Icon name="chevron-down" size={15} />
@@ -39,7 +39,7 @@ export const EstimateToolbar = memo(function EstimateToolbar({
         style={styles.pill}
       >
         <Icon name="eye" size={15} />
-        <AppText variant="small" color="textSecondary">
+        <AppText variant="small" color="textSecondary" style={styles.label}>
           Customer view
         </AppText>
       </PressableScale>
@@ -50,11 +50,12 @@ export const EstimateToolbar = memo(function EstimateToolbar({
 const useStyles = createStyles((colors) => ({
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  label: { flexShrink: 1 },
   pill: {
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

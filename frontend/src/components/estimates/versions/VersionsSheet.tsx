@@ -7,7 +7,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionButton, FieldRow, ListRow, RowGroup, Sheet, StatusBadge } from '@/components/ui';
+import { ActionButton, ButtonRow, ListRow, RowGroup, Sheet, StatusBadge } from '@/components/ui';
 import { useOrganization } from '@/hooks/useSession';
 import { useAppSelector } from '@/hooks/useStore';
 
@@ -61,7 +61,7 @@ export function VersionsSheet({ estimate, onSelect, onClose }: VersionsSheetProp
           />
         ))}
       </RowGroup>
-      <FieldRow>
+      <ButtonRow>
         <ActionButton
           label="Duplicate"
           icon="copy"
@@ -78,7 +78,7 @@ export function VersionsSheet({ estimate, onSelect, onClose }: VersionsSheetProp
             }
           />
         ) : null}
-      </FieldRow>
+      </ButtonRow>
     </Sheet>
   );
 }
