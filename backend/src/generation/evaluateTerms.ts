@@ -21,7 +21,7 @@ interface EvaluatedTerm extends VerifiedValue {
   sourceType?: Source['type'];
 }
 
-export interface EvaluatedTerms extends InputSource {
+interface EvaluatedTerms extends InputSource {
   /** The signed value of each term, in `unit`. */
   values: number[];
   /** One of count, lf, sqft and cuft. */

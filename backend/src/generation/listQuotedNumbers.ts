@@ -51,7 +51,7 @@ function listReadings(
 ): NumberReading[] {
   const isSide = NEXT_SIDE.test(followingText) || PREVIOUS_SIDE.test(precedingText);
   const units = findUnits(followingText) ?? (isSide ? LENGTH_UNITS : null);
-  if (!units && value === 12 && PITCH_RISE.test(precedingText)) return [];
+  if (!units && value === INCHES_PER_FOOT && PITCH_RISE.test(precedingText)) return [];
 
   const readings: NumberReading[] = [{ value, units: units ?? STATED_UNITS }];
   const remainder = HUNDREDS_REMAINDER.exec(followingText);

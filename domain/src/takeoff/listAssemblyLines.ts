@@ -3,14 +3,24 @@ import { uniqBy } from 'es-toolkit';
 import type { Trade } from '../core';
 import type { LineKind } from '../estimates';
 import { ASSEMBLIES } from './assemblies';
-import type { LineRule } from './assembly';
+import type { MaterialRule } from './assembly';
+import { buildCoverageField } from './lines/calculateMaterial';
 import type { TakeoffLine } from './types';
 
-export type AssemblyLine = Pick<TakeoffLine, 'description' | 'trade' | 'kind' | 'unit'>;
+export type AssemblyLine = Pick<
+  TakeoffLine,
+  'description' | 'trade' | 'kind' | 'unit' | 'coverage'
+>;
 
-function listVariants(rules: LineRule[], trade: Trade, kind: LineKind): AssemblyLine[] {
-  return rules.flatMap(({ description, variants = [description], unit }) =>
-    variants.map((variant) => ({ description: variant, trade, kind, unit })),
+function listVariants(rules: MaterialRule[], trade: Trade, kind: LineKind): AssemblyLine[] {
+  return rules.flatMap(({ description, variants = [description], unit, coverage, demandUnit }) =>
+    variants.map((variant) => ({
+      description: variant,
+      trade,
+      kind,
+      unit,
+      ...(typeof coverage === 'number' && buildCoverageField(coverage, demandUnit)),
+    })),
   );
 }
 
@@ -22,5 +32,7 @@ export function listAssemblyLines(trades: readonly Trade[]): AssemblyLine[] {
       ...listVariants(materials, trade, 'material'),
     ],
   );
-  return uniqBy(lines, (line) => Object.values(line).join('\n'));
+  return uniqBy(lines, ({ description, trade, kind, unit }) =>
+    [description, trade, kind, unit].join('\n'),
+  );
 }

@@ -3,7 +3,7 @@ import type { InputValue, ScopeItem } from '../types';
 import { DIMENSION_UNITS, type InputDefinition } from './inputDefinition';
 
 /** What the calculation of one line used. */
-export interface InputTrace {
+interface InputTrace {
   inputNames: Set<string>;
   /** Assumptions and intermediate results, shown before the line's own formula. */
   steps: Set<string>;

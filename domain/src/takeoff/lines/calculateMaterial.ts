@@ -31,6 +31,14 @@ export function formatCoverageUnit(demandUnit: string, unit: string): string {
   return unit === 'each' ? `${demandUnit} each` : `${demandUnit} per ${unit}`;
 }
 
+/** Empty for area times depth, which is not a unit that a price book sells by. */
+export function buildCoverageField(
+  qty: number,
+  unit: MaterialRule['demandUnit'],
+): Pick<TakeoffLine, 'coverage'> {
+  return unit && unit !== 'sqft at 1 in deep' ? { coverage: { qty, unit } } : {};
+}
+
 function describeMaterial(rule: MaterialRule, inputs: InputReader): string {
   const genericName = rule.describe?.(inputs) ?? rule.description;
   const name =
@@ -69,7 +77,5 @@ export function calculateMaterial(
         `${unit}s`,
       )
     : divideTerm(addWaste(demand, wastePct), coverage, formatCoverageUnit(demandUnit, unit));
-  // Area times depth is not a unit that a price book sells by.
-  if (demandUnit === 'sqft at 1 in deep') return { ...material, amount };
-  return { ...material, amount, coverage: { qty: coverage, unit: demandUnit } };
+  return { ...material, amount, ...buildCoverageField(coverage, demandUnit) };
 }
