@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseLengthInFeet, parseMeasurement } from './parseMeasurement';
+import { parseLengthInFeet, parseMeasurement, parseSidesInFeet } from './parseMeasurement';
 
 test.each([
   `10'6"`,
@@ -45,6 +45,10 @@ test('reads back any feet and inches', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('gives a side without a unit that of the other side', () => {
+  expect(parseSidesInFeet('36 By 78”')).toEqual([3, 6.5]);
 });
 
 test.each([

@@ -80,43 +80,52 @@ function parseSingleValue(text: string, defaultUnit: MeasurementUnit): MeasuredV
   return match ? { value: value * (match.factor ?? 1), unit: match.unit } : null;
 }
 
-function convertToFeet(length: MeasuredValue | null): number | null {
-  const divisor = length && UNITS_PER_FOOT[length.unit];
-  return divisor ? length.value / divisor : null;
-}
-
 function getSideUnit(unit: MeasurementUnit): MeasurementUnit {
   if (unit === 'm' || unit === 'sqm') return 'm';
   return unit === 'in' ? 'in' : 'ft';
 }
 
-/** A side without a unit takes that of the other side, as in `3 x 4 m`, or else the selected one. */
-function parseArea(sideTexts: string[], selectedUnit: MeasurementUnit): MeasuredValue | null {
-  const sharedSuffix = FIRST_SUFFIX.exec(sideTexts.join(' '))?.[0] ?? '';
-  const sides = sideTexts.map((text) =>
-    parseSingleValue(
-      parseDecimal(text) === null ? text : text + sharedSuffix,
-      getSideUnit(selectedUnit),
-    ),
-  );
-  const [length, width] = sides.map(convertToFeet);
-  if (sides.length !== 2 || !length || !width) return null;
-  return sides.every((side) => side?.unit === 'm')
-    ? { value: length * width * METERS_PER_FOOT ** 2, unit: 'sqm' }
-    : { value: length * width, unit: 'sqft' };
+/** Parses `10'6"`, `10 ft 6 1/2 in`, `126"` or `3.2 m`. A number without a unit is in `defaultUnit`. */
+export function parseLengthInFeet(
+  text: string,
+  defaultUnit: MeasurementUnit = 'ft',
+): number | null {
+  const length = parseSingleValue(normalizeText(text), defaultUnit);
+  const divisor = length && UNITS_PER_FOOT[length.unit];
+  return divisor ? length.value / divisor : null;
 }
 
-/** Parses `10'6"`, `10 ft 6 1/2 in`, `126"` or `3.2 m`. A number without a unit is in feet. */
-export function parseLengthInFeet(text: string): number | null {
-  return convertToFeet(parseSingleValue(normalizeText(text), 'ft'));
+/** A side without a unit takes that of the other side, as in `3 x 4 m`. */
+function splitSides(text: string): string[] {
+  const sideTexts = normalizeText(text)
+    .split(MULTIPLICATION_SIGN)
+    .map((side) => side.trim());
+  const sharedSuffix = FIRST_SUFFIX.exec(sideTexts.join(' '))?.[0] ?? '';
+  return sideTexts.map((side) => (parseDecimal(side) === null ? side : side + sharedSuffix));
+}
+
+/** Parses the two sides of a rectangle such as `42'6" x 28`. */
+export function parseSidesInFeet(
+  text: string,
+  defaultUnit: MeasurementUnit = 'ft',
+): [length: number, width: number] | null {
+  const sides = splitSides(text).map((side) => parseLengthInFeet(side, defaultUnit));
+  const [length, width] = sides;
+  return sides.length === 2 && length && width ? [length, width] : null;
+}
+
+function parseArea(text: string, selectedUnit: MeasurementUnit): MeasuredValue | null {
+  const sideUnit = getSideUnit(selectedUnit);
+  const sides = parseSidesInFeet(text, sideUnit);
+  if (!sides) return null;
+  const squareFeet = sides[0] * sides[1];
+  return splitSides(text).every((side) => parseSingleValue(side, sideUnit)?.unit === 'm')
+    ? { value: squareFeet * METERS_PER_FOOT ** 2, unit: 'sqm' }
+    : { value: squareFeet, unit: 'sqft' };
 }
 
 function parseTerm(text: string, selectedUnit: MeasurementUnit): MeasuredValue | null {
-  const sideTexts = text.split(MULTIPLICATION_SIGN).map((side) => side.trim());
-  const term =
-    sideTexts.length > 1
-      ? parseArea(sideTexts, selectedUnit)
-      : parseSingleValue(text.trim(), selectedUnit);
+  const term = parseArea(text, selectedUnit) ?? parseSingleValue(text.trim(), selectedUnit);
   return term?.unit === 'ft' && selectedUnit === 'lf' ? { ...term, unit: 'lf' } : term;
 }
 
