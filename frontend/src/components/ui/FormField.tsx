@@ -1,4 +1,4 @@
-import { Children, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   View,
   type StyleProp,
@@ -83,16 +83,6 @@ export function FormField({
   );
 }
 
-/** Lays out fields side by side in equal widths. */
-export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
-    </View>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   field: { gap: spacing.xs },
   frame: {
@@ -108,6 +98,4 @@ const useStyles = createStyles((colors) => ({
   multilineValue: { minHeight: 112 },
   underline: { display: 'none' },
   message: { paddingHorizontal: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.sm + 2 },
-  cell: { flex: 1 },
 }));

@@ -7,6 +7,7 @@ export * from './ChoiceChips';
 export * from './ConfirmDialog';
 export * from './ControlledField';
 export * from './EmptyView';
+export * from './FieldRow';
 export * from './FloatingBar';
 export * from './FormField';
 export * from './Icon';
