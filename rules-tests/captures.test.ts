@@ -17,6 +17,7 @@ import {
   testLimits,
   testOwnership,
   testProjectParent,
+  testServerOnly,
 } from './collectionTests';
 import { attemptCreate, attemptUpdate, saveAsServer } from './environment';
 
@@ -26,13 +27,23 @@ function buildQueuedCapture(fields = {}) {
   return buildCaptureWithKeys({ uploadState: 'queued', ...fields });
 }
 
+/** Sets the optional fields too, because each counts toward the limit of 1,000 expressions. */
 function buildWalkthrough(markerCount) {
   const capture = buildQueuedCapture({ kind: 'walkthrough', markerSeconds: range(markerCount) });
   const frames = range(markerCount).map((index) => ({
     atSeconds: index,
     storageKey: buildMediaKey('captures', capture, `frame-${index}.jpg`),
   }));
-  return { ...capture, frames, durationSeconds: 60.5, sizeBytes: 1000 };
+  return {
+    ...capture,
+    frames,
+    thumbnailKey: buildMediaKey('captures', capture, 'thumbnail.jpg'),
+    fileName: 'walkthrough.mp4',
+    durationSeconds: 60.5,
+    sizeBytes: 1000,
+    width: 1280,
+    height: 720,
+  };
 }
 
 function buildTranscript(text) {
@@ -141,6 +152,8 @@ describe('captures', () => {
     ).toBe(expected);
   });
 });
+
+testServerOnly('mediaTombstones');
 
 describe('measurements', () => {
   beforeAll(() =>

@@ -72,14 +72,26 @@ testLimits('lineItems', buildLineItem, [
   ['sourceCaptureIds', MAX_SOURCE_CAPTURE_COUNT, buildList],
 ]);
 
-test.each([
-  [{ coverage: { qty: 33.3, unit: 'sqft' }, unroundedQty: 9.2 }, 'allowed'],
-  [{ baseValues: { qty: 10 } }, 'allowed'],
-  [{ baseValues: 10 }, 'denied'],
-  [{ mergedEstimateId: 'estimate-1' }, 'denied'],
-])('a create with %j is %s', async (fields, expected) => {
-  expect(await attemptCreate('owner', 'lineItems', buildLineItem(fields))).toBe(expected);
+test('allows a line with every optional field', async () => {
+  const lineItem = buildLineItem({
+    priceItemId: 'price-1',
+    formula: '306 sqft ÷ 33.3 = 9.2, rounded up to 10',
+    coverage: { qty: 33.3, unit: 'sqft' },
+    unroundedQty: 9.2,
+    scopeItemId: 'scope-001',
+    lineKey: 'shingles',
+    baseValues: { qty: 10 },
+  });
+
+  expect(await attemptCreate('owner', 'lineItems', lineItem)).toBe('allowed');
 });
+
+test.each([{ baseValues: 10 }, { mergedEstimateId: 'estimate-1' }])(
+  'denies a create with %j',
+  async (fields) => {
+    expect(await attemptCreate('owner', 'lineItems', buildLineItem(fields))).toBe('denied');
+  },
+);
 
 test.each([
   ['estimate-1', 'allowed'],

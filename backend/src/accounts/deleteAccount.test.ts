@@ -115,7 +115,7 @@ describe('deleteOrganizationData', () => {
     expect(await countRemaining()).toEqual({ documentCount: 0, fileCount: 0 });
   });
 
-  test('leaves another organization alone', async () => {
+  test('keeps the data of another organization', async () => {
     const { context, orgId } = await setUpOrganizationData();
     const { countRemaining } = await setUpOrganizationData();
     const expected = await countRemaining();

@@ -9,8 +9,9 @@ import {
 import { authenticateMember } from '../callables/authenticate';
 import type { BackendContext, UserContext } from '../context';
 import { deleteQueryResults, getCollection, readQuery } from '../database';
+import { deleteMedia } from '../media/deleteMedia';
 
-/** One transaction, so that two admins who leave at once cannot both count on the other. */
+/** One transaction, so that concurrent deletions by two admins cannot leave a team without one. */
 async function deleteMembership(
   context: UserContext,
   { confirmedScope }: CallableInput<'deleteAccount'>,
@@ -59,12 +60,12 @@ export async function deleteAccount(
 
 /** Lists the collections, so that server-only ones are covered without a list to maintain. */
 export async function deleteOrganizationData(
-  { db, objectStore }: BackendContext,
+  context: BackendContext,
   orgId: string,
 ): Promise<void> {
-  const collections = await db.listCollections();
+  const collections = await context.db.listCollections();
   await Promise.all(
     collections.map((collection) => deleteQueryResults(collection.where('orgId', '==', orgId))),
   );
-  await objectStore.deleteByPrefix(buildOrganizationMediaPrefix(orgId));
+  await deleteMedia(context, `organizations/${orgId}`, buildOrganizationMediaPrefix(orgId));
 }
