@@ -8,7 +8,7 @@ import {
 import { httpsCallable, type Functions } from 'firebase/functions';
 
 // Longer than the longest function timeout, so that the server's answer always arrives first.
-const CALL_TIMEOUT_MS = 300_000;
+const CALL_TIMEOUT_MS = 310_000;
 
 /** Calls a Cloud Function by its contract. Rejects with an AppError. */
 export async function callFunction<Name extends CallableName>(
