@@ -21,7 +21,7 @@ export function App(): ReactElement {
         {user?.uid === passwordlessUserId && (
           <Notice tone="info">
             Your email is confirmed. To keep your account safe, its old password no longer works.
-            Set a new one with “Forgot password?” in the app.
+            Set a new one in the app, under your profile in Settings.
           </Notice>
         )}
         {user === undefined && <LoadingState />}

@@ -14,14 +14,16 @@ import { TextField } from '../ui/fields';
 import { ErrorNotice } from '../ui/Notice';
 
 export function PasswordForm({
+  initialEmail,
   onCodeSent,
 }: {
+  initialEmail: string;
   onCodeSent: (email: string) => void;
 }): ReactElement {
   const { auth } = useFirebase();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: initialEmail, password: '' },
   });
   const codeRequest = useCallable('requestSignInCode', ({ email }) => onCodeSent(email));
   const signIn = useMutation({

@@ -15,9 +15,9 @@ interface SignInProps {
 
 export function SignIn({ onPasswordRemoved }: SignInProps): ReactElement {
   const { auth, functions } = useFirebase();
-  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+  const [{ email, isCodeSent }, setCodeRequest] = useState({ email: '', isCodeSent: false });
 
-  async function signInWithCode(email: string, code: string): Promise<void> {
+  async function signInWithCode(code: string): Promise<void> {
     const result = await callFunction(functions, 'verifySignInCode', { email, code });
     const { user } = await signInWithCustomToken(auth, result.customToken).catch(rethrowAuthError);
     if (result.isPasswordRemoved) onPasswordRemoved(user.uid);
@@ -27,21 +27,20 @@ export function SignIn({ onPasswordRemoved }: SignInProps): ReactElement {
     <div className="narrow stack">
       <div className="page-title">
         <p className="overline">Admin</p>
-        <h1>{codeRecipient ? 'Check your email.' : 'Manage your team and business.'}</h1>
+        <h1>{isCodeSent ? 'Check your email.' : 'Manage your team and business.'}</h1>
       </div>
-      {codeRecipient ? (
+      {isCodeSent ? (
         <>
-          <CodeForm
-            email={codeRecipient}
-            submitLabel="Sign in"
-            onSubmit={(code) => signInWithCode(codeRecipient, code)}
-          />
-          <Button variant="text" onClick={() => setCodeRecipient(null)}>
+          <CodeForm email={email} submitLabel="Sign in" onSubmit={signInWithCode} />
+          <Button variant="text" onClick={() => setCodeRequest({ email, isCodeSent: false })}>
             Back to sign-in
           </Button>
         </>
       ) : (
-        <PasswordForm onCodeSent={setCodeRecipient} />
+        <PasswordForm
+          initialEmail={email}
+          onCodeSent={(recipient) => setCodeRequest({ email: recipient, isCodeSent: true })}
+        />
       )}
     </div>
   );

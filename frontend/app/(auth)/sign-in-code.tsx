@@ -11,27 +11,24 @@ import { useAuthActions } from '@/hooks/auth/useAuthActions';
 const PASSWORD_NOTICE_DURATION_MS = 10_000;
 
 export default function SignInCodeRoute(): ReactNode {
-  const { email: initialEmail } = useLocalSearchParams<{ email?: string }>();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { signInWithCode } = useAuthActions();
-  const { sentFields, sendCode, cancelRequest } = useCodeRequest();
+  const { fields, isCodeSent, sendCode, cancelRequest } = useCodeRequest({ email });
 
-  async function submitCode(email: string, code: string): Promise<void> {
-    const { isPasswordRemoved } = await signInWithCode(email, code);
+  async function submitCode(code: string): Promise<void> {
+    const { isPasswordRemoved } = await signInWithCode(fields.email, code);
     if (!isPasswordRemoved) return;
     toast.info('Your email is confirmed', {
       description:
-        'For your safety, the earlier password no longer works. Set a new one with “Forgot password?”.',
+        'For your safety, the earlier password no longer works. Set a new one in your profile.',
       duration: PASSWORD_NOTICE_DURATION_MS,
     });
   }
 
-  if (sentFields) {
+  if (isCodeSent) {
     return (
       <AuthStep title="Check your email." onBack={cancelRequest}>
-        <CodeForm
-          email={sentFields.email}
-          onSubmit={(code) => submitCode(sentFields.email, code)}
-        />
+        <CodeForm email={fields.email} onSubmit={submitCode} />
       </AuthStep>
     );
   }
@@ -40,7 +37,7 @@ export default function SignInCodeRoute(): ReactNode {
       title="Sign in with a code."
       help="We will email you six digits. You need no password, even if you are new here."
     >
-      <CodeRequestForm initialEmail={initialEmail} onSubmit={sendCode} />
+      <CodeRequestForm initialEmail={fields.email} onSubmit={sendCode} />
     </AuthStep>
   );
 }

@@ -7,14 +7,14 @@ import { ListRow, RowGroup, SectionLabel } from '@/components/ui';
 import { useAuthActions } from '@/hooks/auth/useAuthActions';
 
 export default function SignUpRoute(): ReactNode {
-  const { email } = useLocalSearchParams<{ email?: string }>();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { signUp } = useAuthActions();
   return (
     <AuthStep
       title="Create your account."
       help="Joining a team? Use the email that your invite was sent to."
     >
-      <CredentialsForm variant="signUp" initialEmail={email} onSubmit={signUp} />
+      <CredentialsForm variant="signUp" initialValues={{ email }} onSubmit={signUp} />
       <SectionLabel title="What you get" />
       <RowGroup>
         <ListRow icon="camera" title="Capture the jobsite" subtitle="Even without signal" />

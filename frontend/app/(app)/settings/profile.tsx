@@ -1,5 +1,6 @@
 import { profileSchema } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -45,7 +46,8 @@ export default function ProfileRoute(): ReactNode {
           <ListRow
             icon="lock"
             title="Password"
-            subtitle="To set or change it, sign out and tap “Forgot password?”."
+            subtitle="Set or change it"
+            onPress={() => router.push('/settings/password')}
           />
         </RowGroup>
       </ScrollContent>

@@ -10,11 +10,11 @@ import { SubmissionNotice } from './SubmissionNotice';
 import { useSubmission } from './useSubmission';
 
 interface CodeRequestFormProps {
-  initialEmail?: string;
+  initialEmail: string;
   onSubmit: (request: { email: string }) => Promise<unknown>;
 }
 
-export function CodeRequestForm({ initialEmail = '', onSubmit }: CodeRequestFormProps): ReactNode {
+export function CodeRequestForm({ initialEmail, onSubmit }: CodeRequestFormProps): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },

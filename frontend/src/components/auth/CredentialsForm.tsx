@@ -21,7 +21,8 @@ const VARIANTS = {
 
 interface CredentialsFormProps {
   variant: keyof typeof VARIANTS;
-  initialEmail?: string;
+  initialValues?: Partial<Credentials>;
+  isEmailReadOnly?: boolean;
   onSubmit: (credentials: Credentials) => Promise<unknown>;
   /** Receives the typed address, so that a link can carry it to the next screen. */
   renderLinks?: (email: string) => ReactNode;
@@ -29,14 +30,15 @@ interface CredentialsFormProps {
 
 export function CredentialsForm({
   variant,
-  initialEmail = '',
+  initialValues,
+  isEmailReadOnly,
   onSubmit,
   renderLinks,
 }: CredentialsFormProps): ReactNode {
   const { schema, passwordLabel, submitLabel } = VARIANTS[variant];
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { email: initialEmail, password: '' },
+    defaultValues: { email: '', password: '', ...initialValues },
   });
   const email = useWatch({ control, name: 'email' });
   const submission = useSubmission(onSubmit);
@@ -46,6 +48,7 @@ export function CredentialsForm({
       <EmailField
         control={control}
         name="email"
+        editable={!isEmailReadOnly}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}

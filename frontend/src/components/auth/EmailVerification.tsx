@@ -17,10 +17,10 @@ export function EmailVerification({
 }): ReactNode {
   const { email } = useAccountEmail();
   const { verifyEmail } = useAuthActions();
-  const { sentFields, sendCode } = useCodeRequest();
+  const { isCodeSent, sendCode } = useCodeRequest({ email });
   const submission = useSubmission(sendCode);
 
-  if (sentFields) {
+  if (isCodeSent) {
     return (
       <CodeForm email={email} onSubmit={(code) => verifyEmail(email, code).then(onVerified)} />
     );

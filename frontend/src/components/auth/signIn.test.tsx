@@ -1,5 +1,7 @@
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
 import { buildWrongCode, readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
+import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
 import { ERROR_MESSAGES } from '@gablebid/domain';
@@ -64,6 +66,16 @@ test('signs in with a pasted code after a wrong one', async () => {
   expect(await screen.findByTestId('home-screen')).toBeOnTheScreen();
 });
 
+test('keeps the address after going back from the code', async () => {
+  const email = buildEmail();
+  await renderApp({ url: '/sign-in-code' });
+  await requestCode(email);
+
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
+});
+
 test('resets a password with a code', async () => {
   const { member } = await createCompany();
   const { firebase } = await renderApp();
@@ -73,6 +85,23 @@ test('resets a password with a code', async () => {
   await fillField('Code', await requestCode(member.email));
 
   await screen.findByText('Your first steps');
+  const { user } = await signInWithEmailAndPassword(firebase.auth, member.email, 'new-password');
+  expect(user.uid).toBe(member.userId);
+});
+
+test('changes the password from Settings and stays signed in', async () => {
+  const { member } = await createCompany();
+  const { firebase } = await renderApp({ member, url: '/settings/profile' });
+  await pressControl(/^Password/);
+  await fillField('New password', 'new-password');
+  await pressControl('Send code');
+  await screen.findByLabelText('Code');
+
+  await fillField('Code', await readSignInCode(member.email));
+
+  await screen.findByText('Your new password is set.');
+  await saveOnServer('projects', [buildProject({ orgId: member.orgId })]);
+  await screen.findByText('Maple Street roof');
   const { user } = await signInWithEmailAndPassword(firebase.auth, member.email, 'new-password');
   expect(user.uid).toBe(member.userId);
 });

@@ -3,22 +3,25 @@ import { useState } from 'react';
 import { useCallable } from '@/hooks/useCallable';
 
 interface CodeRequest<Fields> {
-  /** The fields of the form for which a code was sent; null before that. */
-  sentFields: Fields | null;
+  /** The latest submitted fields, which fill the form again after `cancelRequest`. */
+  fields: Fields;
+  isCodeSent: boolean;
   sendCode: (fields: Fields) => Promise<void>;
   cancelRequest: () => void;
 }
 
 /** The state of a two-step flow: a form with an address, then the code sent to that address. */
-export function useCodeRequest<Fields extends { email: string }>(): CodeRequest<Fields> {
+export function useCodeRequest<Fields extends { email: string }>(
+  initialFields: Fields,
+): CodeRequest<Fields> {
   const requestSignInCode = useCallable('requestSignInCode');
-  const [sentFields, setSentFields] = useState<Fields | null>(null);
+  const [request, setRequest] = useState({ fields: initialFields, isCodeSent: false });
   return {
-    sentFields,
+    ...request,
     async sendCode(fields) {
       await requestSignInCode({ email: fields.email });
-      setSentFields(fields);
+      setRequest({ fields, isCodeSent: true });
     },
-    cancelRequest: () => setSentFields(null),
+    cancelRequest: () => setRequest({ ...request, isCodeSent: false }),
   };
 }

@@ -46,6 +46,8 @@ export function useAuthActions(): AuthActions {
         ...credentials,
         code,
       });
+      // The reset revokes a running session too, and only a change of user opens a new one.
+      await signOut(auth);
       await signInWithCustomToken(auth, customToken).catch(rethrowAuthError);
     },
     async verifyEmail(email, code) {
