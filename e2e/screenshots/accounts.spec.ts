@@ -1,16 +1,10 @@
-import { createEmulatorContext } from '@gablebid/dev/emulatorContext';
 import { buildWrongCode, readSignInCode } from '@gablebid/dev/testing/accountCodes';
 import { buildEmail, buildInvite } from '@gablebid/dev/testing/builders/accountBuilders';
 
 import { expect, test } from '../fixtures';
+import { signUp } from '../steps/accountSteps';
 
 const LONG_BUSINESS_NAME = 'Featherstonehaugh & Daughters Roofing and Exterior Restoration';
-
-async function signUp(app, email) {
-  await app.fillField('Email', email);
-  await app.fillField('Password', 'correct-horse');
-  await app.pressControl('Create account');
-}
 
 async function saveSettingsScreen(app, rowName, name) {
   await app.pressControl(rowName);
@@ -48,7 +42,7 @@ test('screens of a new organization', async ({ app, page }) => {
   await expect(app.getControl('Create account')).toBeVisible();
   await app.saveScreenshot('accounts-sign-up');
 
-  await signUp(app, buildEmail());
+  await signUp(app, page, buildEmail());
   await app.fillField('Your name', 'Maximiliana Featherstonehaugh-Okonkwo');
   await app.fillField('Business name', LONG_BUSINESS_NAME);
   await app.pressControl('Roofing');
@@ -64,14 +58,14 @@ test('screens of a new organization', async ({ app, page }) => {
 
   await app.pressControl('Settings', 'tab');
   await app.saveScreenshot('accounts-settings-new');
+  await saveSettingsScreen(app, 'Confirm', 'confirm-email');
   await saveSettingsScreen(app, 'Delete account', 'delete-organization');
 });
 
 test('invite screens', async ({ app, page, company }) => {
   const invite = buildInvite({ orgId: company.organization.id });
-  await createEmulatorContext().db.doc(`invites/${invite.id}`).set(invite);
-  await page.goto('/sign-up');
-  await signUp(app, invite.email);
+  await company.db.doc(`invites/${invite.id}`).set(invite);
+  await signUp(app, page, invite.email);
   await expect(app.getControl('Send code')).toBeVisible();
   await app.saveScreenshot('accounts-invite-unverified');
 
@@ -87,7 +81,10 @@ test('Home and Settings screens', async ({ app, company }) => {
   await expect(app.getText(/2 new leads are waiting/)).toBeVisible();
   await app.pressControl('Settings', 'tab');
   await app.saveScreenshot('accounts-settings');
-  await saveSettingsScreen(app, /^Profile/, 'profile');
+  await app.pressControl(/^Profile/);
+  await app.saveScreenshot('accounts-settings-profile');
+  await saveSettingsScreen(app, /^Password/, 'password');
+  await app.pressControl('Back');
   await saveSettingsScreen(app, /^Organization/, 'organization');
   await saveSettingsScreen(app, 'Notifications', 'notifications');
   await saveSettingsScreen(app, 'Privacy', 'privacy');
@@ -97,8 +94,8 @@ test('Home and Settings screens', async ({ app, company }) => {
   await app.pressControl('Home', 'tab');
   await app.saveScreenshot('accounts-home');
 
-  await createEmulatorContext()
-    .db.doc(`organizations/${company.organization.id}`)
+  await company.db
+    .doc(`organizations/${company.organization.id}`)
     .update({ planStatus: 'past_due' });
   await expect(app.getControl('Manage on web')).toBeVisible();
   await app.saveScreenshot('accounts-home-past-due');

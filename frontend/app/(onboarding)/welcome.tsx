@@ -33,7 +33,7 @@ export default function WelcomeRoute(): ReactNode {
           <InviteForm invites={invites} onRefresh={lookup.run} />
         )}
         <ActionButton
-          label="Set up my own business instead"
+          label="Set up my own business"
           variant="text"
           onPress={() => setIsInviteSkipped(true)}
         />

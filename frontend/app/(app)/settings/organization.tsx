@@ -22,7 +22,7 @@ export default function OrganizationRoute(): ReactNode {
   const isLoading = useIsLoading('members');
   return (
     <Screen>
-      <TopBar title="Organization" subtitle="Admins invite and edit on the web" />
+      <TopBar title="Organization" subtitle="Managed on the web" />
       <ScrollContent>
         <OrganizationDetails organization={organization} />
         {isLoading ? (

@@ -31,7 +31,7 @@ export default function SubscriptionRoute(): ReactNode {
   const aiBadge = isActive ? includedBadge : <StatusBadge label="Paused" tone="warning" />;
   return (
     <Screen>
-      <TopBar title="Subscription" subtitle="Admins manage it on the web" />
+      <TopBar title="Subscription" subtitle="Managed on the web" />
       <ScrollContent>
         <SurfaceCard tone={PLAN_TONES[planStatus]} style={styles.card}>
           <PlanBadge planStatus={planStatus} />

@@ -4,8 +4,10 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { fonts, useColors } from '@/theme';
 
+const MIN_HEIGHT = 72;
+
 /** In less height the labels would be too small to read. */
-const MIN_HEIGHT = 140;
+const MIN_HEIGHT_WITH_DIMENSIONS = 140;
 
 const WALLS_PATH = 'M78 82 146 30l68 52v72H78zM214 108h78v46h-78';
 const GARAGE_ROOF_PATH = 'M214 80h64l22 28h-86';
@@ -15,6 +17,29 @@ const WINDOWS_PATH =
   'M94 102h26v30H94zM107 102v30M94 117h26M172 102h26v30h-26zM185 102v30M172 117h26';
 const DIMENSIONS_PATH =
   'M78 167v10M78 172h84M208 172h84M292 167v10M35 30h10M40 30v50M40 104v50M35 154h10M178 34h40v30';
+
+function DimensionLines(): ReactNode {
+  const colors = useColors();
+  return (
+    <>
+      <G fill="none" strokeWidth={1.25} strokeLinecap="round">
+        <Path d="M50 30h84" stroke={colors.borderStrong} strokeDasharray="2 5" />
+        <Path d={DIMENSIONS_PATH} stroke={colors.ai} />
+      </G>
+      <G fill={colors.ai} fontFamily={fonts.medium} fontSize={12} textAnchor="middle">
+        <Text x={185} y={176}>
+          44 ft
+        </Text>
+        <Text x={40} y={96}>
+          25 ft
+        </Text>
+        <Text x={240} y={48}>
+          9:12
+        </Text>
+      </G>
+    </>
+  );
+}
 
 /** A measured elevation of a house. It takes the height that its siblings leave free. */
 export function HouseDrawing(): ReactNode {
@@ -30,7 +55,6 @@ export function HouseDrawing(): ReactNode {
         <Svg width="100%" height="100%" viewBox="0 10 340 176" style={StyleSheet.absoluteFill}>
           <G fill="none" strokeWidth={1.25} strokeLinecap="round" strokeLinejoin="round">
             <Path d="M4 154h332" stroke={colors.borderStrong} />
-            <Path d="M50 30h84" stroke={colors.borderStrong} strokeDasharray="2 5" />
             <Path d={GARAGE_ROOF_PATH} fill={colors.high} stroke={colors.textMuted} />
             <Path d={WALLS_PATH} fill={colors.card} stroke={colors.textMuted} />
             <Path d={DETAILS_PATH} stroke={colors.textMuted} strokeOpacity={0.55} />
@@ -43,19 +67,8 @@ export function HouseDrawing(): ReactNode {
               strokeOpacity={0.7}
             />
             <Path d="M66 91l80-61 80 61" stroke={colors.primaryFill} strokeWidth={5} />
-            <Path d={DIMENSIONS_PATH} stroke={colors.ai} />
           </G>
-          <G fill={colors.ai} fontFamily={fonts.medium} fontSize={12} textAnchor="middle">
-            <Text x={185} y={176}>
-              44 ft
-            </Text>
-            <Text x={40} y={96}>
-              25 ft
-            </Text>
-            <Text x={240} y={48}>
-              9:12
-            </Text>
-          </G>
+          {height < MIN_HEIGHT_WITH_DIMENSIONS ? null : <DimensionLines />}
         </Svg>
       )}
     </View>

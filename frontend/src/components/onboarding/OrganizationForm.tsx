@@ -49,6 +49,7 @@ export function OrganizationForm({ inviteNotice }: { inviteNotice: ReactNode }):
     <>
       <ScrollContent>
         <OnboardingTitle title="Set up your business." />
+        {inviteNotice}
         <NameField
           control={control}
           name="displayName"
@@ -88,7 +89,6 @@ export function OrganizationForm({ inviteNotice }: { inviteNotice: ReactNode }):
             />
           ))}
         </RowGroup>
-        {inviteNotice}
       </ScrollContent>
       <BottomBar>
         <SubmissionNotice errorCode={creation.errorCode} />

@@ -1,12 +1,11 @@
-import { createEmulatorClient } from '@gablebid/dev/emulatorClient';
 import { DEMO_PASSWORD } from '@gablebid/dev/seed/demoLogins';
 import { readSignInCode } from '@gablebid/dev/testing/accountCodes';
+import { createFunctionsClient } from '@gablebid/dev/testing/adminClient';
 import { buildEmail } from '@gablebid/dev/testing/builders/accountBuilders';
 import { startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { createCompanyWithProject, readFromServer } from '@gablebid/dev/testing/server';
 import { screen, waitFor } from '@testing-library/react-native';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 
 import { callFunction } from '@/api/callFunction';
 import { selectDocuments } from '@/store/documentSelectors';
@@ -20,16 +19,6 @@ async function signUp(email) {
   await fillField('Password', DEMO_PASSWORD);
   await pressControl('Create account');
   return services;
-}
-
-/** Calls a function as the administrators' web page does. */
-async function callAsAdmin({ email }, name, data) {
-  const { auth, functions } = createEmulatorClient({
-    persistence: inMemoryPersistence,
-    appName: name,
-  });
-  await signInWithEmailAndPassword(auth, email, DEMO_PASSWORD);
-  await callFunction(functions, name, data);
 }
 
 async function acceptInvite(email) {
@@ -64,8 +53,9 @@ test('creates an organization with a chosen currency and time zone', async () =>
 test('an invited teammate shares a project with the admin until they are removed', async () => {
   const { member: admin, project } = await createCompanyWithProject();
   const adminDevice = await startDevice(admin);
+  const adminFunctions = await createFunctionsClient(admin);
   const email = buildEmail();
-  await callAsAdmin(admin, 'inviteMember', { email, role: 'member' });
+  await callFunction(adminFunctions, 'inviteMember', { email, role: 'member' });
   const { firebase, keyValueStorage } = await signUp(email);
   await acceptInvite(email);
 
@@ -83,7 +73,7 @@ test('an invited teammate shares a project with the admin until they are removed
   );
 
   const userId = firebase.auth.currentUser.uid;
-  await callAsAdmin(admin, 'removeMember', { userId });
+  await callFunction(adminFunctions, 'removeMember', { userId });
   await screen.findByRole('button', { name: 'Sign in' });
   expect((await keyValueStorage.getAllKeys()).filter((key) => key.includes(userId))).toEqual([]);
 });

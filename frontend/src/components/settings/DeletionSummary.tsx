@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ListRow, Notice, RowGroup, SectionLabel } from '@/components/ui';
 import { useMember, useOrganization } from '@/hooks/useSession';
 
+import { useManageOnWeb } from './useManageOnWeb';
+
 /** Lists what deleting the account removes and what it keeps. */
 export function DeletionSummary({
   includesOrganization,
@@ -11,6 +13,7 @@ export function DeletionSummary({
 }): ReactNode {
   const { email } = useMember();
   const { name, planStatus } = useOrganization();
+  const manageOnWeb = useManageOnWeb();
   const isBilled = planStatus === 'active' || planStatus === 'past_due';
   return (
     <>
@@ -34,6 +37,7 @@ export function DeletionSummary({
         <Notice
           message="This does not stop your billing"
           detail="Cancel your subscription on the web first."
+          action={manageOnWeb}
         />
       ) : null}
       {includesOrganization ? null : (

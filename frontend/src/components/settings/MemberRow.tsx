@@ -6,7 +6,7 @@ import { Avatar } from 'react-native-paper';
 import { AppText, StatusBadge } from '@/components/ui';
 import { fonts, getToneColors, spacing, useColors } from '@/theme';
 
-/** `trailing` defaults to the member's role. */
+/** `trailing` is shown instead of the member's role. */
 export function MemberRow({
   member,
   trailing,
@@ -27,19 +27,22 @@ export function MemberRow({
         aria-hidden
       />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {member.displayName}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" style={styles.texts}>
+            {member.displayName}
+          </AppText>
+          {trailing ? null : (
+            <StatusBadge
+              label={ROLE_LABELS[member.role]}
+              tone={member.role === 'admin' ? 'primary' : 'neutral'}
+            />
+          )}
+        </View>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
           {member.email}
         </AppText>
       </View>
-      {trailing ?? (
-        <StatusBadge
-          label={ROLE_LABELS[member.role]}
-          tone={member.role === 'admin' ? 'primary' : 'neutral'}
-        />
-      )}
+      {trailing}
     </View>
   );
 }
@@ -54,4 +57,5 @@ const styles = StyleSheet.create({
   },
   initials: { fontFamily: fonts.semibold, fontSize: 16 },
   texts: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

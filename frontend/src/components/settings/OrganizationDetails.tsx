@@ -44,9 +44,11 @@ export function OrganizationDetails({ organization }: { organization: Organizati
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: spacing.lg,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.compact,
   },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flexShrink: 1 },
 });
