@@ -1,5 +1,6 @@
 import type { LineKind } from '../estimates';
 import { parseUnit } from '../units';
+import type { Term } from './parsing/lexicon';
 import type { ParsedName } from './parsing/parseName';
 import { COATINGS, FLAT_CHARGES } from './vocabulary/termRoles';
 
@@ -27,18 +28,30 @@ export function isWorkScope(scope: PriceScope): boolean {
   return scope !== 'material' && scope !== 'unstated';
 }
 
+function isInstall({ id }: Term): boolean {
+  return id === 'install';
+}
+
+function isCharge({ id }: Term): boolean {
+  return FLAT_CHARGES.has(id);
+}
+
+/** "Deliver and install mulch" is work on another object, whereas "Dumpster setup" is the charge. */
+function namesFlatCharge(terms: Term[]): boolean {
+  return (
+    terms.some(isCharge) &&
+    (!terms.some(isInstall) ||
+      terms.every((term) => term.type === 'action' || term.id === 'fee' || isCharge(term)))
+  );
+}
+
 /** The scope that a name states in words, which outranks its kind. */
 function findStatedScope({ terms, scopeMarkers }: ParsedName): PriceScope | undefined {
-  const ids = terms.map(({ id }) => id);
   const hasLabor = scopeMarkers.includes('labor');
   const hasMaterial = scopeMarkers.includes('material');
   if (scopeMarkers.includes('installed')) return hasLabor ? 'laborOnly' : 'installed';
-  if (hasMaterial && (hasLabor || ids.includes('install'))) return 'installed';
-  // "Deliver and install mulch" is work on another object, whereas "Dumpster setup" is the charge.
-  const installsObject =
-    ids.includes('install') &&
-    terms.some(({ id, type }) => type !== 'action' && !FLAT_CHARGES.includes(id));
-  if (ids.some((id) => FLAT_CHARGES.includes(id)) && !installsObject) return 'flatCharge';
+  if (hasMaterial && (hasLabor || terms.some(isInstall))) return 'installed';
+  if (namesFlatCharge(terms)) return 'flatCharge';
   if (hasLabor) return 'laborOnly';
   return hasMaterial ? 'material' : undefined;
 }
@@ -60,6 +73,6 @@ export function inferItemScope(name: ParsedName, unit: string, kind?: LineKind |
   if (kind === 'task' || hasAction(name) || WORK_UNITS.includes(unit)) return 'work';
   const { category, sizes } = parseUnit(unit);
   if (kind === 'material' || category === 'package' || 'liquid' in sizes) return 'material';
-  const hasCoating = [...name.categoryTerms, ...name.terms].some(({ id }) => COATINGS.includes(id));
+  const hasCoating = [...name.categoryTerms, ...name.terms].some(({ id }) => COATINGS.has(id));
   return hasCoating && ('area' in sizes || 'length' in sizes) ? 'work' : 'unstated';
 }

@@ -1,4 +1,4 @@
-import { groupBy, without } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Features } from './comparison/features';
 import { buildIndexedItem, type IndexedItem } from './indexedItem';
@@ -18,24 +18,26 @@ export interface TradeIndex {
 
 function indexByKeys(
   indexedItems: IndexedItem[],
-  listKeys: (features: Features) => Iterable<string>,
+  listKeys: (features: Features) => string[],
 ): Map<string, IndexedItem[]> {
   const itemsByKey = new Map<string, IndexedItem[]>();
   for (const indexedItem of indexedItems) {
     for (const key of listKeys(indexedItem.features)) {
       const items = itemsByKey.get(key);
-      if (items) items.push(indexedItem);
-      else itemsByKey.set(key, [indexedItem]);
+      if (!items) itemsByKey.set(key, [indexedItem]);
+      else if (items.at(-1) !== indexedItem) items.push(indexedItem);
     }
   }
   return itemsByKey;
 }
 
 /** The ids of a name's terms, and the words of its compound nouns, which may come in any order. */
-function listSearchKeys({ providedIds, coreTerms }: Features): Set<string> {
-  const compounds = coreTerms.filter(({ type, words }) => type === 'object' && words.length > 1);
-  if (compounds.length === 0) return providedIds;
-  return new Set([...providedIds, ...compounds.flatMap(({ words }) => without(words, 'and'))]);
+function listSearchKeys({ providedIds, coreTerms }: Features): string[] {
+  const keys = [...providedIds];
+  for (const { type, words } of coreTerms) {
+    if (type === 'object' && words.length > 1) keys.push(...words.filter((word) => word !== 'and'));
+  }
+  return keys;
 }
 
 function listUnknownWords({ coreTerms }: Features): string[] {
@@ -66,7 +68,7 @@ export function createTradeIndex(
 
   function findHits(description: string, line: Features): SearchHits {
     const hits: SearchHits = new Map();
-    for (const key of listSearchKeys(line)) {
+    for (const key of new Set(listSearchKeys(line))) {
       // Half of a price book says "install", so that term retrieves only when nothing else can.
       if (key !== 'install' || line.requiredTerms.length === 0) {
         addHits(hits, itemsBySearchKey.get(key));

@@ -92,9 +92,7 @@ function compareFeatures(line: LineFeatures, item: Features): Comparison | null 
   const sizes = haveSameMeaning(line, item) ? compareSizes(line.sizes, item.sizes) : null;
   if (!sizes) return null;
 
-  const missingTerms = [...line.coreTerms, ...line.contextQualifiers].filter(
-    (term) => !providesTerm(item, term),
-  );
+  const missingTerms = line.describingTerms.filter((term) => !providesTerm(item, term));
   const extraTerms = item.coreTerms.filter(
     (term) => !providesTerm(line, term) && term.type !== 'genericNoun' && term.id !== 'install',
   );

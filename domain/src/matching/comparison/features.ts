@@ -82,9 +82,9 @@ function listStatedTerms(
   unit: string,
   isWork: boolean,
 ): Term[] {
-  const statedTerms = terms.concat(listImpliedObjects(terms, trade, isWork));
+  const statedTerms = [...terms, ...listImpliedObjects(terms, trade, isWork)];
   if (terms.some(isVerb)) return statedTerms;
-  if (isWork) return statedTerms.concat(listCategoryVerbs(categoryTerms));
+  if (isWork) return [...statedTerms, ...listCategoryVerbs(categoryTerms)];
   return trade === 'painting' && describesPaint(terms, unit) ? [...terms, PAINT] : statedTerms;
 }
 
@@ -108,7 +108,7 @@ export function extractFeatures(
   const contextTerms = listRelevantContext(name, hasVerb);
   const categoryTerms = name.categoryTerms.filter((term) => !isVerb(term));
 
-  const providedIds = collectIds(statedTerms.concat(contextTerms, categoryTerms));
+  const providedIds = collectIds([...statedTerms, ...contextTerms, ...categoryTerms]);
   if (!hasVerb && scope !== 'material' && defaultAction) providedIds.add(defaultAction);
   if (!hasVerb && isWork) providedIds.add('install');
 
@@ -119,7 +119,7 @@ export function extractFeatures(
     objectIds: listObjectIds(statedTerms),
     requiredTerms: listRequiredTerms(name, statedTerms, trade, scope),
     providedIds,
-    rankedTerms: coreTerms.concat(contextTerms).filter(({ type }) => type !== 'genericNoun'),
+    rankedTerms: [...coreTerms, ...contextTerms].filter(({ type }) => type !== 'genericNoun'),
     siteTerms: name.siteTerms,
     negatedIds: name.negatedTerms.map(getId),
     sizes: name.sizes,

@@ -3,7 +3,6 @@ import type { Features } from './features';
 import type { LineFeatures } from './lineFeatures';
 import { COMPATIBLE_SCOPES } from '../priceScope';
 import { hasWordsOf, providesTerm } from './termLookup';
-import { NEAR_SYNONYMS } from '../vocabulary/termRelations';
 
 function negatesTermOf(name: Features, other: Features): boolean {
   return name.negatedIds.some((id) => other.providedIds.has(id));
@@ -23,12 +22,8 @@ function sharesSubject(line: LineFeatures, item: Features): boolean {
       (line.scope !== 'material' && item.providedIds.has('install'))
     );
   }
-  const lineIds = [
-    ...line.objectIds.flatMap((id) => NEAR_SYNONYMS.get(id) ?? id),
-    ...line.coreTerms.flatMap(({ parentIds = [] }) => parentIds),
-  ];
   return (
-    lineIds.some((id) => item.objectIds.includes(id)) ||
+    line.subjectIds.some((id) => item.objectIds.includes(id)) ||
     repeatsCompound(line, item) ||
     repeatsCompound(item, line)
   );

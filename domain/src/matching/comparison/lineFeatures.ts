@@ -6,12 +6,15 @@ import type { ParsedName } from '../parsing/parseName';
 import { inferLineScope, isWorkScope } from '../priceScope';
 import { findHeadTerm, isDistinctive } from './requiredTerms';
 import type { MatchableLine } from '../types';
+import { NEAR_SYNONYMS } from '../vocabulary/termRelations';
 import { SURROUNDINGS_GROUPS } from '../vocabulary/termRoles';
 
 /** A line is in natural word order, unlike an item's name, so more can be read from it. */
 export interface LineFeatures extends Features {
-  /** Qualifiers after a preposition that still describe the work: "by the glue-down method". */
-  contextQualifiers: Term[];
+  /** `coreTerms`, and the context that still describes the work: "by the glue-down method". */
+  describingTerms: Term[];
+  /** The line's objects, their near synonyms and the broader objects that they are kinds of. */
+  subjectIds: string[];
   /** Nouns that only modify the head noun: the "drain" of "drain pipe". */
   modifierIds: string[];
   /** Those of `requiredTerms` that no broader price covers, such as "copper". */
@@ -37,10 +40,15 @@ function listModifierIds(name: ParsedName, coreTerms: Term[], isWork: boolean): 
 export function extractLineFeatures(name: ParsedName, line: MatchableLine): LineFeatures {
   const scope = inferLineScope(name, line.kind);
   const features = extractFeatures(name, { trade: line.trade, unit: line.unit, scope });
+  const contextQualifiers = name.contextTerms.filter(
+    ({ group }) => group && !SURROUNDINGS_GROUPS.includes(group),
+  );
   return {
-    contextQualifiers: name.contextTerms.filter(
-      ({ group }) => group && !SURROUNDINGS_GROUPS.includes(group),
-    ),
+    describingTerms: [...features.coreTerms, ...contextQualifiers],
+    subjectIds: [
+      ...features.objectIds.flatMap((id) => NEAR_SYNONYMS.get(id) ?? id),
+      ...features.coreTerms.flatMap(({ parentIds = [] }) => parentIds),
+    ],
     modifierIds: listModifierIds(name, features.coreTerms, isWorkScope(scope)),
     distinctiveTerms: features.requiredTerms.filter((term) => isDistinctive(term, line.trade)),
     ...features,

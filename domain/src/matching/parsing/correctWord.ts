@@ -56,7 +56,7 @@ export function extractConsonants(word: string): string {
 
 /** Accepts a dropped or added letter, swapped letters and wrong vowels. */
 function isLikelyTypo(word: string, knownWord: string, editDistance: number): boolean {
-  if (Math.min(word.length, knownWord.length) < MIN_CORRECTED_LENGTH) return false;
+  if (knownWord.length < MIN_CORRECTED_LENGTH) return false;
   if (haveSameLetters(word, knownWord)) return true;
   // A final letter makes another word: a "shaker" is not a "shake".
   if (word.startsWith(knownWord)) return false;
@@ -90,15 +90,17 @@ export function correctWord(word: string): string {
   const knownStem = forms.find((form) => knownWords.has(form));
   if (knownStem) return knownStem;
 
-  const corrections = forms.flatMap((form) =>
-    [...getWordIndex(word.charAt(0)).fuzzyGet(form, 2)]
-      .filter(([spelling, [, editDistance]]) => isLikelyTypo(form, spelling, editDistance))
-      .map(([spelling, [knownWord]]) => ({
-        knownWord,
-        hasSameLetters: haveSameLetters(spelling, form),
-        length: spelling.length,
-      })),
-  );
+  const corrections = forms
+    .filter((form) => form.length >= MIN_CORRECTED_LENGTH)
+    .flatMap((form) =>
+      [...getWordIndex(word.charAt(0)).fuzzyGet(form, 2)]
+        .filter(([spelling, [, editDistance]]) => isLikelyTypo(form, spelling, editDistance))
+        .map(([spelling, [knownWord]]) => ({
+          knownWord,
+          hasSameLetters: haveSameLetters(spelling, form),
+          length: spelling.length,
+        })),
+    );
   // After swapped or doubled letters, a dropped letter is the most likely typo.
   const [correction] = orderBy(corrections, ['hasSameLetters', 'length'], ['desc', 'desc']);
   return correction?.knownWord ?? expandShorthand(word) ?? word;

@@ -1,35 +1,20 @@
+function parseIds(ids: string): Set<string> {
+  return new Set(ids.trim().split(/,\s+/));
+}
+
 /** Charged once per job or visit, and neither labor nor material. */
-export const FLAT_CHARGES = [
-  'permit',
-  'dumpster',
-  'delivery',
-  'service call',
-  'mobilization',
-  'lead safe',
-];
+export const FLAT_CHARGES = parseIds(`
+  delivery, dumpster, lead safe, mobilization, permit, service call`);
 
 /** Sold by the gallon. A price for one of these per square foot or linear foot is for applying it. */
-export const COATINGS = [
-  'paint',
-  'primer',
-  'stain',
-  'seal',
-  'varnish',
-  'coating',
-  'waterproofing',
-  'caulk',
-  'wax',
-];
+export const COATINGS = parseIds(`
+  caulk, coating, paint, primer, seal, stain, varnish, waterproofing, wax`);
 
 /** Objects that a paint is named after. */
 export const PAINTED_SURFACES = ['wall', 'ceiling', 'trim', 'door', 'cabinet'];
 
 /** Qualifier groups that, after a preposition, describe the surroundings: "over the concrete slab". */
 export const SURROUNDINGS_GROUPS = ['material', 'room', 'side', 'color', 'sizeClass', 'season'];
-
-function parseIds(ids: string): Set<string> {
-  return new Set(ids.trim().split(/,\s+/));
-}
 
 /** Work whose price applies to any object unless it names one: "Caulking" prices "Caulk windows". */
 export const SELF_CONTAINED_WORK = parseIds(`
