@@ -47,6 +47,7 @@ test('price book screens', async ({ app, page, company }) => {
 
   await app.pressControl('Painting');
   await app.fillField('Search prices', 'drip');
+  await expect(app.getText('No matching prices')).toBeVisible();
   await app.saveScreenshot('price-book-no-match');
 
   await app.pressControl('Search all trades');

@@ -28,10 +28,10 @@ export function PriceItemSummary({ priceItem, leading, badge }: PriceItemSummary
     <View style={styles.row}>
       {leading}
       <View style={styles.details}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={4}>
           {name}
         </AppText>
-        <AppText variant="small" color="textMuted" numberOfLines={1}>
+        <AppText variant="small" color="textMuted">
           {hasMarkup ? `${formatCents(unitCostCents)} + ${formatPercent(markupPct)} · ` : ''}
           {TRADE_LABELS[trade]}
         </AppText>
@@ -45,7 +45,7 @@ export function PriceItemSummary({ priceItem, leading, badge }: PriceItemSummary
             {formatCents(sellingPriceCents)}
           </AppText>
         )}
-        <AppText variant="small" color="textMuted" numberOfLines={1}>
+        <AppText variant="small" color="textMuted" style={styles.unit}>
           {formatPriceUnit(unit)}
         </AppText>
       </View>
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: 2 },
   badge: { alignSelf: 'flex-start', marginTop: 2 },
-  price: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  price: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  unit: { textAlign: 'right' },
 });

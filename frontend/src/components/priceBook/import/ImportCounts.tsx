@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, SurfaceCard } from '@/components/ui';
+import { spacing } from '@/theme';
 
 const FIGURES = [
   { action: 'create', label: 'New', color: 'text' },
@@ -34,6 +35,6 @@ export function ImportCounts({ counts }: Pick<PriceImportPlan, 'counts'>): React
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
   figure: { flexGrow: 1, alignItems: 'center' },
 });

@@ -60,7 +60,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
   labels: { flex: 1 },
   input: {
-    width: 104,
+    width: '38%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.compact,
     borderRadius: radius.sm,
