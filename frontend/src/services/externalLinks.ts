@@ -12,9 +12,12 @@ async function openUrl(url: string): Promise<boolean> {
   }
 }
 
-/** Keeps the digits of the number and drops an extension such as "ext. 12". */
+/** Keeps the digits of the first number, and drops an extension such as "ext. 12". */
 function getDialString(phoneNumber: string): string {
-  return (/\+?[\s(]*\d[\d\s().\-–]*/.exec(phoneNumber)?.[0] ?? '').replace(/[^\d+]/g, '');
+  // A slash after the area code belongs to the number. A later one separates two numbers.
+  const [firstNumber = ''] =
+    /\+?[\s(]*(?:\d{2,5}\/)?\d[\d\s().\-\u2010-\u2015]*/.exec(phoneNumber) ?? [];
+  return firstNumber.replace(/[^\d+]/g, '');
 }
 
 export function openDialer(phoneNumber: string): Promise<boolean> {
