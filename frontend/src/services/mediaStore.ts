@@ -5,7 +5,7 @@ import { callFunction } from '@/api/callFunction';
 
 import { createDownloadUrlCache } from './downloadUrlCache';
 import type { FileStorage } from './fileStorage';
-import { startStallTimeout } from './stallTimeout';
+import { startStallTimeout, type StallTimeout } from './stallTimeout';
 
 export interface LocalFile {
   uri: string;
@@ -23,6 +23,7 @@ export function createSignedUrlMediaStore(
   functions: Functions,
   fileStorage: FileStorage,
 ): MediaStore {
+  const runningTimeouts = new Set<StallTimeout>();
   return {
     async put(key, { uri, contentType }, onProgress) {
       const sizeBytes = await fileStorage.getSizeBytes(uri);
@@ -31,19 +32,23 @@ export function createSignedUrlMediaStore(
         contentType,
         sizeBytes,
       });
-      const { signal, restartTimeout, cancelTimeout } = startStallTimeout();
-      function handleProgress(fraction: number): void {
-        restartTimeout();
-        onProgress(fraction);
-      }
-      handleProgress(0);
-      await fileStorage
-        .uploadFile(uri, url, {
+      onProgress(0);
+      const timeout = startStallTimeout();
+      runningTimeouts.add(timeout);
+      try {
+        await fileStorage.uploadFile(uri, url, {
           contentType,
-          onProgress: handleProgress,
-          signal,
-        })
-        .finally(cancelTimeout);
+          signal: timeout.signal,
+          onProgress(fraction) {
+            // The system limits the connections per host, and an upload that waits for one is not stalled.
+            runningTimeouts.forEach(({ restartTimeout }) => restartTimeout());
+            onProgress(fraction);
+          },
+        });
+      } finally {
+        runningTimeouts.delete(timeout);
+        timeout.cancelTimeout();
+      }
     },
     getUrl: createDownloadUrlCache(
       async (files) => (await callFunction(functions, 'createDownloadUrls', { files })).urls,

@@ -1,7 +1,7 @@
 const TICK_INTERVAL_MS = 5000;
 const MAX_IDLE_TICK_COUNT = 12;
 
-interface StallTimeout {
+export interface StallTimeout {
   signal: AbortSignal;
   restartTimeout: () => void;
   cancelTimeout: () => void;
