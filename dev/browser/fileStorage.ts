@@ -39,6 +39,7 @@ export const browserFileStorage: FileStorage = {
   writeTemporaryFile: async (_fileName, content) =>
     URL.createObjectURL(new Blob([content.slice()])),
   downloadTemporaryFile: async (url) => URL.createObjectURL(await readBlob(url)),
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   async uploadFile(uri, url, { contentType, onProgress, signal }) {
     await fetchOk(url, {
       method: 'PUT',

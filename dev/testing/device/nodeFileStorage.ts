@@ -44,6 +44,7 @@ export function createNodeFileStorage(documentDirectory = createDeviceDirectory(
     writeTemporaryFile,
     downloadTemporaryFile: async (url, fileName) =>
       writeTemporaryFile(fileName, new Uint8Array(await (await fetchOk(url)).arrayBuffer())),
+    deleteTemporaryFile: (uri) => rm(getFilePath(uri), { force: true }),
     async uploadFile(uri, url, { contentType, onProgress }) {
       await fetchOk(url, {
         method: 'PUT',

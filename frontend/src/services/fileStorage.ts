@@ -26,6 +26,8 @@ export interface FileStorage {
   writeTemporaryFile(fileName: string, content: string | Uint8Array): Promise<string>;
   /** Returns the URI of the temporary file. */
   downloadTemporaryFile(url: string, fileName: string): Promise<string>;
+  /** Succeeds when the file does not exist. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Streams the file from disk in a PUT request. Rejects unless the status is 2xx. */
   uploadFile(uri: string, url: string, options: UploadOptions): Promise<void>;
 }
@@ -34,6 +36,10 @@ function prepareDestination(path: string): File {
   const file = new File(Paths.document, path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
 }
 
 export const deviceFileStorage: FileStorage = {
@@ -45,10 +51,7 @@ export const deviceFileStorage: FileStorage = {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;
   },
-  async deleteFile(path) {
-    const file = new File(Paths.document, path);
-    if (file.exists) file.delete();
-  },
+  deleteFile: async (path) => deleteIfExists(new File(Paths.document, path)),
   getSizeBytes: async (uri) => new File(uri).size,
   readBytes: async (uri) => new File(uri).bytes(),
   readBase64: async (uri) => new File(uri).base64(),
@@ -63,6 +66,7 @@ export const deviceFileStorage: FileStorage = {
       await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true })
     ).uri;
   },
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
   async uploadFile(uri, url, { contentType, onProgress, signal }) {
     const { status } = await new File(uri).upload(url, {
       httpMethod: 'PUT',
