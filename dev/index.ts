@@ -1,12 +1,12 @@
 import '@expo/metro-runtime';
 
 import { PLAN_STATUSES } from '@gablebid/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/registerApp';
+import { createAuthPersistence } from '@/services/authPersistence';
 import { createOrganizationBilling } from '@/services/billing';
 import { deviceServices } from '@/services/deviceServices';
 import { createSignedUrlMediaStore } from '@/services/mediaStore';
@@ -25,7 +25,7 @@ const host =
 const device = { ...deviceServices, ...(isBrowser ? browserServices : expoGoServices) };
 const firebase = createEmulatorClient({
   host,
-  persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+  persistence: isBrowser ? browserLocalPersistence : createAuthPersistence(device.keyValueStorage),
 });
 
 const mediaStore = createFakeMediaStore(device.fileStorage, {

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence } from 'firebase/auth';
 
+import { createAuthPersistence } from './authPersistence';
 import { createOrganizationBilling } from './billing';
 import { deviceServices } from './deviceServices';
 import { createFirebaseClient } from './firebaseClient';
@@ -27,7 +26,7 @@ export function createProductionServices(): Services {
     appId: requireSetting('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
   });
   const adminUrl = requireSetting('EXPO_PUBLIC_ADMIN_URL', process.env.EXPO_PUBLIC_ADMIN_URL);
-  const firebase = createFirebaseClient(app, getReactNativePersistence(AsyncStorage));
+  const firebase = createFirebaseClient(app, createAuthPersistence(deviceServices.keyValueStorage));
   return {
     ...deviceServices,
     firebase,

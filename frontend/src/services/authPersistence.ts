@@ -1,0 +1,14 @@
+import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+
+import type { KeyValueStorage } from './keyValueStorage';
+
+export function createAuthPersistence(storage: KeyValueStorage): Persistence {
+  return getReactNativePersistence({
+    ...storage,
+    // Firebase Auth rewrites its user at every launch, and signs out if a full device refuses the write.
+    setItem: (key, value) =>
+      storage
+        .setItem(key, value)
+        .catch((error) => console.info(`Storing key ${key} failed: ${String(error)}`)),
+  });
+}
