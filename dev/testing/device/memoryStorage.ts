@@ -29,3 +29,32 @@ export function createMemoryStorage({ maxTotalBytes = ANDROID_TOTAL_BYTES } = {}
     getAllKeys: async () => [...rows.keys()],
   };
 }
+
+/** A copy of the rows as they are now, as the next launch would find them after a kill. */
+export async function copyStorage(source: KeyValueStorage): Promise<KeyValueStorage> {
+  const copy = createMemoryStorage();
+  await Promise.all(
+    (await source.getAllKeys()).map(async (key) =>
+      copy.setItem(key, (await source.getItem(key)) ?? ''),
+    ),
+  );
+  return copy;
+}
+
+/** Adds a copy to `snapshots` after each write or removal: every state that a kill can leave. */
+export function createRecordingStorage(): KeyValueStorage & { snapshots: KeyValueStorage[] } {
+  const storage = createMemoryStorage();
+  const snapshots: KeyValueStorage[] = [];
+
+  async function recordSnapshot(change: Promise<void>): Promise<void> {
+    const [snapshot] = await Promise.all([copyStorage(storage), change]);
+    snapshots.push(snapshot);
+  }
+
+  return {
+    ...storage,
+    snapshots,
+    setItem: (key, value) => recordSnapshot(storage.setItem(key, value)),
+    removeItem: (key) => recordSnapshot(storage.removeItem(key)),
+  };
+}

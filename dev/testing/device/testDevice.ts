@@ -13,6 +13,7 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
 import type { FileStorage } from '@/services/fileStorage';
+import type { FirebaseClient } from '@/services/firebaseClient';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { MediaStore } from '@/services/mediaStore';
 import type { RootState } from '@/store/createStore';
@@ -41,6 +42,7 @@ interface DeviceOptions {
 
 /** The app's store and synchronization without its screens. */
 export interface TestDevice extends Session {
+  firebase: FirebaseClient;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   getState(): RootState;
@@ -72,17 +74,6 @@ onLog(
 
 export async function stopDevices(): Promise<void> {
   await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
-}
-
-/** A copy of the rows as they are now, as the next launch would find them after a kill. */
-export async function copyStorage(source: KeyValueStorage): Promise<KeyValueStorage> {
-  const copy = createMemoryStorage();
-  await Promise.all(
-    (await source.getAllKeys()).map(async (key) =>
-      copy.setItem(key, (await source.getItem(key)) ?? ''),
-    ),
-  );
-  return copy;
 }
 
 export async function startDevice(
@@ -126,6 +117,7 @@ export async function startDevice(
 
   return {
     ...session,
+    firebase,
     keyValueStorage,
     fileStorage,
     getState,

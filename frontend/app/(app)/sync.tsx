@@ -1,39 +1,31 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SyncItemCard } from '@/components/sync/SyncItemCard';
-import { useRetrySyncItems } from '@/components/sync/useSyncItemActions';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { useSyncSummary } from '@/components/sync/useSyncSummary';
 import {
   ActionButton,
   BottomBar,
   EmptyView,
-  OfflineNotice,
   Screen,
   TopBar,
   useContentPadding,
 } from '@/components/ui';
-import { useAppSelector, useIsOnline } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSyncItems } from '@/store/syncItemSelectors';
-import { spacing } from '@/theme';
+import { retryAllFailed } from '@/store/uploadsSlice';
 
 export default function SyncRoute(): ReactNode {
   const items = useAppSelector(selectSyncItems);
   const summary = useSyncSummary();
-  const isOnline = useIsOnline();
-  const retryItems = useRetrySyncItems();
+  const dispatch = useAppDispatch();
   const contentPadding = useContentPadding();
-  const failedItems = items.filter((item) => item.hasFailed);
 
   return (
     <Screen testID="sync-screen">
       <TopBar title="Sync" subtitle={summary.label} />
-      {isOnline ? null : (
-        <View style={styles.notice}>
-          <OfflineNotice detail="Keep working. Everything is saved on this phone and sends when you have signal." />
-        </View>
-      )}
+      <SyncNotice />
       {items.length === 0 ? (
         <EmptyView
           icon="check"
@@ -50,19 +42,15 @@ export default function SyncRoute(): ReactNode {
           contentContainerStyle={contentPadding}
         />
       )}
-      {failedItems.length > 0 ? (
+      {items.some((item) => item.hasFailed) ? (
         <BottomBar>
           <ActionButton
             label="Retry all"
             icon="refresh-cw"
-            onPress={() => retryItems(failedItems)}
+            onPress={() => dispatch(retryAllFailed())}
           />
         </BottomBar>
       ) : null}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.page, paddingBottom: spacing.compact },
-});

@@ -15,6 +15,7 @@ export function createOrganizationBilling(
 ): Billing {
   return {
     async getStatus() {
+      await auth.authStateReady();
       const orgId = (await auth.currentUser?.getIdTokenResult())?.claims.orgId;
       if (typeof orgId !== 'string') throw new Error('The ID token has no orgId claim.');
       return (await getDoc(doc(firestore, 'organizations', orgId))).get('planStatus');

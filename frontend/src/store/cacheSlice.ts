@@ -2,8 +2,8 @@ import { PROJECT_COLLECTIONS, type CollectionName } from '@gablebid/domain';
 import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
 
 import { applyWrite } from './applyWrite';
-import { acknowledgeOperation, enqueueOperations } from './outboxSlice';
-import type { DocumentsById, Scope } from './writes';
+import { enqueueOperations } from './outboxSlice';
+import type { DocumentsById, Scope, Write } from './writes';
 
 /** The last known server state of one collection. */
 export interface CollectionCache {
@@ -13,6 +13,9 @@ export interface CollectionCache {
 export const replaceScope = createAction<Scope & { documents: DocumentsById }>(
   'cache/replaceScope',
 );
+
+/** Applies committed writes that no live listener will deliver. */
+export const cacheWrites = createAction<Write[]>('cache/cacheWrites');
 
 /** Drops the cached children of the projects with these ids. */
 export const evictProjects = createAction<string[]>('cache/evictProjects');
@@ -32,8 +35,8 @@ export function createCollectionReducer(collection: CollectionName): Reducer<Col
         if (write.type === 'create' && write.collection === 'projects') scopes[write.id] ??= {};
       }
     });
-    builder.addCase(acknowledgeOperation, ({ scopes }, { payload }) => {
-      for (const write of payload.unobservedWrites) {
+    builder.addCase(cacheWrites, ({ scopes }, { payload: writes }) => {
+      for (const write of writes) {
         if (write.collection === collection) applyWrite((scopes[write.scopeId] ??= {}), write);
       }
     });

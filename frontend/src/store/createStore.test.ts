@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
 
 import {
   buildEstimate,
   buildLineItem,
+  buildOrganization,
   buildPriceItem,
   buildProject,
 } from '@gablebid/dev/testing/builders/coreBuilders';
-import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
+import { copyStorage, createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { keyBy, range, sumBy } from 'es-toolkit';
 
 import { replaceScope } from './cacheSlice';
@@ -47,6 +49,8 @@ function withFailingReads(storage) {
   };
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("restores 10,000 price items and 200 estimates of 25 lines within Android's limits", async () => {
   const storage = createMemoryStorage();
   const projectIds = range(200).map(() => randomUUID());
@@ -82,6 +86,47 @@ test('restores queued operations', async () => {
   expect(selectDocuments(await runLaunch(storage), 'projects')).toEqual([project]);
 });
 
+test('stores a queued operation while timers are paused, as in the background on Android', async () => {
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+  const storage = createMemoryStorage();
+  const { store } = await createStore(storage, 'user-1');
+
+  store.dispatch(buildQueueAction('projects', [buildProject()]));
+  await waitForMicrotasks();
+
+  expect((await runLaunch(await copyStorage(storage))).outbox.pending).toHaveLength(1);
+});
+
+test('stores a queued operation while a cache write is still running', async () => {
+  const storage = createMemoryStorage();
+  const setItem = (key, value) =>
+    key.includes('cache:') ? new Promise(() => {}) : storage.setItem(key, value);
+  const { store, flush } = await createStore({ ...storage, setItem }, 'user-1');
+  store.dispatch(buildCacheAction('priceItems', buildPriceItems(1)));
+  void flush();
+
+  store.dispatch(buildQueueAction('projects', [buildProject()]));
+  void flush();
+  await waitForMicrotasks();
+
+  expect((await runLaunch(await copyStorage(storage))).outbox.pending).toHaveLength(1);
+});
+
+test('skips values that were replaced while they waited for storage', async () => {
+  const storage = createMemoryStorage();
+  const { store, flush, close } = await createStore(storage, 'user-1');
+  await flush();
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  for (const priceItem of buildPriceItems(20)) {
+    store.dispatch(buildQueueAction('priceItems', [priceItem]));
+    void flush();
+  }
+  await close();
+
+  expect(setItem.mock.calls.filter(([key]) => key.endsWith('queues'))).toHaveLength(1);
+});
+
 test("does not show one user's work to another", async () => {
   const storage = createMemoryStorage();
   await runLaunch(storage, [
@@ -99,6 +144,25 @@ test('evicts the cache when a queue write would not fit', async () => {
   await runLaunch(storage, [buildQueueAction('priceItems', buildPriceItems(400))]);
 
   expect(selectDocuments(await runLaunch(storage), 'priceItems')).toHaveLength(400);
+});
+
+test('keeps the organization and its projects when it evicts the cache', async () => {
+  const storage = createMemoryStorage({ maxTotalBytes: 300_000 });
+  await runLaunch(storage, [
+    buildCacheAction('organizations', [buildOrganization()]),
+    buildCacheAction('projects', [buildProject()]),
+    buildCacheAction('priceItems', buildPriceItems(1000)),
+  ]);
+  const { store, flush, close } = await createStore(storage, 'user-1');
+  await flush();
+
+  store.dispatch(buildQueueAction('priceItems', buildPriceItems(400)));
+  await close();
+
+  const state = await runLaunch(storage);
+  expect(
+    ['organizations', 'projects', 'priceItems'].map((name) => selectDocuments(state, name).length),
+  ).toEqual([1, 1, 400]);
 });
 
 test('reports a queue write that cannot fit at all', async () => {

@@ -38,6 +38,18 @@ function createFailedReadRecorder(unreadableKeys: Set<unknown>): Middleware {
   };
 }
 
+/** redux-persist writes from a timer, and Android pauses timers while the app is in the background. */
+function flushOnQueueChange(store: AppStore, flush: PersistedStore['flush']): void {
+  let previousState = store.getState();
+  store.subscribe(() => {
+    const state = store.getState();
+    if (state.outbox !== previousState.outbox || state.uploads !== previousState.uploads) {
+      void flush();
+    }
+    previousState = state;
+  });
+}
+
 /** Creates the store of one user (null when signed out) and resolves once it is restored. */
 export async function createStore(
   storage: KeyValueStorage,
@@ -62,10 +74,17 @@ export async function createStore(
     const restoringPersistor = persistStore(store, null, () => resolve(restoringPersistor));
   });
 
+  async function flush(): Promise<void> {
+    // Actions that are dispatched in one synchronous run must be stored together.
+    await Promise.resolve();
+    await persistor.flush();
+  }
+
+  flushOnQueueChange(store, flush);
   return {
     store,
     areQueuesUnreadable: unreadableKeys.has(QUEUES_KEY),
-    flush: persistor.flush,
+    flush,
     async close() {
       persistor.pause();
       await persistor.flush();

@@ -1,8 +1,8 @@
 import type { EpochMs } from '@gablebid/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, partition, sortBy } from 'es-toolkit';
 
-import { retryUpload } from './uploadsSlice';
+import { retryAllFailed, retryUpload } from './uploadsSlice';
 import { hasEffect, type Write } from './writes';
 
 const MAX_BATCH_WRITE_COUNT = 200;
@@ -16,14 +16,10 @@ export interface Operation {
   writes: Write[];
 }
 
-export interface FailedOperation extends Operation {
-  /** A Firestore error code. */
-  errorCode: string;
-}
-
 export interface OutboxState {
   pending: Operation[];
-  failed: FailedOperation[];
+  /** Refused by the server. They stay until they are retried or discarded. */
+  failed: Operation[];
   /** The latest operations handed to Firestore. While pending, they may or may not be committed. */
   sentOperationIds: string[];
 }
@@ -41,17 +37,18 @@ export function buildOperations(
   }));
 }
 
-export function hasCreateOf(operation: Operation, documentId: string): boolean {
-  return operation.writes.some(({ type, id }) => type === 'create' && id === documentId);
+export function listCreatedIds(operation: Operation): string[] {
+  return operation.writes.filter(({ type }) => type === 'create').map(({ id }) => id);
 }
 
 function requeueFailed(state: OutboxState, isRetried: (operation: Operation) => boolean): void {
   const [retried, remaining] = partition(state.failed, isRetried);
-  state.pending.push(...retried);
+  // Oldest first, so that a parent is created before its children.
+  state.pending.push(...sortBy(retried, ['createdAt']));
   state.failed = remaining;
 }
 
-/** A refused create stays visible; deleting the document must remove it for good. */
+/** A refused create stays visible; deleting the document must remove it permanently. */
 function dropFailedWritesOfDeleted(state: OutboxState, operations: Operation[]): void {
   const deletes = operations
     .flatMap(({ writes }) => writes)
@@ -64,6 +61,20 @@ function dropFailedWritesOfDeleted(state: OutboxState, operations: Operation[]):
   state.failed = state.failed.filter(({ writes }) => writes.length > 0);
 }
 
+/** The document and the field names of an operation that is a single update, or null. */
+function getUpdateKey({ writes: [write, ...otherWrites] }: Operation): string | null {
+  if (write?.type !== 'update' || otherWrites.length > 0) return null;
+  return [write.collection, write.id, ...Object.keys(write.fields)].join('/');
+}
+
+/** An editor's autosave repeats one update, and only its latest values need to be sent. */
+function dropSupersededUpdate({ pending, sentOperationIds }: OutboxState, next: Operation): void {
+  const last = pending.at(-1);
+  const updateKey = getUpdateKey(next);
+  if (!last || !updateKey || sentOperationIds.includes(last.id)) return;
+  if (getUpdateKey(last) === updateKey) pending.pop();
+}
+
 const initialState: OutboxState = { pending: [], failed: [], sentOperationIds: [] };
 
 export const outboxSlice = createSlice({
@@ -72,24 +83,23 @@ export const outboxSlice = createSlice({
   reducers: {
     enqueueOperations(state, { payload: operations }: PayloadAction<Operation[]>) {
       dropFailedWritesOfDeleted(state, operations);
-      state.pending.push(...operations);
+      for (const operation of operations) {
+        dropSupersededUpdate(state, operation);
+        state.pending.push(operation);
+      }
     },
     markOperationsSent(state, { payload: ids }: PayloadAction<string[]>) {
       state.sentOperationIds = ids;
     },
-    /** `unobservedWrites` are those that no live listener will deliver; the cache applies them. */
-    acknowledgeOperation(
-      state,
-      { payload }: PayloadAction<{ id: string; unobservedWrites: Write[] }>,
-    ) {
-      state.pending = state.pending.filter(({ id }) => id !== payload.id);
+    acknowledgeOperations(state, { payload: ids }: PayloadAction<string[]>) {
+      state.pending = state.pending.filter(({ id }) => !ids.includes(id));
     },
-    failOperation(state, { payload }: PayloadAction<FailedOperation>) {
+    failOperation(state, { payload }: PayloadAction<Operation>) {
       state.pending = state.pending.filter(({ id }) => id !== payload.id);
       state.failed.push(payload);
     },
-    retryOperations(state, { payload: ids }: PayloadAction<string[]>) {
-      requeueFailed(state, ({ id }) => ids.includes(id));
+    retryOperation(state, { payload: operationId }: PayloadAction<string>) {
+      requeueFailed(state, ({ id }) => id === operationId);
     },
     /** Pass only failed operations, or pending ones that were never sent. */
     discardOperations(state, { payload: ids }: PayloadAction<string[]>) {
@@ -101,14 +111,15 @@ export const outboxSlice = createSlice({
     builder.addCase(retryUpload, (state, { payload: captureId }) => {
       requeueFailed(state, ({ writes }) => writes.some(({ id }) => id === captureId));
     });
+    builder.addCase(retryAllFailed, (state) => requeueFailed(state, () => true));
   },
 });
 
 export const {
   enqueueOperations,
   markOperationsSent,
-  acknowledgeOperation,
+  acknowledgeOperations,
   failOperation,
-  retryOperations,
+  retryOperation,
   discardOperations,
 } = outboxSlice.actions;

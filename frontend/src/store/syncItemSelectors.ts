@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
 
 import type { RootState } from './createStore';
-import { hasCreateOf, type Operation } from './outboxSlice';
+import { listCreatedIds, type Operation } from './outboxSlice';
 import { hasUploadFailed } from './uploadsSlice';
 
 /** One piece of unsynced work, as the member thinks of it. */
@@ -33,18 +33,17 @@ export const selectSyncItems = createSelector(
     (state: RootState) => state.uploads.queue,
   ],
   (pending, failed, queue) => {
-    const isEdit = ({ writes }: Operation): boolean =>
-      !writes.some(({ type, id }) => type === 'create' && id in queue);
+    const isEdit = (operation: Operation): boolean =>
+      !listCreatedIds(operation).some((id) => id in queue);
+    const refusedDocumentIds = new Set(failed.flatMap(listCreatedIds));
     const uploadItems = Object.values(queue).map((upload): SyncItem => {
       const { capture } = upload;
-      const hasFailed =
-        hasUploadFailed(upload) || failed.some((operation) => hasCreateOf(operation, capture.id));
       return {
         id: capture.id,
         label: CAPTURE_KIND_LABELS[capture.kind],
         createdAt: capture.createdAt,
         scopeId: capture.projectId,
-        hasFailed,
+        hasFailed: hasUploadFailed(upload) || refusedDocumentIds.has(capture.id),
         capture,
       };
     });

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from './createStore';
 import { selectCachedScope } from './documentSelectors';
+import { listCreatedIds } from './outboxSlice';
 import { selectSyncItems } from './syncItemSelectors';
 import { hasUploadFailed } from './uploadsSlice';
 import { getScopeKey, ORGANIZATION_SCOPE, type Scope } from './writes';
@@ -67,10 +68,7 @@ export function selectUploadProgress(state: RootState, captureId: string): numbe
 export const selectReadyUploads = createSelector(
   [(state: RootState) => state.outbox, (state: RootState) => state.uploads.queue],
   ({ pending, failed }, queue) => {
-    const writes = [...pending, ...failed].flatMap((operation) => operation.writes);
-    const uncreatedIds = new Set(
-      writes.filter(({ type }) => type === 'create').map(({ id }) => id),
-    );
+    const uncreatedIds = new Set([...pending, ...failed].flatMap(listCreatedIds));
     return Object.values(queue).filter(
       (upload) => !hasUploadFailed(upload) && !uncreatedIds.has(upload.capture.id),
     );

@@ -19,7 +19,7 @@ export interface UploadsState {
   queue: Record<string, Upload>;
 }
 
-export const MAX_UPLOAD_RETRY_COUNT = 3;
+const MAX_UPLOAD_RETRY_COUNT = 3;
 
 export function getLocalMediaPath(key: string): string {
   return `media/${key}`;
@@ -46,11 +46,15 @@ export const uploadsSlice = createSlice({
       const upload = state.queue[captureId];
       if (upload) upload.failedAttemptCount = 0;
     },
+    /** The outbox also handles this action, and requeues every failed operation. */
+    retryAllFailed(state) {
+      for (const upload of Object.values(state.queue)) upload.failedAttemptCount = 0;
+    },
     dequeueUpload(state, { payload: captureId }: PayloadAction<string>) {
       delete state.queue[captureId];
     },
   },
 });
 
-export const { enqueueUpload, countFailedAttempt, retryUpload, dequeueUpload } =
+export const { enqueueUpload, countFailedAttempt, retryUpload, retryAllFailed, dequeueUpload } =
   uploadsSlice.actions;

@@ -1,7 +1,8 @@
 import '@gablebid/dev/testing/jest/retryListenerTests';
 
 import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
+import { copyStorage } from '@gablebid/dev/testing/device/memoryStorage';
+import { startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompany,
   createMemberAccount,
@@ -46,9 +47,11 @@ const ACTIONS = {
   },
   disconnect: async ({ device }) => device.setOnline(false),
   reconnect: async ({ device }) => device.setOnline(true),
+  /** The device restarts from the rows as they are, without a final flush. */
   async crash({ device, member }) {
+    const keyValueStorage = await copyStorage(device.keyValueStorage);
     await device.stop();
-    return startDevice(member, { ...device, isOnline: false });
+    return startDevice(member, { keyValueStorage, isOnline: false });
   },
   /** The server commits the whole outbox, but the device restarts as if it had sent nothing. */
   async loseAcknowledgements({ device, member }) {

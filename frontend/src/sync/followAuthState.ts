@@ -1,6 +1,7 @@
 import { onAuthStateChanged } from 'firebase/auth';
 
-import { openSession, type Session, type SessionOptions } from './openSession';
+import { readLastUser, writeLastUser } from './lastUser';
+import { openSession, type Session, type SessionOptions, type SessionUser } from './openSession';
 import type { StopFunction } from './syncContext';
 
 /** Opens a session for each user who signs in, after the previous one has closed. */
@@ -8,15 +9,25 @@ export function followAuthState(
   options: SessionOptions,
   onSession: (session: Session) => void,
 ): StopFunction {
-  let latestSession: Promise<Session | null> = Promise.resolve(null);
+  async function switchSession(
+    previous: Session | null,
+    user: SessionUser | null,
+  ): Promise<Session> {
+    const isSameUser = previous !== null && previous.user?.uid === user?.uid;
+    if (!isSameUser) await previous?.close();
+    const session = isSameUser ? { ...previous, user } : await openSession(options, user);
+    onSession(session);
+    return session;
+  }
+
+  // Firebase Auth reports its stored user only after a request, which takes up to 60 s on a weak signal.
+  let latestSession = readLastUser(options.keyValueStorage).then(
+    (user) => user && switchSession(null, user),
+  );
 
   const unsubscribe = onAuthStateChanged(options.firebase.auth, (user) => {
-    latestSession = latestSession.then(async (previousSession) => {
-      await previousSession?.close();
-      const session = await openSession(options, user);
-      onSession(session);
-      return session;
-    });
+    void writeLastUser(options.keyValueStorage, user);
+    latestSession = latestSession.then((previous) => switchSession(previous, user));
   });
 
   return () => {

@@ -13,7 +13,7 @@ async function isTokenRevoked(user: User, member: Member): Promise<boolean> {
 }
 
 /** Resolves once the ID token carries `orgId`, which the rules and callables require. */
-async function ensureOrgClaim({ user, firebase }: SyncContext, orgId: string): Promise<void> {
+async function ensureOrgClaim({ firebase }: SyncContext, user: User, orgId: string): Promise<void> {
   if ((await user.getIdTokenResult()).claims.orgId === orgId) return;
   if ((await user.getIdTokenResult(true)).claims.orgId === orgId) return;
   await callFunction(firebase.functions, 'refreshClaims', {});
@@ -25,15 +25,18 @@ export function listenToMembership(
   context: SyncContext,
   onEnded: (wasRemovedByAdmin: boolean) => void,
 ): StopFunction {
-  const { store, firebase, user } = context;
+  const { store, firebase, userId } = context;
   let latestMember: Member | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function activateMember(member: Member): Promise<void> {
+    const user = firebase.auth.currentUser;
+    // Another user, or none, means that this session is about to close.
+    if (user?.uid !== userId) return;
     try {
       // Unsynced work stays on the device, because the user may sign in again.
       if (await isTokenRevoked(user, member)) return await signOut(firebase.auth);
-      await ensureOrgClaim(context, member.orgId);
+      await ensureOrgClaim(context, user, member.orgId);
       if (member === latestMember) store.dispatch(setMembership(member));
     } catch (error) {
       console.info(`Refreshing the claims failed and will be retried: ${String(error)}`);
@@ -43,7 +46,7 @@ export function listenToMembership(
     }
   }
 
-  const reference = doc(firebase.firestore, 'members', user.uid);
+  const reference = doc(firebase.firestore, 'members', userId);
   const unsubscribe = onSnapshot(
     reference,
     { includeMetadataChanges: true },

@@ -4,10 +4,12 @@ import {
   buildCapture,
   buildChildOf,
   buildEstimate,
+  buildFinding,
   buildPriceItem,
   buildProject,
 } from '@gablebid/dev/testing/builders/coreBuilders';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
+import { copyStorage, createRecordingStorage } from '@gablebid/dev/testing/device/memoryStorage';
+import { startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompany,
   createCompanyWithProject,
@@ -17,9 +19,12 @@ import {
   saveOnServer,
 } from '@gablebid/dev/testing/server';
 import { waitUntil } from '@gablebid/dev/testing/waitUntil';
+import { dropWhile } from 'es-toolkit';
+import { waitForPendingWrites } from 'firebase/firestore';
 
+import { createStore } from '@/store/createStore';
 import { selectDocuments } from '@/store/documentSelectors';
-import { retryOperations } from '@/store/outboxSlice';
+import { retryOperation } from '@/store/outboxSlice';
 import { selectHasFailedWrite } from '@/store/syncSelectors';
 import { buildCreate, buildUpdate } from '@/store/writes';
 
@@ -84,6 +89,44 @@ test('does not repeat an operation whose acknowledgement was lost', async () => 
   expect(restartedDevice.getState().outbox.failed).toEqual([]);
 });
 
+test('shows a stored change after a kill at any later storage write', async () => {
+  const { member, project } = await createCompanyWithProject();
+  const keyValueStorage = createRecordingStorage();
+  const device = await startDevice(member, { keyValueStorage });
+  device.write(buildCreate('findings', buildFinding(buildChildOf(project))));
+  await device.waitUntilSynced();
+  await device.stop();
+
+  const findingCounts = await Promise.all(
+    keyValueStorage.snapshots.map(async (snapshot) => {
+      const { store, close } = await createStore(snapshot, member.userId);
+      await close();
+      return selectDocuments(store.getState(), 'findings', project.id).length;
+    }),
+  );
+
+  expect(device.getState().outbox.failed).toEqual([]);
+  expect(new Set(dropWhile(findingCounts, (count) => count === 0))).toEqual(new Set([1]));
+});
+
+test('stores that an operation was sent before the server can commit it', async () => {
+  const { device, priceItem } = await setUpDevice();
+  const { setItem } = device.keyValueStorage;
+  const serverItemsAtWrite = [];
+  device.keyValueStorage.setItem = async (key, value) => {
+    if (value.includes(priceItem.id)) {
+      await waitForPendingWrites(device.firebase.firestore);
+      serverItemsAtWrite.push(await listOnServer('priceItems', priceItem.orgId));
+    }
+    await setItem(key, value);
+  };
+
+  device.write(buildCreate('priceItems', priceItem));
+  await device.flush();
+
+  expect(serverItemsAtWrite[0]).toEqual([]);
+});
+
 test('marks a refused write as failed', async () => {
   const { device, priceItem } = await setUpDevice();
 
@@ -109,7 +152,7 @@ test('commits a failed operation on retry', async () => {
   await device.waitUntilSynced();
   await saveOnServer('priceItems', [priceItem]);
 
-  device.store.dispatch(retryOperations(device.getState().outbox.failed.map(({ id }) => id)));
+  device.store.dispatch(retryOperation(device.getState().outbox.failed[0].id));
 
   await device.waitUntilSynced();
   expect(await readFromServer('priceItems', priceItem.id)).toMatchObject({ name: 'Renamed' });
@@ -142,4 +185,30 @@ test("erases a removed member's stored data", async () => {
   await saveOnServer('members', [{ ...member, status: 'removed' }]);
 
   await expect(waitUntil(async () => (await listUserKeys()).length === 0)).resolves.toBeUndefined();
+});
+
+test("deletes a user's files before the stored data that lists them", async () => {
+  const { member, project } = await createCompanyWithProject();
+  const device = await startDevice(member);
+  device.setOnline(false);
+  await device.addCapture(project);
+  await device.close();
+  const deleteFile = jest.spyOn(device.fileStorage, 'deleteFile');
+  const removeItem = jest.spyOn(device.keyValueStorage, 'removeItem');
+
+  await device.purgeAndSignOut();
+
+  expect(deleteFile.mock.invocationCallOrder.at(-1)).toBeLessThan(
+    removeItem.mock.invocationCallOrder[0],
+  );
+});
+
+test('signs out when erasing the stored data fails', async () => {
+  const { device } = await setUpDevice();
+  await device.close();
+  jest.spyOn(device.keyValueStorage, 'removeItem').mockRejectedValue(new Error('disk I/O error'));
+
+  await expect(device.purgeAndSignOut()).rejects.toThrow('disk I/O error');
+
+  expect(device.firebase.auth.currentUser).toBeNull();
 });

@@ -10,21 +10,26 @@ import { followNetwork, startSync } from './startSync';
 import type { SyncContext } from './syncContext';
 import { deleteLocalMedia } from './uploads/localMedia';
 
+export type SessionUser = Pick<User, 'uid' | 'email' | 'emailVerified'>;
+
 /** The store and synchronization of one user, or of nobody while signed out. */
 export interface Session extends PersistedStore {
-  user: User | null;
+  user: SessionUser | null;
   /** Stops synchronizing. Unsynced work stays on the device for the user's next sign-in. */
   close(): Promise<void>;
   /** Deletes the user's data from the device and signs out. */
   purgeAndSignOut(): Promise<void>;
 }
 
-export interface SessionOptions extends Omit<SyncContext, 'store' | 'flush' | 'user' | 'signal'> {
+export interface SessionOptions extends Omit<SyncContext, 'store' | 'flush' | 'userId' | 'signal'> {
   keyValueStorage: KeyValueStorage;
   onRemovedByAdmin?: () => void;
 }
 
-export async function openSession(options: SessionOptions, user: User | null): Promise<Session> {
+export async function openSession(
+  options: SessionOptions,
+  user: SessionUser | null,
+): Promise<Session> {
   const { keyValueStorage, fileStorage, firebase } = options;
   const userId = user?.uid ?? null;
   const persistedStore = await createStore(keyValueStorage, userId);
@@ -33,8 +38,11 @@ export async function openSession(options: SessionOptions, user: User | null): P
 
   const stopFollowingNetwork = followNetwork({ ...options, store });
   const stopSync =
-    user && !areQueuesUnreadable
-      ? startSync({ ...options, store, flush, user, signal: abortController.signal }, endMembership)
+    userId && !areQueuesUnreadable
+      ? startSync(
+          { ...options, store, flush, userId, signal: abortController.signal },
+          endMembership,
+        )
       : null;
 
   const close = once(async () => {
@@ -46,13 +54,19 @@ export async function openSession(options: SessionOptions, user: User | null): P
 
   async function purgeAndSignOut(): Promise<void> {
     await close();
-    await eraseUserStorage(keyValueStorage, userId);
-    await signOut(firebase.auth);
-    await deleteLocalMedia(
-      fileStorage,
-      Object.values(store.getState().uploads.queue).map(({ capture }) => capture),
-    );
-    await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(store.getState()));
+    const state = store.getState();
+    try {
+      // The files go first, because only the stored state lists them after a kill.
+      await deleteLocalMedia(
+        fileStorage,
+        Object.values(state.uploads.queue).map(({ capture }) => capture),
+      );
+      await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(state));
+      await eraseUserStorage(keyValueStorage, userId);
+    } finally {
+      // The closed store persists nothing, so the user must not keep working in it.
+      await signOut(firebase.auth);
+    }
   }
 
   function endMembership(wasRemovedByAdmin: boolean): void {

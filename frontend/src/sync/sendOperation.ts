@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import {
   deleteField,
   doc,
@@ -14,9 +13,6 @@ import type { Write } from '@/store/writes';
 
 const IDEMPOTENCY_RECORD_TTL_MS = 90 * 24 * 60 * 60 * 1000;
 
-export type SendResult =
-  { status: 'committed' } | { status: 'failed'; errorCode: string } | { status: 'unknown' };
-
 function addToBatch(firestore: Firestore, batch: WriteBatch, write: Write): void {
   const reference = doc(firestore, write.collection, write.id);
   if (write.type === 'create') batch.set(reference, write.document);
@@ -30,21 +26,20 @@ export async function sendOperation(
   firestore: Firestore,
   userId: string,
   operation: Operation,
-): Promise<SendResult> {
+): Promise<'committed' | 'failed' | 'unknown'> {
   const record = doc(firestore, 'members', userId, 'operations', operation.id);
   try {
     const batch = writeBatch(firestore);
     batch.set(record, { expiresAt: new Date(Date.now() + IDEMPOTENCY_RECORD_TTL_MS) });
     for (const write of operation.writes) addToBatch(firestore, batch, write);
     await batch.commit();
-    return { status: 'committed' };
+    return 'committed';
   } catch (error) {
-    // A batch that is resent after a lost acknowledgement is refused too; only the record tells.
-    const errorCode = error instanceof FirebaseError ? error.code : 'invalid-argument';
+    console.info(`Committing operation ${operation.id} failed: ${String(error)}`);
+    // A batch that is resent after a lost acknowledgement is refused too, but its record exists.
     return getDocFromServer(record).then(
-      (snapshot): SendResult =>
-        snapshot.exists() ? { status: 'committed' } : { status: 'failed', errorCode },
-      (): SendResult => ({ status: 'unknown' }),
+      (snapshot) => (snapshot.exists() ? 'committed' : 'failed'),
+      () => 'unknown',
     );
   }
 }

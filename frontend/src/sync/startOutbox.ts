@@ -1,7 +1,8 @@
 import { delay, zip } from 'es-toolkit';
 
+import { cacheWrites } from '@/store/cacheSlice';
 import {
-  acknowledgeOperation,
+  acknowledgeOperations,
   failOperation,
   markOperationsSent,
   type Operation,
@@ -15,29 +16,38 @@ import { RETRY_DELAY_MS, type StopFunction, type SyncContext } from './syncConte
 const MAX_IN_FLIGHT_COUNT = 10;
 
 /** Sends pending operations in order while the server is reachable. */
-export function startOutbox({ store, firebase, user, signal }: SyncContext): StopFunction {
+export function startOutbox({ store, flush, firebase, userId, signal }: SyncContext): StopFunction {
   let isSending = false;
 
   async function processOperations(operations: Operation[]): Promise<void> {
     store.dispatch(markOperationsSent(operations.map(({ id }) => id)));
+    // After a kill, the server must not have an operation that is stored as unsent or not at all.
+    await flush();
+    if (signal.aborted) return;
+
     const sends = operations.map((operation) =>
-      sendOperation(firebase.firestore, user.uid, operation),
+      sendOperation(firebase.firestore, userId, operation),
     );
+    const committedIds: string[] = [];
     for (const [operation, send] of zip(operations, sends)) {
       const result = await send;
-      if (result.status === 'committed') {
-        const unobservedWrites = operation.writes.filter(
-          (write) => !selectIsScopeLive(store.getState(), write),
-        );
-        store.dispatch(acknowledgeOperation({ id: operation.id, unobservedWrites }));
-      } else if (result.status === 'failed') {
-        store.dispatch(failOperation({ ...operation, errorCode: result.errorCode }));
+      // The later operations stay queued too, so that selectors still apply them in order.
+      if (result === 'unknown') break;
+      if (result === 'failed') {
+        store.dispatch(failOperation(operation));
       } else {
-        // The later operations stay queued too, so that the outbox empties only from its head.
-        await Promise.all([...sends, delay(RETRY_DELAY_MS)]);
-        return;
+        const state = store.getState();
+        store.dispatch(
+          cacheWrites(operation.writes.filter((write) => !selectIsScopeLive(state, write))),
+        );
+        committedIds.push(operation.id);
       }
     }
+
+    // The cache is stored first, so that a kill never leaves a change in neither cache nor outbox.
+    await flush();
+    store.dispatch(acknowledgeOperations(committedIds));
+    if ((await Promise.all(sends)).includes('unknown')) await delay(RETRY_DELAY_MS);
   }
 
   function sendNextOperations(): void {

@@ -1,5 +1,3 @@
-import type { User } from 'firebase/auth';
-
 import type { Services } from '@/services/services';
 import type { PersistedStore } from '@/store/createStore';
 
@@ -7,7 +5,7 @@ export interface SyncContext
   extends
     Pick<Services, 'firebase' | 'mediaStore' | 'fileStorage' | 'networkMonitor'>,
     Pick<PersistedStore, 'store' | 'flush'> {
-  user: User;
+  userId: string;
   createId: () => string;
   /** Aborts when the session closes. The store is no longer persisted from then on. */
   signal: AbortSignal;

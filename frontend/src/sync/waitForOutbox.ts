@@ -9,7 +9,11 @@ const STALL_TIMEOUT_MS = 20_000;
  * edits. Rejects with `offline` when the outbox stops making progress.
  */
 export async function waitForOutbox(store: AppStore): Promise<void> {
-  for (const { id } of store.getState().outbox.pending) await waitForOperation(store, id);
+  const [operation] = store.getState().outbox.pending;
+  if (!operation) return;
+  await waitForOperation(store, operation.id);
+  // The outbox is read again, because a later update may have replaced the operation.
+  await waitForOutbox(store);
 }
 
 function waitForOperation(store: AppStore, operationId: string): Promise<void> {

@@ -17,10 +17,10 @@ export function DiagnosticsReporter(): null {
   const { keyValueStorage } = useServices();
   const reportDiagnostics = useCallable('reportDiagnostics');
   const isEnabled = useAppSelector((state) => state.preferences.isDiagnosticsEnabled);
-  const isSignedIn = useSession().user !== null;
+  const { user, flush } = useSession();
   const isOnline = useIsOnline();
   const route = useSegments().join('/');
-  const recordCrash = useEffectEvent(useRecordCrash());
+  const recordCrash = useRecordCrash();
 
   async function sendDueEvents(): Promise<void> {
     const events = await dequeueDueEvents(keyValueStorage, Date.now());
@@ -42,8 +42,12 @@ export function DiagnosticsReporter(): null {
   const recordUsage = useEffectEvent(async (type: 'app_opened' | 'screen_viewed') => {
     if (!isEnabled) return clearEvents(keyValueStorage);
     await enqueueEvents(keyValueStorage, [{ type, route, occurredAt: Date.now() }]);
-    if (isSignedIn && isOnline) await sendDueEvents();
+    if (user && isOnline) await sendDueEvents();
   });
+
+  const storeCrashAndWork = useEffectEvent((error: unknown) =>
+    Promise.allSettled([recordCrash(error), flush()]),
+  );
 
   useEffect(() => void recordUsage('app_opened'), []);
 
@@ -51,9 +55,9 @@ export function DiagnosticsReporter(): null {
 
   useEffect(() => {
     const defaultHandler = ErrorUtils.getGlobalHandler();
-    // The default handler ends the process, so the crash is stored first.
+    // The default handler ends the process, so the storage writes must finish first.
     ErrorUtils.setGlobalHandler(
-      (error, isFatal) => void recordCrash(error).then(() => defaultHandler(error, isFatal)),
+      (error, isFatal) => void storeCrashAndWork(error).then(() => defaultHandler(error, isFatal)),
     );
     return () => ErrorUtils.setGlobalHandler(defaultHandler);
   }, []);

@@ -1,4 +1,8 @@
-import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
+import {
+  buildCapture,
+  buildChildOf,
+  buildProject,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import {
@@ -8,7 +12,11 @@ import {
   saveOnServer,
 } from '@gablebid/dev/testing/server';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { router } from 'expo-router';
+
+import { createStore } from '@/store/createStore';
+import { countFailedAttempt, enqueueUpload } from '@/store/uploadsSlice';
 
 async function renameProjectOffline() {
   const { member, project } = await createCompanyWithProject();
@@ -53,6 +61,50 @@ test('discards a refused edit after confirmation', async () => {
   await pressControl('Discard for good');
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
+test('announces a refused edit while an earlier one is still failed', async () => {
+  const project = await provokeRefusal();
+  expect(screen.queryByText('A change could not be saved.')).toBeNull();
+  act(() => router.replace(`/projects/${project.id}/edit`));
+
+  await fillField('Project name', 'Renamed again');
+  await pressControl('Save changes');
+
+  expect(await screen.findByText('A change could not be saved.')).toBeOnTheScreen();
+});
+
+test('deletes the capture from the server when its failed upload is discarded', async () => {
+  const { member, project } = await createCompanyWithProject();
+  const capture = buildCapture({ ...buildChildOf(project), uploadState: 'queued' });
+  await saveOnServer('captures', [capture]);
+  const keyValueStorage = createMemoryStorage();
+  const { store, close } = await createStore(keyValueStorage, member.userId);
+  store.dispatch(enqueueUpload({ capture, files: [] }));
+  range(4).forEach(() => store.dispatch(countFailedAttempt(capture.id)));
+  await close();
+  await renderApp({ member, url: '/sync', services: { keyValueStorage } });
+
+  await pressControl('Discard');
+  await pressControl('Discard for good');
+
+  await waitFor(async () => expect(await readFromServer('captures', capture.id)).toBeUndefined());
+});
+
+test('warns on the sync screen while storage is full', async () => {
+  const { member } = await createCompany();
+  const storage = createMemoryStorage();
+  const keyValueStorage = {
+    ...storage,
+    setItem: (key, value) =>
+      key.startsWith('user:')
+        ? Promise.reject(new Error('disk is full'))
+        : storage.setItem(key, value),
+  };
+
+  await renderApp({ member, url: '/sync', services: { keyValueStorage } });
+
+  expect(await screen.findByText('This phone is out of storage')).toBeOnTheScreen();
 });
 
 test('explains unreadable storage in place of an empty app', async () => {

@@ -7,21 +7,23 @@ import { Bar } from 'react-native-progress';
 import {
   ActionButton,
   AppText,
-  FieldRow,
+  ButtonRow,
   IconCircle,
   StatusBadge,
   SurfaceCard,
 } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { retryOperation } from '@/store/outboxSlice';
 import type { SyncItem } from '@/store/syncItemSelectors';
 import { selectUploadProgress } from '@/store/syncSelectors';
+import { retryUpload } from '@/store/uploadsSlice';
 import { spacing, useColors } from '@/theme';
 
-import { useDiscardSyncItem, useRetrySyncItems } from './useSyncItemActions';
+import { useDiscardSyncItem } from './useDiscardSyncItem';
 
 function FailureActions({ item }: { item: SyncItem }): ReactNode {
-  const retryItems = useRetrySyncItems();
+  const dispatch = useAppDispatch();
   const discard = useDiscardSyncItem();
   return (
     <>
@@ -30,7 +32,7 @@ function FailureActions({ item }: { item: SyncItem }): ReactNode {
           ? 'The upload did not go through. The file is safe on this phone.'
           : 'This change was refused. A teammate may have finalized or deleted what it belongs to.'}
       </AppText>
-      <FieldRow>
+      <ButtonRow>
         <ActionButton
           label="Discard"
           variant="danger"
@@ -43,9 +45,9 @@ function FailureActions({ item }: { item: SyncItem }): ReactNode {
           variant="secondary"
           icon="refresh-cw"
           isCompact
-          onPress={() => retryItems([item])}
+          onPress={() => dispatch(item.capture ? retryUpload(item.id) : retryOperation(item.id))}
         />
-      </FieldRow>
+      </ButtonRow>
     </>
   );
 }
@@ -62,17 +64,19 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactNode {
           color={item.hasFailed ? 'danger' : 'primary'}
         />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
             {item.label}
           </AppText>
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
-            {compact([project?.title, formatRelativeTime(item.createdAt)]).join(' · ')}
-          </AppText>
+          <View style={styles.details}>
+            <StatusBadge
+              label={item.hasFailed ? 'failed' : 'pending'}
+              tone={item.hasFailed ? 'danger' : 'warning'}
+            />
+            <AppText variant="small" color="textMuted" numberOfLines={2} style={styles.source}>
+              {compact([project?.title, formatRelativeTime(item.createdAt)]).join(' · ')}
+            </AppText>
+          </View>
         </View>
-        <StatusBadge
-          label={item.hasFailed ? 'failed' : 'pending'}
-          tone={item.hasFailed ? 'danger' : 'warning'}
-        />
       </View>
       {progress > 0 ? (
         <Bar
@@ -92,5 +96,7 @@ export function SyncItemCard({ item }: { item: SyncItem }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.compact, marginBottom: spacing.sm + 2 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.compact },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  source: { flex: 1 },
 });

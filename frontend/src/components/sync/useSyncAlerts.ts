@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { toast } from 'sonner-native';
 
 import { showActionToast } from '@/components/ui/actionToasts';
@@ -7,18 +7,22 @@ import { useAppSelector } from '@/hooks/useStore';
 
 /** Tells the member, on whichever screen is open, that work was refused or could not be stored. */
 export function useSyncAlerts(): void {
-  const hasFailedOperation = useAppSelector((state) => state.outbox.failed.length > 0);
+  const failedCount = useAppSelector((state) => state.outbox.failed.length);
   const isStorageFull = useAppSelector((state) => state.connection.isStorageFull);
+  const isOnSyncScreen = usePathname() === '/sync';
+  const previousFailedCountRef = useRef(0);
 
   useEffect(() => {
-    if (!hasFailedOperation) return undefined;
+    const hasNewFailure = failedCount > previousFailedCountRef.current;
+    previousFailedCountRef.current = failedCount;
+    if (!hasNewFailure || isOnSyncScreen) return undefined;
     const toastId = showActionToast('A change could not be saved.', 'Open Sync', () =>
       router.navigate('/sync'),
     );
     return () => {
       toast.dismiss(toastId);
     };
-  }, [hasFailedOperation]);
+  }, [failedCount, isOnSyncScreen]);
 
   useEffect(() => {
     if (isStorageFull) {

@@ -1,4 +1,7 @@
-import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
+import {
+  createMemoryStorage,
+  createRecordingStorage,
+} from '@gablebid/dev/testing/device/memoryStorage';
 
 import { createChunkedStorage } from './chunkedStorage';
 
@@ -20,7 +23,7 @@ test('keeps an emoji that lies on a chunk boundary', async () => {
   expect((await storage.readValue('key')) === value).toBe(true);
 });
 
-test('keeps the previous value when a write is interrupted', async () => {
+test('keeps the previous value when a write does not fit', async () => {
   const rows = createMemoryStorage({ maxTotalBytes: 700_000 });
   const storage = createChunkedStorage(rows);
   await storage.writeValue('key', 'previous');
@@ -28,6 +31,20 @@ test('keeps the previous value when a write is interrupted', async () => {
   await expect(storage.writeValue('key', 'a'.repeat(900_000))).rejects.toThrow();
 
   expect(await createChunkedStorage(rows).readValue('key')).toBe('previous');
+});
+
+test('restores one whole value after a kill between any two rows of a write', async () => {
+  const rows = createRecordingStorage();
+  const storage = createChunkedStorage(rows);
+  const values = ['a'.repeat(1_100_000), 'b'.repeat(600_000), 'c'.repeat(1_100_000)];
+  for (const value of values) await storage.writeValue('key', value);
+
+  const restoredValues = await Promise.all(
+    rows.snapshots.map((snapshot) => createChunkedStorage(snapshot).readValue('key')),
+  );
+
+  const valueIndexes = restoredValues.map((value) => [null, ...values].indexOf(value));
+  expect([...new Set(valueIndexes)]).toEqual([0, 1, 2, 3]);
 });
 
 test('removes the chunks of the previous value', async () => {

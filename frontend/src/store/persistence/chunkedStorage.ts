@@ -15,7 +15,7 @@ export interface ChunkedStorage {
   readValue(key: string): Promise<string | null>;
   /** Calls for one key must not overlap. */
   writeValue(key: string, value: string): Promise<void>;
-  removeByPrefix(prefix: string): Promise<void>;
+  removeByPrefix(prefix: string, keptPrefixes?: string[]): Promise<void>;
 }
 
 function splitValue(value: string): string[] {
@@ -36,8 +36,12 @@ function getChunkKey(key: string, generation: number, index: number): string {
 export function createChunkedStorage(storage: KeyValueStorage): ChunkedStorage {
   const generationsByKey = new Map<string, number>();
 
-  async function removeMatching(isMatch: (rowKey: string) => boolean): Promise<void> {
-    const rowKeys = (await storage.getAllKeys()).filter(isMatch);
+  async function removeByPrefix(prefix: string, keptPrefixes: string[] = []): Promise<void> {
+    const rowKeys = (await storage.getAllKeys()).filter(
+      (rowKey) =>
+        rowKey.startsWith(prefix) &&
+        !keptPrefixes.some((keptPrefix) => rowKey.startsWith(keptPrefix)),
+    );
     // A manifest sorts before its chunks, so it never refers to a removed one.
     for (const rowKey of rowKeys.sort()) await storage.removeItem(rowKey);
   }
@@ -63,10 +67,8 @@ export function createChunkedStorage(storage: KeyValueStorage): ChunkedStorage {
       const manifest: Manifest = { generation, chunkCount: chunks.length };
       await storage.setItem(key, JSON.stringify(manifest));
       generationsByKey.set(key, generation);
-      await removeMatching(
-        (rowKey) => rowKey.startsWith(`${key}#`) && !rowKey.startsWith(`${key}#${generation}.`),
-      );
+      await removeByPrefix(`${key}#`, [`${key}#${generation}.`]);
     },
-    removeByPrefix: (prefix) => removeMatching((rowKey) => rowKey.startsWith(prefix)),
+    removeByPrefix,
   };
 }

@@ -1,3 +1,4 @@
+import type { CollectionName } from '@gablebid/domain';
 import { Mutex } from 'es-toolkit';
 import type { Storage } from 'redux-persist';
 
@@ -7,7 +8,10 @@ import { createChunkedStorage } from './chunkedStorage';
 
 export const CACHE_KEY_PREFIX = 'cache:';
 
-export interface UserStorageOptions {
+// Without these, an offline start can neither open nor reach the unsynced work of a project.
+const UNEVICTABLE_COLLECTIONS: CollectionName[] = ['organizations', 'projects'];
+
+interface UserStorageOptions {
   /** False for a key whose stored value could not be read and must not be overwritten. */
   canWrite: (key: string) => boolean;
   /** Reports whether the latest write of unsynced work succeeded. */
@@ -18,6 +22,11 @@ function getUserPrefix(userId: string | null): string {
   return `user:${userId ?? ''}:`;
 }
 
+async function runWithLock(lock: Mutex, task: () => Promise<void>): Promise<void> {
+  await lock.acquire();
+  await task().finally(() => lock.release());
+}
+
 export function eraseUserStorage(
   keyValueStorage: KeyValueStorage,
   userId: string | null,
@@ -25,7 +34,7 @@ export function eraseUserStorage(
   return createChunkedStorage(keyValueStorage).removeByPrefix(getUserPrefix(userId));
 }
 
-/** The redux-persist storage engine of one user. When storage is full, the cache gives way to the queues. */
+/** The redux-persist storage engine of one user. It evicts the cache when the queues do not fit. */
 export function createUserStorage(
   keyValueStorage: KeyValueStorage,
   userId: string | null,
@@ -33,13 +42,20 @@ export function createUserStorage(
 ): Storage {
   const storage = createChunkedStorage(keyValueStorage);
   const userPrefix = getUserPrefix(userId);
-  const writeLock = new Mutex();
+  const cachePrefix = userPrefix + CACHE_KEY_PREFIX;
+  const unwrittenValues = new Map<string, string>();
+  // Separate locks, so that unsynced work does not wait for megabytes of cache.
+  const cacheLock = new Mutex();
+  const queuesLock = new Mutex();
 
   async function writeQueues(key: string, value: string): Promise<void> {
-    await storage.writeValue(key, value).catch(async () => {
-      await storage.removeByPrefix(userPrefix + CACHE_KEY_PREFIX);
-      await storage.writeValue(key, value);
-    });
+    await storage.writeValue(key, value).catch(() =>
+      runWithLock(cacheLock, async () => {
+        const keptPrefixes = UNEVICTABLE_COLLECTIONS.map((collection) => cachePrefix + collection);
+        await storage.removeByPrefix(cachePrefix, keptPrefixes);
+        await storage.writeValue(key, value);
+      }),
+    );
     onQueueWrite(true);
   }
 
@@ -48,16 +64,17 @@ export function createUserStorage(
     removeItem: (key) => storage.removeByPrefix(userPrefix + key),
     async setItem(key, value) {
       const isCache = key.startsWith(CACHE_KEY_PREFIX);
-      await writeLock.acquire();
-      try {
-        if (!canWrite(key)) return;
-        await (isCache ? storage.writeValue : writeQueues)(userPrefix + key, value);
-      } catch (error) {
+      unwrittenValues.set(key, value);
+      await runWithLock(isCache ? cacheLock : queuesLock, async () => {
+        // Of the calls that waited for the lock, the first writes the value of the last.
+        const latestValue = unwrittenValues.get(key);
+        unwrittenValues.delete(key);
+        if (latestValue === undefined || !canWrite(key)) return;
+        await (isCache ? storage.writeValue : writeQueues)(userPrefix + key, latestValue);
+      }).catch((error) => {
         console.info(`Storing key ${key} failed: ${String(error)}`);
         if (!isCache) onQueueWrite(false);
-      } finally {
-        writeLock.release();
-      }
+      });
     },
   };
 }

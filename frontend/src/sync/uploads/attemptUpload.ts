@@ -8,7 +8,7 @@ import {
   countFailedAttempt,
   dequeueUpload,
   getLocalMediaPath,
-  MAX_UPLOAD_RETRY_COUNT,
+  hasUploadFailed,
   type Upload,
   type UploadFile,
 } from '@/store/uploadsSlice';
@@ -75,7 +75,8 @@ async function handleFailure(
     return;
   }
   if (serverState === 'incomplete') context.store.dispatch(countFailedAttempt(capture.id));
-  if (failedAttemptCount < MAX_UPLOAD_RETRY_COUNT) {
+  const upload = context.store.getState().uploads.queue[capture.id];
+  if (upload && !hasUploadFailed(upload)) {
     await delay(FIRST_BACKOFF_MS * 2 ** failedAttemptCount);
   }
 }

@@ -1,6 +1,6 @@
 import type { Capture } from '@gablebid/domain';
 
-import { discardOperations, hasCreateOf } from '@/store/outboxSlice';
+import { discardOperations, listCreatedIds } from '@/store/outboxSlice';
 import { dequeueUpload } from '@/store/uploadsSlice';
 
 import type { SyncContext } from '../syncContext';
@@ -16,10 +16,12 @@ export async function discardUpload(
     ...failed,
     ...pending.filter(({ id }) => !sentOperationIds.includes(id)),
   ];
-  const creation = uncommittedOperations.find((operation) => hasCreateOf(operation, capture.id));
+  const creation = uncommittedOperations.find((operation) =>
+    listCreatedIds(operation).includes(capture.id),
+  );
   if (creation) {
     // A measurement is created with its capture, and either may have been edited since.
-    const createdIds = creation.writes.filter(({ type }) => type === 'create').map(({ id }) => id);
+    const createdIds = listCreatedIds(creation);
     const relatedOperations = uncommittedOperations.filter(({ writes }) =>
       writes.some(({ id }) => createdIds.includes(id)),
     );

@@ -2,11 +2,12 @@ import '@gablebid/dev/testing/jest/retryListenerTests';
 
 import { rename } from 'node:fs/promises';
 
+import { copyStorage } from '@gablebid/dev/testing/device/memoryStorage';
 import {
   createDeviceDirectory,
   createNodeFileStorage,
 } from '@gablebid/dev/testing/device/nodeFileStorage';
-import { copyStorage, startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
+import { startDevice, stopDevices } from '@gablebid/dev/testing/device/testDevice';
 import {
   createCompanyWithProject,
   listOnServer,
