@@ -73,6 +73,7 @@ export function buildDraftInput(
     optionalWork: estimate?.addOns.map((section) => describeSection(section, currency)) ?? [],
     chosenDesigns: visualizations
       .filter(({ isChosen }) => isChosen)
-      .map((choice) => `${choice.surface}: ${listChoiceNames(choice).join(', ') || choice.label}`),
+      .map((choice) => `${choice.surface}: ${listChoiceNames(choice).join(', ') || choice.label}`)
+      .map((design) => removeMoneyAmounts(design, currency)),
   };
 }

@@ -17,6 +17,13 @@ test.each([
   'The price will be 9k including tax',
   'A deposit of 30% is due',
   'We ask for 50 percent down',
+  'The price of the new roof is 4,500.',
+  'It will cost you 4,500 in all.',
+  'This runs about 1200 plus tax.',
+  'Deposit - 30%',
+  'Paint cost 38/gal',
+  'Shingles @ 41.37',
+  'Labor 65/hr',
 ])('detects money in %j', (text) => {
   expect(hasMoneyAmount(text, 'CHF')).toBe(true);
 });
@@ -29,6 +36,9 @@ test.each([
   'Allow 10% waste at 418 Grand Avenue.',
   'Remove 2 dollarweed patches and 3 European ash trees.',
   'Install 12 Euro hinges.',
+  'The lot slopes 5% down toward the house.',
+  'Set joists @ 19.2 on center, with a margin of 1/4 inch.',
+  'Set balusters @ 3.75" apart.',
   'The price is listed below.',
   'Replace the windows, 12 in total.\n\n- 2 doors',
 ])('finds no money in %j', (text) => {
