@@ -27,6 +27,14 @@ test.each([
   expect(toggleFormat(parseValue(markedText), format).text).toBe(expected);
 });
 
+test.each([
+  ['bold', '**two coats[]** of', '**two coats**[] of'],
+  ['bold', '**two coats []**', '**two coats** []'],
+  ['italic', '*satin []*', '*satin* []'],
+])('%s before the closing marker of %j ends the emphasis', (format, markedText, expected) => {
+  expect(toggleFormat(parseValue(markedText), format)).toEqual(parseValue(expected));
+});
+
 test('puts the cursor between new markers when no word is selected', () => {
   expect(toggleFormat(parseValue('two []'), 'bold')).toEqual(parseValue('two **[]**'));
 });

@@ -85,6 +85,17 @@ function findEnclosingEmphasis(text: string, selection: TextSelection): TextSele
     .find(({ start, end }) => start <= selection.start && selection.end <= end);
 }
 
+/**
+ * Moves a cursor that is just before the closing `marker` past it, so that a second press ends the
+ * emphasis that the first began. Trailing spaces move too, or the parser would print the markers.
+ */
+function exitEmphasis({ text, selection }: EditorValue, marker: string): EditorValue | null {
+  const span = findEnclosingEmphasis(text, selection);
+  if (!span || text.slice(selection.start, span.end) !== marker) return null;
+  const start = text.slice(0, selection.start).trimEnd().length;
+  return replaceRange(text, { start, end: span.end }, marker + text.slice(start, selection.start));
+}
+
 /** Emphasis covers whole words, and each line separately, or the parser would print the markers. */
 function toggleEmphasis({ text, selection }: EditorValue, marker: string): EditorValue {
   const selectedText = text.slice(selection.start, selection.end);
@@ -101,7 +112,9 @@ function toggleEmphasis({ text, selection }: EditorValue, marker: string): Edito
 
 /** Applies `format` to the selection, or removes it when the selection already has it. */
 export function toggleFormat(value: EditorValue, format: MarkdownFormat): EditorValue {
-  if (format === 'bold') return toggleEmphasis(value, '**');
-  if (format === 'italic') return toggleEmphasis(value, '*');
+  if (format === 'bold' || format === 'italic') {
+    const marker = format === 'bold' ? '**' : '*';
+    return exitEmphasis(value, marker) ?? toggleEmphasis(value, marker);
+  }
   return toggleLineFormat(value, LINE_FORMATS[format]);
 }
