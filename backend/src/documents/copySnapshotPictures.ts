@@ -1,5 +1,6 @@
 import {
   AppError,
+  PDF_PICTURE_SIDE_PIXELS,
   type DocumentPicture,
   type DocumentSnapshot,
   type ProjectDocument,
@@ -9,9 +10,6 @@ import sharp from 'sharp';
 
 import { storeImmutableFile } from './storeImmutableFile';
 import type { ObjectStore } from '../adapters/objectStore';
-
-// Over 300 dpi at half the width of a page, and small enough for a PDF that is sent by email.
-const MAX_SIDE_PIXELS = 1100;
 
 /** The copy is downscaled and has no metadata, which can hold a location. */
 async function copyImage(
@@ -24,7 +22,10 @@ async function copyImage(
     autoOrient: true,
     failOn: 'none',
   })
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(PDF_PICTURE_SIDE_PIXELS, PDF_PICTURE_SIDE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
     .toFormat(extension === 'jpg' ? 'jpeg' : 'png')
     .toBuffer()
     .catch((cause: unknown) => {

@@ -9,4 +9,5 @@ export * from './projectDocument';
 export * from './prose/markdown';
 export * from './prose/moneyInProse';
 export * from './prose/toggleFormat';
+export * from './sharedFileName';
 export * from './snapshot';

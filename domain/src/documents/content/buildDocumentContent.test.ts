@@ -51,6 +51,18 @@ test('prints one total, and still prices each add-on', () => {
   expect(findBlock(content, 'Optional add-ons').rows).toMatchObject([{ amount: '$480.00' }]);
 });
 
+test('prints the subtotal of an optional section above its lines', () => {
+  const optionalLine = { section: 'Office', optional: true };
+
+  const content = buildContent({ lines: [{}, optionalLine, optionalLine] });
+
+  expect(findBlock(content, 'Optional add-ons').rows).toMatchObject([
+    { description: 'Office', amount: '$960.00', isHeading: true },
+    { amount: '$480.00' },
+    { amount: '$480.00' },
+  ]);
+});
+
 test('prints totals that add up', () => {
   const estimate = { discountCents: 15300, taxPct: 10, depositPct: 30 };
 
@@ -103,6 +115,15 @@ test('dates a proposal and its expiry in the time zone of the organization', () 
     value: 'Mar 1, 2027',
     details: ['Valid until Mar 15, 2027'],
   });
+});
+
+test.each([
+  ['RC-4471', 'License RC-4471'],
+  ['CSLB Lic. #4471', 'CSLB Lic. #4471'],
+])('prints license number %j as %j', (licenseNumber, expected) => {
+  const [header] = buildContent({ organization: { licenseNumber } }).blocks;
+
+  expect(header.businessDetails).toContain(expected);
 });
 
 test.each([

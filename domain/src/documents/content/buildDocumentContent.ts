@@ -3,8 +3,9 @@ import { compact } from 'es-toolkit';
 import { formatMeasuredValue } from '../../captures';
 import { PREVIEW_NOTICE } from '../../visualizations';
 import { DOCUMENT_STRUCTURES } from '../documentTypes';
-import { buildPdfFileName, getPageLayout } from '../pdfFile';
+import { getPageLayout } from '../pdfFile';
 import { formatDocumentName, type ProjectDocument } from '../projectDocument';
+import { buildSharedFileName } from '../sharedFileName';
 import type { DocumentSnapshot } from '../snapshot';
 import { buildEstimateTables } from './buildEstimateTables';
 import { buildHeaderBlock } from './buildHeaderBlock';
@@ -57,13 +58,11 @@ export function buildDocumentContent(
     ...(agreement ? buildAgreementBlocks(agreement, snapshot) : []),
   ];
   const name = formatDocumentName(document);
+  const isDraft = document.status === 'draft';
   return {
     name,
-    fileName: buildPdfFileName(
-      document.status === 'draft' ? `DRAFT ${name}` : name,
-      project.customerName,
-    ),
-    isDraft: document.status === 'draft',
+    fileName: buildSharedFileName(isDraft ? `DRAFT ${name}` : name, project.customerName, 'pdf'),
+    isDraft,
     pageLayout: getPageLayout(currency),
     blocks: blocks.filter(hasContent),
   };

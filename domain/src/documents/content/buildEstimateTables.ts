@@ -35,18 +35,30 @@ function buildLineRow(line: CustomerLine, { priceDetail, currency }: PriceFormat
   return row;
 }
 
-function buildSectionRows(section: CustomerSection, format: PriceFormat): TableRow[] {
-  const { priceDetail, currency } = format;
-  if (priceDetail === 'total') return [];
-  const row: TableRow = {
-    description: formatSectionTitle({ name: section.name, isOptional: false }),
-  };
-  if (priceDetail !== 'none') {
-    const isPriced = section.lines.some((line) => line.isPriced);
-    row.amount = isPriced ? formatMoney(section.subtotalCents, currency) : UNPRICED_LABEL;
-  }
-  if (priceDetail === 'sections') return [row];
-  return [{ ...row, isHeading: true }, ...section.lines.map((line) => buildLineRow(line, format))];
+function buildSectionRow(
+  { name, lines, subtotalCents }: CustomerSection,
+  { priceDetail, currency }: PriceFormat,
+): TableRow {
+  const description = formatSectionTitle({ name, isOptional: false });
+  if (priceDetail === 'none') return { description };
+  const isPriced = lines.some((line) => line.isPriced);
+  return { description, amount: isPriced ? formatMoney(subtotalCents, currency) : UNPRICED_LABEL };
+}
+
+/** Every line, under the heading of its section unless no section has a name. */
+function buildItemizedRows(sections: CustomerSection[], format: PriceFormat): TableRow[] {
+  const hasHeadings = sections.some(({ name }) => name !== '');
+  return sections.flatMap((section) => [
+    ...(hasHeadings ? [{ ...buildSectionRow(section, format), isHeading: true }] : []),
+    ...section.lines.map((line) => buildLineRow(line, format)),
+  ]);
+}
+
+function buildIncludedRows(sections: CustomerSection[], format: PriceFormat): TableRow[] {
+  if (format.priceDetail === 'total') return [];
+  return format.priceDetail === 'sections'
+    ? sections.map((section) => buildSectionRow(section, format))
+    : buildItemizedRows(sections, format);
 }
 
 function buildTotalRows(estimate: CustomerEstimate, currency: string): TotalRow[] {
@@ -66,11 +78,7 @@ function buildTotalRows(estimate: CustomerEstimate, currency: string): TotalRow[
 }
 
 function buildIncludedTable(estimate: CustomerEstimate, format: PriceFormat): TableBlock {
-  const { sections } = estimate;
-  const hasSectionNames = sections.some(({ name }) => name !== '');
-  const rows = sections
-    .flatMap((section) => buildSectionRows(section, format))
-    .filter(({ isHeading }) => hasSectionNames || !isHeading);
+  const rows = buildIncludedRows(estimate.sections, format);
   if (format.priceDetail === 'none') {
     return { type: 'table', title: 'Quantities', rows, totals: [], note: null };
   }
@@ -86,12 +94,7 @@ function buildIncludedTable(estimate: CustomerEstimate, format: PriceFormat): Ta
 
 /** Add-ons are listed singly at every level of detail, because the customer chooses among them. */
 function buildAddOnTable({ addOns, taxPct }: CustomerEstimate, format: PriceFormat): TableBlock {
-  const rows = addOns.flatMap(({ name, lines }) =>
-    lines.map((line) => ({
-      ...buildLineRow(line, format),
-      description: compact([name, line.description]).join(': '),
-    })),
-  );
+  const rows = buildItemizedRows(addOns, format);
   const priceNote = `Not included in the total.${taxPct > 0 ? ' Prices are before tax.' : ''}`;
   const note = format.priceDetail === 'none' ? 'Included only if agreed.' : priceNote;
   return { type: 'table', title: 'Optional add-ons', rows, totals: [], note };

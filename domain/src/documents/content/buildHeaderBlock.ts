@@ -10,6 +10,10 @@ import type { HeaderBlock } from './documentContent';
 
 const DATE_FORMAT = 'MMM D, YYYY';
 
+function formatLicense(licenseNumber: string): string {
+  return /\blic(?:en[cs]e)?\b/i.test(licenseNumber) ? licenseNumber : `License ${licenseNumber}`;
+}
+
 export function buildHeaderBlock(
   document: ProjectDocument,
   { business, project, estimate, issueDate }: DocumentSnapshot,
@@ -23,7 +27,7 @@ export function buildHeaderBlock(
     businessDetails: compact([
       business.address,
       compact([business.phone, business.email]).join(' · '),
-      business.licenseNumber && `License ${business.licenseNumber}`,
+      business.licenseNumber && formatLicense(business.licenseNumber),
     ]),
     documentName: formatDocumentName(document),
     draftNotice: document.status === 'draft' ? 'Draft · for review only' : null,

@@ -42,7 +42,9 @@ header h1 { margin: 4px 0 18px; font-size: 32px; line-height: 1.15; letter-spaci
 .highlight .overline { color: ${ACCENT}; }
 .facts .highlight strong { font-size: 26px; letter-spacing: -0.5px; color: white; }
 
+.prose { margin-top: 20px; }
 .prose p, .prose table { margin-bottom: 8px; }
+.prose table { table-layout: fixed; }
 .prose ul, .prose ol { margin-bottom: 8px; padding-left: 24px; }
 .prose li { margin-bottom: 3px; }
 .prose li::marker { color: ${ACCENT_TEXT}; }

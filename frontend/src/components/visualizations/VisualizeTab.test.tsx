@@ -52,13 +52,15 @@ test('discards the selected variant after a confirmation', async () => {
   await expectLabels(['Sage']);
 });
 
-test('opens the share sheet with a JPEG file', async () => {
+test('opens the share sheet with a JPEG file that is named after the variant', async () => {
   const { fileSharer, fileStorage } = await openTab([{}]);
 
   await pressControl('Share');
 
   await waitFor(() => expect(fileSharer.shareFile).toHaveBeenCalled());
-  const bytes = await fileStorage.readBytes(fileSharer.shareFile.mock.calls[0][0].uri);
+  const [{ uri }] = fileSharer.shareFile.mock.lastCall;
+  const bytes = await fileStorage.readBytes(uri);
+  expect(uri).toMatch(/\/Siding preview - Slate blue\.jpg$/);
   expect([...bytes.slice(0, 2)]).toEqual([0xff, 0xd8]);
 });
 

@@ -1,4 +1,5 @@
-import type { Visualization } from '@gablebid/domain';
+import { buildSharedFileName, type Visualization } from '@gablebid/domain';
+import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 
@@ -20,7 +21,8 @@ export function ShareVariantButton({ variant, isOverMedia }: ShareVariantButtonP
   const share = useAsyncAction(async () => {
     toast('Preparing the picture');
     const { storageKey } = await exportVisualization({ visualizationId: variant.id });
-    const fileName = `${variant.surface}-preview-${variant.variantIndex + 1}.jpg`;
+    const title = `${capitalize(variant.surface)} preview`;
+    const fileName = buildSharedFileName(title, variant.label, 'jpg');
     const uri = await fileStorage.downloadTemporaryFile(
       await mediaStore.getUrl(storageKey),
       fileName,

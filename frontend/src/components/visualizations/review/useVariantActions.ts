@@ -40,7 +40,7 @@ export function useVariantActions(variant: Visualization): VariantActions {
     const isConfirmed = await confirm({
       title: `Discard ${variant.label}?`,
       message: variant.isChosen
-        ? 'This is the customer’s choice. The picture is deleted for the whole team and leaves your proposals.'
+        ? 'This is the customer’s choice. The picture is deleted for the whole team and leaves your draft documents.'
         : 'The picture is deleted for the whole team.',
       confirmLabel: 'Discard preview',
       isDestructive: true,
