@@ -8,8 +8,11 @@ import {
 import { expectOnServer } from '@gablebid/dev/testing/jest/estimateScreen';
 import { pressControl } from '@gablebid/dev/testing/jest/renderApp';
 import { saveOnServer } from '@gablebid/dev/testing/server';
+import { savePhotoOnServer } from '@gablebid/dev/testing/visualizationServer';
+import { PDF_PICTURE_SIDE_PIXELS } from '@gablebid/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { escape } from 'es-toolkit';
+import sharp from 'sharp';
 
 test('exports a draft with the text of its preview while the plan is past due', async () => {
   const { pdfPrinter, fileSharer } = await renderDocument({
@@ -25,6 +28,20 @@ test('exports a draft with the text of its preview while the plan is past due', 
   expect(screen.getAllByText(LITERAL_TEXT)).toHaveLength(2);
   expect(pdfPrinter.printToFile.mock.lastCall[0]).toContain(`<p>${escape(LITERAL_TEXT)}</p>`);
   expect(screen.queryByText('Did you send it?')).not.toBeOnTheScreen();
+});
+
+test('downscales the photos of a draft before printing', async () => {
+  const { project, document, pdfPrinter, fileSharer } = await renderDocument();
+  const photo = await savePhotoOnServer(project);
+  await saveOnServer('documents', [{ ...document, photoIds: [photo.id] }]);
+  await screen.findByText('Site photos');
+
+  await chooseMenuAction('Share draft PDF');
+
+  await waitFor(() => expect(fileSharer.shareFile).toHaveBeenCalled());
+  const [base64] = pdfPrinter.printToFile.mock.lastCall[0].match(/(?<=base64,)[^"]+/);
+  const { width } = await sharp(Buffer.from(base64, 'base64')).metadata();
+  expect(width).toBe(PDF_PICTURE_SIDE_PIXELS);
 });
 
 test('shares a PDF whose upload failed, and stores it on Retry', async () => {
