@@ -2,15 +2,18 @@ import type { Capture, MaskShape, Surface } from '@gablebid/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
 
+import { useAvailableKey } from '@/components/captures/useAvailableKey';
 import { MediaImage } from '@/components/media/MediaImage';
-import { ListRow, RowGroup } from '@/components/ui';
-import { createStyles } from '@/theme';
+import { AppText, Icon, PressableScale, SurfaceCard } from '@/components/ui';
+import { radius, spacing } from '@/theme';
 
 import { getAspectRatio } from '../getAspectRatio';
 import { MaskOverlay } from '../mask/MaskOverlay';
 
-const FRAME_HEIGHT = 200;
+// Small enough that the swatches below show without scrolling.
+const MAX_PHOTO_SIZE = { width: 136, height: 102 };
 
 interface MarkedPhotoCardProps {
   photo: Capture;
@@ -18,45 +21,40 @@ interface MarkedPhotoCardProps {
   shapes: readonly MaskShape[];
 }
 
-/** The base photo with its marked area, and the way into the mask editor. */
+/** The base photo with its marked area. Pressing it opens the mask editor. */
 export function MarkedPhotoCard({ photo, surface, shapes }: MarkedPhotoCardProps): ReactNode {
-  const styles = useStyles();
-  const aspectRatio = getAspectRatio(photo);
+  const storageKey = useAvailableKey(photo, 'storageKey');
+  const size = fitContainer(getAspectRatio(photo), MAX_PHOTO_SIZE);
   const isMarked = shapes.length > 0;
   return (
-    <RowGroup>
-      <View style={styles.frame}>
-        <View style={[{ aspectRatio }, aspectRatio > 1 ? styles.landscape : styles.portrait]}>
-          <MediaImage
-            storageKey={photo.storageKey}
-            accessibilityLabel="Photo to change"
-            style={StyleSheet.absoluteFill}
-          />
-          <MaskOverlay shapes={shapes} width={FRAME_HEIGHT * aspectRatio} height={FRAME_HEIGHT} />
+    <PressableScale
+      onPress={() =>
+        router.push(
+          `/projects/${photo.projectId}/visualize/mask?captureId=${photo.id}&surface=${surface}`,
+        )
+      }
+    >
+      <SurfaceCard style={styles.card}>
+        <View style={[styles.photo, size]}>
+          <MediaImage storageKey={storageKey} style={StyleSheet.absoluteFill} />
+          <MaskOverlay shapes={shapes} {...size} />
         </View>
-      </View>
-      <ListRow
-        icon={isMarked ? 'check' : 'edit-2'}
-        title={isMarked ? `Edit the marked ${surface}` : `Mark the ${surface}`}
-        subtitle={isMarked ? 'Only the gold area changes' : 'Optional. Keeps the rest as it is.'}
-        onPress={() =>
-          router.push(
-            `/projects/${photo.projectId}/visualize/mask?captureId=${photo.id}&surface=${surface}`,
-          )
-        }
-      />
-    </RowGroup>
+        <View style={styles.texts}>
+          <AppText variant="smallStrong" color="primary">
+            {isMarked ? `Edit the marked ${surface}` : `Mark the ${surface}`}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {isMarked ? 'Only the gold area changes' : 'Optional. Keeps the rest as it is.'}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </SurfaceCard>
+    </PressableScale>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  frame: {
-    height: FRAME_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.high,
-  },
-  landscape: { width: '100%' },
-  portrait: { height: '100%' },
-}));
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  photo: { overflow: 'hidden', borderRadius: radius.card - spacing.sm },
+  texts: { flex: 1, gap: 2, marginLeft: spacing.xs },
+});

@@ -9,7 +9,7 @@ import {
 import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { FilterChips, SectionLabel, SegmentedTabs } from '@/components/ui';
+import { FilterChips, SegmentedTabs } from '@/components/ui';
 
 interface SurfacePickerProps {
   selection: SwatchSelection;
@@ -33,7 +33,6 @@ export function SurfacePicker({ selection, onChange }: SurfacePickerProps): Reac
 
   return (
     <>
-      <SectionLabel title="What changes" />
       <SegmentedTabs
         options={VISUALIZATION_SCOPES.map((value) => ({ value, label: capitalize(value) }))}
         value={selection.scope}

@@ -1,13 +1,15 @@
 import { isSameSwatch, type Swatch } from '@gablebid/domain';
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, Icon, IconCircle, PressableScale } from '@/components/ui';
+import { AppText, Icon, IconCircle, MAX_FONT_SCALE, PressableScale } from '@/components/ui';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { SwatchImage } from './SwatchImage';
 
 const SWATCH_SIZE = 46;
+const MAX_COLUMN_COUNT = 5;
 
 interface SwatchPickerProps {
   swatches: readonly Swatch[];
@@ -24,6 +26,9 @@ export function SwatchPicker({
   onAddCustom,
 }: SwatchPickerProps): ReactNode {
   const styles = useStyles();
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const columnCount = Math.floor(MAX_COLUMN_COUNT / fontScale);
+  const cellStyle = [styles.cell, { width: `${Math.floor(100 / columnCount)}%` as const }];
   return (
     <View style={styles.grid}>
       {swatches.map((swatch) => {
@@ -35,7 +40,7 @@ export function SwatchPicker({
             aria-label={swatch.name}
             aria-checked={isSelected}
             onPress={() => onToggle(swatch)}
-            style={styles.cell}
+            style={cellStyle}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <View style={styles.swatch}>
@@ -59,7 +64,7 @@ export function SwatchPicker({
         );
       })}
       {onAddCustom ? (
-        <PressableScale aria-label="Custom color" onPress={onAddCustom} style={styles.cell}>
+        <PressableScale aria-label="Custom color" onPress={onAddCustom} style={cellStyle}>
           <View style={styles.ring}>
             <IconCircle name="plus" size={SWATCH_SIZE} />
           </View>
@@ -79,7 +84,7 @@ const useStyles = createStyles((colors) => ({
     rowGap: spacing.sm,
     marginHorizontal: -spacing.compact,
   },
-  cell: { width: '20%', alignItems: 'center', gap: 2 },
+  cell: { alignItems: 'center', gap: 2 },
   ring: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primaryFill },
   swatch: {

@@ -26,6 +26,19 @@ const PLURAL_LABELS: Record<VariantAttribute, string> = {
   style: 'Styles',
 };
 
+function SwatchHeading({ title, hint }: { title: string; hint: string }): ReactNode {
+  return (
+    <SectionLabel
+      title={title}
+      trailing={
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      }
+    />
+  );
+}
+
 interface SwatchSectionsProps {
   selection: SwatchSelection;
   onChange: (selection: SwatchSelection) => void;
@@ -56,7 +69,10 @@ export function SwatchSections({ selection, onChange }: SwatchSectionsProps): Re
 
   return (
     <>
-      <SectionLabel title="Compare" />
+      <SwatchHeading
+        title="Compare"
+        hint={`${swatches[comparedAttribute].length} of ${LIMITS.maxVariantCount} · one preview each`}
+      />
       <SegmentedTabs
         options={buildOptions(attributes, PLURAL_LABELS)}
         value={comparedAttribute}
@@ -64,18 +80,9 @@ export function SwatchSections({ selection, onChange }: SwatchSectionsProps): Re
       />
       {union([comparedAttribute], attributes).map((attribute) => (
         <Fragment key={attribute}>
-          <SectionLabel
-            title={
-              attribute === comparedAttribute ? PLURAL_LABELS[attribute] : capitalize(attribute)
-            }
-            trailing={
-              <AppText variant="caption" color="textMuted">
-                {attribute === comparedAttribute
-                  ? `${swatches[attribute].length} of ${LIMITS.maxVariantCount} · one preview each`
-                  : 'Optional · same in every preview'}
-              </AppText>
-            }
-          />
+          {attribute === comparedAttribute ? null : (
+            <SwatchHeading title={capitalize(attribute)} hint="Optional · same in all" />
+          )}
           <SwatchPicker
             swatches={options[attribute]}
             selectedSwatches={swatches[attribute]}
