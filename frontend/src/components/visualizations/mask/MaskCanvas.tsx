@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useAvailableKey } from '@/components/captures/useAvailableKey';
 import { MediaImage } from '@/components/media/MediaImage';
 
 import { getAspectRatio } from '../getAspectRatio';
@@ -18,6 +19,7 @@ interface MaskCanvasProps extends DrawingOptions {
 
 export function MaskCanvas({ photo, drawing, ...options }: MaskCanvasProps): ReactNode {
   const { gesture, zoomRef, zoomScale, touchShape } = useDrawingGesture(options);
+  const storageKey = useAvailableKey(photo, 'storageKey');
   const { shapes, openOutline } = drawing;
   const activeShape = touchShape
     ? { ...touchShape, points: [...(openOutline?.points ?? []), ...touchShape.points] }
@@ -32,7 +34,7 @@ export function MaskCanvas({ photo, drawing, ...options }: MaskCanvasProps): Rea
         >
           {(size) => (
             <>
-              <MediaImage storageKey={photo.storageKey} style={StyleSheet.absoluteFill} />
+              <MediaImage storageKey={storageKey} isZoomable style={StyleSheet.absoluteFill} />
               <MaskOverlay shapes={shapes} {...size} />
               {activeShape ? (
                 <ActiveShapeOverlay shape={activeShape} size={size} zoomScale={zoomScale} />

@@ -27,11 +27,13 @@ export function VariantViewer({ variant }: { variant: Visualization }): ReactNod
               storageKey={variant.resultKey}
               accessibilityLabel={variant.label}
               contentFit="contain"
+              isZoomable
               style={StyleSheet.absoluteFill}
             />
             <MediaImage
               storageKey={photo?.storageKey ?? null}
               contentFit="contain"
+              isZoomable
               style={[StyleSheet.absoluteFill, side === 'after' && styles.hidden]}
             />
           </>
