@@ -19,6 +19,11 @@ test('visualize review screens', async ({ app, company, page }) => {
   await app.pressControl('Erase', 'radio');
   await app.saveScreenshot('visualize-mask');
 
+  await app.pressControl('Cut out', 'radio');
+  await app.pressControl('Photo to mark', 'img');
+  await app.saveScreenshot('visualize-mask-outline');
+
+  await app.pressControl('Undo');
   await app.pressControl('Back');
   await app.pressControl('Charcoal', 'checkbox');
   await app.pressControl('Custom color');

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   buildPendingVisualizations,
   VARIANT_RENDERING_STAGE,
   type VisualizationRequest,
 } from '@gablebid/domain';
 
+import { createProjectChild } from '../ai/createProjectChild';
 import type { AiContext, AiResultWriter } from '../ai/runAiRequest';
 import { getCollection, readOwnedDocument } from '../database';
 import { readVariantSource } from './readVariantSource';
@@ -15,16 +14,12 @@ export async function generateVisualizations(
   context: AiContext,
   request: VisualizationRequest,
 ): Promise<AiResultWriter> {
-  const { db, member, project, deadlineAt } = context;
-  const ownership = {
-    orgId: member.orgId,
-    projectId: project.id,
-    createdBy: member.userId,
-    createdAt: context.getNow(),
-  };
+  const { db, project, deadlineAt } = context;
+  // Variants with the same createdAt sort by variantIndex.
+  const createdAt = context.getNow();
   const variants = buildPendingVisualizations(
     request,
-    () => ({ id: randomUUID(), ...ownership }),
+    () => ({ ...createProjectChild(context), createdAt }),
     deadlineAt,
   );
   const source = await db.runTransaction(async (transaction) => {

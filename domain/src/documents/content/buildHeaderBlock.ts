@@ -26,7 +26,8 @@ export function buildHeaderBlock(
     logoKey: business.logoKey,
     businessDetails: compact([
       business.address,
-      compact([business.phone, business.email]).join(' · '),
+      business.phone,
+      business.email,
       business.licenseNumber && formatLicense(business.licenseNumber),
     ]),
     documentName: formatDocumentName(document),

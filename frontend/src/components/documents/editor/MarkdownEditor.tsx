@@ -10,7 +10,7 @@ import { View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton, AppText, FieldRow, goBack, SurfaceCard, TopBar } from '@/components/ui';
+import { ActionButton, AppText, ButtonRow, goBack, SurfaceCard, TopBar } from '@/components/ui';
 import { PlainTextInput } from '@/components/ui/PlainTextInput';
 import { useIsOnline } from '@/hooks/useStore';
 import { createStyles, spacing, textVariants } from '@/theme';
@@ -46,7 +46,7 @@ export function MarkdownEditor({ document }: { document: ProjectDocument }): Rea
       {hasConflict ? (
         <SurfaceCard tone="warning" style={styles.conflict}>
           <AppText role="alert">A teammate saved a different text.</AppText>
-          <FieldRow>
+          <ButtonRow>
             <ActionButton
               label="Use theirs"
               variant="secondary"
@@ -59,7 +59,7 @@ export function MarkdownEditor({ document }: { document: ProjectDocument }): Rea
               isCompact
               onPress={() => changeText(text)}
             />
-          </FieldRow>
+          </ButtonRow>
         </SurfaceCard>
       ) : null}
       <View style={styles.page}>

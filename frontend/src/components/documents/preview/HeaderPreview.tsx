@@ -54,7 +54,13 @@ export function HeaderPreview({ header }: { header: HeaderBlock }): ReactNode {
             <AppText variant="overline" style={styles.totalLabel}>
               {total.label}
             </AppText>
-            <AppText variant="title" color="onMedia" isTabular>
+            <AppText
+              variant="title"
+              color="onMedia"
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {total.amount}
             </AppText>
           </View>
@@ -65,7 +71,7 @@ export function HeaderPreview({ header }: { header: HeaderBlock }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.compact },
   letterhead: {
     flexDirection: 'row',
     gap: spacing.compact,

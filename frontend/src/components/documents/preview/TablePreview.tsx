@@ -43,14 +43,16 @@ export function TotalsPreview({ totals }: { totals: TotalRow[] }): ReactNode {
 const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
-    gap: spacing.compact,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.compact,
     padding: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
   heading: { backgroundColor: colors.background },
-  description: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  description: { flexGrow: 1, width: '45%' },
+  value: { flexShrink: 1, textAlign: 'right' },
   totals: {
     gap: spacing.xs,
     marginTop: spacing.compact,

@@ -41,14 +41,8 @@ function EstimateNotice({ document }: { document: ProjectDocument }): ReactNode 
       />
     );
   }
-  if (
-    !needsFinalEstimate(
-      document,
-      estimates.find(({ id }) => id === estimateId),
-    )
-  ) {
-    return null;
-  }
+  const estimate = estimates.find(({ id }) => id === estimateId);
+  if (!needsFinalEstimate(document, estimate)) return null;
   return (
     <Notice
       message="Finalize the estimate first"

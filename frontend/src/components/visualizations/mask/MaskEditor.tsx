@@ -19,6 +19,7 @@ import {
   goBack,
   PillChip,
   RoundButton,
+  SegmentedTabs,
   TopBar,
   useDiscardGuard,
   useSwipeBackLock,
@@ -27,7 +28,13 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { MaskCanvas } from './MaskCanvas';
 import { MaskToolbar } from './MaskToolbar';
-import { BRUSH_DIAMETERS, MASK_TOOLS, type MaskTool } from './maskTools';
+import {
+  BRUSH_DIAMETERS,
+  BRUSH_SIZES,
+  MASK_TOOLS,
+  type BrushSize,
+  type MaskTool,
+} from './maskTools';
 import { useMask } from './useMask';
 
 interface MaskEditorProps {
@@ -39,7 +46,7 @@ export function MaskEditor({ photo, surface }: MaskEditorProps): ReactNode {
   const storedMask = useMask(photo, surface);
   const [history, setHistory] = useState<MaskDrawing[]>([]);
   const [selectedTool, setSelectedTool] = useState(MASK_TOOLS[0]);
-  const [brushDiameter, setBrushDiameter] = useState(BRUSH_DIAMETERS.Medium);
+  const [brushSize, setBrushSize] = useState<BrushSize>('Medium');
   const releaseGuard = useDiscardGuard(history.length > 0);
   // The photo reaches the edge of the screen, where a stroke would otherwise swipe back.
   useSwipeBackLock(true);
@@ -95,27 +102,26 @@ export function MaskEditor({ photo, surface }: MaskEditorProps): ReactNode {
         photo={photo}
         drawing={drawing}
         tool={tool}
-        brushDiameter={brushDiameter}
+        brushDiameter={BRUSH_DIAMETERS[brushSize]}
         onDraw={(shape, displaySize) => pushDrawing(addMaskGesture(drawing, shape, displaySize))}
       />
       <BottomBar>
         <View style={styles.options}>
           <AppText variant="small" color="textMuted" numberOfLines={2} style={styles.hint}>
-            {tool.hint}
+            {openOutline ? 'End at the first point.' : tool.hint}
           </AppText>
           {openOutline ? (
             <PillChip label="Close outline" icon="check" onPress={() => selectTool(tool)} />
           ) : null}
-          {tool.isBrush
-            ? Object.entries(BRUSH_DIAMETERS).map(([label, diameter]) => (
-                <PillChip
-                  key={label}
-                  label={label}
-                  isSelected={diameter === brushDiameter}
-                  onPress={() => setBrushDiameter(diameter)}
-                />
-              ))
-            : null}
+          {tool.isBrush ? (
+            <View style={styles.brushSizes}>
+              <SegmentedTabs
+                options={BRUSH_SIZES.map((size) => ({ value: size, label: size }))}
+                value={brushSize}
+                onSelect={setBrushSize}
+              />
+            </View>
+          ) : null}
         </View>
         <MaskToolbar selectedTool={tool} onSelect={selectTool} />
         <ActionButton label="Save area" onPress={saveDrawing} />
@@ -126,10 +132,12 @@ export function MaskEditor({ photo, surface }: MaskEditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   options: {
-    minHeight: MIN_TOUCH_SIZE + 2,
+    // The height of the tallest option, so that the photo does not move between tools.
+    minHeight: MIN_TOUCH_SIZE + 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
   hint: { flex: 1 },
+  brushSizes: { flex: 2.5 },
 });

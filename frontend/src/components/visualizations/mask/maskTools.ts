@@ -37,5 +37,9 @@ export const MASK_TOOLS: [MaskTool, ...MaskTool[]] = [
   },
 ];
 
+export const BRUSH_SIZES = ['Fine', 'Medium', 'Wide'] as const;
+
+export type BrushSize = (typeof BRUSH_SIZES)[number];
+
 /** Diameters on the screen in points, so that zooming in gives a finer brush. */
-export const BRUSH_DIAMETERS = { Fine: 10, Medium: 24, Wide: 48 };
+export const BRUSH_DIAMETERS: Record<BrushSize, number> = { Fine: 10, Medium: 24, Wide: 48 };

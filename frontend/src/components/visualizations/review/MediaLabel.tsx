@@ -18,7 +18,6 @@ export function MediaLabel({
       <AppText
         variant="caption"
         color={isEmphasized ? 'onPrimary' : 'onMedia'}
-        numberOfLines={1}
         style={styles.label}
       >
         {label}
@@ -32,7 +31,7 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     paddingHorizontal: 9,
     paddingVertical: 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.sm,
     backgroundColor: colors.scrim,
   },
   emphasizedPill: { backgroundColor: colors.primaryFill },

@@ -1,7 +1,7 @@
 import type { Visualization } from '@gablebid/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MediaImage } from '@/components/media/MediaImage';
 import { AppText, Icon, RoundButton } from '@/components/ui';
@@ -23,7 +23,10 @@ export function VariantComparison({ variant }: { variant: Visualization }): Reac
   const { state, errorMessage } = useVariantStatus(variant);
   const isLandscape = getAspectRatio(photo) > 1;
   const beforeKey = photo?.storageKey ?? null;
-  const frameStyle = [styles.frame, { aspectRatio: isLandscape ? LANDSCAPE_ASPECT_RATIO : 1 }];
+  const width = useWindowDimensions().width - 2 * spacing.page;
+  // A minimum, so that an error message in large text is not clipped.
+  const minHeight = isLandscape ? width / LANDSCAPE_ASPECT_RATIO : width;
+  const frameStyle = [styles.frame, { minHeight }];
 
   if (state !== 'done') {
     return (
@@ -84,7 +87,7 @@ const useStyles = createStyles((colors) => ({
     gap: 6,
   },
   status: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

@@ -84,7 +84,7 @@ const useStyles = createStyles((colors) => ({
     padding: 6,
     backgroundColor: colors.raised,
   },
-  retry: { position: 'absolute', top: 34, alignSelf: 'center' },
+  retry: { position: 'absolute', top: 38, alignSelf: 'center' },
   caption: {
     minHeight: 40,
     flexDirection: 'row',
