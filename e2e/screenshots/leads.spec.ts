@@ -39,6 +39,9 @@ test('receptionist settings', async ({ app, company }) => {
 
   await app.pressControl('Closes: switch AM and PM');
   await app.pressControl('Done');
+  await app.getControl(/^Friday/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('leads-receptionist-overnight');
+
   await app.getControl('Add a question').scrollIntoViewIfNeeded();
   await app.saveScreenshot('leads-receptionist-questions');
 });

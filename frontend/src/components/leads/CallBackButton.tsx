@@ -1,4 +1,4 @@
-import { getContactNumber, type Lead } from '@gablebid/domain';
+import type { Lead } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui';
@@ -7,20 +7,20 @@ import { useLeadActions } from './useLeadActions';
 
 export function CallBackButton({
   lead,
+  number,
   variant,
 }: {
   lead: Lead;
+  number: string;
   variant?: 'primary' | 'secondary';
 }): ReactNode {
   const { callBack } = useLeadActions(lead);
-  const number = getContactNumber(lead);
   return (
     <ActionButton
       label="Call back"
       icon="phone"
       variant={variant}
-      disabled={!number}
-      onPress={() => number && callBack(number)}
+      onPress={() => callBack(number)}
     />
   );
 }

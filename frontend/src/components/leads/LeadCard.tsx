@@ -6,7 +6,6 @@ import {
   type CallerHistory,
   type Lead,
 } from '@gablebid/domain';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,11 +40,16 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
             <AppText variant="bodyStrong" numberOfLines={2}>
               {formatLeadTitle(lead)}
             </AppText>
-            <AppText variant="small" color="textMuted" numberOfLines={2}>
-              {compact([lead.callerName, formatContactNumber(lead, receptionistNumber)]).join(
-                ' · ',
-              )}
-            </AppText>
+            <View style={styles.caller}>
+              {lead.callerName ? (
+                <AppText variant="small" color="textSecondary" numberOfLines={1}>
+                  {lead.callerName}
+                </AppText>
+              ) : null}
+              <AppText variant="small" color="textMuted">
+                {formatContactNumber(lead, receptionistNumber)}
+              </AppText>
+            </View>
           </View>
         </View>
         <View style={styles.footer}>
@@ -64,6 +68,7 @@ export function LeadCard({ lead, history }: { lead: Lead; history: CallerHistory
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.compact },
   details: { flex: 1, gap: 2 },
+  caller: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -46,7 +46,7 @@ export function LeadSummaryCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.page, gap: spacing.compact },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  source: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  source: { flexGrow: 1, flexShrink: 1 },
   texts: { gap: spacing.xs, marginBottom: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { filterLeads, getContactNumber } from '@gablebid/domain';
 import { useMemo, type ReactNode } from 'react';
 
-import { ActionButton, FieldRow } from '@/components/ui';
+import { ActionButton, ButtonRow } from '@/components/ui';
 import { useDocuments } from '@/hooks/useDocuments';
 
 import { CallBackButton } from './CallBackButton';
@@ -13,12 +13,13 @@ export function TopLeadCard(): ReactNode {
   const leads = useDocuments('leads');
   const lead = useMemo(() => filterLeads(leads, 'new')[0], [leads]);
   if (!lead) return null;
+  const number = getContactNumber(lead);
   return (
     <LeadSummaryCard lead={lead}>
-      <FieldRow>
-        {getContactNumber(lead) ? <CallBackButton lead={lead} /> : null}
+      <ButtonRow>
+        {number ? <CallBackButton lead={lead} number={number} /> : null}
         <ActionButton label="Open lead" variant="secondary" onPress={() => openLead(lead.id)} />
-      </FieldRow>
+      </ButtonRow>
     </LeadSummaryCard>
   );
 }

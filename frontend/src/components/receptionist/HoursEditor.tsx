@@ -8,7 +8,7 @@ import {
 } from '@gablebid/domain';
 import { capitalize, mapValues } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -47,15 +47,16 @@ export function HoursEditor({ hours, onChange }: HoursEditorProps): ReactNode {
             onPress={() => setEditedWeekday(weekday)}
             style={styles.row}
           >
-            <AppText variant="bodyStrong">{capitalize(weekday)}</AppText>
-            <AppText
-              variant="small"
-              color={hours[weekday] ? 'textSecondary' : 'textMuted'}
-              isTabular
-              style={styles.range}
-            >
-              {formatOpenRange(hours[weekday])}
-            </AppText>
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">{capitalize(weekday)}</AppText>
+              <AppText
+                variant="small"
+                color={hours[weekday] ? 'textSecondary' : 'textMuted'}
+                isTabular
+              >
+                {formatOpenRange(hours[weekday])}
+              </AppText>
+            </View>
             <Icon name="chevron-right" color="textMuted" />
           </PressableScale>
         ))}
@@ -82,7 +83,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
-  range: { flex: 1, textAlign: 'right' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

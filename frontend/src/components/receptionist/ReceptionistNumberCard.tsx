@@ -30,8 +30,8 @@ export function ReceptionistNumberCard(): ReactNode {
       </AppText>
       <AppText variant="small" color="textMuted">
         {number
-          ? 'Give it to customers, or forward the calls you miss to it.'
-          : 'A number is added to your subscription. An admin can ask for one from the billing page on the web.'}
+          ? 'Give it to customers, or forward your missed calls to it.'
+          : 'An admin can ask for one on the web, from the billing page.'}
       </AppText>
       <ActionButton {...action} variant="secondary" isCompact style={styles.action} />
     </SurfaceCard>

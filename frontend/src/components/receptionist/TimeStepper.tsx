@@ -26,19 +26,25 @@ export function TimeStepper({ label, minuteOfDay, onChange }: TimeStepperProps):
           {formatMinuteOfDay(minuteOfDay)}
         </AppText>
       </View>
-      <ActionButton
-        label="AM/PM"
-        accessibilityLabel={`${label}: switch AM and PM`}
-        variant="text"
-        isCompact
-        onPress={() => addMinutes(MINUTES_PER_DAY / 2)}
-      />
-      <RoundButton
-        icon="minus"
-        label={`${label} earlier`}
-        onPress={() => addMinutes(-STEP_MINUTES)}
-      />
-      <RoundButton icon="plus" label={`${label} later`} onPress={() => addMinutes(STEP_MINUTES)} />
+      <View style={styles.controls}>
+        <ActionButton
+          label="AM/PM"
+          accessibilityLabel={`${label}: switch AM and PM`}
+          variant="text"
+          isCompact
+          onPress={() => addMinutes(MINUTES_PER_DAY / 2)}
+        />
+        <RoundButton
+          icon="minus"
+          label={`${label} earlier`}
+          onPress={() => addMinutes(-STEP_MINUTES)}
+        />
+        <RoundButton
+          icon="plus"
+          label={`${label} later`}
+          onPress={() => addMinutes(STEP_MINUTES)}
+        />
+      </View>
     </View>
   );
 }
@@ -46,10 +52,12 @@ export function TimeStepper({ label, minuteOfDay, onChange }: TimeStepperProps):
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.compact,
     paddingLeft: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
 });

@@ -27,13 +27,20 @@ export function LeadActionBar({ lead }: { lead: Lead }): ReactNode {
     if (deliveredProjectId) router.push(`/projects/${deliveredProjectId}`);
   }, [deliveredProjectId]);
 
-  const isCallBackPrimary = lead.status === 'new' && getContactNumber(lead) !== null;
+  const number = getContactNumber(lead);
+  const isCallBackPrimary = lead.status === 'new' && number !== null;
   return (
     <BottomBar>
       <View style={styles.row}>
-        <View style={styles.cell}>
-          <CallBackButton lead={lead} variant={isCallBackPrimary ? 'primary' : 'secondary'} />
-        </View>
+        {number ? (
+          <View style={styles.cell}>
+            <CallBackButton
+              lead={lead}
+              number={number}
+              variant={isCallBackPrimary ? 'primary' : 'secondary'}
+            />
+          </View>
+        ) : null}
         <View style={styles.cell}>
           {project ? (
             <ActionButton
@@ -55,6 +62,7 @@ export function LeadActionBar({ lead }: { lead: Lead }): ReactNode {
   );
 }
 
+// ButtonRow's equal widths would stack these buttons on a small phone.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm + 2 },
   cell: { flexGrow: 1 },
