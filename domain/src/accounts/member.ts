@@ -38,8 +38,8 @@ export function buildActiveMember(
   };
 }
 
+/** The first letters of the first and last words. */
 export function getInitials(displayName: string): string {
-  // Destructuring takes a whole code point, where an index would split a surrogate pair.
-  const initials = displayName.split(/\s+/).map(([initial]) => initial);
-  return initials.slice(0, 2).join('').toUpperCase();
+  const [first, ...rest] = displayName.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  return [first, rest.at(-1)].join('').toUpperCase();
 }
