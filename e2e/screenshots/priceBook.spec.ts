@@ -144,4 +144,7 @@ test('empty price book screens', async ({ app, company }) => {
   await app.fillField('Task markup', '25');
   await app.fillField('Install shingles, cost per square', '135');
   await app.saveScreenshot('price-book-setup');
+
+  await app.fillField('Synthetic underlayment, cost per roll', '110.50');
+  await app.saveScreenshot('price-book-setup-materials');
 });

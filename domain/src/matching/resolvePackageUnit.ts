@@ -1,4 +1,11 @@
-import { convertUnit, getUnitFactor, hasStatedSize, normalizeUnit, parseUnit } from '../units';
+import {
+  convertUnit,
+  getUnitFactor,
+  hasStatedSize,
+  isPackageOrPiece,
+  normalizeUnit,
+  parseUnit,
+} from '../units';
 import { extractSizes } from './parsing/extractSizes';
 import { normalizeText } from './parsing/splitWords';
 import { resolveItemUnit } from './resolveItemUnit';
@@ -58,7 +65,7 @@ export function resolvePackageUnit(
 ): string {
   const itemUnit = resolveItemUnit(item);
   const packageUnit = normalizeUnit(line.unit).split(' ').at(-1) ?? '';
-  const isPackage = parseUnit(packageUnit).category === 'package' || packageUnit === 'piece';
+  const isPackage = isPackageOrPiece(parseUnit(packageUnit));
   if (!isPackage || hasStatedSize(itemUnit) || getUnitFactor(packageUnit, itemUnit) !== 1) {
     return itemUnit;
   }

@@ -2,7 +2,7 @@ import { buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 
 import { TRADES } from '../core';
 import { createPriceMatcher } from '../matching';
-import { buildSetupItems, listUnpricedLines } from './priceSetup';
+import { buildSetupItems, formatPackageSize, listUnpricedLines } from './priceSetup';
 
 test('omits a line that the price book already prices', () => {
   const listDescriptions = (priceItems) =>
@@ -10,6 +10,21 @@ test('omits a line that the price book already prices', () => {
 
   expect(listDescriptions([])).toContain('Shingles');
   expect(listDescriptions([buildPriceItem({ name: 'Shingle bundle' })])).not.toContain('Shingles');
+});
+
+test('omits a line that the price book prices through its coverage', () => {
+  const lines = listUnpricedLines(['roofing'], [buildPriceItem({ name: 'Shingles', unit: 'SQ' })]);
+
+  expect(lines.map(({ description }) => description)).not.toContain('Shingles');
+});
+
+test.each([
+  ['bundle', 100 / 3, 'sqft', '33.3 sqft'],
+  ['piece', 10, 'lf', '10 lf'],
+  ['box', 7200, 'each', '7,200 count'],
+  ['gallon', 350, 'sqft', null],
+])('a %s that covers %d %s has the package size %s', (unit, qty, coverageUnit, expected) => {
+  expect(formatPackageSize({ unit, coverage: { qty, unit: coverageUnit } })).toBe(expected);
 });
 
 test('a completed setup prices every assembly line with its own item', () => {

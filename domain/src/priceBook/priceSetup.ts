@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import type { Trade } from '../core';
 import { createPriceMatcher } from '../matching';
-import { centsTextSchema } from '../numbers';
+import { centsTextSchema, formatNumber, roundDecimal } from '../numbers';
 import { listAssemblyLines, type AssemblyLine } from '../takeoff';
+import { isPackageOrPiece, parseUnit } from '../units';
 import { buildNameKey } from './import/itemKeys';
 import type { PriceItem, PriceItemFields } from './priceItem';
 import { optionalMarkupTextSchema } from './priceItemForm';
@@ -39,6 +40,13 @@ export function listUnpricedLines(
       !nameKeys.has(buildNameKey({ ...line, name: line.description })) &&
       matcher.matchLine(line).priceItemId === null,
   );
+}
+
+/** The size of the package that a template counts, such as "1,000 sqft" for a roll. */
+export function formatPackageSize({ unit, coverage }: AssemblyLine): string | null {
+  if (!coverage || !isPackageOrPiece(parseUnit(unit))) return null;
+  const sizeUnit = coverage.unit === 'each' ? 'count' : coverage.unit;
+  return `${formatNumber(roundDecimal(coverage.qty, 1))} ${sizeUnit}`;
 }
 
 /** One item for each line that was given a cost. */

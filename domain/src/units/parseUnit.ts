@@ -41,13 +41,17 @@ function findUnit(text: string): Unit | undefined {
   return units.get(key) ?? units.get(key.replace(/s$/, '')) ?? units.get(key.replace(/es$/, ''));
 }
 
+/** True for a unit whose size differs between products: a roll, a box or a piece. */
+export function isPackageOrPiece({ category, name }: Unit): boolean {
+  return category === 'package' || name === 'piece';
+}
+
 function parseMultiple(text: string): Unit | undefined {
   const [, digits = '', thousandsSuffix, unitText = ''] = MULTIPLE_PATTERN.exec(text) ?? [];
   const multiplier = (parseDecimal(digits) ?? 0) * (thousandsSuffix ? 1000 : 1);
   const words = unitText.split(' ');
   const lastUnit = words.length > 1 ? findUnit(words.at(-1) ?? '') : undefined;
-  const container =
-    lastUnit?.category === 'package' || lastUnit?.name === 'piece' ? lastUnit : null;
+  const container = lastUnit && isPackageOrPiece(lastUnit) ? lastUnit : null;
   const unit = findUnit(container ? words.slice(0, -1).join(' ') : unitText);
   if (!unit || multiplier <= 0) return undefined;
   if (multiplier === 1 && !container) return unit;

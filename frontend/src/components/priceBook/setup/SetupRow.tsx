@@ -1,4 +1,5 @@
 import {
+  formatPackageSize,
   formatPriceUnit,
   type AssemblyLine,
   type PriceSetup,
@@ -27,13 +28,14 @@ export function SetupRow({ control, line, lineIndex, onNext }: SetupRowProps): R
     fieldState: { error },
   } = useController({ control, name: `costs.${lineIndex}` });
   const unitLabel = formatPriceUnit(line.unit);
+  const packageSize = formatPackageSize(line);
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.labels}>
           <AppText variant="bodyStrong">{line.description}</AppText>
           <AppText variant="small" color="textMuted">
-            {unitLabel}
+            {packageSize ? `${unitLabel} (${packageSize})` : unitLabel}
           </AppText>
         </View>
         <PlainTextInput
