@@ -92,6 +92,7 @@ test('price book screens', async ({ app, page, company }) => {
   await page.context().setOffline(true);
   await app.fillField('Search prices', 'st');
   await expect(app.getText(/^Offline/)).toBeVisible();
+  await expect(app.getText('Stain deck')).toBeInViewport();
   await app.saveScreenshot('price-book-offline');
 });
 
