@@ -96,7 +96,7 @@ export function FilterChips<Value extends string>(props: ChipsProps<Value>): Rea
   );
 }
 
-/** A labelled form field whose chips wrap. */
+/** A labelled form field whose chips wrap. Its error comes first, because they can fill the screen. */
 export function ChoiceChips<Value extends string>({
   label,
   error,
@@ -107,10 +107,10 @@ export function ChoiceChips<Value extends string>({
       <AppText variant="small" color="textMuted">
         {label}
       </AppText>
+      <FieldMessage error={error} />
       <View style={styles.wrappingRow}>
         <Chips {...chipsProps} />
       </View>
-      <FieldMessage error={error} />
     </View>
   );
 }
