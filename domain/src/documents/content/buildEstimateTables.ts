@@ -1,6 +1,8 @@
 import { compact } from 'es-toolkit';
 
 import {
+  formatAddOnNote,
+  formatDiscountLabel,
   formatSectionTitle,
   formatTaxLabel,
   type CustomerEstimate,
@@ -69,7 +71,7 @@ function buildTotalRows(estimate: CustomerEstimate, currency: string): TotalRow[
   });
   return compact([
     discountCents + taxCents > 0 && buildRow('Subtotal', subtotalCents),
-    discountCents > 0 && buildRow('Discount', -discountCents),
+    discountCents > 0 && buildRow(formatDiscountLabel(estimate), -discountCents),
     taxCents > 0 && buildRow(formatTaxLabel(estimate), taxCents),
     { ...buildRow('Total', totalCents), isEmphasized: true },
     depositCents > 0 && buildRow(`Deposit (${formatPercent(depositPct)})`, depositCents),
@@ -93,10 +95,10 @@ function buildIncludedTable(estimate: CustomerEstimate, format: PriceFormat): Ta
 }
 
 /** Add-ons are listed singly at every level of detail, because the customer chooses among them. */
-function buildAddOnTable({ addOns, taxPct }: CustomerEstimate, format: PriceFormat): TableBlock {
-  const rows = buildItemizedRows(addOns, format);
-  const priceNote = `Not included in the total.${taxPct > 0 ? ' Prices are before tax.' : ''}`;
-  const note = format.priceDetail === 'none' ? 'Included only if agreed.' : priceNote;
+function buildAddOnTable(estimate: CustomerEstimate, format: PriceFormat): TableBlock {
+  const rows = buildItemizedRows(estimate.addOns, format);
+  const note =
+    format.priceDetail === 'none' ? 'Included only if agreed.' : formatAddOnNote(estimate);
   return { type: 'table', title: 'Optional add-ons', rows, totals: [], note };
 }
 
