@@ -1,15 +1,17 @@
+const { writeFileSync } = require('node:fs');
+
 const { EventEmitter } = require('expo');
 
 const { buildWav, writeCacheFile } = require('../../media/captureFiles');
 
-/** Tests advance the recording by setting `durationMillis`. */
+/** Tests advance the recording by setting `durationMillis`. The file is empty until `stop`. */
 const mockRecorder = Object.assign(new EventEmitter(), {
   uri: null,
   canRecord: false,
   isRecording: false,
   durationMillis: 0,
   async prepareToRecordAsync() {
-    this.canRecord = true;
+    Object.assign(this, { canRecord: true, durationMillis: 0, uri: writeCacheFile('m4a', '') });
   },
   record() {
     this.isRecording = true;
@@ -18,20 +20,22 @@ const mockRecorder = Object.assign(new EventEmitter(), {
     this.isRecording = false;
   },
   async stop() {
-    Object.assign(this, {
-      canRecord: false,
-      isRecording: false,
-      durationMillis: 0,
-      uri: writeCacheFile('m4a', buildWav(1)),
-    });
+    if (!this.canRecord) return;
+    Object.assign(this, { canRecord: false, isRecording: false, durationMillis: 0 });
+    writeFileSync(this.uri.replace('file://', ''), buildWav(1));
   },
   getStatus() {
     const { canRecord, isRecording, durationMillis } = this;
-    return { canRecord, isRecording, durationMillis, metering: -30, mediaServicesDidReset: false };
+    return { canRecord, isRecording, durationMillis, metering: -30 };
   },
 });
 
-const mockAudioPlayer = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) };
+const mockAudioPlayer = Object.assign(new EventEmitter(), {
+  play: jest.fn(),
+  pause: jest.fn(),
+  replace: jest.fn(),
+  seekTo: jest.fn(async () => {}),
+});
 
 module.exports = {
   mockRecorder,

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -8,6 +8,8 @@ import { createStyles } from '@/theme';
 
 interface MediaImageProps {
   storageKey: string | null;
+  /** Shown while the image is loading or unavailable. */
+  thumbnailKey?: string | null;
   /** Omit for a decorative image. */
   accessibilityLabel?: string;
   placeholderIcon?: IconName;
@@ -17,9 +19,16 @@ interface MediaImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function useImageSource(key: string | null): ImageSource | null {
+  const uri = useMediaUrl(key);
+  // Signed URLs expire, so the cache is keyed by storage key.
+  return uri && key ? { uri, cacheKey: key } : null;
+}
+
 /** A stored image, with an icon in its place while it is unavailable. */
 export function MediaImage({
   storageKey,
+  thumbnailKey = null,
   accessibilityLabel,
   placeholderIcon = 'image',
   contentFit = 'cover',
@@ -27,13 +36,15 @@ export function MediaImage({
   style,
 }: MediaImageProps): ReactNode {
   const styles = useStyles();
-  const uri = useMediaUrl(storageKey);
+  const source = useImageSource(storageKey);
+  const thumbnail = useImageSource(thumbnailKey);
   return (
     <View style={[styles.frame, style]}>
-      {uri && storageKey ? (
-        // Signed URLs expire, so the cache is keyed by storage key.
+      {source || thumbnail ? (
         <Image
-          source={{ uri, cacheKey: storageKey }}
+          source={source}
+          placeholder={thumbnail}
+          placeholderContentFit={contentFit}
           recyclingKey={storageKey}
           accessibilityLabel={accessibilityLabel}
           contentFit={contentFit}

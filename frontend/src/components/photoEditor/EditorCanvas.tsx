@@ -71,7 +71,9 @@ export function EditorCanvas({
     .minDistance(0)
     .maxPointers(1)
     .onUpdate((event) => setDraftEdit(applyDrag(event)))
-    .onEnd((event) => onChange(applyDrag(event)))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) onChange(applyDrag(event));
+    })
     .onFinalize(() => setDraftEdit(null))
     .withTestId('editor-drag');
 

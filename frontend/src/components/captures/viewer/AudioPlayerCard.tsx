@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Bar } from 'react-native-progress';
 
-import { AppText, RoundButton, SurfaceCard } from '@/components/ui';
+import { AppText, Notice, RoundButton, SurfaceCard } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '@/theme';
 
 import type { AudioPlayback } from './useAudioPlayback';
@@ -39,6 +39,15 @@ export function AudioPlayerCard({ playback }: { playback: AudioPlayback }): Reac
     .onFinalize(() => setDraggedSeconds(null))
     .withTestId('seek-drag');
 
+  if (playback.hasFailed) {
+    return (
+      <Notice
+        tone="danger"
+        message="The recording could not be played."
+        action={{ label: 'Retry', onPress: playback.reloadSource }}
+      />
+    );
+  }
   return (
     <SurfaceCard style={styles.card}>
       <RoundButton

@@ -7,7 +7,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
 import { MediaImage } from '@/components/media/MediaImage';
-import { ActionButton, AppText, FieldRow, useContentPadding } from '@/components/ui';
+import { ActionButton, AppText, ButtonRow, useContentPadding } from '@/components/ui';
 import { useProjectChildren } from '@/hooks/useDocuments';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -27,6 +27,7 @@ function FittedPhoto({
   return (
     <MediaImage
       storageKey={useAvailableKey(photo, 'storageKey')}
+      thumbnailKey={useAvailableKey(photo, 'thumbnailKey')}
       accessibilityLabel={getCaptureTitle(photo)}
       contentFit="contain"
       isZoomable
@@ -81,7 +82,7 @@ export function PhotoViewer({ capture }: { capture: Capture }): ReactNode {
       <View style={[styles.footer, contentPadding]}>
         <MediaUnavailableNotice capture={capture} />
         <CaptureDetails capture={capture} />
-        <FieldRow>
+        <ButtonRow>
           <ActionButton
             label="Share"
             icon="share"
@@ -96,7 +97,7 @@ export function PhotoViewer({ capture }: { capture: Capture }): ReactNode {
               router.push(`/projects/${capture.projectId}/captures/${capture.id}/edit`)
             }
           />
-        </FieldRow>
+        </ButtonRow>
       </View>
     </>
   );

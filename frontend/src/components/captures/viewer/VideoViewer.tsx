@@ -1,11 +1,10 @@
 import type { Capture } from '@gablebid/domain';
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
 import { createStyles, spacing } from '@/theme';
 
@@ -21,19 +20,21 @@ function playFrom(player: VideoPlayer, seconds: number): void {
   player.play();
 }
 
-export function VideoViewer({
-  capture,
-  startSeconds,
-}: {
+interface VideoViewerProps {
   capture: Capture;
   startSeconds: number;
-}): ReactNode {
+}
+
+function VideoPlayback({
+  capture,
+  startSeconds,
+  onRetry,
+}: VideoViewerProps & { onRetry: () => void }): ReactNode {
   const styles = useStyles();
   const uri = useMediaUrl(useAvailableKey(capture, 'storageKey'));
   const player = useVideoPlayer(uri, enableTimeUpdates);
   const timeUpdate = useEvent(player, 'timeUpdate');
   const statusChange = useEvent(player, 'statusChange');
-  const reload = useAsyncAction(() => player.replaceAsync(uri));
   const hasLoadedRef = useRef(false);
   // The status returns to readyToPlay after every seek.
   useEventListener(player, 'statusChange', ({ status }) => {
@@ -50,7 +51,7 @@ export function VideoViewer({
             <Notice
               tone="danger"
               message="The video could not be played."
-              action={{ label: 'Retry', onPress: reload.run }}
+              action={{ label: 'Retry', onPress: onRetry }}
             />
           </View>
         ) : (
@@ -63,6 +64,14 @@ export function VideoViewer({
         onSeek={(seconds) => playFrom(player, seconds)}
       />
     </>
+  );
+}
+
+/** Retry resolves the URI again: a signed URL expires, and a large local file is deleted after its upload. */
+export function VideoViewer(props: VideoViewerProps): ReactNode {
+  const [retryCount, setRetryCount] = useState(0);
+  return (
+    <VideoPlayback key={retryCount} {...props} onRetry={() => setRetryCount(retryCount + 1)} />
   );
 }
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
 import { spacing } from '@/theme';
 
-import { AudioPlayerCard } from './AudioPlayerCard';
 import { useAvailableKey } from '../useAvailableKey';
+import { AudioPlayerCard } from './AudioPlayerCard';
 import { RecordingTimeline } from './RecordingTimeline';
 import { useAudioPlayback } from './useAudioPlayback';
 

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
+import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showError } from '@/hooks/useAsyncAction';
 
@@ -10,10 +11,12 @@ const END_TOLERANCE_SECONDS = 0.3;
 export interface AudioPlayback {
   isAvailable: boolean;
   isPlaying: boolean;
+  hasFailed: boolean;
   positionSeconds: number;
   durationSeconds: number;
   togglePlayback: () => void;
   playFrom: (seconds: number) => void;
+  reloadSource: () => void;
 }
 
 /** `knownDurationSeconds` applies until the file is loaded. */
@@ -26,6 +29,14 @@ export function useAudioPlayback(
   const { isLoaded, playing, currentTime, duration } = useAudioPlayerStatus(player);
   const durationSeconds =
     duration > 0 && Number.isFinite(duration) ? duration : knownDurationSeconds;
+
+  // Only one status update has the error; the next one clears it although the player stays failed.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  useEventListener(player, 'playbackStatusUpdate', ({ error }) => {
+    if (!error) return;
+    console.info(`Audio playback failed: ${error}`);
+    setFailedUri(uri);
+  });
 
   const hasLoadedRef = useRef(false);
   useEffect(() => {
@@ -47,9 +58,14 @@ export function useAudioPlayback(
   return {
     isAvailable: uri !== null,
     isPlaying: playing,
+    hasFailed: uri !== null && uri === failedUri,
     positionSeconds: currentTime,
     durationSeconds,
     playFrom,
+    reloadSource() {
+      setFailedUri(null);
+      player.replace(uri);
+    },
     togglePlayback() {
       if (playing) player.pause();
       else playFrom(currentTime >= durationSeconds - END_TOLERANCE_SECONDS ? 0 : currentTime);

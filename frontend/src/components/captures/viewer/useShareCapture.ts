@@ -1,8 +1,8 @@
 import {
   AppError,
   CAPTURE_FILE_TYPES,
+  CAPTURE_KIND_LABELS,
   findCaptureFileExtension,
-  parseMediaKey,
   type Capture,
 } from '@gablebid/domain';
 
@@ -19,7 +19,7 @@ export function useShareCapture({ id, kind, storageKey, fileName }: Capture): As
     if (!extension) throw new AppError('not_found', `captureId ${id} has no file.`);
     await fileSharer.shareFile({
       uri: await getMediaFile(storageKey),
-      fileName: fileName ?? parseMediaKey(storageKey).fileName,
+      fileName: fileName ?? `${CAPTURE_KIND_LABELS[kind]}.${extension}`,
       contentType: CAPTURE_FILE_TYPES[extension].contentType,
     });
   });
