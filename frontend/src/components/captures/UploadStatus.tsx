@@ -71,5 +71,5 @@ export function UploadRetryButton({ capture }: { capture: Capture }): ReactNode 
 const useStyles = createStyles((colors) => ({
   column: { gap: spacing.xs },
   backing: { borderRadius: radius.pill, backgroundColor: colors.card },
-  retry: { marginHorizontal: spacing.sm },
+  retry: { marginHorizontal: 6 },
 }));

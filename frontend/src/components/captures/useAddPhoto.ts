@@ -5,8 +5,8 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { toast } from 'sonner-native';
 
+import { showActionToast } from '@/components/ui/actionToasts';
 import { useServices } from '@/hooks/useServices';
 
 import { useMediaPicker } from './importing/useMediaPicker';
@@ -31,10 +31,7 @@ export function useAddPhoto(projectId: string): PhotoActions {
     async takePhoto() {
       const { granted } = await requestCameraPermissionsAsync();
       if (granted) return addPhoto(() => launchCameraAsync({ mediaTypes: ['images'] }));
-      toast.error('Camera access is off', {
-        description: 'Allow it in settings, or choose a photo from your library.',
-        action: { label: 'Open settings', onClick: openSystemSettings },
-      });
+      showActionToast('Camera access is off', 'Open settings', openSystemSettings);
       return null;
     },
   };

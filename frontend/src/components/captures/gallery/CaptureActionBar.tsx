@@ -11,7 +11,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useProject } from '@/hooks/useProject';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { CaptureImport } from '../importing/useCaptureImport';
 import { MeasurementSheet } from '../measurements/MeasurementSheet';
@@ -66,7 +66,12 @@ export function CaptureActionBar({ captureImport }: { captureImport: CaptureImpo
             style={styles.action}
           >
             <Icon name={icon} size={20} />
-            <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {title}
             </AppText>
           </PressableScale>
@@ -84,6 +89,14 @@ export function CaptureActionBar({ captureImport }: { captureImport: CaptureImpo
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: spacing.sm, paddingRight: spacing.sm + 2 },
-  action: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   cameraButton: { marginLeft: spacing.xs },
 });
