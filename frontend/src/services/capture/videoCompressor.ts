@@ -1,8 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-/** Bits per second. Five minutes of 720p video are then about 100 MB. */
-export const VIDEO_BITRATE = 2_500_000;
-
 const VIDEO_MAX_SIDE = 1280;
 
 export interface VideoCompressor {
@@ -17,10 +14,9 @@ export const deviceVideoCompressor: VideoCompressor = {
     const { Video }: typeof import('react-native-compressor') = require('react-native-compressor');
     // Compression can outlast the screen timeout, and iOS stops encoding in the background.
     await activateKeepAwakeAsync(uri);
-    return Video.compress(uri, {
-      compressionMethod: 'manual',
-      bitrate: VIDEO_BITRATE,
-      maxSize: VIDEO_MAX_SIDE,
-    }).finally(() => deactivateKeepAwake(uri));
+    // Method 'manual' can produce odd dimensions, which H.264 encoders refuse, and enlarges small files.
+    return Video.compress(uri, { compressionMethod: 'auto', maxSize: VIDEO_MAX_SIDE }).finally(() =>
+      deactivateKeepAwake(uri),
+    );
   },
 };

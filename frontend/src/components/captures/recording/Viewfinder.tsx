@@ -7,10 +7,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Notice, RoundButton } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
-import { VIDEO_BITRATE } from '@/services/capture/videoCompressor';
 import { createStyles, radius, spacing } from '@/theme';
 
 const PINCH_SENSITIVITY = 0.25;
+// Five minutes of 720p video are about 100 MB.
+const VIDEO_BITS_PER_SECOND = 2_500_000;
 
 interface ViewfinderProps {
   mode: CameraMode;
@@ -61,7 +62,7 @@ export function Viewfinder({
             zoom={zoom}
             enableTorch={isLightOn}
             videoQuality="720p"
-            videoBitrate={VIDEO_BITRATE}
+            videoBitrate={VIDEO_BITS_PER_SECOND}
             responsiveOrientationWhenOrientationLocked
             onCameraReady={() => onCameraChange(cameraRef.current)}
             onMountError={({ message }) => {
