@@ -84,6 +84,10 @@ test('capture screen', async ({ app, company, context }) => {
   await app.pressControl('Start recording');
   await expect(app.getText(/^0:0[3-9]$/)).toBeVisible();
   await app.saveScreenshot('capture-voice-recording');
+  await app.pressControl('Pause');
+  await expect(app.getText('Paused')).toBeVisible();
+  await app.saveScreenshot('capture-voice-paused');
+  await app.pressControl('Resume');
   await app.pressControl('Stop and save');
   await app.pressControl(/^\d+ captures$/);
   await expect(app.getText('pending')).toBeVisible();

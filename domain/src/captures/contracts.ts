@@ -20,6 +20,9 @@ export const captureErrorMessages = {
   video_too_long: `A video can be up to ${LIMITS.maxVideoSeconds / 60} minutes. Trim it and add it again.`,
   voice_type_unsupported: 'Choose an M4A recording, such as one from your phone’s voice recorder.',
   voice_too_long: `A voice note can be up to ${LIMITS.maxVoiceSeconds / 60} minutes. Trim it and add it again.`,
+  microphone_unavailable: 'The microphone did not start. End any call and try again.',
+  recording_unrecoverable:
+    'A recording was cut off before the phone could save it. Record it again.',
   recording_failed:
     'The phone could not finish this recording. Check its free space and try again.',
 };

@@ -1,25 +1,34 @@
+const { statSync } = require('node:fs');
+
 const { EventEmitter } = require('expo');
 
 const mockVideoPlayer = Object.assign(new EventEmitter(), {
-  duration: 12,
   currentTime: 0,
   play: jest.fn(),
   seekBy: jest.fn(),
-  async replaceAsync() {
-    setTimeout(() => this.emit('statusChange', { status: 'readyToPlay' }));
-  },
-  generateThumbnailsAsync: jest.fn(async (times) => {
-    const data = await require('../../media/capturePhotos').buildTwoColorJpeg();
-    return times.map(() => ({ data, release() {} }));
-  }),
-  release() {
-    this.removeAllListeners('statusChange');
-  },
 });
 
+const mockGenerateThumbnails = jest.fn(async (times) => {
+  const data = await require('../../media/capturePhotos').buildTwoColorJpeg();
+  return times.map(() => ({ data, release() {} }));
+});
+
+/** Fails to load a missing or empty file. Any other file is 12 seconds long. */
+function createVideoPlayer(uri) {
+  const isPlayable = statSync(uri.replace('file://', ''), { throwIfNoEntry: false })?.size > 0;
+  const player = Object.assign(new EventEmitter(), {
+    duration: 12,
+    generateThumbnailsAsync: mockGenerateThumbnails,
+    release() {},
+  });
+  setTimeout(() => player.emit('statusChange', { status: isPlayable ? 'readyToPlay' : 'error' }));
+  return player;
+}
+
 module.exports = {
+  mockGenerateThumbnails,
   mockVideoPlayer,
-  createVideoPlayer: () => mockVideoPlayer,
-  useVideoPlayer: () => mockVideoPlayer,
+  createVideoPlayer,
+  useVideoPlayer: jest.fn(() => mockVideoPlayer),
   VideoView: 'VideoView',
 };

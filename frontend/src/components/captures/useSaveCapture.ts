@@ -9,6 +9,7 @@ import {
 } from '@gablebid/domain';
 
 import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useCreateProjectChild, useWrite } from '@/hooks/useWrite';
 import type { CaptureDraft } from '@/services/capture/captureDrafts';
@@ -27,6 +28,7 @@ function checkSize({ fields, extension }: CaptureDraft, sizeBytes: number): void
 /** Returns a function that stores a draft's files on the device, then creates and queues the capture. */
 export function useSaveCapture(): (projectId: string, draft: CaptureDraft) => Promise<Capture> {
   const { fileStorage } = useServices();
+  const { flush } = useSession();
   const dispatch = useAppDispatch();
   const write = useWrite();
   const createProjectChild = useCreateProjectChild();
@@ -69,6 +71,8 @@ export function useSaveCapture(): (projectId: string, draft: CaptureDraft) => Pr
     };
     write(CAPTURE_KIND_LABELS[capture.kind], [buildCreate('captures', capture)]);
     dispatch(enqueueUpload({ capture, files }));
+    // Callers delete the source file next, so the queue entry must be on disk.
+    await flush();
     return capture;
   };
 }

@@ -6,7 +6,7 @@ import {
   type Capture,
   type CaptureFileExtension,
 } from '@gablebid/domain';
-import { zip } from 'es-toolkit';
+import { Mutex, zip } from 'es-toolkit';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 import type { CaptureServices } from './captureServices';
@@ -28,10 +28,19 @@ interface VideoFields {
   markerSeconds: number[];
 }
 
+/** A temporary file as the camera or the recorder wrote it. */
+export interface RawCapture {
+  uri: string;
+  fields: { kind: 'photo' } | { kind: 'voice'; durationSeconds: number } | VideoFields;
+}
+
 const PHOTO_MAX_SIDE = 2048;
 const THUMBNAIL_MAX_SIDE = 480;
 // A camera that stops at the limit writes a slightly longer file.
 const DURATION_TOLERANCE_SECONDS = 1;
+
+// One photo is decoded at a time, so that a burst does not exhaust the phone's memory.
+const photoMutex = new Mutex();
 
 function throwUnreadable(cause: unknown): never {
   throw new AppError('capture_file_unreadable', `Decoding failed: ${String(cause)}`, { cause });
@@ -41,9 +50,10 @@ export async function preparePhoto(
   sourceUri: string,
   fields: Partial<Capture> = {},
 ): Promise<CaptureDraft> {
-  const { uri, width, height } = await compressImage(sourceUri, PHOTO_MAX_SIDE).catch(
-    throwUnreadable,
-  );
+  await photoMutex.acquire();
+  const { uri, width, height } = await compressImage(sourceUri, PHOTO_MAX_SIDE)
+    .catch(throwUnreadable)
+    .finally(() => photoMutex.release());
   const thumbnail = await compressImage(uri, THUMBNAIL_MAX_SIDE);
   return {
     fields: { ...fields, kind: 'photo', width, height },
@@ -54,7 +64,7 @@ export async function preparePhoto(
 }
 
 /** `fields.durationSeconds` is an estimate, used when the file's own duration cannot be read. */
-export async function prepareVideo(
+async function prepareVideo(
   mediaReader: MediaReader,
   uri: string,
   fields: VideoFields,
@@ -77,6 +87,15 @@ export async function prepareVideo(
     console.info(`Extracting frames from uri ${uri} failed: ${String(error)}`);
     return draft;
   }
+}
+
+export async function prepareRawCapture(
+  mediaReader: MediaReader,
+  { uri, fields }: RawCapture,
+): Promise<CaptureDraft> {
+  if (fields.kind === 'photo') return preparePhoto(uri);
+  if (fields.kind === 'voice') return { fields, uri, extension: 'm4a' };
+  return prepareVideo(mediaReader, uri, fields);
 }
 
 export async function prepareImportedVideo(

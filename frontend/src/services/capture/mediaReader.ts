@@ -13,14 +13,12 @@ export interface MediaReader {
 const FRAME_MAX_SIDE = 1280;
 const LOAD_TIMEOUT_MS = 15_000;
 
-/** On iOS, replaceAsync resolves before the player has the item, so this waits for its status. */
-function loadSource(player: VideoPlayer, uri: string): Promise<void> {
+function waitUntilLoaded(player: VideoPlayer, uri: string): Promise<void> {
   return new Promise((resolve, reject) => {
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'readyToPlay') resolve();
       if (status === 'error') reject(new Error(`Loading uri ${uri} failed: ${error?.message}`));
     });
-    player.replaceAsync(uri).catch(reject);
   });
 }
 
@@ -28,9 +26,10 @@ async function withLoadedPlayer<Result>(
   uri: string,
   readPlayer: (player: VideoPlayer) => Promise<Result>,
 ): Promise<Result> {
-  const player = createVideoPlayer(null);
+  // iOS applies the initial source asynchronously, so a null one could cancel a later replaceAsync.
+  const player = createVideoPlayer(uri);
   try {
-    await withTimeout(() => loadSource(player, uri), LOAD_TIMEOUT_MS);
+    await withTimeout(() => waitUntilLoaded(player, uri), LOAD_TIMEOUT_MS);
     return await readPlayer(player);
   } finally {
     player.release();

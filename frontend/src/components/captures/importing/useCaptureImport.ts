@@ -33,7 +33,7 @@ function launchLibrary(): Promise<ImagePickerResult> {
 
 /** Adds existing files to a project through the system's pickers, which need no permission. */
 export function useCaptureImport(projectId: string): CaptureImport {
-  const { mediaReader } = useServices();
+  const { fileStorage, mediaReader } = useServices();
   const saveCapture = useSaveCapture();
   const { pickMedia, remainingCount } = useMediaPicker();
   const libraryImport = useAsyncAction(() => pickMedia(projectId, launchLibrary));
@@ -44,8 +44,13 @@ export function useCaptureImport(projectId: string): CaptureImport {
     ) => {
       const [file] = (await getDocumentAsync({ type })).assets ?? [];
       if (!file) return;
-      const { kind } = await saveCapture(projectId, await prepareDraft(file));
-      toast.success(`${CAPTURE_KIND_LABELS[kind]} added`);
+      try {
+        const { kind } = await saveCapture(projectId, await prepareDraft(file));
+        toast.success(`${CAPTURE_KIND_LABELS[kind]} added`);
+      } finally {
+        // The picker returns a copy, which remains when the file is refused.
+        await fileStorage.deleteTemporaryFile(file.uri);
+      }
     },
   );
 

@@ -32,19 +32,27 @@ export function useMediaPicker(): MediaPicker {
   const pendingProjectKey = `user:${useMember().userId}:pickerProjectId`;
   const [remainingCount, setRemainingCount] = useState(0);
 
+  async function saveAsset(projectId: string, { type, uri }: ImagePickerAsset): Promise<Capture> {
+    try {
+      const draft = await (type === 'video'
+        ? prepareImportedVideo(services, uri)
+        : preparePhoto(uri));
+      return await saveCapture(projectId, draft);
+    } finally {
+      // For an unknown type, Android returns the URI of the user's file instead of a copy.
+      if (type) await services.fileStorage.deleteTemporaryFile(uri);
+    }
+  }
+
   async function saveAssets(projectId: string, assets: ImagePickerAsset[]): Promise<Capture[]> {
     const captures: Capture[] = [];
     const errorMessages = new Set<string>();
     setRemainingCount((count) => count + assets.length);
-    // One at a time, because several decoded photos can exhaust a phone's memory.
-    for (const { type, uri } of assets) {
+    for (const asset of assets) {
       try {
-        const draft = await (type === 'video'
-          ? prepareImportedVideo(services, uri)
-          : preparePhoto(uri));
-        captures.push(await saveCapture(projectId, draft));
+        captures.push(await saveAsset(projectId, asset));
       } catch (error) {
-        console.info(`Importing uri ${uri} failed: ${String(error)}`);
+        console.info(`Importing uri ${asset.uri} failed: ${String(error)}`);
         errorMessages.add(getErrorMessage(error));
       }
       setRemainingCount((count) => count - 1);

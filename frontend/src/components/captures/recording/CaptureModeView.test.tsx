@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import {
   createPhotoAsset,
@@ -8,14 +10,14 @@ import {
 import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/renderApp';
 import { buildWav, writeCacheFile } from '@gablebid/dev/testing/media/captureFiles';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
-import { LIMITS, MAX_MARKER_COUNT, VOICE_STOP_SECONDS } from '@gablebid/domain';
+import { ERROR_MESSAGES, LIMITS, MAX_MARKER_COUNT, VOICE_STOP_SECONDS } from '@gablebid/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { mockRecorder } from 'expo-audio';
+import { mockRecorder, setAudioModeAsync } from 'expo-audio';
 import { CameraView, mockRequestPermission } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { mockVideoPlayer } from 'expo-video';
+import { mockGenerateThumbnails } from 'expo-video';
 import { Linking } from 'react-native';
 
 async function startRecording(mode) {
@@ -78,6 +80,18 @@ describe('photo', () => {
 
     expect(await waitForUploads(project, 2)).toMatchObject([{ kind: 'photo' }, { kind: 'photo' }]);
   });
+
+  test('leaves no temporary file or journal entry after a save', async () => {
+    const { uri } = await createPhotoAsset();
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValueOnce({ uri });
+    const { project, services } = await renderNewProject('photo');
+
+    await pressControl('Take photo');
+    await waitForUploads(project);
+
+    expect(existsSync(uri.replace('file://', ''))).toBe(false);
+    expect(String(await services.keyValueStorage.getAllKeys())).not.toContain('captureJournal');
+  });
 });
 
 describe('video', () => {
@@ -109,12 +123,27 @@ describe('video', () => {
   });
 
   test('keeps a recording whose frames cannot be read', async () => {
-    mockVideoPlayer.generateThumbnailsAsync.mockRejectedValueOnce(new Error('Decoder failed.'));
+    mockGenerateThumbnails.mockRejectedValueOnce(new Error('Decoder failed.'));
     const { project } = await startRecording('video');
 
     await pressControl('Stop and save');
 
     expect(await waitForUploads(project)).toMatchObject([{ kind: 'video', frames: [] }]);
+  });
+
+  test('recovers a walkthrough after the app is terminated during frame extraction', async () => {
+    mockGenerateThumbnails.mockClear().mockReturnValueOnce(new Promise(() => {}));
+    const { project, services } = await startRecording('walkthrough');
+    await pressControl('Mark');
+    await pressControl('Stop and save');
+    await waitFor(() => expect(mockGenerateThumbnails).toHaveBeenCalled());
+
+    screen.unmount();
+    await renderApp({ services });
+
+    expect(await waitForUploads(project)).toMatchObject([
+      { kind: 'walkthrough', markerSeconds: [expect.any(Number)] },
+    ]);
   });
 
   test('saves the recording when the screen is closed', async () => {
@@ -147,16 +176,19 @@ describe('voice note', () => {
     expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 598 }]);
   });
 
-  test('is saved when the app goes to the background', async () => {
-    const setAppState = interceptAppState();
-    const { project } = await startRecording('voice');
+  test.each(['background', 'inactive'])(
+    'is saved when the app state becomes %s',
+    async (appState) => {
+      const setAppState = interceptAppState();
+      const { project } = await startRecording('voice');
 
-    mockRecorder.durationMillis = 7000;
-    await screen.findByText('0:07');
-    setAppState('background');
+      mockRecorder.durationMillis = 7000;
+      await screen.findByText('0:07');
+      setAppState(appState);
 
-    expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 7 }]);
-  });
+      expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 7 }]);
+    },
+  );
 
   test('is saved when the system ends the recording', async () => {
     const { project } = await startRecording('voice');
@@ -164,9 +196,39 @@ describe('voice note', () => {
     mockRecorder.durationMillis = 9000;
     await screen.findByText('0:09');
     await mockRecorder.stop();
-    mockRecorder.emit('recordingStatusUpdate', { isFinished: true });
+    mockRecorder.emit('recordingStatusUpdate', { isFinished: true, url: mockRecorder.uri });
 
     expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 9 }]);
+  });
+
+  test('is saved when a call pauses the recorder and holds the audio session', async () => {
+    const { project } = await startRecording('voice');
+    setAudioModeAsync.mockRejectedValueOnce(new Error('Insufficient priority.'));
+
+    mockRecorder.durationMillis = 5000;
+    mockRecorder.pause();
+
+    expect(await waitForUploads(project)).toMatchObject([{ durationSeconds: 5 }]);
+  });
+
+  test('reports a reset of the media services instead of saving the new, empty file', async () => {
+    await startRecording('voice');
+
+    await mockRecorder.prepareToRecordAsync();
+    mockRecorder.emit('recordingStatusUpdate', { isFinished: true, hasError: false, url: null });
+
+    expect(await screen.findByText(ERROR_MESSAGES.recording_unrecoverable)).toBeOnTheScreen();
+    expect(await screen.findByText('0 captures')).toBeOnTheScreen();
+  });
+
+  test('is recovered when the system finalized its file while terminating the app', async () => {
+    const { project, services } = await startRecording('voice');
+
+    screen.unmount();
+    await mockRecorder.stop();
+    await renderApp({ services });
+
+    expect(await waitForUploads(project)).toMatchObject([{ kind: 'voice', durationSeconds: 12 }]);
   });
 });
 

@@ -20,7 +20,8 @@ export function RecordingGuard({ onFinish }: { onFinish: () => Promise<void> }):
   useEffect(() => navigation.addListener('blur', () => finishRecording()), [navigation]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') void finishRecording();
+      // iOS reports only 'inactive' in the app switcher, from which the user can force quit.
+      if (appState !== 'active') void finishRecording();
     });
     return () => subscription.remove();
   }, []);

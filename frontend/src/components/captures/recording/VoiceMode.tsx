@@ -28,7 +28,13 @@ export function VoiceMode({ project, mode }: CaptureModeProps): ReactNode {
         ) : (
           <StatusBadge label="Ready" />
         )}
-        <AppText variant="largeTitle" role="timer" isTabular style={styles.timer}>
+        <AppText
+          variant="largeTitle"
+          role="timer"
+          isTabular
+          maxFontSizeMultiplier={1}
+          style={styles.timer}
+        >
           {formatTimestamp(progress?.durationSeconds ?? 0)}
         </AppText>
         <LevelMeter levels={progress?.levels ?? []} />

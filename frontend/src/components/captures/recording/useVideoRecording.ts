@@ -5,10 +5,9 @@ import { useRef, useState } from 'react';
 import { toast } from 'sonner-native';
 
 import { showError } from '@/hooks/useAsyncAction';
-import { useServices } from '@/hooks/useServices';
-import { prepareVideo } from '@/services/capture/captureDrafts';
+import { createId } from '@/services/createId';
 
-import { useSaveCapture } from '../useSaveCapture';
+import { useCaptureJournal } from './useCaptureJournal';
 
 const TIMER_INTERVAL_MS = 250;
 
@@ -47,8 +46,7 @@ export function useVideoRecording(
   kind: 'video' | 'walkthrough',
   camera: CameraView | null,
 ): VideoRecording {
-  const { mediaReader } = useServices();
-  const saveCapture = useSaveCapture();
+  const { saveEntry } = useCaptureJournal();
   const sessionRef = useRef<RecordingSession | null>(null);
   const [progress, setProgress] = useState<VideoProgress | null>(null);
 
@@ -71,7 +69,7 @@ export function useVideoRecording(
     }
 
     const fields = { kind, markerSeconds, durationSeconds: getElapsedSeconds() };
-    await saveCapture(projectId, await prepareVideo(mediaReader, video.uri, fields));
+    await saveEntry({ id: createId(), projectId, uri: video.uri, fields });
     toast.success(`${CAPTURE_KIND_LABELS[kind]} saved`);
   }
 

@@ -4,14 +4,16 @@ import {
   RecordingPresets,
   setAudioModeAsync,
   useAudioRecorder,
+  type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toast } from 'sonner-native';
 
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { showError, useAsyncAction } from '@/hooks/useAsyncAction';
+import { createId } from '@/services/createId';
 
-import { useSaveCapture } from '../useSaveCapture';
+import { useCaptureJournal, type JournalEntry } from './useCaptureJournal';
 
 export const LEVEL_SAMPLE_COUNT = 36;
 
@@ -26,7 +28,6 @@ const RECORDING_OPTIONS: RecordingOptions = {
 
 interface VoiceProgress {
   durationSeconds: number;
-  /** Also true while the system pauses the recorder for a phone call. */
   isPaused: boolean;
   /** The latest input levels in dBFS, oldest first. */
   levels: number[];
@@ -40,12 +41,16 @@ interface VoiceRecording {
   finishRecording: () => Promise<void>;
 }
 
-export function useVoiceRecording(projectId: string): VoiceRecording {
-  const saveCapture = useSaveCapture();
-  const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  const [progress, setProgress] = useState<VoiceProgress | null>(null);
+interface RecordingSession {
+  entry: JournalEntry;
+  isPausedByUser: boolean;
+  hasRecorderFailed: boolean;
+  /** Set by the first call of `finishRecording`. */
+  completion?: Promise<void>;
+}
 
-  const start = useAsyncAction(async () => {
+async function startRecorder(recorder: AudioRecorder): Promise<void> {
+  try {
     // By default, another app's music keeps playing into the microphone.
     await setAudioModeAsync({
       allowsRecording: true,
@@ -55,51 +60,89 @@ export function useVoiceRecording(projectId: string): VoiceRecording {
     // Without options, iOS records over the file of the previous note.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
+  } catch (cause) {
+    throw new AppError('microphone_unavailable', `Starting failed: ${String(cause)}`, { cause });
+  }
+}
+
+async function stopRecorder(recorder: AudioRecorder): Promise<void> {
+  await recorder.stop();
+  // iOS can refuse this during a call, which must not prevent the save.
+  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch((error) =>
+    console.info(`Resetting the audio mode failed: ${String(error)}`),
+  );
+}
+
+export function useVoiceRecording(projectId: string): VoiceRecording {
+  const { writeEntry, saveEntry, recoverEntry } = useCaptureJournal();
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const sessionRef = useRef<RecordingSession | null>(null);
+  const [progress, setProgress] = useState<VoiceProgress | null>(null);
+
+  const start = useAsyncAction(async () => {
+    await startRecorder(recorder);
+    const entry: JournalEntry = {
+      id: createId(),
+      projectId,
+      uri: recorder.uri ?? '',
+      fields: { kind: 'voice', durationSeconds: 0 },
+    };
+    sessionRef.current = { entry, isPausedByUser: false, hasRecorderFailed: false };
     setProgress({ durationSeconds: 0, isPaused: false, levels: [] });
+    // Android finalizes the file when it destroys the app, after which no JavaScript runs.
+    await writeEntry(entry);
   });
 
-  async function stopAndSave(lastDurationSeconds: number): Promise<void> {
-    // A stopped recorder reports a duration of 0.
-    const { durationMillis, mediaServicesDidReset } = recorder.getStatus();
-    const durationSeconds = Math.max(lastDurationSeconds, durationMillis / 1000);
-    await recorder.stop();
+  async function stopAndSave(session: RecordingSession): Promise<void> {
+    // A recorder that the system has stopped reports a duration of 0.
+    const durationSeconds = Math.max(
+      progress?.durationSeconds ?? 0,
+      recorder.getStatus().durationMillis / 1000,
+    );
+    await stopRecorder(recorder);
     const { uri } = recorder;
-    if (!uri || mediaServicesDidReset) {
-      throw new AppError(
-        'recording_failed',
-        `uri is ${uri} and mediaServicesDidReset is ${mediaServicesDidReset}.`,
-      );
-    }
-    await saveCapture(projectId, {
-      fields: { kind: 'voice', durationSeconds },
-      uri,
-      extension: 'm4a',
-    });
+    // After a reset of iOS's media services, `uri` is that of a new, empty file.
+    await (uri && !session.hasRecorderFailed
+      ? saveEntry({ ...session.entry, uri, fields: { kind: 'voice', durationSeconds } })
+      : recoverEntry(session.entry));
     toast.success('Voice note saved');
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
   }
 
-  const finish = useAsyncAction(async () => {
-    if (progress) await stopAndSave(progress.durationSeconds).finally(() => setProgress(null));
-  });
+  async function finishRecording(): Promise<void> {
+    const session = sessionRef.current;
+    if (!session) return;
+    session.completion ??= stopAndSave(session)
+      .catch(showError)
+      .finally(() => setProgress(null));
+    await session.completion;
+  }
 
-  // The system ends a recording by itself, for example when storage is full.
-  useEventListener(recorder, 'recordingStatusUpdate', ({ isFinished }) => {
-    if (isFinished) void finish.run();
+  // This event alone reports a failure: `stop` resolves even when it leaves an unplayable file.
+  useEventListener(recorder, 'recordingStatusUpdate', ({ isFinished, url }) => {
+    if (!isFinished || !sessionRef.current) return;
+    sessionRef.current.hasRecorderFailed ||= !url;
+    void finishRecording();
   });
 
   const sampleStatus = useEffectEvent(() => {
-    const { canRecord, durationMillis, isRecording, metering } = recorder.getStatus();
-    if (!progress || !canRecord) return;
+    const session = sessionRef.current;
+    if (!progress || !session || session.completion) return;
+    const { durationMillis, metering } = recorder.getStatus();
     const durationSeconds = durationMillis / 1000;
-    const levels = isRecording
-      ? [...progress.levels, metering ?? -Infinity].slice(-LEVEL_SAMPLE_COUNT)
-      : progress.levels;
-    setProgress({ durationSeconds, isPaused: !isRecording, levels });
+    const isPaused = session.isPausedByUser;
+    // A call pauses the recorder on iOS, and its end resumes even one that the user had paused.
+    const isInterrupted = recorder.isRecording === isPaused;
     // The recorder's forDuration option would also count the time spent paused.
-    if (durationSeconds >= VOICE_STOP_SECONDS) void finish.run();
+    if (isInterrupted || durationSeconds >= VOICE_STOP_SECONDS) {
+      void finishRecording();
+      return;
+    }
+    const levels = isPaused
+      ? progress.levels
+      : [...progress.levels, metering ?? -Infinity].slice(-LEVEL_SAMPLE_COUNT);
+    setProgress({ durationSeconds, isPaused, levels });
   });
-  const isSampling = progress !== null && !finish.isRunning;
+  const isSampling = progress !== null;
   useEffect(() => {
     const timer = isSampling ? setInterval(() => sampleStatus(), SAMPLE_INTERVAL_MS) : undefined;
     return () => clearInterval(timer);
@@ -108,10 +151,13 @@ export function useVoiceRecording(projectId: string): VoiceRecording {
   return {
     progress,
     startRecording: start.run,
-    finishRecording: finish.run,
+    finishRecording,
     togglePause() {
-      if (recorder.isRecording) recorder.pause();
-      else if (isSampling) recorder.record();
+      const session = sessionRef.current;
+      if (!session || session.completion) return;
+      if (session.isPausedByUser) recorder.record();
+      else recorder.pause();
+      session.isPausedByUser = !session.isPausedByUser;
     },
   };
 }

@@ -17,7 +17,7 @@ import {
 import { buildTranscriptFields } from '@gablebid/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { mockAudioPlayer } from 'expo-audio';
-import { mockVideoPlayer } from 'expo-video';
+import { mockVideoPlayer, useVideoPlayer } from 'expo-video';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -30,14 +30,18 @@ const RECORDING_FIELDS = {
   ]),
 };
 
-async function renderViewer(fields, { query = '', isTeammate = false } = {}) {
+async function renderViewer(fields, { query = '', isTeammate = false, services = {} } = {}) {
   const { member: owner, project } = await createCompanyWithProject();
   const capture = buildCaptureWithKeys({ ...buildChildOf(project), ...fields });
   await saveOnServer('captures', [capture]);
   const member = isTeammate
     ? await createMemberAccount({ orgId: owner.orgId, role: 'member' })
     : owner;
-  await renderApp({ member, url: `/projects/${project.id}/captures/${capture.id}${query}` });
+  await renderApp({
+    member,
+    services,
+    url: `/projects/${project.id}/captures/${capture.id}${query}`,
+  });
   return capture;
 }
 
@@ -85,6 +89,32 @@ test('starts at the time in the link', async () => {
   mockVideoPlayer.emit('statusChange', { status: 'readyToPlay' });
 
   expect(mockVideoPlayer.seekBy).toHaveBeenLastCalledWith(42);
+});
+
+test('requests a new URL when a failed video is retried', async () => {
+  const getUrl = jest.fn(async () => 'https://files.test/expired');
+  await renderViewer(
+    { ...RECORDING_FIELDS, kind: 'video' },
+    { services: { mediaStore: { getUrl } } },
+  );
+  await screen.findByText('South slope first.');
+  act(() => mockVideoPlayer.emit('statusChange', { status: 'error' }));
+
+  getUrl.mockResolvedValue('https://files.test/renewed');
+  await pressControl('Retry');
+
+  await waitFor(() => expect(useVideoPlayer.mock.lastCall[0]).toBe('https://files.test/renewed'));
+});
+
+test('reloads a voice note that failed to play', async () => {
+  await renderViewer({ ...RECORDING_FIELDS, kind: 'voice' });
+  await screen.findByRole('button', { name: 'Play', disabled: false });
+
+  act(() => mockAudioPlayer.emit('playbackStatusUpdate', { error: 'Source error' }));
+  await screen.findByText('The recording could not be played.');
+  await pressControl('Retry');
+
+  expect(mockAudioPlayer.replace).toHaveBeenCalledTimes(1);
 });
 
 test('saves the owner’s correction of a transcript', async () => {
@@ -141,17 +171,27 @@ test('saves a caption', async () => {
   await waitForFields('captures', id, { caption: 'Hail damage' });
 });
 
-test('saves an edited measurement', async () => {
+async function editMeasurement(value, fieldLabel, text) {
   const { id, orgId, projectId, createdBy } = await renderViewer({ kind: 'measurement' });
   await saveOnServer('measurements', [
-    buildMeasurement({ id, captureId: id, orgId, projectId, createdBy }),
+    buildMeasurement({ id, captureId: id, orgId, projectId, createdBy, value }),
   ]);
-
   await pressControl('Edit measurement');
-  await fillField('Value', '2,650');
+  await fillField(fieldLabel, text);
   await pressControl('Save measurement');
+  return id;
+}
+
+test('saves an edited measurement', async () => {
+  const id = await editMeasurement(2400, 'Value', '2,650');
 
   await waitForFields('measurements', id, { value: 2650, unit: 'sqft' });
+});
+
+test('keeps the exact value of a renamed measurement', async () => {
+  const id = await editMeasurement(5000 / 3, 'Label', 'Garage');
+
+  await waitForFields('measurements', id, { label: 'Garage', value: 5000 / 3 });
 });
 
 test('deletes a capture after confirmation', async () => {
