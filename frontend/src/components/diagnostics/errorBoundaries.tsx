@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { ActionButton, EmptyView, goBack, Screen } from '@/components/ui';
@@ -36,6 +37,10 @@ export function ScreenErrorBoundary(props: ErrorBoundaryProps): ReactNode {
 /** Replaces the whole app when a layout or a provider fails, which leaves no navigator to go back in. */
 export function AppErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
-    <CrashView {...props} exitAction={{ label: 'Restart Gablebid', onPress: reloadAppAsync }} />
+    <>
+      <CrashView {...props} exitAction={{ label: 'Restart Gablebid', onPress: reloadAppAsync }} />
+      {/* Outside the theme provider, the palette is always the dark one. */}
+      <StatusBar style="light" />
+    </>
   );
 }
