@@ -1,6 +1,12 @@
+import { delay } from 'es-toolkit';
+
 import { deviceNetworkMonitor, type NetworkMonitor } from '@/services/networkMonitor';
 
-function isDevServerReachable(): Promise<boolean> {
+// Chromium's offline emulation can fire its event before it blocks requests.
+const PROBE_DELAY_MS = 250;
+
+async function isDevServerReachable(): Promise<boolean> {
+  await delay(PROBE_DELAY_MS);
   return fetch('/status').then(
     () => true,
     () => false,
