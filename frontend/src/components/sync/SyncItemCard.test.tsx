@@ -63,13 +63,18 @@ test('discards a refused edit after confirmation', async () => {
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
+test('does not announce a refused edit on the sync screen', async () => {
+  await provokeRefusal();
+
+  expect(screen.queryByText('A change could not be saved.')).toBeNull();
+});
+
 test('announces a refused edit while an earlier one is still failed', async () => {
   const project = await provokeRefusal();
-  expect(screen.queryByText('A change could not be saved.')).toBeNull();
-  act(() => router.replace(`/projects/${project.id}/edit`));
+  act(() => router.push(`/projects/${project.id}`));
 
-  await fillField('Project name', 'Renamed again');
-  await pressControl('Save changes');
+  await pressControl('Project details');
+  await pressControl('Won');
 
   expect(await screen.findByText('A change could not be saved.')).toBeOnTheScreen();
 });
