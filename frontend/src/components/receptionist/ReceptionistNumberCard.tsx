@@ -2,24 +2,22 @@ import { formatPhoneNumber } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useManageOnWeb } from '@/components/settings/useManageOnWeb';
 import { ActionButton, AppText, SurfaceCard } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useServices } from '@/hooks/useServices';
 import { useOrganization } from '@/hooks/useSession';
 import { openDialer } from '@/services/externalLinks';
 import { spacing } from '@/theme';
 
 export function ReceptionistNumberCard(): ReactNode {
   const { receptionistNumber: number } = useOrganization();
-  const { billing } = useServices();
-  const openWeb = useAsyncAction(() => billing.openManageOnWeb());
+  const manageOnWeb = useManageOnWeb();
   const action = number
     ? ({
         label: 'Place a test call',
         icon: 'phone-call',
         onPress: () => openDialer(number),
       } as const)
-    : ({ label: 'Manage on web', icon: 'external-link', onPress: openWeb.run } as const);
+    : ({ ...manageOnWeb, icon: 'external-link' } as const);
   return (
     <SurfaceCard tone="ai" style={styles.card}>
       <AppText variant="overline" color="ai">
