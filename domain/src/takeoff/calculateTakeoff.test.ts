@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit';
+
+import { MAX_SOURCE_CAPTURE_COUNT } from '../analysis';
 import { calculateTakeoff } from './calculateTakeoff';
 
 const buildRoof = (inputs, fields = {}) => ({ assemblyId: 'roof_replacement', inputs, ...fields });
@@ -152,6 +155,18 @@ describe('sources', () => {
     ['permit', [], false],
   ])('%s cites only the inputs that it used', (lineKey, sourceCaptureIds, isEstimated) => {
     expect(findLine(lineKey, roof)).toMatchObject({ sourceCaptureIds, isEstimated });
+  });
+
+  test('a shared line cites no more captures than can be stored', () => {
+    const rooms = range(MAX_SOURCE_CAPTURE_COUNT + 1).map((index) =>
+      buildRoom(`Room ${index}`, {
+        inputSources: { wallArea: { captureIds: [`capture-${index}`] } },
+      }),
+    );
+
+    expect(listLines('wallPaint', ...rooms)[0].sourceCaptureIds).toHaveLength(
+      MAX_SOURCE_CAPTURE_COUNT,
+    );
   });
 });
 

@@ -1,5 +1,6 @@
 import { pick, sortBy, sumBy, uniq } from 'es-toolkit';
 
+import { MAX_SOURCE_CAPTURE_COUNT } from '../../analysis';
 import { roundQuantity } from '../../units';
 import type { TakeoffLine } from '../types';
 import type { LineDemand } from './expandScopeItem';
@@ -41,7 +42,10 @@ export function buildLine(groupKey: string, group: LineDemand[]): CalculatedLine
     section: rest.every(({ section }) => section === owner.section)
       ? owner.section
       : SHARED_SECTION,
-    sourceCaptureIds: uniq(demands.flatMap(({ sourceCaptureIds }) => sourceCaptureIds)),
+    sourceCaptureIds: uniq(demands.flatMap(({ sourceCaptureIds }) => sourceCaptureIds)).slice(
+      0,
+      MAX_SOURCE_CAPTURE_COUNT,
+    ),
     isEstimated: demands.some(({ isEstimated }) => isEstimated),
     groupKey,
     contributorIds: demands.flatMap(({ scopeItemId }) => scopeItemId ?? []),
