@@ -1,18 +1,16 @@
 import { isPlanActive } from '@gablebid/domain';
 import type { ReactNode } from 'react';
 
+import { useManageOnWeb } from '@/components/settings/useManageOnWeb';
 import { Notice, OfflineNotice } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePlanStatus } from '@/hooks/usePlanStatus';
-import { useServices } from '@/hooks/useServices';
 import { useIsOnline } from '@/hooks/useStore';
 
 /** Says why AI actions are disabled. Renders nothing while they are available. */
 export function AiAvailabilityNotice(): ReactNode {
-  const { billing } = useServices();
   const planStatus = usePlanStatus();
   const isOnline = useIsOnline();
-  const openWeb = useAsyncAction(() => billing.openManageOnWeb());
+  const manageAction = useManageOnWeb();
 
   if (!isPlanActive(planStatus)) {
     return (
@@ -20,7 +18,7 @@ export function AiAvailabilityNotice(): ReactNode {
         icon="lock"
         message="AI features are paused"
         detail={planStatus === 'past_due' ? 'A payment is past due.' : 'Your plan was canceled.'}
-        action={{ label: 'Manage on web', onPress: openWeb.run }}
+        action={manageAction}
       />
     );
   }
