@@ -5,10 +5,8 @@ import { Button } from 'react-native-paper';
 
 import { fonts, MIN_TOUCH_SIZE, radius, spacing, useColors, type TextColor } from '@/theme';
 
+import { MAX_LABEL_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
-
-// Paper's label cannot wrap, so it scales less than other text.
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 const VARIANTS = {
   primary: { mode: 'contained', textColor: 'onPrimary', fill: 'primaryFill' },

@@ -9,7 +9,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { createStyles, fonts, radius, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_LABEL_FONT_SCALE } from './AppText';
 import { PlainTextInput } from './PlainTextInput';
 
 export interface FormFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {
@@ -59,6 +59,7 @@ export function FormField({
           label={label}
           aria-label={label}
           error={Boolean(error)}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

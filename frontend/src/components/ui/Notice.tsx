@@ -61,5 +61,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.raised,
   },
   // Below this width the action moves to its own line.
-  texts: { flex: 1, minWidth: 160, paddingVertical: spacing.sm + 2 },
+  texts: { flex: 1, minWidth: '44%', paddingVertical: spacing.sm + 2 },
 }));
