@@ -18,7 +18,7 @@ import { CameraView, mockRequestPermission } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { mockGenerateThumbnails } from 'expo-video';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 async function startRecording(mode) {
   const app = await renderNewProject(mode);
@@ -144,6 +144,21 @@ describe('video', () => {
     expect(await waitForUploads(project)).toMatchObject([
       { kind: 'walkthrough', markerSeconds: [expect.any(Number)] },
     ]);
+  });
+
+  test('extracts the frames of an interrupted recording once the app is active again', async () => {
+    const setAppState = interceptAppState();
+    const { project, services } = await startRecording('video');
+    const getDurationSeconds = jest.spyOn(services.mediaReader, 'getDurationSeconds');
+
+    AppState.currentState = 'background';
+    setAppState('background');
+    await screen.findByRole('button', { name: 'Start recording' });
+    AppState.currentState = 'active';
+    expect(getDurationSeconds).not.toHaveBeenCalled();
+    setAppState('active');
+
+    expect((await waitForUploads(project))[0].frames).toHaveLength(3);
   });
 
   test('saves the recording when the screen is closed', async () => {

@@ -2,6 +2,7 @@ import { AppError, CAPTURE_KIND_LABELS, LIMITS, MAX_MARKER_COUNT } from '@gableb
 import { attemptAsync } from 'es-toolkit';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { showError } from '@/hooks/useAsyncAction';
@@ -41,12 +42,23 @@ function startSession(camera: CameraView): RecordingSession {
   };
 }
 
+async function waitUntilAppIsActive(): Promise<void> {
+  if (AppState.currentState !== 'inactive' && AppState.currentState !== 'background') return;
+  await new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 export function useVideoRecording(
   projectId: string,
   kind: 'video' | 'walkthrough',
   camera: CameraView | null,
 ): VideoRecording {
-  const { saveEntry } = useCaptureJournal();
+  const { writeEntry, saveEntry } = useCaptureJournal();
   const sessionRef = useRef<RecordingSession | null>(null);
   const [progress, setProgress] = useState<VideoProgress | null>(null);
 
@@ -69,7 +81,11 @@ export function useVideoRecording(
     }
 
     const fields = { kind, markerSeconds, durationSeconds: getElapsedSeconds() };
-    await saveEntry({ id: createId(), projectId, uri: video.uri, fields });
+    const entry = { id: createId(), projectId, uri: video.uri, fields };
+    await writeEntry(entry);
+    // iOS suspends a backgrounded app, which would fail the frame extraction.
+    await waitUntilAppIsActive();
+    await saveEntry(entry);
     toast.success(`${CAPTURE_KIND_LABELS[kind]} saved`);
   }
 
