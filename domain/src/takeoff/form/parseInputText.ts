@@ -46,7 +46,7 @@ function parseList(text: string, dimension: InputDimension): number[] | null {
   // `24,5` could be one number or two.
   if (/\d,\d/.test(text)) return null;
   const values = text
-    .split(/[,;+&]|and/)
+    .split(/[,;+&]|and/i)
     .filter((part) => part.trim())
     .map((part) => parseNumber(part, dimension));
   return values.every((value) => value !== null) ? values : null;
@@ -66,6 +66,9 @@ export function parseInputText(text: string, definition: InputDefinition): Valid
   if (value !== null) return validateInput(value, definition);
   if (definition.isList) {
     return { error: 'Separate the numbers with a comma and a space, like 24, 18.5.' };
+  }
+  if (definition.name === 'perimeter') {
+    return { error: `Enter the distance around or two sides, like 53 or 12'6" x 14.` };
   }
   return { error: FORMAT_MESSAGES[definition.dimension] ?? 'Enter a number.' };
 }

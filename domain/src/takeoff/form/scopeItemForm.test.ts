@@ -56,6 +56,12 @@ test.each([
 test.each([
   ['roof_replacement', {}, 'roofArea', 'What is the roof area?'],
   ['roof_replacement', { roofArea: `42'` }, 'roofArea', 'Enter an area, like 2,400 or 12 x 14.'],
+  [
+    'interior_painting',
+    { perimeter: '12 x 14 x 8' },
+    'perimeter',
+    expect.stringContaining('two sides'),
+  ],
   ['roof_replacement', { roofArea: '0' }, 'roofArea', 'Enter more than 0.'],
   [
     'roof_replacement',
