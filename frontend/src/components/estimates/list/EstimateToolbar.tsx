@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, PressableScale } from '@/components/ui';
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import type { OpenSheet } from '../sheetRequest';
 
@@ -61,7 +61,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.compact,
-    borderRadius: radius.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.control,
