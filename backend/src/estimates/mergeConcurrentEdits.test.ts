@@ -2,9 +2,10 @@ import { createProjectContext } from '@gablebid/dev/testing/backend/backendConte
 import { saveEstimateWithLines } from '@gablebid/dev/testing/backend/saveEstimateWithLines';
 import { pickLineValues, recalculateLines } from '@gablebid/domain';
 
-import { readOwnedDocument } from '../database';
+import { readOwnedDocument, readQuery } from '../database';
 import { finalizeEstimate } from './finalizeEstimate';
 import { handleEstimateWrite } from './handleEstimateWrite';
+import { queryLineItems } from './queryLineItems';
 
 /** Two members answered one question offline, first with 100 lf and then with 120 lf, at $1 per lf. */
 async function saveTwoAnswers() {
@@ -47,4 +48,26 @@ test('a total with both answers cannot be finalized before the trigger runs', as
   await expect(
     finalizeEstimate(context, { estimateId: estimate.id, expectedTotalCents: 22_000 }),
   ).rejects.toMatchObject({ errorCode: 'estimate_total_changed' });
+});
+
+test('concurrent triggers create one line for the room that a removed room’s paint served', async () => {
+  const context = await createProjectContext();
+  const scopeItems = {
+    loft: { id: 'loft', assemblyId: 'interior_painting', inputs: { wallArea: 400 } },
+  };
+  const paint = recalculateLines(
+    { scopeItems: {}, scopeChanges: scopeItems, lineItems: [] },
+    [],
+  ).createdLines.at(-1);
+  const { estimate } = await saveEstimateWithLines(
+    context,
+    [{ ...paint, scopeItemId: 'hall', qty: 5 }],
+    { scopeItems },
+  );
+
+  await Promise.all([estimate, estimate].map((event) => handleEstimateWrite(context, event)));
+
+  expect(await readQuery(queryLineItems(context.db, estimate))).toMatchObject([
+    { scopeItemId: 'loft', qty: 3 },
+  ]);
 });

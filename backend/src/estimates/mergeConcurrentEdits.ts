@@ -21,18 +21,29 @@ async function writeReconciledLines(db: Firestore, estimateId: string): Promise<
     .get();
   // The copy that arrived last wins a conflict, as the last edit of a single line does.
   const lineSnapshots = orderBy(docs, [({ createTime }) => createTime.valueOf()], ['desc']);
-  const { updates, deletedLines } = reconcileLines(
+  const { scopeChanges, createdLines, updates, deletedLines } = reconcileLines(
     draft.scopeItems,
     lineSnapshots.map((lineSnapshot) => lineSnapshot.data()),
   );
-  if (updates.length + deletedLines.length === 0) return;
+  if ([Object.keys(scopeChanges), createdLines, updates, deletedLines].flat().length === 0) return;
 
   const batch = db.batch();
-  for (const { id } of deletedLines) batch.delete(collection.doc(id));
-  for (const { lineItem, changes } of updates) batch.update(collection.doc(lineItem.id), changes);
-  // Every edit writes the estimate, so this precondition detects one without a transaction's locks.
-  const precondition = { lastUpdateTime: snapshot.updateTime };
-  await batch.update(snapshot.ref, { updatedAt: draft.updatedAt }, precondition).commit();
+  for (const lineItem of createdLines) {
+    const reference = collection.doc();
+    batch.create(reference, { ...lineItem, id: reference.id });
+  }
+  // Preconditions take no locks. The lines' detect a concurrent merge, and the estimate's any edit.
+  const preconditionsById = new Map(
+    docs.map(({ id, updateTime }) => [id, { lastUpdateTime: updateTime }]),
+  );
+  for (const { id } of deletedLines) batch.delete(collection.doc(id), preconditionsById.get(id));
+  for (const { lineItem, changes } of updates) {
+    batch.update(collection.doc(lineItem.id), changes, preconditionsById.get(lineItem.id));
+  }
+  const scopeItems = { ...draft.scopeItems, ...scopeChanges };
+  await batch
+    .update(snapshot.ref, { scopeItems }, { lastUpdateTime: snapshot.updateTime })
+    .commit();
 }
 
 /** Merges the duplicate lines and corrects the stale quantities that concurrent edits of a draft's scope leave. */

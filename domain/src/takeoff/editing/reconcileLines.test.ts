@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
 import { difference, isEqual, pickBy } from 'es-toolkit';
 
@@ -6,6 +8,7 @@ import { reconcileLines } from './reconcileLines';
 import { applyLineEdit, choosePriceItem, pickLineValues } from '../../estimates';
 
 const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
+const NO_CHANGES = { scopeChanges: {}, createdLines: [], updates: [], deletedLines: [] };
 const TYPED_PRICE = { unitPriceCents: 4500, needsPrice: false };
 
 const buildScope = (id, assemblyId, inputs) => ({ [id]: { id, section: id, assemblyId, inputs } });
@@ -29,16 +32,23 @@ function applyConcurrently(draft, ...changesByMember) {
     }
   }
   return {
-    scopeItems: Object.assign({}, draft.scopeItems, ...changesByMember),
+    scopeItems: pickBy(Object.assign({}, draft.scopeItems, ...changesByMember), Boolean),
     lineItems: [...linesById.values()],
   };
 }
 
 /** Changes `draft` and its lines in place, as the server would. */
 function reconcileDraft(draft) {
-  const { updates, deletedLines } = reconcileLines(draft.scopeItems, draft.lineItems);
+  const { scopeChanges, createdLines, updates, deletedLines } = reconcileLines(
+    draft.scopeItems,
+    draft.lineItems,
+  );
   for (const { lineItem, changes } of updates) Object.assign(lineItem, changes);
-  draft.lineItems = difference(draft.lineItems, deletedLines);
+  draft.scopeItems = { ...draft.scopeItems, ...scopeChanges };
+  draft.lineItems = [
+    ...difference(draft.lineItems, deletedLines),
+    ...createdLines.map((line) => ({ ...line, id: randomUUID() })),
+  ];
 }
 
 function listLines({ lineItems }, lineKeyPattern) {
@@ -60,7 +70,7 @@ test('changes nothing after sequential edits', () => {
     EMPTY_DRAFT,
   );
 
-  expect(reconcileLines(scopeItems, lineItems)).toEqual({ updates: [], deletedLines: [] });
+  expect(reconcileLines(scopeItems, lineItems)).toEqual(NO_CHANGES);
 });
 
 test('keeps one set of lines, for the last of two answers', () => {
@@ -190,10 +200,7 @@ describe.each([
     const draft = editCopies({ qty: 85 }, (copy) => editLine(copy, TYPED_PRICE));
     editLine(listLines(draft, /shingles/)[0], { unitPriceCents: 5000 });
 
-    expect(reconcileLines(draft.scopeItems, draft.lineItems)).toEqual({
-      updates: [],
-      deletedLines: [],
-    });
+    expect(reconcileLines(draft.scopeItems, draft.lineItems)).toEqual(NO_CHANGES);
   });
 });
 
@@ -207,4 +214,62 @@ test('deletes the detached copies of a deleted line', () => {
   );
 
   expect(deletedLines).toMatchObject([{ lineKey: 'permit', estimateId: '' }]);
+});
+
+test('does not restore a deleted line when another room’s is merged', () => {
+  const base = applyConcurrently(EMPTY_DRAFT, buildRoom('Den'));
+  base.lineItems = difference(base.lineItems, listLines(base, /preparation/));
+  const draft = applyConcurrently(base, buildRoom('Hall'), buildRoom('Hall'));
+
+  expect(listReconciledLines(draft, /preparation/)).toMatchObject([{ section: 'Hall' }]);
+});
+
+describe.each([
+  ['Hall', 'add Den', 'offer Hall'],
+  ['Hall', 'offer Hall', 'add Loft'],
+  ['Den Hall', 'remove Hall', 'offer Den'],
+  ['Den Hall', 'offer Den', 'remove Den'],
+  ['Den Hall', 'offer Hall', 'enlarge Hall'],
+  ['Den Hall Loft', 'remove Den', 'remove Hall'],
+  ['Den Hall Loft', 'remove Den', 'offer Hall'],
+  ['Den Hall Loft', 'offer Den', 'offer Hall'],
+])('rooms %s after the concurrent changes "%s" and "%s"', (roomIds, ...actions) => {
+  const buildChanges = {
+    add: buildRoom,
+    remove: (id) => ({ [id]: null }),
+    offer: (id) => ({ [id]: { ...buildRoom(id)[id], isOptional: true } }),
+    enlarge: (id) => buildScope(id, 'interior_painting', { wallArea: 900 }),
+  };
+
+  function buildReconciledDraft() {
+    const rooms = Object.assign({}, ...roomIds.split(' ').map(buildRoom));
+    const changes = actions
+      .map((action) => action.split(' '))
+      .map(([verb, id]) => buildChanges[verb](id));
+    const draft = applyConcurrently(applyConcurrently(EMPTY_DRAFT, rooms), ...changes);
+    reconcileDraft(draft);
+    return draft;
+  }
+
+  function formatLines(draft) {
+    return listLines(draft, /./)
+      .map(({ section, optional, description, qty }) =>
+        [section, optional, description, qty].join(),
+      )
+      .sort();
+  }
+
+  test('have the lines of a fresh calculation', () => {
+    const draft = buildReconciledDraft();
+
+    expect(formatLines(draft)).toEqual(
+      formatLines(applyConcurrently(EMPTY_DRAFT, draft.scopeItems)),
+    );
+  });
+
+  test('need no second merge', () => {
+    const { scopeItems, lineItems } = buildReconciledDraft();
+
+    expect(reconcileLines(scopeItems, lineItems)).toEqual(NO_CHANGES);
+  });
 });

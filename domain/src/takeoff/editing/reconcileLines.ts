@@ -1,16 +1,30 @@
-import { groupBy, isEqual, keyBy, pickBy, round, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import {
+  compact,
+  differenceBy,
+  groupBy,
+  isEqual,
+  keyBy,
+  pickBy,
+  round,
+  sortBy,
+  sumBy,
+  uniqBy,
+} from 'es-toolkit';
 
 import { mergeCopies } from './mergeCopies';
 import { getLineIdentity } from './pairLines';
-import { hasTypedQty, requantifyLine } from './requantifyLine';
+import { hasTypedQty, isQuantityStale, requantifyLine } from './requantifyLine';
+import { assignToLine, findFormerSum, restoreAddOns } from './restoreSplitLines';
 import { LIMITS } from '../../core';
 import { pickLineValues, type LineItem } from '../../estimates';
-import { roundQuantity } from '../../units';
 import { calculateTakeoff } from '../calculateTakeoff';
 import type { CalculatedLine } from '../lines/buildLine';
 import type { StoredScopeItem } from '../types';
 
 export interface Reconciliation {
+  scopeChanges: Record<string, StoredScopeItem>;
+  /** Each still has the `id` of the line that it was split from. */
+  createdLines: LineItem[];
   updates: { lineItem: LineItem; changes: Partial<LineItem> }[];
   deletedLines: LineItem[];
 }
@@ -23,15 +37,6 @@ function isAttached({ mergedEstimateId }: LineItem): boolean {
 function detachCopy(copy: LineItem): LineItem {
   const mergedEstimateId = copy.mergedEstimateId ?? copy.estimateId;
   return { ...copy, estimateId: '', mergedEstimateId, baseValues: pickLineValues(copy) };
-}
-
-/** Updates merge field by field, so `qty` and `formula` can come from different members. */
-function isQuantityStale(lineItem: LineItem, line: CalculatedLine): boolean {
-  const { formula, qty, unroundedQty, unit, kind } = lineItem;
-  if (formula === null || unroundedQty === null) return false;
-  return (
-    !formula.startsWith(line.formula) || qty !== roundQuantity({ qty: unroundedQty, unit }, kind)
-  );
 }
 
 /** Adds up the members' shares of one material, and what was typed into a share after its merge. */
@@ -78,44 +83,60 @@ function mergeLine(line: CalculatedLine, copies: LineItem[]): LineItem[] {
   return [{ ...mergedLine, ...quantity }];
 }
 
+function listUpdates(
+  lineItems: readonly LineItem[],
+  nextLines: LineItem[],
+): Reconciliation['updates'] {
+  const nextLinesById = keyBy(nextLines, ({ id }) => id);
+  return lineItems.flatMap((lineItem) => {
+    const nextLine = nextLinesById[lineItem.id] ?? lineItem;
+    const changes = pickBy(nextLine, (value, field) => !isEqual(value, lineItem[field]));
+    return Object.keys(changes).length > 0 ? { lineItem, changes } : [];
+  });
+}
+
 /**
  * Restores one up-to-date line per takeoff line after members changed the scope concurrently.
  * `lineItems` includes the detached copies. Where copies changed the same field, the earliest in
- * `lineItems` wins. No line is created, because an absent one may have been deleted on purpose.
+ * `lineItems` wins. An absent line counts as deleted on purpose, unless its former sum is found.
  */
 export function reconcileLines(
   scopeItems: Record<string, StoredScopeItem>,
   lineItems: readonly LineItem[],
 ): Reconciliation {
-  const { lines } = calculateTakeoff(Object.values(scopeItems));
-  const groupKeysByIdentity = new Map(
-    lines.flatMap(({ contributorIds, lineKey, groupKey }) =>
-      contributorIds.map((scopeItemId) => [getLineIdentity({ scopeItemId, lineKey }), groupKey]),
+  const attachedLines = lineItems.filter((line) => isAttached(line) && line.scopeItemId !== null);
+  const scopeChanges = restoreAddOns(scopeItems, attachedLines);
+  const { lines } = calculateTakeoff(Object.values({ ...scopeItems, ...scopeChanges }));
+  const linesByIdentity = new Map(
+    lines.flatMap((line) =>
+      line.contributorIds.map((scopeItemId) => [getLineIdentity({ ...line, scopeItemId }), line]),
     ),
   );
-  const { '': unmatchedLines = [], ...copiesByGroupKey } = groupBy(
-    lineItems,
-    (lineItem) => groupKeysByIdentity.get(getLineIdentity(lineItem)) ?? '',
-  );
-  const result: Reconciliation = {
-    updates: [],
-    deletedLines: unmatchedLines.filter(
-      (line) => !isAttached(line) || (!line.edited && scopeItems[line.scopeItemId ?? '']),
-    ),
-  };
+  const findLine = (lineItem: LineItem): CalculatedLine | undefined =>
+    linesByIdentity.get(getLineIdentity(lineItem));
+  const matchedLines = attachedLines.map((lineItem) => ({ lineItem, line: findLine(lineItem) }));
+  const presentLines = new Set(compact(matchedLines.map(({ line }) => line)));
+  const matchedByLineKey = groupBy(matchedLines, ({ lineItem }) => lineItem.lineKey ?? '');
 
-  for (const line of lines) {
-    const copies = copiesByGroupKey[line.groupKey] ?? [];
-    if (!copies.some(isAttached)) {
-      result.deletedLines.push(...copies);
-      continue;
-    }
-    const mergedLinesById = keyBy(mergeLine(line, copies), ({ id }) => id);
-    for (const lineItem of copies) {
-      const nextLine = mergedLinesById[lineItem.id] ?? detachCopy(lineItem);
-      const changes = pickBy(nextLine, (value, field) => !isEqual(value, lineItem[field]));
-      if (Object.keys(changes).length > 0) result.updates.push({ lineItem, changes });
-    }
+  const createdLines: LineItem[] = [];
+  const formerSums = new Map<LineItem, LineItem>();
+  for (const absentLine of lines.filter((line) => !presentLines.has(line))) {
+    const sum = findFormerSum(absentLine, matchedByLineKey[absentLine.lineKey] ?? []);
+    if (sum) createdLines.push(assignToLine(sum.lineItem, absentLine));
+    if (sum?.line) formerSums.set(sum.lineItem, assignToLine(sum.lineItem, sum.line));
   }
-  return result;
+
+  const copiesByGroupKey = groupBy(
+    lineItems.map((lineItem) => formerSums.get(lineItem) ?? lineItem),
+    (lineItem) => findLine(lineItem)?.groupKey ?? '',
+  );
+  const nextLines = [...presentLines].flatMap((line) => {
+    const copies = copiesByGroupKey[line.groupKey] ?? [];
+    const mergedLines = mergeLine(line, copies);
+    return [...mergedLines, ...differenceBy(copies, mergedLines, ({ id }) => id).map(detachCopy)];
+  });
+  const deletedLines = differenceBy(lineItems, nextLines, ({ id }) => id).filter(
+    (lineItem) => !isAttached(lineItem) || (lineItem.scopeItemId !== null && !lineItem.edited),
+  );
+  return { scopeChanges, createdLines, updates: listUpdates(lineItems, nextLines), deletedLines };
 }

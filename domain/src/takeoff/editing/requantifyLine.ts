@@ -21,6 +21,15 @@ export function hasTypedQty({ formula }: LineItemFields): boolean {
   return formula === null;
 }
 
+/** Updates merge field by field, so `qty` and `formula` can come from different members. */
+export function isQuantityStale(lineItem: LineItem, line: CalculatedLine): boolean {
+  const { formula, qty, unroundedQty, unit, kind } = lineItem;
+  if (formula === null || unroundedQty === null) return false;
+  return (
+    !formula.startsWith(line.formula) || qty !== roundQuantity({ qty: unroundedQty, unit }, kind)
+  );
+}
+
 /** Returns the quantity of `lineItem` in `unit`; null when the units do not convert. */
 export function convertQuantity(lineItem: LineItem, unit: string): Partial<LineItemFields> | null {
   const { id, trade, description: name } = lineItem;
