@@ -9,7 +9,7 @@ import { priceTakeoffLines } from '../../matching';
 import type { PriceItem } from '../../priceBook';
 
 export interface Recalculation {
-  /** The changes to store, which can differ from the requested ones in `separateLineKeys`. */
+  /** The requested changes, with `separateLineKeys` and `wasOptional` set where needed. */
   scopeChanges: ScopeChanges;
   /** Every line of the changed scope items, as it will be. */
   nextLines: LineItemFields[];

@@ -1,4 +1,4 @@
-import { parseMeasurement, type MeasurementUnit } from '../../captures';
+import { parseMeasurement, parseSidesInFeet, type MeasurementUnit } from '../../captures';
 import { parseDecimal } from '../../numbers';
 import { convertMeasurement } from '../inputs/convertMeasurement';
 import type { InputDefinition, InputDimension } from '../inputs/inputDefinition';
@@ -21,25 +21,12 @@ const FORMAT_MESSAGES: Partial<Record<InputDimension, string>> = {
 
 const PITCH_RUN = /\s*(?:[/:\s-]|in|on)\s*12$/i;
 
-function parseNumber(
-  text: string,
-  dimension: InputDimension,
-  defaultUnit = DEFAULT_UNITS[dimension],
-): number | null {
+function parseNumber(text: string, dimension: InputDimension): number | null {
   if (dimension === 'pitch') return parseDecimal(text.replace(PITCH_RUN, ''));
+  const defaultUnit = DEFAULT_UNITS[dimension];
   if (!defaultUnit) return parseDecimal(text);
   const measurement = parseMeasurement(text, defaultUnit);
   return measurement && convertMeasurement(measurement, dimension);
-}
-
-/** Parses `42'6" x 28'` into its sides in feet. A side without a unit takes that of the other. */
-export function parseSides(text: string): [length: number, width: number] | null {
-  const sideTexts = text.split(/[x×*]|by/i);
-  if (sideTexts.length !== 2) return null;
-  const sideWithUnit = sideTexts.find((sideText) => parseDecimal(sideText) === null);
-  const unit = parseMeasurement(sideWithUnit ?? '', 'ft')?.unit;
-  const [length, width] = sideTexts.map((sideText) => parseNumber(sideText, 'length', unit));
-  return length && width ? [length, width] : null;
 }
 
 function parseList(text: string, dimension: InputDimension): number[] | null {
@@ -56,7 +43,7 @@ function parseValue(text: string, { name, dimension, isList }: InputDefinition):
   if (dimension === 'boolean') return text === 'true';
   if (dimension === 'choice' || dimension === 'text') return text;
   if (isList) return parseList(text, dimension);
-  const sides = name === 'perimeter' && parseSides(text);
+  const sides = name === 'perimeter' && parseSidesInFeet(text);
   return sides ? 2 * (sides[0] + sides[1]) : parseNumber(text, dimension);
 }
 

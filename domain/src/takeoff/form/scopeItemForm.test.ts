@@ -32,6 +32,11 @@ test.each([
     { footprintArea: '42’6” × 28', pitch: '4 1/2:12' },
     { footprintLength: 42.5, footprintWidth: 28, pitch: 4.5 },
   ],
+  [
+    'paver_patio',
+    { patioArea: '400 x 500 cm' },
+    { patioLength: expect.closeTo(13.12), patioWidth: expect.closeTo(16.4) },
+  ],
   ['gutter_cleaning', { gutterLength: `42'6"` }, { gutterLength: 42.5 }],
   ['interior_painting', { perimeter: '12 by 14' }, { roomLength: 12, roomWidth: 14 }],
   [

@@ -1,7 +1,7 @@
 import { omit, pick, zipObject } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Measurement } from '../../captures';
+import { parseSidesInFeet, type Measurement } from '../../captures';
 import { formatNumber } from '../../numbers';
 import type { Assembly } from '../assembly';
 import { calculateTakeoff } from '../calculateTakeoff';
@@ -10,7 +10,7 @@ import { DIMENSION_UNITS } from '../inputs/inputDefinition';
 import type { Validation } from '../inputs/validateInput';
 import type { InputSource, InputValue, StoredScopeItem } from '../types';
 import { listFormFields, type ScopeField } from './listFormFields';
-import { parseInputText, parseSides } from './parseInputText';
+import { parseInputText } from './parseInputText';
 
 type Values = Record<string, InputValue>;
 
@@ -92,7 +92,7 @@ export function buildMeasuredFieldValue(
 
 function parseField(field: ScopeField, { text, values }: ScopeFieldValue): Validation<Values> {
   if (values || !text.trim()) return { value: values ?? {} };
-  const sides = field.sideNames && parseSides(text);
+  const sides = field.sideNames && parseSidesInFeet(text);
   if (field.sideNames && sides) return { value: zipObject(field.sideNames, sides) };
   const result = parseInputText(text, field);
   return 'error' in result ? result : { value: { [field.name]: result.value } };
