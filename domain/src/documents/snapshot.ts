@@ -1,6 +1,6 @@
 import { capitalize, pick, sortBy } from 'es-toolkit';
 
-import type { BusinessDetails, Organization } from '../accounts';
+import { timeZoneSchema, type BusinessDetails, type Organization } from '../accounts';
 import {
   getSafeCaptureKey,
   type Capture,
@@ -43,7 +43,8 @@ export interface DocumentSources {
 
 function formatLocalDate(time: EpochMs, timeZone: string): string {
   return new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    // Hermes on iOS lacks some aliases, such as US/Eastern. A draft then uses the phone's zone.
+    timeZone: timeZoneSchema.safeParse(timeZone).data,
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',

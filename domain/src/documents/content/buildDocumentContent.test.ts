@@ -117,6 +117,14 @@ test('dates a proposal and its expiry in the time zone of the organization', () 
   });
 });
 
+test('dates a document in the local time zone when the runtime lacks that of the organization', () => {
+  const document = { createdAt: new Date(2027, 2, 1, 12).getTime() };
+
+  const [header] = buildContent({ document, organization: { timeZone: 'Unknown/Zone' } }).blocks;
+
+  expect(header.facts).toContainEqual(expect.objectContaining({ value: 'Mar 1, 2027' }));
+});
+
 test.each([
   ['RC-4471', 'License RC-4471'],
   ['CSLB Lic. #4471', 'CSLB Lic. #4471'],
