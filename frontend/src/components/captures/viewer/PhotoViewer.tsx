@@ -67,7 +67,10 @@ export function PhotoViewer({ capture }: { capture: Capture }): ReactNode {
             windowSize={3}
             keyExtractor={({ id }) => id}
             // The gallery keeps the callback of its first render, so it must not read `photoIndex`.
-            onIndexChange={(index) => navigation.setParams({ captureId: photos[index]?.id })}
+            onIndexChange={(index) => {
+              // A remounted gallery reports its index asynchronously, possibly after this screen has closed.
+              if (navigation.isFocused()) navigation.setParams({ captureId: photos[index]?.id });
+            }}
             renderItem={(photo) => <FittedPhoto photo={photo} viewport={viewport} />}
           />
         ) : null}
