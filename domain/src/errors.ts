@@ -7,7 +7,6 @@ import { documentErrorMessages } from './documents';
 import { estimateErrorMessages } from './estimates';
 import { mediaErrorMessages } from './media';
 import { projectErrorMessages } from './projects';
-import { receptionistErrorMessages } from './receptionist';
 import { visualizationErrorMessages } from './visualizations';
 
 /** The text that users see for each error code. */
@@ -28,7 +27,6 @@ export const ERROR_MESSAGES = {
   ...estimateErrorMessages,
   ...mediaErrorMessages,
   ...projectErrorMessages,
-  ...receptionistErrorMessages,
   ...visualizationErrorMessages,
 };
 

@@ -13,5 +13,3 @@ export const receptionistContracts = {
   },
   acknowledgeLeadAlert: { input: leadReferenceSchema, output: emptyObjectSchema },
 };
-
-export const receptionistErrorMessages = {};
