@@ -16,7 +16,9 @@ const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom:
 // The largest scales of text, labels, tabs and icons. The browser ignores maxFontSizeMultiplier.
 const LARGE_TEXT_CSS = `
   body { text-size-adjust: 160% }
-  [data-testid=button-text], [data-testid^=text-input-flat-label] { text-size-adjust: 130% }
+  [data-testid=button-text], [data-testid^=text-input-flat-label], [data-testid=top-bar-titles] {
+    text-size-adjust: 130%
+  }
   [role=tab] { text-size-adjust: 120% }
   [style*=feather] { text-size-adjust: 100% }
 `;

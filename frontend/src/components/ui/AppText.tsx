@@ -5,7 +5,7 @@ import { textVariants, useColors, type TextColor, type TextVariant } from '@/the
 
 export const MAX_FONT_SCALE = 1.6;
 
-/** Paper's button and field labels cannot wrap, so they scale less than other text. */
+/** The labels of buttons, fields and the top bar cannot wrap, so they scale less than other text. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface AppTextProps extends TextProps {

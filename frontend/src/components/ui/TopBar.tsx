@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_LABEL_FONT_SCALE } from './AppText';
 import { RoundButton } from './RoundButton';
 
 /** Returns to the previous screen, or to the first one when a link opened this screen directly. */
@@ -26,12 +26,22 @@ export function TopBar({ title, subtitle, onBack = goBack, actions }: TopBarProp
   return (
     <View style={styles.bar}>
       <RoundButton icon="arrow-left" label="Back" onPress={onBack} />
-      <View style={styles.titles}>
-        <AppText variant="heading" role="heading" numberOfLines={1}>
+      <View style={styles.titles} testID="top-bar-titles">
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="small"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}
