@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Toaster } from 'sonner-native';
 
 import { useAppSelector } from '@/hooks/useStore';
-import { MIN_TOUCH_SIZE, PaletteContext, PALETTES, radius, textVariants } from '@/theme';
+import { PaletteContext, PALETTES, radius, textVariants } from '@/theme';
 import { buildNavigationTheme, buildPaperTheme } from '@/theme/libraryThemes';
 
 // Keeps a bottom toast above the tab bar and the action bars.
@@ -35,17 +35,6 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
           },
           titleStyle: { ...textVariants.small, fontWeight: 'normal', color: colors.text },
           descriptionStyle: { ...textVariants.small, color: colors.textSecondary },
-          actionButtonStyle: {
-            minHeight: MIN_TOUCH_SIZE,
-            justifyContent: 'center',
-            borderColor: colors.borderStrong,
-            backgroundColor: colors.control,
-          },
-          actionButtonTextStyle: {
-            ...textVariants.smallStrong,
-            fontWeight: 'normal',
-            color: colors.primary,
-          },
         }}
       />
     </PaletteContext>
