@@ -1,6 +1,6 @@
 import type { Finding, FindingFields } from '@gablebid/domain';
 
-import { showUndoToast } from '@/components/ui/actionToasts';
+import { showUndoToast } from '@/components/ui';
 import { useCreateProjectChild, useWrite } from '@/hooks/useWrite';
 import { buildCreate, buildDelete, buildUpdate } from '@/store/writes';
 

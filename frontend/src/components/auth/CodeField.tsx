@@ -3,8 +3,7 @@ import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
-import { PlainTextInput } from '@/components/ui/PlainTextInput';
+import { AppText, PlainTextInput } from '@/components/ui';
 import { createStyles, radius, spacing } from '@/theme';
 
 const { codeLength } = SIGN_IN_LIMITS;

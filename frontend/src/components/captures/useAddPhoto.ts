@@ -6,7 +6,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import { showActionToast } from '@/components/ui/actionToasts';
+import { showActionToast } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 
 import { useMediaPicker } from './importing/useMediaPicker';

@@ -1,7 +1,7 @@
 import type { Estimate, EstimateContent } from '@gablebid/domain';
 import { differenceBy, keyBy } from 'es-toolkit';
 
-import { showUndoToast } from '@/components/ui/actionToasts';
+import { showUndoToast } from '@/components/ui';
 import { useAppStore } from '@/hooks/useStore';
 import { useCreateProjectChild } from '@/hooks/useWrite';
 import {

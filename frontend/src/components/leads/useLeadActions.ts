@@ -1,6 +1,6 @@
 import { formatLeadTitle, LEAD_STATUS_LABELS, type Lead, type LeadStatus } from '@gablebid/domain';
 
-import { showUndoToast } from '@/components/ui/actionToasts';
+import { showUndoToast } from '@/components/ui';
 import { useWrite } from '@/hooks/useWrite';
 import { openDialer } from '@/services/externalLinks';
 import { buildUpdate } from '@/store/writes';

@@ -1,4 +1,4 @@
-import { showUndoToast } from '@/components/ui/actionToasts';
+import { showUndoToast } from '@/components/ui';
 import { useAppStore } from '@/hooks/useStore';
 import { useWrite } from '@/hooks/useWrite';
 import { selectDocumentsById } from '@/store/documentSelectors';

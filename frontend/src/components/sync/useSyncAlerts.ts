@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { toast } from 'sonner-native';
 
-import { showActionToast } from '@/components/ui/actionToasts';
+import { showActionToast } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useStore';
 
 /** Tells the member, on whichever screen is open, that work was refused or could not be stored. */

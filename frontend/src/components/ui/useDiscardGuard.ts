@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { useConfirm, type Confirmation } from './ConfirmDialog';
+import { useConfirm, type Confirmation } from './overlays/ConfirmDialog';
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',

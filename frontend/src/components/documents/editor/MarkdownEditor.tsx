@@ -10,8 +10,15 @@ import { View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton, AppText, ButtonRow, goBack, SurfaceCard, TopBar } from '@/components/ui';
-import { PlainTextInput } from '@/components/ui/PlainTextInput';
+import {
+  ActionButton,
+  AppText,
+  ButtonRow,
+  goBack,
+  PlainTextInput,
+  SurfaceCard,
+  TopBar,
+} from '@/components/ui';
 import { useIsOnline } from '@/hooks/useStore';
 import { createStyles, spacing, textVariants } from '@/theme';
 

@@ -11,8 +11,7 @@ import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ActionButton, ControlledField, FieldRow, Sheet } from '@/components/ui';
-import { showUndoToast } from '@/components/ui/actionToasts';
+import { ActionButton, ControlledField, FieldRow, Sheet, showUndoToast } from '@/components/ui';
 import { buildUpdate } from '@/store/writes';
 
 import { DECIMAL_FIELD_PROPS } from '../decimalFieldProps';

@@ -9,8 +9,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AppText, FieldMessage } from '@/components/ui';
-import { PlainTextInput } from '@/components/ui/PlainTextInput';
+import { AppText, FieldMessage, PlainTextInput } from '@/components/ui';
 import { createStyles, fonts, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
 interface SetupRowProps {

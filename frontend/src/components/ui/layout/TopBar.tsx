@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { AppText, MAX_LABEL_FONT_SCALE } from './AppText';
-import { RoundButton } from './RoundButton';
+import { AppText, MAX_LABEL_FONT_SCALE } from '../AppText';
+import { RoundButton } from '../RoundButton';
 
 /** Returns to the previous screen, or to the first one when a link opened this screen directly. */
 export function goBack(): void {

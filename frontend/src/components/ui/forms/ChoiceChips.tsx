@@ -6,9 +6,9 @@ import { Chip } from 'react-native-paper';
 
 import { fonts, getToneColors, radius, spacing, useColors } from '@/theme';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText, MAX_FONT_SCALE } from '../AppText';
 import { FieldMessage } from './FormField';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from '../Icon';
 
 export interface Option<Value> {
   value: Value;

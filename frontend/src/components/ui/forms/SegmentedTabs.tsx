@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { createStyles, getToneColors, radius, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import type { Option } from './ChoiceChips';
-import { PressableScale } from './PressableScale';
+import { PressableScale } from '../PressableScale';
 
 interface SegmentedTabsProps<Value> {
   options: readonly Option<Value>[];

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { MAX_FONT_SCALE } from './AppText';
+import { MAX_FONT_SCALE } from '../AppText';
 
 // At the default text size, the narrowest field that still shows its label.
 const MIN_FIELD_WIDTH = 120;

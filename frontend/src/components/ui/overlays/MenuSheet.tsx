@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 
-import type { IconName } from './Icon';
-import { ListRow } from './ListRow';
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';
-import { RowGroup } from './SurfaceCard';
+import { RowGroup } from '../layout/SurfaceCard';
 
 export interface MenuAction {
   title: string;

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { useColors } from '@/theme';
 
-import { MAX_FONT_SCALE } from './AppText';
+import { MAX_FONT_SCALE } from '../AppText';
 
 export const IsInSheetContext = createContext(false);
 

@@ -5,8 +5,8 @@ import { Dialog, Portal } from 'react-native-paper';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { ActionButton } from './ActionButton';
-import { AppText } from './AppText';
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
 import { InertView } from './InertView';
 
 export interface Confirmation {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 export function SectionLabel({
   title,

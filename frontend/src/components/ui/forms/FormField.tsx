@@ -9,7 +9,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { createStyles, fonts, radius, spacing } from '@/theme';
 
-import { AppText, MAX_LABEL_FONT_SCALE } from './AppText';
+import { AppText, MAX_LABEL_FONT_SCALE } from '../AppText';
 import { PlainTextInput } from './PlainTextInput';
 
 export interface FormFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {

@@ -14,7 +14,7 @@ import { Portal } from 'react-native-paper';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { InertView } from './InertView';
-import { useBackPress } from './useBackPress';
+import { useBackPress } from '../useBackPress';
 
 /** The ids of the open modals, with the topmost last. */
 const ModalStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(

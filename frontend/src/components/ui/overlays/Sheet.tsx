@@ -6,15 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { useConfirm } from './ConfirmDialog';
 import { ModalPortal } from './ModalPortal';
-import { IsInSheetContext } from './PlainTextInput';
-import { RoundButton } from './RoundButton';
+import { IsInSheetContext } from '../forms/PlainTextInput';
+import { RoundButton } from '../RoundButton';
 import { SheetFooter, SheetFooterContext } from './SheetFooter';
 import { SheetScrollView } from './SheetScrollView';
-import { DISCARD_CONFIRMATION } from './useDiscardGuard';
-import { useSwipeBackLock } from './useSwipeBackLock';
+import { DISCARD_CONFIRMATION } from '../useDiscardGuard';
+import { useSwipeBackLock } from '../useSwipeBackLock';
 
 interface SheetProps {
   title: string;

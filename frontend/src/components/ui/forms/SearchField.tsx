@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { createStyles, fonts, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 
-import { Icon } from './Icon';
+import { Icon } from '../Icon';
 import { PlainTextInput } from './PlainTextInput';
-import { PressableScale } from './PressableScale';
+import { PressableScale } from '../PressableScale';
 
 interface SearchFieldProps {
   /** The placeholder and accessibility label. */

@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 
 import { spacing } from '@/theme';
 
-import { ActionButton } from './ActionButton';
+import { ActionButton } from '../ActionButton';
 
 const DURATION_MS = 8000;
 

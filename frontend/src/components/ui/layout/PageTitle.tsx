@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 interface PageTitleProps {
   overline: string;
