@@ -303,7 +303,8 @@ service cloud.firestore {
 
     match /estimates/{id} {
       function getEstimateFields() {
-        return ['taxPct', 'discountCents', 'discountPct', 'depositPct', 'scopeItems', 'updatedAt'];
+        return ['taxPct', 'discountCents', 'discountPct', 'depositPct', 'scopeItems', 'addedScopeItemIds',
+          'lineLabels', 'updatedAt'];
       }
 
       function isValidDraft(data) {
@@ -314,7 +315,15 @@ service cloud.firestore {
           && isInRange(data.depositPct, 0, 100)
           && data.scopeItems is map
           && data.scopeItems.size() <= 500
+          && isList(data.get('addedScopeItemIds', []), 500)
+          && data.get('lineLabels', {}) is map
           && data.updatedAt is int;
+      }
+
+      // An update of a nested field would otherwise recreate a removed scope item as a partial entry.
+      function addsOnlyListedScopeItems(data) {
+        return data.scopeItems.diff(resource.data.scopeItems).addedKeys()
+          .hasOnly(data.get('addedScopeItemIds', []));
       }
 
       allow read: if isInOrganization();
@@ -326,6 +335,7 @@ service cloud.firestore {
         && request.resource.data.totalCents == 0;
       allow update: if isInOrganization()
         && changesOnly(getEstimateFields())
+        && addsOnlyListedScopeItems(request.resource.data)
         && isValidDraft(request.resource.data);
     }
 

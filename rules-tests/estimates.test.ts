@@ -68,3 +68,19 @@ test.each([{ taxPct: 5 }, { updatedAt: 1 }, { status: 'draft' }])(
     ).toBe('denied');
   },
 );
+
+test.each([
+  [{ 'scopeItems.roof.inputs.roofArea': 3000, addedScopeItemIds: [] }, 'allowed'],
+  [{ 'scopeItems.deck': { id: 'deck' }, addedScopeItemIds: ['deck'] }, 'allowed'],
+  [{ scopeItems: {}, addedScopeItemIds: [] }, 'allowed'],
+  [{ 'scopeItems.deck.inputs.deckArea': 300, addedScopeItemIds: [] }, 'denied'],
+  [{ 'scopeItems.deck.inputs.deckArea': 300 }, 'denied'],
+  [{ addedScopeItemIds: 'deck' }, 'denied'],
+])(
+  'the update %j of an estimate whose only scope item is roof is %s',
+  async (changes, expected) => {
+    const estimate = buildEstimate({ scopeItems: { roof: { id: 'roof', inputs: {} } } });
+
+    expect(await attemptUpdate('owner', 'estimates', estimate, changes)).toBe(expected);
+  },
+);

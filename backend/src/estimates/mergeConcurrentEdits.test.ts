@@ -71,3 +71,18 @@ test('concurrent triggers create one line for the room that a removed room’s p
     { scopeItemId: 'loft', qty: 3 },
   ]);
 });
+
+test('the trigger deletes a line that was added while the last scope item was removed', async () => {
+  const context = await createProjectContext();
+  const { estimate } = await saveEstimateWithLines(
+    context,
+    [{ scopeItemId: 'roof', lineKey: 'ridgeVent' }],
+    {
+      lineLabels: { 'roof/ridgeVent': { description: 'Ridge vent', section: '', optional: false } },
+    },
+  );
+
+  await handleEstimateWrite(context, estimate);
+
+  expect(await readQuery(queryLineItems(context.db, estimate))).toEqual([]);
+});

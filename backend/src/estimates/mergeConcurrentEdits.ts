@@ -1,5 +1,5 @@
 import { reconcileLines, type Estimate } from '@gablebid/domain';
-import { orderBy, retry } from 'es-toolkit';
+import { isEqual, orderBy, retry } from 'es-toolkit';
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../database';
@@ -21,11 +21,12 @@ async function writeReconciledLines(db: Firestore, estimateId: string): Promise<
     .get();
   // The copy that arrived last wins a conflict, as the last edit of a single line does.
   const lineSnapshots = orderBy(docs, [({ createTime }) => createTime.valueOf()], ['desc']);
-  const { scopeChanges, createdLines, updates, deletedLines } = reconcileLines(
-    draft.scopeItems,
-    lineSnapshots.map((lineSnapshot) => lineSnapshot.data()),
-  );
-  if ([Object.keys(scopeChanges), createdLines, updates, deletedLines].flat().length === 0) return;
+  const { lineLabels, createdLines, updates, deletedLines } = reconcileLines({
+    estimate: draft,
+    lineItems: lineSnapshots.map((lineSnapshot) => lineSnapshot.data()),
+  });
+  const hasLineChanges = [createdLines, updates, deletedLines].flat().length > 0;
+  if (!hasLineChanges && isEqual(lineLabels, draft.lineLabels)) return;
 
   const batch = db.batch();
   for (const lineItem of createdLines) {
@@ -40,14 +41,13 @@ async function writeReconciledLines(db: Firestore, estimateId: string): Promise<
   for (const { lineItem, changes } of updates) {
     batch.update(collection.doc(lineItem.id), changes, preconditionsById.get(lineItem.id));
   }
-  const scopeItems = { ...draft.scopeItems, ...scopeChanges };
   await batch
-    .update(snapshot.ref, { scopeItems }, { lastUpdateTime: snapshot.updateTime })
+    .update(snapshot.ref, { lineLabels }, { lastUpdateTime: snapshot.updateTime })
     .commit();
 }
 
-/** Merges the duplicate lines and corrects the stale quantities that concurrent edits of a draft's scope leave. */
+/** Makes a draft's lines agree with its scope items after concurrent edits. */
 export async function mergeConcurrentEdits(db: Firestore, estimate: Estimate): Promise<void> {
-  if (Object.keys(estimate.scopeItems).length === 0) return;
+  if (Object.keys(estimate.scopeItems).length === 0 && !estimate.lineLabels) return;
   await retry(() => writeReconciledLines(db, estimate.id), MAX_RETRY_COUNT);
 }

@@ -10,7 +10,7 @@ export function copyEstimate(
 ): EstimateContent {
   const draft = {
     ...buildDraftEstimate(createChild(), estimate.taxPct),
-    ...pick(estimate, [...ADJUSTMENT_FIELDS, 'scopeItems', 'generatedWork']),
+    ...pick(estimate, [...ADJUSTMENT_FIELDS, 'scopeItems', 'lineLabels', 'generatedWork']),
   };
   return {
     estimate: draft,

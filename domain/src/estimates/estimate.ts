@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import type { GeneratedWork } from '../analysis';
 import type { EpochMs, ProjectChild } from '../core';
-import type { StoredScopeItem } from '../takeoff';
+import type { LineLabels, StoredScopeItem } from '../takeoff';
 import type { LineItem } from './lineItem';
 
 export interface Estimate extends ProjectChild {
@@ -14,8 +14,15 @@ export interface Estimate extends ProjectChild {
   discountPct: number;
   discountCents: number;
   depositPct: number;
-  /** A map by id, so that concurrent edits of different scope items merge. */
+  /** A map by id, so that concurrent edits merge field by field. */
   scopeItems: Record<string, StoredScopeItem>;
+  /** The ids that the last write of `scopeItems` meant to add. The rules refuse any other new id. */
+  addedScopeItemIds?: string[];
+  /**
+   * The takeoff lines that a phone or the server has calculated, including those that a member then
+   * deleted. Absent on a new estimate, whose lines are all calculated.
+   */
+  lineLabels?: LineLabels;
   /** Absent on an estimate made by hand. It never changes after the estimate is created. */
   generatedWork?: GeneratedWork;
   /** Stored by the server on generation and finalization. A draft's totals come from its lines. */

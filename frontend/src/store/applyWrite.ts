@@ -1,25 +1,20 @@
-import { omit } from 'es-toolkit';
-import { get } from 'es-toolkit/compat';
+import { applyScopePatches, type Estimate } from '@gablebid/domain';
 
 import type { DocumentsById, StoredDocument, Write } from './writes';
 
-type Update = Extract<Write, { type: 'update' | 'updateMapEntry' }>;
+type Update = Extract<Write, { type: 'update' | 'updateScopeItems' }>;
 
 // Selectors reapply the whole outbox after every edit. Reusing results keeps the identity of the
 // other documents, so their rows do not render again.
 const lastResults = new WeakMap<Update, { source: StoredDocument; result: StoredDocument }>();
 
-function getUpdatedFields(document: StoredDocument, update: Update): Record<string, unknown> {
-  if (update.type === 'update') return update.fields;
-  const { field, key, value } = update;
-  const entries: Record<string, object> = get(document, field, {});
-  return { [field]: value ? { ...entries, [key]: value } : omit(entries, [key]) };
-}
-
 function applyUpdate(source: StoredDocument, update: Update): StoredDocument {
   const lastResult = lastResults.get(update);
   if (lastResult?.source === source) return lastResult.result;
-  const result = { ...source, ...getUpdatedFields(source, update) };
+  const result =
+    update.type === 'update'
+      ? { ...source, ...update.fields }
+      : applyScopePatches(source as Estimate, update.patches);
   lastResults.set(update, { source, result });
   return result;
 }

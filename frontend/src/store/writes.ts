@@ -1,4 +1,11 @@
-import type { CollectionName, Collections, OrganizationChild } from '@gablebid/domain';
+import {
+  buildScopePatches,
+  type CollectionName,
+  type Collections,
+  type Estimate,
+  type FieldPatch,
+  type OrganizationChild,
+} from '@gablebid/domain';
 import { isEqual } from 'es-toolkit';
 
 /** The cache is partitioned like the listeners: one scope for the organization and one per project. */
@@ -20,7 +27,7 @@ interface WriteTarget extends Scope {
 export type Write =
   | (WriteTarget & { type: 'create'; document: StoredDocument })
   | (WriteTarget & { type: 'update'; fields: Record<string, unknown> })
-  | (WriteTarget & { type: 'updateMapEntry'; field: string; key: string; value: object | null })
+  | (WriteTarget & { type: 'updateScopeItems'; patches: FieldPatch[] })
   | (WriteTarget & { type: 'delete' });
 
 function buildTarget(collection: CollectionName, { id, projectId }: StoredDocument): WriteTarget {
@@ -60,13 +67,16 @@ export function buildUpdate<Name extends CollectionName>(
   };
 }
 
-/** Sets one entry of a map field, or deletes the entry when `value` is null. */
-export function buildMapEntryUpdate<Name extends CollectionName>(
-  collection: Name,
-  document: Collections[Name],
-  entry: { field: keyof Collections[Name] & string; key: string; value: object | null },
+/**
+ * Like `buildUpdate`, for the nested fields of scope items. An operation holds at most one for an
+ * estimate, because each overwrites `addedScopeItemIds`.
+ */
+export function buildScopeItemsUpdate(
+  estimate: Estimate,
+  scopeItems: Estimate['scopeItems'],
 ): Write {
-  return { type: 'updateMapEntry', ...buildTarget(collection, document), ...entry };
+  const patches = buildScopePatches(estimate, scopeItems);
+  return { type: 'updateScopeItems', ...buildTarget('estimates', estimate), patches };
 }
 
 export function buildDelete<Name extends CollectionName>(
@@ -77,5 +87,6 @@ export function buildDelete<Name extends CollectionName>(
 }
 
 export function hasEffect(write: Write): boolean {
+  if (write.type === 'updateScopeItems') return write.patches.length > 0;
   return write.type !== 'update' || Object.keys(write.fields).length > 0;
 }

@@ -1,3 +1,4 @@
+import type { FieldPatch } from '@gablebid/domain';
 import {
   deleteField,
   doc,
@@ -13,12 +14,20 @@ import type { Write } from '@/store/writes';
 
 const IDEMPOTENCY_RECORD_TTL_MS = 90 * 24 * 60 * 60 * 1000;
 
+/** Alternating paths and values. A dotted string cannot name a key that contains a slash. */
+function buildUpdateArguments(patches: FieldPatch[]): [FieldPath, unknown, ...unknown[]] {
+  return patches.flatMap(({ path, value = deleteField() }) => [new FieldPath(...path), value]) as [
+    FieldPath,
+    unknown,
+  ];
+}
+
 function addToBatch(firestore: Firestore, batch: WriteBatch, write: Write): void {
   const reference = doc(firestore, write.collection, write.id);
   if (write.type === 'create') batch.set(reference, write.document);
   else if (write.type === 'update') batch.update(reference, write.fields);
   else if (write.type === 'delete') batch.delete(reference);
-  else batch.update(reference, new FieldPath(write.field, write.key), write.value ?? deleteField());
+  else batch.update(reference, ...buildUpdateArguments(write.patches));
 }
 
 /** Commits the operation with its idempotency record. It has no timeout: the SDK resends by itself. */

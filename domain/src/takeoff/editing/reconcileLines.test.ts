@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildLineItem, buildPriceItem } from '@gablebid/dev/testing/builders/coreBuilders';
+import {
+  buildEstimate,
+  buildLineItem,
+  buildPriceItem,
+} from '@gablebid/dev/testing/builders/coreBuilders';
 import { difference, isEqual, pickBy } from 'es-toolkit';
 
 import { recalculateLines } from './recalculateLines';
 import { reconcileLines } from './reconcileLines';
+import { applyScopePatches, buildScopePatches } from './scopePatches';
 import { applyLineEdit, choosePriceItem, pickLineValues } from '../../estimates';
 
-const EMPTY_DRAFT = { scopeItems: {}, lineItems: [] };
-const NO_CHANGES = { scopeChanges: {}, createdLines: [], updates: [], deletedLines: [] };
+const EMPTY_DRAFT = { estimate: buildEstimate(), lineItems: [] };
+const NO_CHANGES = { createdLines: [], updates: [], deletedLines: [] };
 const TYPED_PRICE = { unitPriceCents: 4500, needsPrice: false };
 
 const buildScope = (id, assemblyId, inputs) => ({ [id]: { id, section: id, assemblyId, inputs } });
@@ -17,8 +22,9 @@ const buildRoom = (id) => buildScope(id, 'interior_painting', { wallArea: 400 })
 
 /** Applies each member's change of `draft` as the outbox would: creates, deletes and field patches. */
 function applyConcurrently(draft, ...changesByMember) {
+  const { scopeItems } = draft.estimate;
   const results = changesByMember.map((scopeChanges) =>
-    recalculateLines({ ...draft, scopeChanges }, []),
+    recalculateLines({ scopeItems, scopeChanges, lineItems: draft.lineItems }, []),
   );
   const linesById = new Map(draft.lineItems.map((line) => [line.id, { ...line }]));
   for (const { createdLines, updates, deletedLines } of results) {
@@ -31,20 +37,18 @@ function applyConcurrently(draft, ...changesByMember) {
       Object.assign(linesById.get(lineItem.id), patch);
     }
   }
-  return {
-    scopeItems: pickBy(Object.assign({}, draft.scopeItems, ...changesByMember), Boolean),
-    lineItems: [...linesById.values()],
-  };
+  const estimate = results
+    .map(({ scopeChanges }) => pickBy({ ...scopeItems, ...scopeChanges }, Boolean))
+    .map((nextItems) => buildScopePatches(draft.estimate, nextItems))
+    .reduce(applyScopePatches, draft.estimate);
+  return { estimate, lineItems: [...linesById.values()] };
 }
 
 /** Changes `draft` and its lines in place, as the server would. */
 function reconcileDraft(draft) {
-  const { scopeChanges, createdLines, updates, deletedLines } = reconcileLines(
-    draft.scopeItems,
-    draft.lineItems,
-  );
+  const { lineLabels, createdLines, updates, deletedLines } = reconcileLines(draft);
   for (const { lineItem, changes } of updates) Object.assign(lineItem, changes);
-  draft.scopeItems = { ...draft.scopeItems, ...scopeChanges };
+  draft.estimate = { ...draft.estimate, lineLabels };
   draft.lineItems = [
     ...difference(draft.lineItems, deletedLines),
     ...createdLines.map((line) => ({ ...line, id: randomUUID() })),
@@ -64,13 +68,23 @@ function editLine(line, values) {
   Object.assign(line, applyLineEdit(line, values));
 }
 
+function formatLines(draft) {
+  return listLines(draft, /./)
+    .map(({ section, optional, description, qty }) => [section, optional, description, qty].join())
+    .sort();
+}
+
+function expectNoChanges(draft) {
+  expect(reconcileLines(draft)).toEqual({ ...NO_CHANGES, lineLabels: draft.estimate.lineLabels });
+}
+
 test('changes nothing after sequential edits', () => {
-  const { scopeItems, lineItems } = [buildRoom('Hall'), buildRoom('Den'), buildRoof(2400)].reduce(
+  const draft = [buildRoom('Hall'), buildRoom('Den'), buildRoof(2400)].reduce(
     (draft, scopeChanges) => applyConcurrently(draft, scopeChanges),
     EMPTY_DRAFT,
   );
 
-  expect(reconcileLines(scopeItems, lineItems)).toEqual(NO_CHANGES);
+  expectNoChanges(draft);
 });
 
 test('keeps one set of lines, for the last of two answers', () => {
@@ -200,7 +214,7 @@ describe.each([
     const draft = editCopies({ qty: 85 }, (copy) => editLine(copy, TYPED_PRICE));
     editLine(listLines(draft, /shingles/)[0], { unitPriceCents: 5000 });
 
-    expect(reconcileLines(draft.scopeItems, draft.lineItems)).toEqual(NO_CHANGES);
+    expectNoChanges(draft);
   });
 });
 
@@ -208,10 +222,10 @@ test('deletes the detached copies of a deleted line', () => {
   const draft = applyConcurrently(EMPTY_DRAFT, buildRoof(2400), buildRoof(3000));
   const permitLines = listReconciledLines(draft, /permit/);
 
-  const { deletedLines } = reconcileLines(
-    draft.scopeItems,
-    difference(draft.lineItems, permitLines),
-  );
+  const { deletedLines } = reconcileLines({
+    ...draft,
+    lineItems: difference(draft.lineItems, permitLines),
+  });
 
   expect(deletedLines).toMatchObject([{ lineKey: 'permit', estimateId: '' }]);
 });
@@ -251,25 +265,87 @@ describe.each([
     return draft;
   }
 
-  function formatLines(draft) {
-    return listLines(draft, /./)
-      .map(({ section, optional, description, qty }) =>
-        [section, optional, description, qty].join(),
-      )
-      .sort();
-  }
-
   test('have the lines of a fresh calculation', () => {
     const draft = buildReconciledDraft();
 
     expect(formatLines(draft)).toEqual(
-      formatLines(applyConcurrently(EMPTY_DRAFT, draft.scopeItems)),
+      formatLines(applyConcurrently(EMPTY_DRAFT, draft.estimate.scopeItems)),
     );
   });
 
   test('need no second merge', () => {
-    const { scopeItems, lineItems } = buildReconciledDraft();
+    const draft = buildReconciledDraft();
 
-    expect(reconcileLines(scopeItems, lineItems)).toEqual(NO_CHANGES);
+    expectNoChanges(draft);
   });
+});
+
+describe.each([
+  ['roof_replacement', { roofArea: 2400 }, { roofArea: 4000 }, { ridgeLength: 80 }],
+  ['roof_replacement', { roofArea: 2400 }, { roofArea: 4000 }, { pitch: 9 }],
+  ['roof_replacement', { roofArea: 2400 }, { ventLength: 40 }, { section: 'Garage' }],
+  [
+    'roof_replacement',
+    { footprintLength: 60, footprintWidth: 30, pitch: 6 },
+    { footprintLength: 90 },
+    { ridgeLength: 60 },
+  ],
+  [
+    'roof_replacement',
+    { roofArea: 2400, layerCount: 0, includesRemoval: false },
+    { layerCount: 2 },
+    { includesRemoval: true },
+  ],
+  [
+    'roof_replacement',
+    { roofArea: 2400, includesRemoval: false },
+    { layerCount: 2 },
+    { includesRemoval: true },
+  ],
+  ['roof_replacement', {}, { footprintArea: 2000 }, { pitch: 8 }],
+  ['roof_replacement', {}, { roofArea: 2400, section: 'Garage' }, { roofArea: 2400, pitch: 8 }],
+  ['interior_painting', { wallArea: 400 }, { ceilingArea: 150 }, { isOptional: true }],
+  ['interior_painting', { wallArea: 400 }, { wallArea: 900 }, { coatCount: 3 }],
+])('%s with %j after the concurrent edits %j and %j', (assemblyId, baseInputs, ...edits) => {
+  const buildChanges = ({ section = 'Main', isOptional = false, ...inputs }) => ({
+    job: { id: 'job', assemblyId, section, isOptional, inputs: { ...baseInputs, ...inputs } },
+  });
+
+  function buildReconciledDraft(orderedEdits) {
+    const base = applyConcurrently(EMPTY_DRAFT, buildChanges({}));
+    const draft = applyConcurrently(base, ...orderedEdits.map(buildChanges));
+    reconcileDraft(draft);
+    return draft;
+  }
+
+  test.each([
+    ['that', edits],
+    ['reverse', edits.toReversed()],
+  ])('has the lines of both edits when they arrive in %s order', (_name, orderedEdits) => {
+    const expected = applyConcurrently(EMPTY_DRAFT, buildChanges(Object.assign({}, ...edits)));
+
+    expect(formatLines(buildReconciledDraft(orderedEdits))).toEqual(formatLines(expected));
+  });
+
+  test('needs no second merge', () => {
+    expectNoChanges(buildReconciledDraft(edits));
+  });
+});
+
+test('keeps a line in the section that a member moved it back to', () => {
+  const base = applyConcurrently(EMPTY_DRAFT, buildRoom('Den'));
+  const draft = applyConcurrently(base, buildRoom('Hall'));
+  listLines(draft, /wallPaint/)[0].section = 'Den';
+
+  expectNoChanges(draft);
+});
+
+test('removes a matched price when the merged inputs describe other work', () => {
+  const [base, ...changes] = [{}, { layerCount: 2 }, { includesRemoval: true }].map((inputs) =>
+    buildScope('roof', 'roof_replacement', { roofArea: 2400, includesRemoval: false, ...inputs }),
+  );
+  const draft = applyConcurrently(applyConcurrently(EMPTY_DRAFT, base), ...changes);
+  Object.assign(listLines(draft, /tearOff/)[0], TYPED_PRICE);
+
+  expect(listReconciledLines(draft, /tearOff/)).toMatchObject([{ needsPrice: true }]);
 });

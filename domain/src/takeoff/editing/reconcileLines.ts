@@ -4,6 +4,7 @@ import {
   groupBy,
   isEqual,
   keyBy,
+  pick,
   pickBy,
   round,
   sortBy,
@@ -11,19 +12,27 @@ import {
   uniqBy,
 } from 'es-toolkit';
 
+import { buildLineLabels, listLineIdentities, relabelLine, type LineLabels } from './lineLabels';
 import { mergeCopies } from './mergeCopies';
 import { getLineIdentity } from './pairLines';
 import { hasTypedQty, isQuantityStale, requantifyLine } from './requantifyLine';
-import { assignToLine, findFormerSum, restoreAddOns } from './restoreSplitLines';
+import { assignToLine, findFormerSum } from './restoreSplitLines';
 import { LIMITS } from '../../core';
-import { pickLineValues, type LineItem } from '../../estimates';
+import {
+  getNextSort,
+  getTaxScope,
+  isTaxableInScope,
+  pickLineValues,
+  type EstimateContent,
+  type LineItem,
+} from '../../estimates';
+import { priceTakeoffLines } from '../../matching';
 import { calculateTakeoff } from '../calculateTakeoff';
 import type { CalculatedLine } from '../lines/buildLine';
-import type { StoredScopeItem } from '../types';
 
 export interface Reconciliation {
-  scopeChanges: Record<string, StoredScopeItem>;
-  /** Each still has the `id` of the line that it was split from. */
+  lineLabels: LineLabels;
+  /** The caller replaces each `id` with a new one. */
   createdLines: LineItem[];
   updates: { lineItem: LineItem; changes: Partial<LineItem> }[];
   deletedLines: LineItem[];
@@ -47,7 +56,7 @@ function sumShares(shares: LineItem[], copies: LineItem[]): number {
 }
 
 /** Returns those of the `copies` of `line` that stay in the estimate, with their merged values. */
-function mergeLine(line: CalculatedLine, copies: LineItem[]): LineItem[] {
+function mergeLine(line: CalculatedLine, copies: LineItem[], labels?: LineLabels): LineItem[] {
   const isOutdated = ({ description }: LineItem): boolean => description !== line.description;
   const rankedCopies = sortBy(copies, [
     ({ edited }) => !edited,
@@ -79,8 +88,38 @@ function mergeLine(line: CalculatedLine, copies: LineItem[]): LineItem[] {
     const totalQty = sumShares(shares, copies);
     if (totalQty > 0) mergedLine.qty = totalQty;
   }
-  const quantity = isQuantityStale(mergedLine, line) && requantifyLine(mergedLine, line);
-  return [{ ...mergedLine, ...quantity }];
+  const quantity = requantifyLine(mergedLine, line);
+  // A member whose edit changed the formula but not its result did not write `qty`.
+  const hasOtherResult =
+    quantity?.formula === mergedLine.formula && quantity.qty !== mergedLine.qty;
+  if (hasOtherResult || isQuantityStale(mergedLine, line)) Object.assign(mergedLine, quantity);
+  // Of several copies, `labels` describes only the one that arrived last.
+  const hasDuplicates = copies.filter(isAttached).length > 1;
+  const label = hasDuplicates ? lineItem.baseValues : labels?.[getLineIdentity(lineItem)];
+  return [relabelLine(mergedLine, line, label)];
+}
+
+/** Until a member prices these lines, the estimate shows a notice and cannot be finalized. */
+function buildUnpricedLines(
+  lines: CalculatedLine[],
+  { estimate, lineItems }: EstimateContent,
+): LineItem[] {
+  const taxScope = getTaxScope(lineItems);
+  const nextSort = getNextSort(lineItems);
+  return lines.flatMap((line, index) => {
+    const aiGenerated = line.contributorIds.some((id) => estimate.scopeItems[id]?.generatedInputs);
+    return priceTakeoffLines([line], [], { aiGenerated })
+      .map((fields) => ({
+        ...fields,
+        ...pick(estimate, ['id', 'orgId', 'projectId', 'createdBy']),
+        createdAt: estimate.updatedAt,
+        estimateId: estimate.id,
+        sort: nextSort + index,
+        optional: line.isOptional,
+        taxable: isTaxableInScope(fields, taxScope),
+      }))
+      .map((lineItem) => ({ ...lineItem, baseValues: pickLineValues(lineItem) }));
+  });
 }
 
 function listUpdates(
@@ -98,19 +137,17 @@ function listUpdates(
 /**
  * Restores one up-to-date line per takeoff line after members changed the scope concurrently.
  * `lineItems` includes the detached copies. Where copies changed the same field, the earliest in
- * `lineItems` wins. An absent line counts as deleted on purpose, unless its former sum is found.
+ * `lineItems` wins. An absent line counts as deleted on purpose, unless its former sum is found or
+ * `estimate.lineLabels` lacks it, which means that no member's edit needed it on its own.
  */
-export function reconcileLines(
-  scopeItems: Record<string, StoredScopeItem>,
-  lineItems: readonly LineItem[],
-): Reconciliation {
+export function reconcileLines({ estimate, lineItems }: EstimateContent): Reconciliation {
+  const { scopeItems, addedScopeItemIds } = estimate;
+  // A first write of `scopeItems` that calculates no line has no entry to create `lineLabels` with.
+  const lineLabels = estimate.lineLabels ?? (addedScopeItemIds && {});
   const attachedLines = lineItems.filter((line) => isAttached(line) && line.scopeItemId !== null);
-  const scopeChanges = restoreAddOns(scopeItems, attachedLines);
-  const { lines } = calculateTakeoff(Object.values({ ...scopeItems, ...scopeChanges }));
+  const { lines } = calculateTakeoff(Object.values(scopeItems));
   const linesByIdentity = new Map(
-    lines.flatMap((line) =>
-      line.contributorIds.map((scopeItemId) => [getLineIdentity({ ...line, scopeItemId }), line]),
-    ),
+    lines.flatMap((line) => listLineIdentities(line).map((identity) => [identity, line])),
   );
   const findLine = (lineItem: LineItem): CalculatedLine | undefined =>
     linesByIdentity.get(getLineIdentity(lineItem));
@@ -118,11 +155,14 @@ export function reconcileLines(
   const presentLines = new Set(compact(matchedLines.map(({ line }) => line)));
   const matchedByLineKey = groupBy(matchedLines, ({ lineItem }) => lineItem.lineKey ?? '');
 
-  const createdLines: LineItem[] = [];
+  const splitLines: LineItem[] = [];
+  const newLines: CalculatedLine[] = [];
   const formerSums = new Map<LineItem, LineItem>();
   for (const absentLine of lines.filter((line) => !presentLines.has(line))) {
     const sum = findFormerSum(absentLine, matchedByLineKey[absentLine.lineKey] ?? []);
-    if (sum) createdLines.push(assignToLine(sum.lineItem, absentLine));
+    const isNew = lineLabels && listLineIdentities(absentLine).every((key) => !lineLabels[key]);
+    if (sum) splitLines.push(assignToLine(sum.lineItem, absentLine));
+    else if (isNew) newLines.push(absentLine);
     if (sum?.line) formerSums.set(sum.lineItem, assignToLine(sum.lineItem, sum.line));
   }
 
@@ -132,11 +172,17 @@ export function reconcileLines(
   );
   const nextLines = [...presentLines].flatMap((line) => {
     const copies = copiesByGroupKey[line.groupKey] ?? [];
-    const mergedLines = mergeLine(line, copies);
+    const mergedLines = mergeLine(line, copies, lineLabels);
     return [...mergedLines, ...differenceBy(copies, mergedLines, ({ id }) => id).map(detachCopy)];
   });
   const deletedLines = differenceBy(lineItems, nextLines, ({ id }) => id).filter(
     (lineItem) => !isAttached(lineItem) || (lineItem.scopeItemId !== null && !lineItem.edited),
   );
-  return { scopeChanges, createdLines, updates: listUpdates(lineItems, nextLines), deletedLines };
+  const content = { estimate, lineItems: lineItems.filter(isAttached) };
+  return {
+    lineLabels: buildLineLabels(lines),
+    createdLines: [...splitLines, ...buildUnpricedLines(newLines, content)],
+    updates: listUpdates(lineItems, nextLines),
+    deletedLines,
+  };
 }

@@ -1,29 +1,11 @@
 import { isQuantityStale, requantifyLine } from './requantifyLine';
 import { pickLineValues, type LineItem } from '../../estimates';
 import type { CalculatedLine } from '../lines/buildLine';
-import type { StoredScopeItem } from '../types';
-
-type ScopeItems = Record<string, StoredScopeItem>;
 
 /** An estimate's line with its takeoff line, if the merged scope still has one. */
 interface MatchedLine {
   lineItem: LineItem;
   line: CalculatedLine | undefined;
-}
-
-/**
- * A scope item is written whole, so a teammate's measurement can overwrite `isOptional`. Returns the
- * scope items that lost it: they have a line that was split off as optional, and were never included.
- */
-export function restoreAddOns(scopeItems: ScopeItems, lineItems: readonly LineItem[]): ScopeItems {
-  const addOns: ScopeItems = {};
-  for (const { scopeItemId, optional, baseValues } of lineItems) {
-    const id = scopeItemId ?? '';
-    const scopeItem = scopeItems[id];
-    if (!scopeItem || scopeItem.isOptional || scopeItem.wasOptional) continue;
-    if (optional && baseValues?.optional) addOns[id] = { ...scopeItem, isOptional: true };
-  }
-  return addOns;
 }
 
 /**

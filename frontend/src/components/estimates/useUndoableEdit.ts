@@ -7,7 +7,7 @@ import { useCreateProjectChild } from '@/hooks/useWrite';
 import {
   buildCreate,
   buildDelete,
-  buildMapEntryUpdate,
+  buildScopeItemsUpdate,
   buildUpdate,
   type Write,
 } from '@/store/writes';
@@ -25,11 +25,7 @@ export function useUndoableEdit(estimate: Estimate): (message: string, edit: () 
   function buildInverseWrites(before: EstimateContent, after: EstimateContent): Write[] {
     const editedLinesById = keyBy(after.lineItems, ({ id }) => id);
     return [
-      ...Object.entries(before.estimate.scopeItems)
-        .filter(([key, value]) => after.estimate.scopeItems[key] !== value)
-        .map(([key, value]) =>
-          buildMapEntryUpdate('estimates', estimate, { field: 'scopeItems', key, value }),
-        ),
+      buildScopeItemsUpdate(after.estimate, before.estimate.scopeItems),
       ...differenceBy(after.lineItems, before.lineItems, ({ id }) => id).map((lineItem) =>
         buildDelete('lineItems', lineItem),
       ),

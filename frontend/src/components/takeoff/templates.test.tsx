@@ -142,6 +142,22 @@ test('keeps the edits of two members who both answered one question', async () =
   expect(await screen.findByText('85 bundle × $45.00 + 20%')).toBeOnTheScreen();
 });
 
+test('keeps a teammate’s edit that arrives while the measurements are open', async () => {
+  const { member, project, priceItem, projectUrl } = await createRoofingProject();
+  const roof = { id: 'roof', assemblyId: 'roof_replacement', inputs: { roofArea: 2400 } };
+  const estimate = await saveDraft(project, { roof }, calculateLines({ roof }, priceItem));
+  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+  await pressControl(/^Shingles/);
+  await pressControl('Change measurements');
+  await fillField('Roof area (sqft)', '3000');
+  await saveDraft(project, { roof: { ...roof, section: 'Garage', wastePct: 20 } }, [], estimate.id);
+  await screen.findAllByText('Garage');
+
+  await pressControl('Recalculate');
+
+  await waitForShingles(member, [{ qty: 108 }]);
+});
+
 test('converts a chosen measurement and records it as the source', async () => {
   const { member, project, projectUrl } = await createRoofingProject();
   const measurement = buildMeasurement({

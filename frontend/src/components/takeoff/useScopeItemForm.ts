@@ -1,6 +1,7 @@
 import {
   buildScopeFormSchema,
   buildScopeFormValues,
+  rebaseScopeItem,
   recalculateLines,
   type Assembly,
   type Estimate,
@@ -9,7 +10,7 @@ import {
   type StoredScopeItem,
 } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 
 import { useLineItems } from '@/components/estimates/useLineItems';
@@ -31,14 +32,16 @@ export function useScopeItemForm(
   const { scopeItems } = estimate;
   const lineItems = useLineItems(estimate);
   const priceItems = useDocuments('priceItems');
+  // The fields keep their initial values, which must not revert an edit that a teammate makes meanwhile.
+  const [initialItem] = useState(scopeItem);
   const schema = useMemo(
-    () => buildScopeFormSchema(assembly, scopeItem, scopeItems),
-    [assembly, scopeItem, scopeItems],
+    () =>
+      buildScopeFormSchema(assembly, initialItem, scopeItems).transform((editedItem) =>
+        rebaseScopeItem(initialItem, editedItem, scopeItem),
+      ),
+    [assembly, initialItem, scopeItem, scopeItems],
   );
-  const defaultValues = useMemo(
-    () => buildScopeFormValues(assembly, scopeItem),
-    [assembly, scopeItem],
-  );
+  const [defaultValues] = useState(() => buildScopeFormValues(assembly, initialItem));
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   // Deferred, so that pricing the preview does not delay the typed character.
   const formValues = useDeferredValue(useWatch({ control: form.control }));

@@ -1,12 +1,13 @@
 import {
   getNextSort,
   pickLineValues,
+  rebaseScopeItem,
   recalculateLines,
   SHARED_SECTION,
   type Estimate,
   type ScopeChanges,
 } from '@gablebid/domain';
-import { compact, keyBy } from 'es-toolkit';
+import { compact, keyBy, mapValues } from 'es-toolkit';
 import { toast } from 'sonner-native';
 
 import { useEstimateWrite } from '@/components/estimates/useEstimateWrite';
@@ -14,7 +15,7 @@ import { selectLineItems } from '@/components/estimates/useLineItems';
 import { useAppStore } from '@/hooks/useStore';
 import { useCreateProjectChild } from '@/hooks/useWrite';
 import { selectDocuments, selectDocumentsById } from '@/store/documentSelectors';
-import { buildCreate, buildDelete, buildMapEntryUpdate, buildUpdate } from '@/store/writes';
+import { buildCreate, buildDelete, buildScopeItemsUpdate, buildUpdate } from '@/store/writes';
 
 import { describeKeptLines } from './describeKeptLines';
 
@@ -34,24 +35,28 @@ export function useScopeWrite(
     const { id: estimateId, projectId } = estimate;
     const savedEstimate = selectDocumentsById(state, 'estimates', projectId)[estimateId];
     const lineItems = selectLineItems(state, estimate);
+    const scopeItems = savedEstimate?.scopeItems ?? {};
+    // A teammate's edit can arrive while the caller waits for a confirmation.
+    const rebasedChanges = mapValues(requestedChanges, (edited, id) => {
+      const base = estimate.scopeItems[id];
+      if (!base || !edited) return edited;
+      return scopeItems[id] ? rebaseScopeItem(base, edited, scopeItems[id]) : null;
+    });
     const { scopeChanges, createdLines, updates, deletedLines, keptLines } = recalculateLines(
-      { scopeItems: savedEstimate?.scopeItems ?? {}, scopeChanges: requestedChanges, lineItems },
+      { scopeItems, scopeChanges: rebasedChanges, lineItems },
       selectDocuments(state, 'priceItems'),
     );
-    const scopeWrites = savedEstimate
-      ? Object.entries(scopeChanges).map(([key, value]) =>
-          buildMapEntryUpdate('estimates', estimate, { field: 'scopeItems', key, value }),
-        )
-      : [
-          buildCreate('estimates', {
-            ...estimate,
-            scopeItems: keyBy(compact(Object.values(scopeChanges)), ({ id }) => id),
-          }),
-        ];
+    const nextItems = keyBy(
+      compact(Object.values({ ...scopeItems, ...scopeChanges })),
+      ({ id }) => id,
+    );
+    const scopeWrite = savedEstimate
+      ? buildScopeItemsUpdate(savedEstimate, nextItems)
+      : buildCreate('estimates', { ...estimate, scopeItems: nextItems });
 
     let nextSort = getNextSort(lineItems);
     const isWritten = writeEstimate(label, savedEstimate ?? estimate, [
-      ...scopeWrites,
+      scopeWrite,
       ...deletedLines.map((lineItem) => buildDelete('lineItems', lineItem)),
       ...createdLines.map((line) =>
         buildCreate('lineItems', {

@@ -5,11 +5,12 @@ import {
   type SectionKey,
 } from '@gablebid/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, ControlledField, Sheet } from '@/components/ui';
-import { buildMapEntryUpdate, buildUpdate } from '@/store/writes';
+import { buildScopeItemsUpdate, buildUpdate } from '@/store/writes';
 
 import type { EstimateSheetProps } from '../sheetRequest';
 import { useEstimateWrite } from '../useEstimateWrite';
@@ -29,18 +30,12 @@ export function RenameSectionSheet({
 
   const submitForm = handleSubmit(({ name }) => {
     // A recalculation takes the section from the scope item, so it is renamed with its lines.
-    const scopeItems = Object.values(estimate.scopeItems).filter((scopeItem) =>
-      isScopeItemInSection(scopeItem, section),
+    const scopeItems = mapValues(estimate.scopeItems, (scopeItem) =>
+      isScopeItemInSection(scopeItem, section) ? { ...scopeItem, section: name } : scopeItem,
     );
     writeEstimate('Rename estimate section', estimate, [
       ...sectionLineItems.map((lineItem) => buildUpdate('lineItems', lineItem, { section: name })),
-      ...scopeItems.map((scopeItem) =>
-        buildMapEntryUpdate('estimates', estimate, {
-          field: 'scopeItems',
-          key: scopeItem.id,
-          value: { ...scopeItem, section: name },
-        }),
-      ),
+      buildScopeItemsUpdate(estimate, scopeItems),
     ]);
     onClose();
   });

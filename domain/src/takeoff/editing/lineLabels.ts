@@ -1,0 +1,36 @@
+import { getLineIdentity } from './pairLines';
+import type { LineItem } from '../../estimates';
+import type { CalculatedLine } from '../lines/buildLine';
+
+export type LineLabel = Pick<LineItem, 'description' | 'section' | 'optional'>;
+
+/** By `getLineIdentity`. A summed line has an entry for each of its scope items. */
+export type LineLabels = Record<string, LineLabel>;
+
+const NO_PRICE = { unitPriceCents: 0, needsPrice: true, priceItemId: null };
+
+export function listLineIdentities({ contributorIds, lineKey }: CalculatedLine): string[] {
+  return contributorIds.map((scopeItemId) => getLineIdentity({ scopeItemId, lineKey }));
+}
+
+export function buildLineLabels(lines: readonly CalculatedLine[]): LineLabels {
+  return Object.fromEntries(
+    lines.flatMap((line) => {
+      const { description, section, isOptional: optional } = line;
+      return listLineIdentities(line).map((key) => [key, { description, section, optional }]);
+    }),
+  );
+}
+
+/** Replaces each value that `lineItem` still has from `label` with that of `line`. Any other is a member's. */
+export function relabelLine(lineItem: LineItem, line: CalculatedLine, label?: LineLabel): LineItem {
+  const isOtherWork =
+    lineItem.description === label?.description && lineItem.description !== line.description;
+  return {
+    ...lineItem,
+    ...(lineItem.section === label?.section && { section: line.section }),
+    ...(lineItem.optional === label?.optional && { optional: line.isOptional }),
+    ...(isOtherWork && { description: line.description }),
+    ...(isOtherWork && !lineItem.edited && NO_PRICE),
+  };
+}
