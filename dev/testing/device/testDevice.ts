@@ -8,7 +8,7 @@ import {
   type Project,
 } from '@gablebid/domain';
 import { once } from 'es-toolkit';
-import { deleteApp, onLog } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -26,6 +26,7 @@ import { openSession, type Session } from '@/sync/openSession';
 import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeFileStorage } from './nodeFileStorage';
+import { reconnectOnCorruptStream } from './reconnectOnCorruptStream';
 import { createEmulatorClient } from '../../emulatorClient';
 import { createFakeMediaStore } from '../../fakeMediaStore';
 import { DEMO_PASSWORD } from '../../seed/demoLogins';
@@ -60,18 +61,6 @@ setLogLevel('silent');
 
 const stopFunctions: TestDevice['stop'][] = [];
 
-const reconnectFunctions: (() => void)[] = [];
-
-// The SDK waits a minute after the emulator corrupts a stream (see jest/retryListenerTests.js).
-onLog(
-  ({ message }) => {
-    if (message.includes('Received message larger than max')) {
-      reconnectFunctions.forEach((reconnect) => reconnect());
-    }
-  },
-  { level: 'error' },
-);
-
 export async function stopDevices(): Promise<void> {
   await Promise.all(stopFunctions.splice(0).map((stop) => stop()));
 }
@@ -104,11 +93,7 @@ export async function startDevice(
     await deleteApp(firebase.auth.app);
   });
   stopFunctions.push(stop);
-  reconnectFunctions.push(() => {
-    if (!getState().connection.isOnline) return;
-    networkMonitor.setOnline(false);
-    networkMonitor.setOnline(true);
-  });
+  reconnectOnCorruptStream(networkMonitor);
   if (isOnline) await waitUntil(() => selectIsServerReachable(getState()));
 
   function write(...writes: Write[]): void {

@@ -16,6 +16,7 @@ import { DEMO_PASSWORD } from '../../seed/demoLogins';
 import { createFakeNetworkMonitor } from '../device/fakeNetworkMonitor';
 import { createMemoryStorage } from '../device/memoryStorage';
 import { createNodeFileStorage } from '../device/nodeFileStorage';
+import { reconnectOnCorruptStream } from '../device/reconnectOnCorruptStream';
 
 const firebaseApps = [];
 
@@ -28,13 +29,15 @@ function createTestServices() {
     appName: randomUUID(),
   });
   const fileStorage = createNodeFileStorage();
+  const networkMonitor = createFakeNetworkMonitor();
+  reconnectOnCorruptStream(networkMonitor);
   firebaseApps.push(firebase.auth.app);
   return {
     ...deviceServices,
     firebase,
     fileStorage,
     keyValueStorage: createMemoryStorage(),
-    networkMonitor: createFakeNetworkMonitor(),
+    networkMonitor,
     fileSharer: { shareFile: jest.fn(async () => {}) },
     mediaStore: createFakeMediaStore(fileStorage, {
       upstream: createSignedUrlMediaStore(firebase.functions, fileStorage),
