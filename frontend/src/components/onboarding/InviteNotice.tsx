@@ -37,7 +37,7 @@ export function InviteNotice({
       icon="users"
       message="Joining a team?"
       detail={describeLookup(lookup, email)}
-      action={{ label: 'Check again', onPress: lookup.run }}
+      action={{ label: 'Check', onPress: lookup.run }}
     />
   );
 }
