@@ -5,7 +5,7 @@ import type { CalculatedLine } from '../lines/buildLine';
 export type LineLabel = Pick<LineItem, 'description' | 'section' | 'optional'>;
 
 /** By `getLineIdentity`. A summed line has an entry for each of its scope items. */
-export type LineLabels = Record<string, LineLabel>;
+export type LineLabels = Record<string, LineLabel & { contributorCount: number }>;
 
 const NO_PRICE = { unitPriceCents: 0, needsPrice: true, priceItemId: null };
 
@@ -17,8 +17,21 @@ export function buildLineLabels(lines: readonly CalculatedLine[]): LineLabels {
   return Object.fromEntries(
     lines.flatMap((line) => {
       const { description, section, isOptional: optional } = line;
-      return listLineIdentities(line).map((key) => [key, { description, section, optional }]);
+      const label = {
+        description,
+        section,
+        optional,
+        contributorCount: line.contributorIds.length,
+      };
+      return listLineIdentities(line).map((key) => [key, label]);
     }),
+  );
+}
+
+/** False also for a sum that lost a scope item on a phone that did not know of the others. */
+export function wasCalculated(line: CalculatedLine, labels: LineLabels): boolean {
+  return listLineIdentities(line).some(
+    (key) => labels[key]?.contributorCount === line.contributorIds.length,
   );
 }
 

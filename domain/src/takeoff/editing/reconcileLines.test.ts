@@ -5,7 +5,7 @@ import {
   buildLineItem,
   buildPriceItem,
 } from '@gablebid/dev/testing/builders/coreBuilders';
-import { difference, isEqual, pickBy } from 'es-toolkit';
+import { difference, differenceBy, isEqual, pickBy } from 'es-toolkit';
 
 import { recalculateLines } from './recalculateLines';
 import { reconcileLines } from './reconcileLines';
@@ -348,4 +348,29 @@ test('removes a matched price when the merged inputs describe other work', () =>
   Object.assign(listLines(draft, /tearOff/)[0], TYPED_PRICE);
 
   expect(listReconciledLines(draft, /tearOff/)).toMatchObject([{ needsPrice: true }]);
+});
+
+test.each([
+  [['loft'], 3],
+  [['loft', 'den'], 5],
+])('restores the paint of %j when the room that shared it is removed later', (roomIds, qty) => {
+  const base = applyConcurrently(EMPTY_DRAFT, buildRoom('hall'));
+  const draft = applyConcurrently(base, Object.assign({}, ...roomIds.map(buildRoom)));
+  reconcileDraft(draft);
+
+  draft.estimate = applyScopePatches(draft.estimate, buildScopePatches(base.estimate, {}));
+  draft.lineItems = differenceBy(draft.lineItems, base.lineItems, ({ id }) => id);
+
+  expect(listReconciledLines(draft, /./).filter(({ kind }) => kind === 'material')).toMatchObject([
+    { qty, needsPrice: true },
+  ]);
+});
+
+test('does not restore deleted paint when a room that shared it is removed', () => {
+  const base = applyConcurrently(EMPTY_DRAFT, { ...buildRoom('hall'), ...buildRoom('loft') });
+  base.lineItems = base.lineItems.filter(({ kind }) => kind !== 'material');
+
+  const draft = applyConcurrently(base, { hall: null });
+
+  expect(reconcileLines(draft).createdLines).toEqual([]);
 });

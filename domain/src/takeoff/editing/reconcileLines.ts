@@ -12,7 +12,13 @@ import {
   uniqBy,
 } from 'es-toolkit';
 
-import { buildLineLabels, listLineIdentities, relabelLine, type LineLabels } from './lineLabels';
+import {
+  buildLineLabels,
+  listLineIdentities,
+  relabelLine,
+  wasCalculated,
+  type LineLabels,
+} from './lineLabels';
 import { mergeCopies } from './mergeCopies';
 import { getLineIdentity } from './pairLines';
 import { hasTypedQty, isQuantityStale, requantifyLine } from './requantifyLine';
@@ -160,7 +166,7 @@ export function reconcileLines({ estimate, lineItems }: EstimateContent): Reconc
   const formerSums = new Map<LineItem, LineItem>();
   for (const absentLine of lines.filter((line) => !presentLines.has(line))) {
     const sum = findFormerSum(absentLine, matchedByLineKey[absentLine.lineKey] ?? []);
-    const isNew = lineLabels && listLineIdentities(absentLine).every((key) => !lineLabels[key]);
+    const isNew = lineLabels && !wasCalculated(absentLine, lineLabels);
     if (sum) splitLines.push(assignToLine(sum.lineItem, absentLine));
     else if (isNew) newLines.push(absentLine);
     if (sum?.line) formerSums.set(sum.lineItem, assignToLine(sum.lineItem, sum.line));
