@@ -1,7 +1,6 @@
-import { chunk } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Icon, PressableScale, type IconName } from '@/components/ui';
 import { createStyles, radius, spacing } from '@/theme';
@@ -15,23 +14,21 @@ const TILES: { mode: string; label: string; icon: IconName }[] = [
 
 export function QuickCapture(): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
     <View style={styles.row}>
-      {/* With large text the tiles wrap in pairs. */}
-      {chunk(TILES, 2).map((pair, index) => (
-        <View key={index} style={styles.pair}>
-          {pair.map(({ mode, label, icon }) => (
-            <PressableScale
-              key={mode}
-              aria-label={`Quick capture: ${label}`}
-              onPress={() => router.push({ pathname: '/capture', params: { mode } })}
-              style={styles.tile}
-            >
-              <Icon name={icon} size={22} color="primary" />
-              <AppText variant="caption">{label}</AppText>
-            </PressableScale>
-          ))}
-        </View>
+      {TILES.map(({ mode, label, icon }) => (
+        <PressableScale
+          key={mode}
+          aria-label={`Quick capture: ${label}`}
+          onPress={() => router.push({ pathname: '/capture', params: { mode } })}
+          style={[styles.tile, hasLargeText && styles.halfRowTile]}
+        >
+          <Icon name={icon} size={22} color="primary" />
+          <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        </PressableScale>
       ))}
     </View>
   );
@@ -39,12 +36,10 @@ export function QuickCapture(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  halfRowTile: { minWidth: '45%' },
   tile: {
-    flexGrow: 1,
-    minWidth: 70,
+    flex: 1,
     minHeight: 72,
-    padding: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + 2,
