@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, Icon, PressableScale, type IconName } from '@/components/ui';
+import { AppText, Icon, PressableScale, useFontScale, type IconName } from '@/components/ui';
 import { createStyles, radius, spacing } from '@/theme';
 
 const TILES: { mode: string; label: string; icon: IconName }[] = [
@@ -14,7 +14,7 @@ const TILES: { mode: string; label: string; icon: IconName }[] = [
 
 export function QuickCapture(): ReactNode {
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useFontScale() > 1;
   return (
     <View style={styles.row}>
       {TILES.map(({ mode, label, icon }) => (

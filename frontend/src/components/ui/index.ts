@@ -30,4 +30,5 @@ export * from './RoundButton';
 export * from './StatusBadge';
 export * from './useBackPress';
 export * from './useDiscardGuard';
+export * from './useFontScale';
 export * from './useSwipeBackLock';

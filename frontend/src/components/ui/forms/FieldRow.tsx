@@ -1,16 +1,16 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { MAX_FONT_SCALE } from '../AppText';
+import { useFontScale } from '../useFontScale';
 
 // At the default text size, the narrowest field that still shows its label.
 const MIN_FIELD_WIDTH = 120;
 
 /** Lays out fields side by side in equal widths. With large text they stack. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const cellStyle = { flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale };
   return (
     <View style={styles.row}>

@@ -1,9 +1,8 @@
 import { isSameSwatch, type Swatch } from '@gablebid/domain';
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, Icon, IconCircle, MAX_FONT_SCALE, PressableScale } from '@/components/ui';
+import { AppText, Icon, IconCircle, PressableScale, useFontScale } from '@/components/ui';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { SwatchImage } from './SwatchImage';
@@ -26,7 +25,7 @@ export function SwatchPicker({
   onAddCustom,
 }: SwatchPickerProps): ReactNode {
   const styles = useStyles();
-  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const columnCount = Math.floor(MAX_COLUMN_COUNT / fontScale);
   const cellStyle = [styles.cell, { width: `${Math.floor(100 / columnCount)}%` as const }];
   return (
