@@ -19,7 +19,7 @@ test('acceptance check 2: a photo taken online appears in the gallery as done', 
   await waitForUploads(project);
 
   expect(await screen.findByRole('button', { name: 'Photo' })).toBeOnTheScreen();
-  expect(screen.queryByText(/pending|uploading|failed/)).toBeNull();
+  expect(screen.queryByText(/pending|uploading|failed/)).not.toBeOnTheScreen();
 });
 
 test('acceptance check 3: a voice note is pending offline, then uploads and gets a transcript', async () => {
@@ -35,7 +35,7 @@ test('acceptance check 3: a voice note is pending offline, then uploads and gets
   services.networkMonitor.setOnline(true);
 
   expect(await screen.findByText(/Sample transcript/)).toBeOnTheScreen();
-  expect(screen.queryByText('pending')).toBeNull();
+  expect(screen.queryByText('pending')).not.toBeOnTheScreen();
 });
 
 test('compresses a library video and takes evenly spaced frames', async () => {

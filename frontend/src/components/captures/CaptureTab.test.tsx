@@ -131,7 +131,7 @@ test('filters the gallery by kind', async () => {
   await pressControl('3D scans');
 
   expect(await screen.findByText('attic.glb')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('South slope')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('South slope')).not.toBeOnTheScreen());
 });
 
 test('uploads a failed capture after Retry', async () => {

@@ -48,7 +48,7 @@ test('acceptance check 10: converting a lead creates a project with the callerâ€
   await pressControl('Back');
 
   expect(await screen.findByText('Converted')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Change status' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Change status' })).not.toBeOnTheScreen();
   expect(await listOnServer('projects', member.orgId)).toMatchObject([
     { customerPhone: '(303) 555-0142' },
   ]);

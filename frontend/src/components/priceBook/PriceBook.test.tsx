@@ -95,7 +95,7 @@ test('combines the search with the trade filter', async () => {
   await fillField('Search prices', 'prim');
   await pressControl('Painting');
 
-  await waitFor(() => expect(screen.queryByText(/Caulk|Roof primer/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Caulk|Roof primer/)).not.toBeOnTheScreen());
   expect(screen.getByText('Wall primer')).toBeOnTheScreen();
 });
 

@@ -40,6 +40,6 @@ test('the hardware back button closes only the picker', async () => {
 
   expect(handleBackPress()).toBe(true);
 
-  await waitFor(() => expect(screen.queryByTestId('price-item-picker')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('price-item-picker')).not.toBeOnTheScreen());
   expect(screen.getByText('Add from price book')).toBeOnTheScreen();
 });

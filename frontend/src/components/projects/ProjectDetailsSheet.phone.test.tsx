@@ -55,5 +55,5 @@ test("does not offer a member to delete a teammate's project", async () => {
   });
 
   await screen.findByText('Edit project');
-  expect(screen.queryByText('Delete project')).toBeNull();
+  expect(screen.queryByText('Delete project')).not.toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ test('lists active members only', async () => {
   await renderApp({ member, url: '/settings/organization' });
 
   await screen.findByText('Marcus Bell');
-  expect(screen.queryByText('Sam Ortiz')).toBeNull();
+  expect(screen.queryByText('Sam Ortiz')).not.toBeOnTheScreen();
 });
 
 test('erases the stored data on sign-out when everything has synced', async () => {

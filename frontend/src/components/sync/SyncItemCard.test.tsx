@@ -24,7 +24,7 @@ async function renameProjectOffline() {
   await fillField('Project name', 'Renamed roof');
   networkMonitor.setOnline(false);
   await pressControl('Save changes');
-  await waitFor(() => expect(screen.queryByText('Edit project')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit project')).not.toBeOnTheScreen());
   act(() => router.push('/sync'));
   return { project, networkMonitor };
 }
@@ -66,7 +66,7 @@ test('discards a refused edit after confirmation', async () => {
 test('does not announce a refused edit on the sync screen', async () => {
   await provokeRefusal();
 
-  expect(screen.queryByText('A change could not be saved.')).toBeNull();
+  expect(screen.queryByText('A change could not be saved.')).not.toBeOnTheScreen();
 });
 
 test('announces a refused edit while an earlier one is still failed', async () => {

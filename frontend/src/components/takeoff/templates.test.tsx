@@ -115,7 +115,7 @@ test('points out a template that a teammate added meanwhile, and removes one cop
   await pressControl('Remove');
 
   await waitForShingles(member, [{ qty: 99 }]);
-  expect(screen.queryByText(/more than once/)).toBeNull();
+  expect(screen.queryByText(/more than once/)).not.toBeOnTheScreen();
 });
 
 test('keeps the edits of two members who both answered one question', async () => {
@@ -198,7 +198,7 @@ test('finds a template by one of its materials', async () => {
   await fillField('Search templates', 'Pickets');
 
   expect(screen.getByText('Wood fence')).toBeVisible();
-  expect(screen.queryByText('Roof replacement')).toBeNull();
+  expect(screen.queryByText('Roof replacement')).not.toBeOnTheScreen();
 });
 
 test('refuses a template that passes the line limit and keeps the form', async () => {
@@ -222,7 +222,7 @@ test('adds the lines once a missing input is answered, with no AI request', asyn
   await pressControl('Add to estimate');
 
   await waitForShingles(member, [{ qty: 80, aiGenerated: true }]);
-  expect(screen.queryByText('What is the roof area?')).toBeNull();
+  expect(screen.queryByText('What is the roof area?')).not.toBeOnTheScreen();
   expect(await listOnServer('aiRequests', member.orgId)).toEqual([]);
 });
 
@@ -240,7 +240,7 @@ test.each([
   expect(await screen.findByRole('button', { name: /^Tear off/ })).toHaveTextContent(qty, {
     exact: false,
   });
-  expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Answer' })).not.toBeOnTheScreen();
 });
 
 test('recalculates the lines when a measurement changes', async () => {

@@ -79,7 +79,7 @@ test('shows the variants of one photo at a time', async () => {
   await pressControl('Photo 2', 'radio');
 
   expect(await screen.findByRole('radio', { name: 'Sage' })).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: 'Slate blue' })).toBeNull();
+  expect(screen.queryByRole('radio', { name: 'Slate blue' })).not.toBeOnTheScreen();
 });
 
 test('keeps previews viewable but disables new ones when the plan is past due', async () => {

@@ -167,7 +167,7 @@ describe('video', () => {
     await pressControl('Close capture');
 
     expect(await waitForUploads(project)).toMatchObject([{ kind: 'video' }]);
-    expect(screen.queryByTestId('capture-screen')).toBeNull();
+    expect(screen.queryByTestId('capture-screen')).not.toBeOnTheScreen();
   });
 });
 

@@ -158,7 +158,7 @@ test('offers a teammate no correction, caption or deletion', async () => {
 
   await screen.findByText('South slope first.');
 
-  expect(screen.queryByRole('button', { name: /Correct|caption|Delete/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Correct|caption|Delete/ })).not.toBeOnTheScreen();
 });
 
 test('saves a caption', async () => {

@@ -21,7 +21,7 @@ describe('with a screen reader', () => {
 
   test('hides the screen until the escape gesture closes the sheet', async () => {
     await openSheet();
-    expect(screen.queryByLabelText('Add measurement')).toBeNull();
+    expect(screen.queryByLabelText('Add measurement')).not.toBeOnTheScreen();
 
     fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
 
@@ -35,7 +35,7 @@ describe('with a screen reader', () => {
     await pressControl('Close');
 
     await screen.findByText('Discard changes?');
-    expect(screen.queryByLabelText('Value')).toBeNull();
+    expect(screen.queryByLabelText('Value')).not.toBeOnTheScreen();
   });
 });
 
