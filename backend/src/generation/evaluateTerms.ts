@@ -16,6 +16,7 @@ const OPERATIONS: Record<Term['operation'], { multiplier: number; prefix: string
 };
 
 interface EvaluatedTerm extends VerifiedValue {
+  factors: VerifiedValue[];
   formula: string;
   /** The type of the first factor's source. */
   sourceType?: Source['type'];
@@ -55,6 +56,7 @@ function evaluateTerm({ operation, factors }: Term, evidence: Evidence): Evaluat
     value: baseValues.reduce((product, { value }) => product * value, multiplier),
     unit,
     isEstimated: quantities.some(({ isEstimated }) => isEstimated),
+    factors: quantities,
     formula: `${prefix} ${factorTexts.join(' × ')}`,
     sourceType: evidence.sourcesById.get(factors[0]?.sourceId ?? '')?.type,
   };
@@ -66,9 +68,17 @@ function hasRestatedValue(products: readonly EvaluatedTerm[]): boolean {
   );
 }
 
+function omitsInches(products: readonly EvaluatedTerm[]): boolean {
+  const factors = products.flatMap((product) => product.factors);
+  const citedInches = factors.filter(({ unit }) => unit === 'in').map(({ value }) => value);
+  return factors.some(
+    ({ remainderInches }) => remainderInches && !citedInches.includes(remainderInches),
+  );
+}
+
 /**
- * Converts units and multiplies. Returns null when any citation fails or the terms differ in
- * dimension, because a partial sum would look like a complete one.
+ * Converts units and multiplies. Returns null when any citation fails, a length lacks its inches or the
+ * terms differ in dimension, because a partial sum would look like a complete one.
  */
 export function evaluateTerms(terms: readonly Term[], evidence: Evidence): EvaluatedTerms | null {
   const products = compact(terms.map((term) => evaluateTerm(term, evidence)));
@@ -76,6 +86,7 @@ export function evaluateTerms(terms: readonly Term[], evidence: Evidence): Evalu
   if (
     !unit ||
     products.length < terms.length ||
+    omitsInches(products) ||
     products.some((product) => product.unit !== unit)
   ) {
     return null;

@@ -1,3 +1,5 @@
+import { findInchRemainder } from './findInchRemainder';
+import { isCorrected } from './isCorrected';
 import { normalizeNumbers } from './normalizeNumbers';
 import { STATED_UNITS } from './quantityTerms';
 
@@ -6,6 +8,8 @@ interface NumberReading {
   value: number;
   /** The units that the wording allows. */
   units: readonly string[];
+  /** The 6 of "10 foot 6" when `value` is 10. */
+  remainderInches?: number;
 }
 
 const INCHES_PER_FOOT = 12;
@@ -35,9 +39,6 @@ const PREVIOUS_SIDE = /\d ?(?:by|x|×) ?$/;
 const PITCH_RISE = /\d(?:[ /:-]| (?:in|on|over) )$/;
 /** Follows the first number of "14 30" and "19 oh 5". */
 const HUNDREDS_REMAINDER = /^[ -](?:(\d\d)|oh[ -](\d))\b/;
-/** Follows the first number of "10 foot 6", `10'6"` and "6-8". */
-const INCH_REMAINDER =
-  /^(?:[ -]?(?:f(?:ee|oo)?t|'),?(?: and)?)?[ -]?((?:1[01]|\d)(?:\.\d+)?)(?!\d)/;
 
 function findUnits(followingText: string): string[] | undefined {
   const unitText = followingText.replace(NEXT_SIDE, '').replace(/^[ -]+/, '');
@@ -49,11 +50,14 @@ function listReadings(
   precedingText: string,
   followingText: string,
 ): NumberReading[] {
+  if (isCorrected(value, followingText)) return [{ value, units: [] }];
   const isSide = NEXT_SIDE.test(followingText) || PREVIOUS_SIDE.test(precedingText);
   const units = findUnits(followingText) ?? (isSide ? LENGTH_UNITS : null);
   if (!units && value === INCHES_PER_FOOT && PITCH_RISE.test(precedingText)) return [];
 
-  const readings: NumberReading[] = [{ value, units: units ?? STATED_UNITS }];
+  const inchRemainder = findInchRemainder(followingText);
+  const remainderInches = inchRemainder?.isCertain ? inchRemainder.inches : undefined;
+  const readings: NumberReading[] = [{ value, units: units ?? STATED_UNITS, remainderInches }];
   const remainder = HUNDREDS_REMAINDER.exec(followingText);
   if (remainder) {
     readings.push({
@@ -61,8 +65,9 @@ function listReadings(
       units: findUnits(followingText.slice(remainder[0].length)) ?? STATED_UNITS,
     });
   }
-  const inches = INCH_REMAINDER.exec(followingText)?.[1];
-  if (inches) readings.push({ value: value + Number(inches) / INCHES_PER_FOOT, units: ['ft'] });
+  if (inchRemainder) {
+    readings.push({ value: value + inchRemainder.inches / INCHES_PER_FOOT, units: ['ft'] });
+  }
   return readings;
 }
 

@@ -113,6 +113,37 @@ test.each([
   expect(verifyQuote(text, text, value, 'count')).toMatchObject({ value, isEstimated: true });
 });
 
+describe.each([
+  ['Swap two, no, three rotted boards.', 2, 3, 'count'],
+  ['Two doors. No wait, there are three doors.', 2, 3, 'count'],
+  ['2,400 square feet, actually make that 2,600.', 2400, 2600, 'sqft'],
+  ['Twelve by fourteen, sorry, twelve by sixteen.', 14, 16, 'ft'],
+  ["Ninety feet of gutter... I mean it's ninety-five feet.", 90, 95, 'ft'],
+  ['Walls are eight — scratch that — nine feet.', 8, 9, 'ft'],
+  ['Twelve by fourteen. Sorry, twelve by sixteen.', 14, 16, 'ft'],
+  ['Eight foot ceilings. No, nine feet.', 8, 9, 'ft'],
+  ['one window, no, two windows', 1, 2, 'count'],
+  ['twelve no wait fourteen feet', 12, 14, 'ft'],
+])('in "%s"', (text, retractedValue, value, unit) => {
+  test(`refuses the retracted ${retractedValue}`, () => {
+    expect(verifyQuote(text, text, retractedValue, unit)).toBeNull();
+  });
+
+  test(`accepts the correction ${value}`, () => {
+    expect(verifyQuote(text, text, value, unit)).toMatchObject({ value });
+  });
+});
+
+test.each([
+  ['Two doors, no windows, 8 foot ceiling.', 2, 'count'],
+  ['Three windows, no 2nd floor.', 3, 'count'],
+  ['2,400 square feet. Actually, 3 vents need replacing.', 2400, 'sqft'],
+  ['12 by 14. Actually, two coats.', 14, 'ft'],
+  ['Two windows, sorry, two doors.', 2, 'count'],
+])('finds no correction in "%s"', (text, value, unit) => {
+  expect(verifyQuote(text, text, value, unit)).toMatchObject({ value, isEstimated: false });
+});
+
 test('refuses a measurement that is cited for another value', () => {
   const evidence = buildEvidence({ measurements: [buildMeasurement({ value: 140, unit: 'lf' })] });
 

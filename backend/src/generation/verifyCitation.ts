@@ -16,6 +16,8 @@ export interface Evidence extends Pick<ModelSources, 'sourcesById'> {
 
 export interface VerifiedValue extends UnitValue {
   isEstimated: boolean;
+  /** Inches of the same length that the source states and `value` leaves out. */
+  remainderInches?: number;
 }
 
 function isEquivalent(recorded: UnitValue, cited: UnitValue): boolean {
@@ -34,9 +36,11 @@ function verifyQuote(sourceTexts: string[], quote: string, cited: UnitValue): Ve
   const readingLists = compact(sourceTexts.map((text) => listQuotedNumbers(text, quote)));
   if (readingLists.length === 0) return null;
   const readings = readingLists.flat();
-  for (const { value, units } of readings) {
+  for (const { value, units, remainderInches } of readings) {
     const unit = units.length === 1 ? units[0] : units.find((name) => name === cited.unit);
-    if (unit && isEquivalent({ value, unit }, cited)) return { value, unit, isEstimated: false };
+    if (unit && isEquivalent({ value, unit }, cited)) {
+      return { value, unit, isEstimated: false, remainderInches };
+    }
   }
   const isImpliedCount = readings.every(({ value }) => value === 1) && impliesCount(quote, cited);
   return isImpliedCount ? { ...cited, isEstimated: true } : null;
