@@ -8,6 +8,7 @@ import {
   buildOrganization,
   buildProject,
 } from '@gablebid/dev/testing/builders/coreBuilders';
+import { createOwnerFirestore, saveInBatches } from '@gablebid/dev/testing/ownerFirestore';
 import { setLogLevel } from 'firebase/firestore';
 
 const AUTH_TIME = 1000;
@@ -23,6 +24,8 @@ export const MEMBERS = {
   otherOrganization: buildMember({ userId: 'outsider', orgId: 'org-2' }),
 };
 
+const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+const ownerFirestore = createOwnerFirestore(projectId);
 let environment;
 const clients = {};
 
@@ -34,7 +37,7 @@ export function createClient({ userId, orgId, role }) {
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
+    projectId,
     firestore: {
       host: LOOPBACK_HOST,
       port: PORTS.firestore,
@@ -60,12 +63,7 @@ export function getClient(caller) {
 }
 
 export async function saveAsServer(collection, ...documents) {
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    await Promise.all(
-      documents.map((document) => firestore.doc(`${collection}/${document.id}`).set(document)),
-    );
-  });
+  await saveInBatches(ownerFirestore, collection, documents);
 }
 
 /** Resolves with `allowed` or `denied`, and rethrows any other failure. */

@@ -1,31 +1,14 @@
 import type { CollectionName, Collections, Member, Organization, Project } from '@gablebid/domain';
-import { chunk, once } from 'es-toolkit';
-import { initializeApp } from 'firebase/app';
-import {
-  collection,
-  connectFirestoreEmulator,
-  doc,
-  getDoc,
-  getDocs,
-  getFirestore,
-  query,
-  where,
-  writeBatch,
-} from 'firebase/firestore/lite';
+import { once } from 'es-toolkit';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 
 import { fetchOk } from '../fetchOk';
 import { DEMO_PASSWORD } from '../seed/demoLogins';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../stackConfig';
 import { buildMember, buildOrganization, buildProject } from './builders/coreBuilders';
+import { createOwnerFirestore, saveInBatches } from './ownerFirestore';
 
-// The Admin SDK does not load under the native Jest presets. The emulators' owner token gives the same access.
-const getOwnerFirestore = once(() => {
-  const firestore = getFirestore(
-    initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, 'owner'),
-  );
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: 'owner' });
-  return firestore;
-});
+const getOwnerFirestore = once(() => createOwnerFirestore(PROJECT_ID));
 
 async function callAuthApi(method: string, body: object): Promise<void> {
   const url = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/${method}`;
@@ -38,13 +21,7 @@ export async function saveOnServer<Name extends CollectionName>(
   name: Name,
   documents: readonly Collections[Name][],
 ): Promise<void> {
-  for (const batchDocuments of chunk(documents, 500)) {
-    const batch = writeBatch(getOwnerFirestore());
-    for (const document of batchDocuments) {
-      batch.set(doc(getOwnerFirestore(), name, document.id), document);
-    }
-    await batch.commit();
-  }
+  await saveInBatches(getOwnerFirestore(), name, documents);
 }
 
 export async function readFromServer<Name extends CollectionName>(

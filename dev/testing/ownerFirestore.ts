@@ -1,0 +1,37 @@
+import { chunk } from 'es-toolkit';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore/lite';
+
+import { LOOPBACK_HOST, PORTS } from '../stackConfig';
+
+const MAX_BATCH_SIZE = 500;
+
+/**
+ * Creates a client with the emulator's owner token, which bypasses the rules. The Admin SDK would too,
+ * but it does not load under the native Jest presets.
+ */
+export function createOwnerFirestore(projectId: string): Firestore {
+  const firestore = getFirestore(initializeApp({ projectId, apiKey: 'emulator' }, 'owner'));
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: 'owner' });
+  return firestore;
+}
+
+export async function saveInBatches(
+  firestore: Firestore,
+  collectionName: string,
+  documents: readonly { id: string }[],
+): Promise<void> {
+  for (const batchDocuments of chunk(documents, MAX_BATCH_SIZE)) {
+    const batch = writeBatch(firestore);
+    for (const document of batchDocuments) {
+      batch.set(doc(firestore, collectionName, document.id), document);
+    }
+    await batch.commit();
+  }
+}
