@@ -1,39 +1,26 @@
+const {
+  buildNativeTransformOptions,
+  NODE_TRANSFORM_OPTIONS,
+} = require('./dev/testing/jest/transformOptions');
+
 process.env.EXPO_PUBLIC_STACK = 'test';
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-// These packages publish ES modules or untranspiled source to React Native.
-const TRANSFORMED_PACKAGES = [
-  '.*react-native',
-  '@?expo',
-  'standard-navigation',
-  '@?firebase',
-  '@gorhom',
-  '@reduxjs',
-  '@shopify',
-  'immer',
-  'react-redux',
-  'sonner-native',
-  'uuid',
-];
-
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/frontend/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/.data'],
+  // Reading a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
 };
 
 function defineNativeProject(platform, testMatch) {
-  const babelTransform = [
-    'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-  ];
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    ...buildNativeTransformOptions(platform),
     moduleNameMapper: {
       ...sharedConfig.moduleNameMapper,
       // The SDK's Node build uses gRPC. The emulator never releases the listeners of a closed
@@ -61,7 +48,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: { '\\.tsx?$': '@swc/jest' },
+      ...NODE_TRANSFORM_OPTIONS,
       setupFilesAfterEnv: ['<rootDir>/dev/testing/jest/quietLogs.js'],
     },
     defineNativeProject('ios', ['<rootDir>/frontend/**/*.test.tsx']),

@@ -4,16 +4,17 @@ import type { FakeNetworkMonitor } from './fakeNetworkMonitor';
 
 const networkMonitors = new Set<FakeNetworkMonitor>();
 
-onLog(
-  ({ message }) => {
-    if (message.includes('Received message larger than max')) {
-      networkMonitors.forEach((networkMonitor) => networkMonitor.reconnectIfOnline());
-    }
-  },
-  { level: 'error' },
-);
+function handleErrorLog({ message }: { message: string }): void {
+  if (message.includes('Received message larger than max')) {
+    networkMonitors.forEach((networkMonitor) => networkMonitor.reconnectIfOnline());
+  }
+}
 
-/** Skips the minute that the SDK waits after the emulator corrupts a stream (see jest/retryListenerTests.js). */
+/**
+ * Skips the minute that the SDK waits after the emulator corrupts a stream (see jest/retryListenerTests.js).
+ * Call it after creating the Firestore client, because `onLog` reaches only the SDKs that have loaded.
+ */
 export function reconnectOnCorruptStream(networkMonitor: FakeNetworkMonitor): void {
   networkMonitors.add(networkMonitor);
+  onLog(handleErrorLog, { level: 'error' });
 }

@@ -56,8 +56,8 @@ export interface TestDevice extends Session {
   stop(): Promise<void>;
 }
 
-// Devices provoke refusals and disconnects on purpose, and the SDK would log each one.
-setLogLevel('silent');
+// The SDK would warn of each refusal that devices provoke. `reconnectOnCorruptStream` needs its errors.
+setLogLevel('error');
 
 const stopFunctions: TestDevice['stop'][] = [];
 

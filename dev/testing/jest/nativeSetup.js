@@ -1,5 +1,8 @@
 require('react-native-gesture-handler/jestSetup');
 
+// React Native's preset makes this a mock, which records React's several calls per rendered component.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
