@@ -4,6 +4,7 @@ import { createSmtpMailer } from '@gablebid/backend/src/adapters/mailer';
 import { createOpenAiTranscriber } from '@gablebid/backend/src/adapters/transcriber';
 import type { Adapters } from '@gablebid/backend/src/context';
 import type { Settings } from '@gablebid/backend/src/settings';
+import { asyncNoop, delay } from 'es-toolkit';
 
 import { DEV_SECRETS } from './devSecrets';
 import { createFakeImageEditor } from './fakes/fakeImageEditor';
@@ -38,5 +39,7 @@ export function createDevAdapters(settings: Settings): Adapters {
       `http://${process.env.GABLEBID_HOST ?? LOOPBACK_HOST}:${PORTS.files}`,
     ),
     mailer: createSmtpMailer(settings),
+    // In sequential mode, a delay in one function would block all others.
+    delay: settings.GABLEBID_SEQUENTIAL_FUNCTIONS ? asyncNoop : delay,
   };
 }

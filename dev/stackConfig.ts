@@ -14,6 +14,7 @@ export const PORTS = {
   firestore: firebaseConfig.emulators.firestore.port + PORT_OFFSET,
   functions: firebaseConfig.emulators.functions.port + PORT_OFFSET,
   hub: firebaseConfig.emulators.hub.port + PORT_OFFSET,
+  inspector: 9229 + PORT_OFFSET,
   files: 9400 + PORT_OFFSET,
   smtp: 2525 + PORT_OFFSET,
   app: 8081 + PORT_OFFSET,

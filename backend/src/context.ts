@@ -15,6 +15,7 @@ export interface Adapters {
   imageEditor: ImageEditor;
   objectStore: ObjectStore;
   mailer: Mailer;
+  delay: (durationMs: number) => Promise<void>;
 }
 
 /** Everything that a handler uses for I/O. */

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret } from 'firebase-functions/params';
 
@@ -28,4 +29,5 @@ export = createFunctions(process.env, {
   imageEditor: createOpenAiImageEditor(process.env),
   objectStore: createS3ObjectStore(process.env),
   mailer: createSmtpMailer(process.env),
+  delay,
 });

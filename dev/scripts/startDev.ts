@@ -51,7 +51,7 @@ runScript(async (addCleanup) => {
 
   await checkPrerequisites(['app', 'admin'], bindHost);
   console.log('Starting the emulators...');
-  await startBackend(addCleanup, bindHost);
+  await startBackend(addCleanup, { host: bindHost });
   await startAdminServer(bindHost, addCleanup);
   if (STACK_NAME === 'dev') {
     await seedOnFirstRun();

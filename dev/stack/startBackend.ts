@@ -5,12 +5,15 @@ import { buildFunctions } from './buildFunctions';
 import { checkPrerequisites } from './checkPrerequisites';
 import { DATA_DIRECTORY, FILES_DIRECTORY } from './paths';
 import type { AddCleanup } from './runScript';
-import { EMULATOR_NAMES, startEmulators } from './startEmulators';
+import { EMULATOR_NAMES, startEmulators, type EmulatorOptions } from './startEmulators';
 import { startFileServer } from './startFileServer';
 import { startMailServer } from './startMailServer';
 
 /** Starts the emulators, the file server and the SMTP server. The test stack starts empty. */
-export async function startBackend(addCleanup: AddCleanup, host = LOOPBACK_HOST): Promise<void> {
+export async function startBackend(
+  addCleanup: AddCleanup,
+  { host = LOOPBACK_HOST, isSequential = false }: Partial<EmulatorOptions> = {},
+): Promise<void> {
   await checkPrerequisites([...EMULATOR_NAMES, 'files', 'smtp'], host);
   if (STACK_NAME === 'test') {
     await rm(DATA_DIRECTORY, { recursive: true, force: true, maxRetries: 3 });
@@ -18,7 +21,7 @@ export async function startBackend(addCleanup: AddCleanup, host = LOOPBACK_HOST)
   await mkdir(FILES_DIRECTORY, { recursive: true });
   await buildFunctions(addCleanup);
   await Promise.all([
-    startEmulators(host, addCleanup),
+    startEmulators({ host, isSequential }, addCleanup),
     startFileServer(host, addCleanup),
     startMailServer(addCleanup),
   ]);

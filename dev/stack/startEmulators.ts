@@ -12,6 +12,12 @@ import { SetupError } from './SetupError';
 
 export const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub'] as const;
 
+export interface EmulatorOptions {
+  host: string;
+  /** Runs all functions in one process, one call at a time. Otherwise each starts its own, in about 2 s. */
+  isSequential: boolean;
+}
+
 // The CLI takes hosts and ports only from a file, and that file must be beside firestore.rules.
 const CONFIG_PATH = path.join(ROOT_DIRECTORY, `.firebase.${STACK_NAME}.json`);
 
@@ -25,7 +31,10 @@ async function writeConfig(host: string): Promise<void> {
   );
 }
 
-export async function startEmulators(host: string, addCleanup: AddCleanup): Promise<void> {
+export async function startEmulators(
+  { host, isSequential }: EmulatorOptions,
+  addCleanup: AddCleanup,
+): Promise<void> {
   await writeConfig(host);
   const dataArgs =
     STACK_NAME === 'dev' ? ['--import', EMULATOR_EXPORT_DIRECTORY, '--export-on-exit'] : [];
@@ -38,6 +47,7 @@ export async function startEmulators(host: string, addCleanup: AddCleanup): Prom
     '--config',
     CONFIG_PATH,
     ...dataArgs,
+    ...(isSequential ? [`--inspect-functions=${PORTS.inspector}`] : []),
   ];
   const child = spawn('firebase', args, {
     cwd: ROOT_DIRECTORY,
@@ -46,6 +56,7 @@ export async function startEmulators(host: string, addCleanup: AddCleanup): Prom
     env: {
       ...process.env,
       GABLEBID_ROOT: ROOT_DIRECTORY,
+      GABLEBID_SEQUENTIAL_FUNCTIONS: isSequential ? '1' : '',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',

@@ -11,18 +11,18 @@ import { receiveFinishedCall } from '../calls/receiveFinishedCall';
 
 jest.mock('firebase-functions/logger');
 
-/** The lead is a minute old, so the follow-up does not wait for acknowledgements. */
 async function createLeadContext(options = {}) {
-  const context = await createReceptionistContext({ mailer: { sendMail: jest.fn() }, ...options });
-  const { leadId } = await receiveFinishedCall(
-    { ...context, getNow: () => Date.now() - 60_000 },
-    {
-      callId: 'call-1',
-      from: '+13035550142',
-      to: context.receptionistNumber,
-      transcript: 'This is Rachel. I have a roof leak.',
-    },
-  );
+  const context = await createReceptionistContext({
+    mailer: { sendMail: jest.fn() },
+    delay: jest.fn(),
+    ...options,
+  });
+  const { leadId } = await receiveFinishedCall(context, {
+    callId: 'call-1',
+    from: '+13035550142',
+    to: context.receptionistNumber,
+    transcript: 'This is Rachel. I have a roof leak.',
+  });
   return { ...context, leadId };
 }
 
@@ -35,6 +35,15 @@ async function addMember({ db, member: { orgId } }, fields = {}) {
 function listRecipients({ mailer }) {
   return mailer.sendMail.mock.calls.map(([{ to }]) => to);
 }
+
+test('waits for acknowledgements until 20 seconds after the call', async () => {
+  const callTime = Date.now();
+  const context = await createLeadContext({ getNow: () => callTime });
+
+  await followUpLead({ ...context, getNow: () => callTime + 5000 }, context.leadId);
+
+  expect(context.delay).toHaveBeenCalledWith(15_000);
+});
 
 test('e-mails the extracted details', async () => {
   const context = await createLeadContext();

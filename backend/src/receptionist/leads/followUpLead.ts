@@ -1,5 +1,3 @@
-import { delay } from 'es-toolkit';
-
 import { extractLeadDetails } from './extractLeadDetails';
 import { getFollowUpReference } from './followUpRecord';
 import { listEmailRecipients, sendLeadEmail } from './leadAlerts';
@@ -9,7 +7,7 @@ import { readCallRecipient } from '../callRecipient';
 
 /** The slow work after a lead is written. A retry repeats only the steps that did not complete. */
 export async function followUpLead(context: BackendContext, leadId: string): Promise<void> {
-  const { db, getNow } = context;
+  const { db, delay, getNow } = context;
   const storedLead = (await getCollection(db, 'leads').doc(leadId).get()).data();
   const followUp = (await getFollowUpReference(db, leadId).get()).data();
   if (!storedLead || !followUp) return;
