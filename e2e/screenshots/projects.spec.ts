@@ -1,9 +1,10 @@
 import { expect, test } from '../fixtures';
 
-test('project screens', async ({ app, company }) => {
+test('project screens', async ({ app, company, page }) => {
   await app.signIn(company.member.email);
   await app.pressControl('Projects', 'tab');
   await expect(app.getText('Cedar Avenue gutters')).toBeVisible();
+  await expect(page.locator('img').last()).toBeAttached();
   await app.saveScreenshot('projects');
 
   await app.pressControl('New project');
