@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
 
 import type { FileStorage } from '@/services/fileStorage';
 
@@ -19,6 +19,11 @@ async function copyFile(sourceUri: string, path: string): Promise<void> {
   objectUrlsByPath.delete(path);
 }
 
+async function deleteFile(path: string): Promise<void> {
+  objectUrlsByPath.delete(path);
+  await del(path);
+}
+
 /** Keeps files in IndexedDB and hands out object URLs. */
 export const browserFileStorage: FileStorage = {
   moveFile: copyFile,
@@ -28,9 +33,10 @@ export const browserFileStorage: FileStorage = {
     if (blob && !objectUrlsByPath.has(path)) objectUrlsByPath.set(path, URL.createObjectURL(blob));
     return objectUrlsByPath.get(path) ?? null;
   },
-  async deleteFile(path) {
-    objectUrlsByPath.delete(path);
-    await del(path);
+  deleteFile,
+  async deleteDirectory(path) {
+    const filePaths = (await keys<string>()).filter((key) => key.startsWith(`${path}/`));
+    await Promise.all(filePaths.map(deleteFile));
   },
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
   readBytes,

@@ -38,6 +38,8 @@ export function createNodeFileStorage(documentDirectory = createDeviceDirectory(
     findUri: async (relativePath) =>
       existsSync(resolvePath(relativePath)) ? URI_SCHEME + resolvePath(relativePath) : null,
     deleteFile: (relativePath) => rm(resolvePath(relativePath), { force: true }),
+    deleteDirectory: (relativePath) =>
+      rm(resolvePath(relativePath), { force: true, recursive: true }),
     getSizeBytes: async (uri) => (await stat(getFilePath(uri))).size,
     readBytes: async (uri) => new Uint8Array(await readFile(getFilePath(uri))),
     readBase64: (uri) => readFile(getFilePath(uri), 'base64'),

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 export interface UploadOptions {
   contentType: string;
@@ -19,6 +19,8 @@ export interface FileStorage {
   findUri(path: string): Promise<string | null>;
   /** Succeeds when the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes recursively. Succeeds when the directory does not exist. */
+  deleteDirectory(path: string): Promise<void>;
   getSizeBytes(uri: string): Promise<number>;
   readBytes(uri: string): Promise<Uint8Array>;
   readBase64(uri: string): Promise<string>;
@@ -38,8 +40,8 @@ function prepareDestination(path: string): File {
   return file;
 }
 
-function deleteIfExists(file: File): void {
-  if (file.exists) file.delete();
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 export const deviceFileStorage: FileStorage = {
@@ -52,6 +54,7 @@ export const deviceFileStorage: FileStorage = {
     return file.exists ? file.uri : null;
   },
   deleteFile: async (path) => deleteIfExists(new File(Paths.document, path)),
+  deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
   getSizeBytes: async (uri) => new File(uri).size,
   readBytes: async (uri) => new File(uri).bytes(),
   readBase64: async (uri) => new File(uri).base64(),

@@ -19,10 +19,12 @@ export interface UploadsState {
   queue: Record<string, Upload>;
 }
 
+export const LOCAL_MEDIA_DIRECTORY = 'media';
+
 const MAX_UPLOAD_RETRY_COUNT = 3;
 
 export function getLocalMediaPath(key: string): string {
-  return `media/${key}`;
+  return `${LOCAL_MEDIA_DIRECTORY}/${key}`;
 }
 
 export function hasUploadFailed(upload: Upload): boolean {

@@ -26,6 +26,7 @@ import { createStore } from '@/store/createStore';
 import { selectDocuments } from '@/store/documentSelectors';
 import { retryOperation } from '@/store/outboxSlice';
 import { selectHasFailedWrite } from '@/store/syncSelectors';
+import { getLocalMediaPath } from '@/store/uploadsSlice';
 import { buildCreate, buildUpdate } from '@/store/writes';
 
 afterEach(stopDevices);
@@ -187,18 +188,54 @@ test("erases a removed member's stored data", async () => {
   await expect(waitUntil(async () => (await listUserKeys()).length === 0)).resolves.toBeUndefined();
 });
 
-test("deletes a user's files before the stored data that lists them", async () => {
+async function closeWithUnsyncedCapture(deviceOptions = {}) {
   const { member, project } = await createCompanyWithProject();
-  const device = await startDevice(member);
+  const device = await startDevice(member, deviceOptions);
   device.setOnline(false);
-  await device.addCapture(project);
+  const { storageKey } = await device.addCapture(project);
   await device.close();
-  const deleteFile = jest.spyOn(device.fileStorage, 'deleteFile');
+  return { member, device, filePath: getLocalMediaPath(storageKey) };
+}
+
+test('erasing deletes the files of an unreadable upload queue', async () => {
+  const { member, device, filePath } = await closeWithUnsyncedCapture();
+  jest.spyOn(device.keyValueStorage, 'getItem').mockRejectedValue(new Error('disk I/O error'));
+  const restartedDevice = await startDevice(member, { ...device, isOnline: false });
+
+  await restartedDevice.purgeAndSignOut();
+
+  expect(await device.fileStorage.findUri(filePath)).toBeNull();
+});
+
+describe('erasing one of two users of a phone', () => {
+  async function eraseSecondUser() {
+    const firstUser = await closeWithUnsyncedCapture();
+    const secondUser = await closeWithUnsyncedCapture(firstUser.device);
+    await secondUser.device.purgeAndSignOut();
+    return { firstUser, secondUser, fileStorage: firstUser.device.fileStorage };
+  }
+
+  test("deletes that user's files", async () => {
+    const { secondUser, fileStorage } = await eraseSecondUser();
+
+    expect(await fileStorage.findUri(secondUser.filePath)).toBeNull();
+  });
+
+  test("keeps the other user's files", async () => {
+    const { firstUser, fileStorage } = await eraseSecondUser();
+
+    expect(await fileStorage.findUri(firstUser.filePath)).not.toBeNull();
+  });
+});
+
+test("deletes a user's files before the stored data that lists them", async () => {
+  const { device } = await closeWithUnsyncedCapture();
+  const deleteDirectory = jest.spyOn(device.fileStorage, 'deleteDirectory');
   const removeItem = jest.spyOn(device.keyValueStorage, 'removeItem');
 
   await device.purgeAndSignOut();
 
-  expect(deleteFile.mock.invocationCallOrder.at(-1)).toBeLessThan(
+  expect(deleteDirectory.mock.invocationCallOrder.at(-1)).toBeLessThan(
     removeItem.mock.invocationCallOrder[0],
   );
 });

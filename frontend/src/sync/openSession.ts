@@ -3,7 +3,8 @@ import { signOut, type User } from 'firebase/auth';
 
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { createStore, type PersistedStore } from '@/store/createStore';
-import { eraseUserStorage } from '@/store/persistence/userStorage';
+import { eraseUserStorage, hasOtherUserStorage } from '@/store/persistence/userStorage';
+import { LOCAL_MEDIA_DIRECTORY } from '@/store/uploadsSlice';
 
 import { evictProjectsWithMedia, selectCachedProjectIds } from './evictProjects';
 import { followNetwork, startSync } from './startSync';
@@ -52,16 +53,24 @@ export async function openSession(
     await persistedStore.close();
   });
 
+  /** Users share one directory, so files that the store does not list stay until the last user is erased. */
+  async function deleteUserMedia(): Promise<void> {
+    if (!(await hasOtherUserStorage(keyValueStorage, userId))) {
+      return fileStorage.deleteDirectory(LOCAL_MEDIA_DIRECTORY);
+    }
+    const state = store.getState();
+    await deleteLocalMedia(
+      fileStorage,
+      Object.values(state.uploads.queue).map(({ capture }) => capture),
+    );
+    await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(state));
+  }
+
   async function purgeAndSignOut(): Promise<void> {
     await close();
-    const state = store.getState();
     try {
       // The files go first, because only the stored state lists them after a kill.
-      await deleteLocalMedia(
-        fileStorage,
-        Object.values(state.uploads.queue).map(({ capture }) => capture),
-      );
-      await evictProjectsWithMedia({ store, fileStorage }, selectCachedProjectIds(state));
+      await deleteUserMedia();
       await eraseUserStorage(keyValueStorage, userId);
     } finally {
       // The closed store persists nothing, so the user must not keep working in it.

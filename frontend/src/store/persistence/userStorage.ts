@@ -18,6 +18,8 @@ interface UserStorageOptions {
   onQueueWrite: (isSaved: boolean) => void;
 }
 
+const SIGNED_IN_USER_KEY = /^user:[^:]+:/;
+
 function getUserPrefix(userId: string | null): string {
   return `user:${userId ?? ''}:`;
 }
@@ -25,6 +27,15 @@ function getUserPrefix(userId: string | null): string {
 async function runWithLock(lock: Mutex, task: () => Promise<void>): Promise<void> {
   await lock.acquire();
   await task().finally(() => lock.release());
+}
+
+export async function hasOtherUserStorage(
+  keyValueStorage: KeyValueStorage,
+  userId: string | null,
+): Promise<boolean> {
+  return (await keyValueStorage.getAllKeys()).some(
+    (key) => SIGNED_IN_USER_KEY.test(key) && !key.startsWith(getUserPrefix(userId)),
+  );
 }
 
 export function eraseUserStorage(
