@@ -18,6 +18,7 @@ export interface Session extends PersistedStore {
   user: SessionUser | null;
   /** Stops synchronizing. Unsynced work stays on the device for the user's next sign-in. */
   close(): Promise<void>;
+  isClosed(): boolean;
   /** Deletes the user's data from the device and signs out. */
   purgeAndSignOut(): Promise<void>;
 }
@@ -83,5 +84,6 @@ export async function openSession(
     void purgeAndSignOut();
   }
 
-  return { user, store, flush, areQueuesUnreadable, close, purgeAndSignOut };
+  const isClosed = (): boolean => abortController.signal.aborted;
+  return { user, store, flush, areQueuesUnreadable, close, isClosed, purgeAndSignOut };
 }

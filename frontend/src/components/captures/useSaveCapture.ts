@@ -28,7 +28,7 @@ function checkSize({ fields, extension }: CaptureDraft, sizeBytes: number): void
 /** Returns a function that stores a draft's files on the device, then creates and queues the capture. */
 export function useSaveCapture(): (projectId: string, draft: CaptureDraft) => Promise<Capture> {
   const { fileStorage } = useServices();
-  const { flush } = useSession();
+  const { flush, isClosed } = useSession();
   const dispatch = useAppDispatch();
   const write = useWrite();
   const createProjectChild = useCreateProjectChild();
@@ -38,6 +38,8 @@ export function useSaveCapture(): (projectId: string, draft: CaptureDraft) => Pr
     const files: UploadFile[] = [];
     const sizeBytes = await fileStorage.getSizeBytes(draft.uri);
     checkSize(draft, sizeBytes);
+    // A closed store persists nothing, so the file must stay where the journal lists it.
+    if (isClosed()) throw new AppError('unauthenticated', 'The session closed before the save.');
 
     // The camera, the pickers and the recorder write to a cache that the system can purge.
     async function storeFile(

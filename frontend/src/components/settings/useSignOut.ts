@@ -1,5 +1,6 @@
 import { formatCount } from '@gablebid/domain';
 
+import { useCaptureJournal } from '@/components/captures/recording/useCaptureJournal';
 import { useConfirm, type Confirmation } from '@/components/ui';
 import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
@@ -28,14 +29,18 @@ export function useSignOut(): AsyncAction<[]> {
   const session = useSession();
   const confirm = useConfirm();
   const { signOut } = useAuthActions();
+  const { listEntryKeys } = useCaptureJournal();
 
-  function countUnsyncedItems(): number {
+  async function countUnsyncedItems(): Promise<number> {
+    // Read first, because a capture moves from the journal to the queues.
+    const journalEntryCount = (await listEntryKeys()).length;
     const { pendingCount, failedCount } = selectSyncCounts(session.store.getState());
-    return pendingCount + failedCount;
+    return journalEntryCount + pendingCount + failedCount;
   }
 
   return useAsyncAction(async () => {
-    if (!(await confirm(buildConfirmation(countUnsyncedItems())))) return;
-    await (countUnsyncedItems() > 0 ? signOut() : session.purgeAndSignOut());
+    if (!(await confirm(buildConfirmation(await countUnsyncedItems())))) return;
+    const hasUnsyncedItems = (await countUnsyncedItems()) > 0;
+    await (hasUnsyncedItems ? signOut() : session.purgeAndSignOut());
   });
 }

@@ -11,12 +11,13 @@ import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/r
 import { buildWav, writeCacheFile } from '@gablebid/dev/testing/media/captureFiles';
 import { createCompany, saveOnServer } from '@gablebid/dev/testing/server';
 import { ERROR_MESSAGES, LIMITS, MAX_MARKER_COUNT, VOICE_STOP_SECONDS } from '@gablebid/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { mockRecorder, setAudioModeAsync } from 'expo-audio';
 import { CameraView, mockRequestPermission } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 import { mockGenerateThumbnails } from 'expo-video';
 import { AppState, Linking } from 'react-native';
 
@@ -144,6 +145,26 @@ describe('video', () => {
     expect(await waitForUploads(project)).toMatchObject([
       { kind: 'walkthrough', markerSeconds: [expect.any(Number)] },
     ]);
+  });
+
+  test('recovers a video after a sign-out during frame extraction', async () => {
+    let resolveFrames;
+    const frames = new Promise((resolve) => (resolveFrames = resolve));
+    mockGenerateThumbnails.mockClear().mockReturnValueOnce(frames);
+    const { member, project, services } = await startRecording('video');
+    await pressControl('Stop and save');
+    await waitFor(() => expect(mockGenerateThumbnails).toHaveBeenCalled());
+
+    act(() => router.push('/settings'));
+    await pressControl('Sign out');
+    await pressControl('Sign out anyway');
+    await screen.findByRole('button', { name: 'Sign in' });
+    resolveFrames([]);
+    await screen.findByText(ERROR_MESSAGES.unauthenticated);
+    screen.unmount();
+    await renderApp({ member, services: { keyValueStorage: services.keyValueStorage } });
+
+    expect(await waitForUploads(project)).toMatchObject([{ kind: 'video' }]);
   });
 
   test('extracts the frames of an interrupted recording once the app is active again', async () => {

@@ -22,6 +22,7 @@ interface CaptureJournal {
   recoverEntry: (entry: JournalEntry) => Promise<Capture>;
   /** Recovers what an earlier run of the app did not save, and reports each failure. */
   recoverAllEntries: () => Promise<Capture[]>;
+  listEntryKeys: () => Promise<string[]>;
 }
 
 /**
@@ -63,8 +64,12 @@ export function useCaptureJournal(): CaptureJournal {
     return saveFile({ ...entry, fields: { ...fields, durationSeconds } });
   }
 
+  async function listEntryKeys(): Promise<string[]> {
+    return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
   async function recoverAllEntries(): Promise<Capture[]> {
-    const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    const keys = await listEntryKeys();
     const values = compact(await Promise.all(keys.map((key) => keyValueStorage.getItem(key))));
     const captures: Capture[] = [];
     for (const value of values) {
@@ -73,5 +78,5 @@ export function useCaptureJournal(): CaptureJournal {
     return captures;
   }
 
-  return { writeEntry, saveEntry, recoverEntry, recoverAllEntries };
+  return { writeEntry, saveEntry, recoverEntry, recoverAllEntries, listEntryKeys };
 }
