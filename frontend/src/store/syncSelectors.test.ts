@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildProject } from '@gablebid/dev/testing/builders/coreBuilders';
 import { createMemoryStorage } from '@gablebid/dev/testing/device/memoryStorage';
 
+import { replaceScope } from './cacheSlice';
 import { setOnline, setScopeLive } from './connectionSlice';
 import { createStore } from './createStore';
 import { buildOperations, enqueueOperations } from './outboxSlice';
@@ -39,4 +40,13 @@ test('a project made on this device has nothing to load', async () => {
 
 test('a project that was never cached is unavailable offline', async () => {
   expect(selectIsProjectUnavailable(await getStateAfter(setOnline(false)), project.id)).toBe(true);
+});
+
+test('a project whose download stopped before its estimates is unavailable offline', async () => {
+  const state = await getStateAfter(
+    replaceScope({ collection: 'documents', scopeId: project.id, documents: {} }),
+    setOnline(false),
+  );
+
+  expect(selectIsProjectUnavailable(state, project.id)).toBe(true);
 });

@@ -26,10 +26,12 @@ export function selectIsScopeLoading(state: RootState, scope: Scope): boolean {
   return isOnline && !(getScopeKey(scope) in liveScopes) && !selectCachedScope(state, scope);
 }
 
-/** True when the project's children are neither on this device nor on their way. */
+/** True when the project's estimates or documents are neither on this device nor on their way. */
 export function selectIsProjectUnavailable(state: RootState, projectId: string): boolean {
-  const scope: Scope = { collection: 'documents', scopeId: projectId };
-  return !selectCachedScope(state, scope) && !selectIsScopeLoading(state, scope);
+  return (['estimates', 'lineItems', 'documents'] as const).some((collection) => {
+    const scope: Scope = { collection, scopeId: projectId };
+    return !selectCachedScope(state, scope) && !selectIsScopeLoading(state, scope);
+  });
 }
 
 const selectFailedDocumentPaths = createSelector(

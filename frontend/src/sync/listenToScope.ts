@@ -15,7 +15,7 @@ import { shallowEqual } from 'react-redux';
 
 import { replaceScope } from '@/store/cacheSlice';
 import { clearScopeStatus, setScopeLive } from '@/store/connectionSlice';
-import type { AppStore } from '@/store/createStore';
+import type { AppStore, RootState } from '@/store/createStore';
 import { selectCachedScope } from '@/store/documentSelectors';
 import { selectIsScopeLive } from '@/store/syncSelectors';
 import {
@@ -69,28 +69,51 @@ function cacheSnapshot(store: AppStore, scope: Scope, snapshot: QuerySnapshot): 
   }
 }
 
+/** If the connection dropped between the two snapshots, an estimate would lack lines and have a wrong total. */
+function selectIsWaitingForLines(state: RootState, scope: Scope): boolean {
+  return (
+    scope.collection === 'estimates' &&
+    !selectIsScopeLive(state, scope) &&
+    !selectIsScopeLive(state, { ...scope, collection: 'lineItems' })
+  );
+}
+
 export function listenToScope(
   { store, firebase }: SyncContext,
   orgId: string,
   scope: Scope,
 ): StopFunction {
   let stopAttempt: StopFunction;
+  let pendingSnapshot: QuerySnapshot | null = null;
 
-  function setLive(isLive: boolean): void {
-    store.dispatch(setScopeLive({ ...scope, isLive }));
+  function markNotLive(): void {
+    pendingSnapshot = null;
+    store.dispatch(setScopeLive({ ...scope, isLive: false }));
+  }
+
+  function applyPendingSnapshot(): void {
+    if (!pendingSnapshot || selectIsWaitingForLines(store.getState(), scope)) return;
+    const snapshot = pendingSnapshot;
+    pendingSnapshot = null;
+    cacheSnapshot(store, scope, snapshot);
+    store.dispatch(setScopeLive({ ...scope, isLive: true }));
   }
 
   function handleSnapshot(snapshot: QuerySnapshot): void {
     // An offline start delivers an empty snapshot from the SDK's cache, which must not replace ours.
-    if (!snapshot.metadata.fromCache) cacheSnapshot(store, scope, snapshot);
-    setLive(!snapshot.metadata.fromCache);
+    if (snapshot.metadata.fromCache) {
+      markNotLive();
+      return;
+    }
+    pendingSnapshot = snapshot;
+    applyPendingSnapshot();
   }
 
   function handleError(error: Error): void {
     console.info(
       `The listener of ${getScopeKey(scope)} stopped and will restart: ${error.message}`,
     );
-    setLive(false);
+    markNotLive();
     const timer = setTimeout(subscribe, RETRY_DELAY_MS);
     stopAttempt = () => clearTimeout(timer);
   }
@@ -105,8 +128,10 @@ export function listenToScope(
     );
   }
 
+  const unsubscribeFromStore = store.subscribe(applyPendingSnapshot);
   subscribe();
   return () => {
+    unsubscribeFromStore();
     stopAttempt();
     store.dispatch(clearScopeStatus(scope));
   };

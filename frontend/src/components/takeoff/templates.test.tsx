@@ -12,6 +12,7 @@ import { fillField, pressControl, renderApp } from '@gablebid/dev/testing/jest/r
 import { createCompanyWithProject, listOnServer, saveOnServer } from '@gablebid/dev/testing/server';
 import { applyLineEdit, LIMITS, pickLineValues, recalculateLines } from '@gablebid/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 async function createRoofingProject() {
   const { member, project } = await createCompanyWithProject({ project: { trade: 'roofing' } });
@@ -204,7 +205,9 @@ test('finds a template by one of its materials', async () => {
 test('refuses a template that passes the line limit and keeps the form', async () => {
   const { member, project, projectUrl } = await createRoofingProject();
   const estimate = await saveDraft(project, {}, Array(LIMITS.maxLineItemCount - 1).fill({}));
-  await renderApp({ member, url: `${projectUrl}/templates/roof_repair?estimateId=${estimate.id}` });
+  await renderApp({ member, url: `${projectUrl}?tab=estimate` });
+  await screen.findByText('Version 1 · Draft');
+  act(() => router.push(`${projectUrl}/templates/roof_repair?estimateId=${estimate.id}`));
 
   await fillField('Repair area (sqft)', '100');
   await pressControl('Add to estimate');
