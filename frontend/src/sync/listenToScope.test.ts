@@ -13,7 +13,12 @@ import { selectIsScopeLive } from '@/store/syncSelectors';
 
 import { listenToScope } from './listenToScope';
 
-afterEach(stopDevices);
+const stopFunctions = [];
+
+afterEach(async () => {
+  stopFunctions.splice(0).forEach((stop) => stop());
+  await stopDevices();
+});
 
 /** Returns once the SDK has received a project's estimate, with no listener on its lines. */
 async function receiveEstimate() {
@@ -22,7 +27,8 @@ async function receiveEstimate() {
   await saveOnServer('estimates', [estimate]);
   const { firebase } = await startDevice(member);
   const { store } = await createStore(createMemoryStorage(), member.userId);
-  const listenTo = (scope) => listenToScope({ store, firebase }, member.orgId, scope);
+  const listenTo = (scope) =>
+    stopFunctions.push(listenToScope({ store, firebase }, member.orgId, scope));
   listenTo({ collection: 'estimates', scopeId: project.id });
   await getDocsFromServer(
     query(
